@@ -1,0 +1,1 @@
+"""Yaylov API server."""
