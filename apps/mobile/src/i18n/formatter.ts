@@ -1,0 +1,116 @@
+import { lightFormat } from 'date-fns';
+
+import {
+  type CalendarDate,
+  countDaysBetween,
+  countMonthsBetween,
+  formatFixed,
+  formatNumber,
+  formatPhone,
+  isCalendarDate,
+  NO_BREAK_SPACE,
+  toCalendarDate,
+  toLocalDate,
+} from '../text';
+import { i18n } from './instance';
+import { type Locale, LOCALE_DEFINITIONS, type LocalizedFields, pickLocalizedText } from './locale';
+import type { uz } from './locales/uz';
+
+export type Unit = keyof typeof uz.common.units;
+
+/** A calendar date, an ISO 8601 instant or a `Date`. Instants are shown in the phone's time zone. */
+type DateInput = string | Date;
+
+function toDate(input: DateInput): Date {
+  return typeof input === 'string' && isCalendarDate(input) ? toLocalDate(input) : new Date(input);
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Uses no `Intl`: its Uzbek data differs between Android versions and is missing on some. */
+export function createFormatter(locale: Locale, getNow: () => Date) {
+  const t = i18n.getFixedT(locale, 'common');
+  const { dates } = LOCALE_DEFINITIONS[locale].catalogue.common;
+
+  const getToday = () => toCalendarDate(getNow());
+
+  const formatQuantity = (value: number, unit: Unit, maxFractionDigits = 2) =>
+    `${formatNumber(value, maxFractionDigits)}${NO_BREAK_SPACE}${t(`units.${unit}`)}`;
+
+  const formatTime = (input: DateInput) => lightFormat(toDate(input), 'HH:mm');
+
+  function formatDate(input: DateInput, { hasYear = false } = {}): string {
+    const date = toDate(input);
+    const year = date.getFullYear();
+    const values = { day: date.getDate(), month: dates.monthsInDate[date.getMonth()], year };
+    const isYearShown = hasYear || year !== getNow().getFullYear();
+    return isYearShown ? t('dates.dayMonthYear', values) : t('dates.dayMonth', values);
+  }
+
+  function formatRelativeDate(input: DateInput): string {
+    const dayOffset = countDaysBetween(getToday(), toCalendarDate(toDate(input)));
+    if (dayOffset === 0) return t('dates.today');
+    if (dayOffset === 1) return t('dates.tomorrow');
+    if (dayOffset === -1) return t('dates.yesterday');
+    return formatDate(input);
+  }
+
+  function formatAge(birthDate: CalendarDate, onDate = getToday()): string {
+    const monthCount = countMonthsBetween(birthDate, onDate);
+    if (monthCount >= 24) return t('age.years', { count: Math.floor(monthCount / 12) });
+    if (monthCount >= 1) return t('age.months', { count: monthCount });
+    return t('age.days', { count: Math.max(0, countDaysBetween(birthDate, onDate)) });
+  }
+
+  function formatCountdown(remainingMs: number): string {
+    const totalSeconds = Math.max(0, Math.ceil(remainingMs / 1000));
+    const hours = Math.floor(totalSeconds / 3600);
+    const minutes = Math.floor(totalSeconds / 60) % 60;
+    const seconds = padTwoDigits(totalSeconds % 60);
+    if (hours >= 24) {
+      return t('dates.daysHours', { days: Math.floor(hours / 24), hours: hours % 24 });
+    }
+    return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+  }
+
+  return {
+    /** `2,5` */
+    number: formatNumber,
+    /** `42,0` */
+    fixed: formatFixed,
+    /** `420 kg` */
+    quantity: formatQuantity,
+    /** `5 100 000 soʻm` */
+    money: (amountUzs: number) => formatQuantity(amountUzs, 'uzs', 0),
+    /** `11-yanvar`; the year is added when it is not the current one. */
+    date: formatDate,
+    /** `11.01.2027` */
+    numericDate: (input: DateInput) => lightFormat(toDate(input), 'dd.MM.yyyy'),
+    /** Today, tomorrow, yesterday or the date. */
+    relativeDate: formatRelativeDate,
+    /** `10:00` */
+    time: formatTime,
+    /** `Ertaga, 10:00` or `14-yanvar, 10:00` */
+    dateTime: (input: DateInput) => `${formatRelativeDate(input)}, ${formatTime(input)}`,
+    /** `Yanvar 2027` */
+    month: (input: DateInput) =>
+      `${dates.months[toDate(input).getMonth()] ?? ''} ${toDate(input).getFullYear()}`,
+    /** `yan` */
+    shortMonth: (input: DateInput) => dates.monthsShort[toDate(input).getMonth()] ?? '',
+    /** `Du` */
+    weekday: (input: DateInput) => dates.weekdaysShort[toDate(input).getDay()] ?? '',
+    /** Days in the first month, months until two years, then years. */
+    age: formatAge,
+    /** `0:47`, `2:05:09` or `2 kun 3 soat` */
+    countdown: formatCountdown,
+    /** `+998 90 123 45 67` */
+    phone: formatPhone,
+    /** `localized(medication, 'name')` reads `nameUz` or `nameRu`. */
+    localized: <Field extends string>(item: LocalizedFields<NoInfer<Field>>, field: Field) =>
+      pickLocalizedText(item, field, locale),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;

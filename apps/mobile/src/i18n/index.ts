@@ -1,0 +1,14 @@
+export { findReasonMessage, getErrorMessage } from './errorMessages';
+export { createFormatter, type Formatter, type Unit } from './formatter';
+export { useFormat, useLocale } from './hooks';
+export { getLocale, i18n } from './instance';
+export {
+  getLanguage,
+  type Language,
+  type Locale,
+  LOCALE_DEFINITIONS,
+  LOCALES,
+  pickLocalizedText,
+} from './locale';
+export { changeLocale, restoreLocale } from './localePreference';
+export { REGION_CODES, REGION_COORDINATES, type RegionCode } from './regions';

@@ -1,0 +1,41 @@
+import { ru } from './locales/ru';
+import { uz } from './locales/uz';
+
+/** A language as the server and the reference data know it. */
+export type Language = 'uz' | 'ru';
+
+/** One entry per catalogue. `nativeName` is never translated, so a user can always find their own. */
+export const LOCALE_DEFINITIONS = {
+  uz: { language: 'uz', nativeName: 'Oʻzbekcha', catalogue: uz },
+  ru: { language: 'ru', nativeName: 'Русский', catalogue: ru },
+} as const satisfies Record<string, { language: Language; nativeName: string; catalogue: object }>;
+
+export type Locale = keyof typeof LOCALE_DEFINITIONS;
+
+export const LOCALES = Object.keys(LOCALE_DEFINITIONS) as Locale[];
+export const DEFAULT_LOCALE: Locale = 'uz';
+
+export function isLocale(value: unknown): value is Locale {
+  return LOCALES.some((locale) => locale === value);
+}
+
+export function getLanguage(locale: Locale): Language {
+  return LOCALE_DEFINITIONS[locale].language;
+}
+
+export type LocalizedFields<Field extends string> = Partial<
+  Record<`${Field}Uz` | `${Field}Ru`, string | null>
+>;
+
+/** Reads `<field>Uz` or `<field>Ru` of `item`; a missing translation falls back to the other. */
+export function pickLocalizedText<Field extends string>(
+  item: LocalizedFields<NoInfer<Field>>,
+  field: Field,
+  locale: Locale,
+): string {
+  const uzbekText: string | null | undefined = item[`${field}Uz`];
+  const russianText: string | null | undefined = item[`${field}Ru`];
+  const candidates =
+    getLanguage(locale) === 'ru' ? [russianText, uzbekText] : [uzbekText, russianText];
+  return candidates.find((text) => text?.trim()) ?? '';
+}

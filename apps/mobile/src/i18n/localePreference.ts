@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+
+import { i18n } from './instance';
+import { DEFAULT_LOCALE, isLocale, type Locale } from './locale';
+
+const STORAGE_KEY = 'locale';
+
+function getDeviceLocale(): Locale {
+  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
+  return languageCodes.find(isLocale) ?? DEFAULT_LOCALE;
+}
+
+/** Applies the stored locale, or the phone's language when none is stored or readable. */
+export async function restoreLocale(): Promise<void> {
+  const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  await i18n.changeLanguage(isLocale(storedLocale) ? storedLocale : getDeviceLocale());
+}
+
+/** Re-renders every screen in `locale` and stores it for the next start. */
+export async function changeLocale(locale: Locale): Promise<void> {
+  await i18n.changeLanguage(locale);
+  await AsyncStorage.setItem(STORAGE_KEY, locale);
+}
