@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'packages/api-client/src',
+  plugins: [
+    '@hey-api/typescript',
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/sdk',
+    { name: 'zod', requests: false, responses: false },
+    '@tanstack/react-query',
+  ],
+});
