@@ -1,0 +1,14 @@
+/** Copies drizzle-kit's SQL files into one JSON module, which Metro, Jest and Node all import. */
+import { writeFileSync } from 'node:fs';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const MIGRATIONS_DIRECTORY = 'src/database/migrations';
+
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

@@ -1,0 +1,84 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlDriver, SqlValue, Unsubscribe } from '../services/types';
+import { migrate } from './migrate';
+import migrations from './migrations/statements.json';
+import { runInTransaction } from './runInTransaction';
+
+/** Matches the writing statements that drizzle builds and captures the table name. */
+const WRITE_STATEMENT_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+
+/** drizzle's own `transaction` would not hold the mutex, so it is hidden. */
+export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+type ChangeListener = (tableNames: ReadonlySet<string>) => void;
+type RunQuery = SqlConnection['query'];
+
+export interface Database {
+  /** Each statement waits until no transaction is open. */
+  db: Db;
+  /** Runs `work` alone and atomically. `work` must use only the `db` that it is given. */
+  transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  /** Calls `listener` after each commit, with the names of the tables that were written. */
+  subscribe: (listener: ChangeListener) => Unsubscribe;
+  close: () => Promise<void>;
+}
+
+function createDb(runQuery: RunQuery): Db {
+  return drizzle(
+    async (sql, parameters: SqlValue[], method) => {
+      const rows = await runQuery(sql, parameters);
+      // For `get`, drizzle expects the row itself, or undefined, although its type says array.
+      return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+    },
+    { casing: 'snake_case' },
+  );
+}
+
+/** Opens `fileName` and migrates it. Throws `NewerDatabaseError` after an app downgrade. */
+export async function openDatabase(driver: SqlDriver, fileName: string): Promise<Database> {
+  const connection = await driver.openDatabase(fileName);
+  try {
+    await connection.execute('pragma journal_mode = wal');
+    await migrate(connection, migrations);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const listeners = new Set<ChangeListener>();
+
+  async function runExclusively<Result>(
+    work: (runQuery: RunQuery) => Promise<Result>,
+  ): Promise<Result> {
+    const tableNames = new Set<string>();
+    const result = await mutex.runExclusive(() =>
+      work((sql, parameters) => {
+        const tableName = WRITE_STATEMENT_PATTERN.exec(sql)?.[1];
+        if (tableName) {
+          tableNames.add(tableName);
+        }
+        return connection.query(sql, parameters);
+      }),
+    );
+    if (tableNames.size > 0) {
+      for (const listener of listeners) {
+        listener(tableNames);
+      }
+    }
+    return result;
+  }
+
+  return {
+    db: createDb((sql, parameters) => runExclusively((runQuery) => runQuery(sql, parameters))),
+    transaction: (work) =>
+      runExclusively((runQuery) => runInTransaction(connection, () => work(createDb(runQuery)))),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
