@@ -1,0 +1,28 @@
+import type { ErrorResponse } from '@yaylov/api-client';
+import { isAxiosError } from 'axios';
+
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+export type ErrorReason = ErrorResponse['reason'] | 'network' | 'timeout' | 'unknown';
+
+/** Returns the server's `{reason, detail}`, or null when `error` carries none. */
+export function getErrorBody(error: unknown): ErrorResponse | null {
+  const body = isAxiosError<unknown>(error) ? error.response?.data : null;
+  return typeof body === 'object' && body !== null && 'reason' in body
+    ? (body as ErrorResponse)
+    : null;
+}
+
+export function getErrorStatus(error: unknown): number | null {
+  return isAxiosError(error) ? (error.response?.status ?? null) : null;
+}
+
+export function getErrorReason(error: unknown): ErrorReason {
+  if (!isAxiosError(error)) {
+    return 'unknown';
+  }
+  if (error.response) {
+    return getErrorBody(error)?.reason ?? 'unknown';
+  }
+  return TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network';
+}

@@ -1,0 +1,5 @@
+export { type ErrorReason, getErrorBody, getErrorReason, getErrorStatus } from './errors';
+export { createAuthorizedHttpClient, createHttpClient } from './httpClient';
+export { createQueryClient, useIsOnline } from './queryClient';
+export { ServerClock } from './serverClock';
+export { type ApiConnection } from './types';

@@ -1,0 +1,115 @@
+import {
+  getProfile,
+  type Profile,
+  type ProfileUpdate,
+  refreshTokens,
+  updateProfile,
+} from '@yaylov/api-client';
+
+import {
+  type ApiConnection,
+  createAuthorizedHttpClient,
+  getErrorBody,
+  getErrorStatus,
+} from '../api';
+import type { Clock } from '../services/types';
+import type { StoredSession } from './storedSession';
+
+/** Access tokens last 15 minutes. */
+const FRESH_TOKEN_AGE_MS = 10 * 60 * 1000;
+const REFUSAL_STATUSES = [401, 403];
+
+interface ActiveSessionOptions {
+  publicConnection: ApiConnection;
+  clock: Clock;
+  onChange: () => Promise<void>;
+  onRefusal: () => Promise<void>;
+}
+
+/** A Wi-Fi login page or a proxy may also answer 401 or 403, but without the API's error body. */
+function isRefusal(error: unknown): boolean {
+  return REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0) && getErrorBody(error) !== null;
+}
+
+/** The tokens and profile of one sign-in. Its `connection` never carries another one's tokens. */
+export class ActiveSession {
+  readonly connection: ApiConnection;
+  private pendingRefresh: Promise<string> | null = null;
+
+  constructor(
+    public data: StoredSession,
+    private readonly options: ActiveSessionOptions,
+  ) {
+    this.connection = { ...options.publicConnection, axios: createAuthorizedHttpClient(this) };
+  }
+
+  get accessToken(): string {
+    return this.data.accessToken;
+  }
+
+  /** Resolves to a token that is not about to expire, for requests that bypass `connection`. */
+  readonly getAccessToken = async (): Promise<string> => {
+    const ageMs = Math.abs(this.options.clock.getTime() - this.data.refreshedAt);
+    return ageMs < FRESH_TOKEN_AGE_MS ? this.accessToken : this.refreshAccessToken();
+  };
+
+  /** Concurrent callers share one request. */
+  readonly refreshAccessToken = (): Promise<string> => {
+    this.pendingRefresh ??= this.rotateTokens().finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  };
+
+  async updateProfile(patch: ProfileUpdate): Promise<Profile> {
+    const { data: profile } = await updateProfile({ ...this.connection, body: patch });
+    const { unsentLanguage } = this.data;
+    await this.save({
+      profile,
+      unsentLanguage: unsentLanguage === profile.language ? null : unsentLanguage,
+    });
+    return profile;
+  }
+
+  /** Sends an unsent language, if any, and caches the server's current profile. */
+  async refreshProfile(): Promise<void> {
+    if (this.data.unsentLanguage) {
+      await this.updateProfile({ language: this.data.unsentLanguage });
+      return;
+    }
+    const profileBeforeRequest = this.data.profile;
+    const { data: profile } = await getProfile(this.connection);
+    // An update that finished meanwhile is newer than this response.
+    if (this.data.profile === profileBeforeRequest) {
+      await this.save({ profile });
+    }
+  }
+
+  async saveLanguage(language: Profile['language']): Promise<void> {
+    await this.save({ unsentLanguage: language });
+    // After a failure the language stays unsent, and the next `refreshProfile` sends it.
+    this.refreshProfile().catch(() => undefined);
+  }
+
+  private async rotateTokens(): Promise<string> {
+    const { publicConnection, clock, onRefusal } = this.options;
+    try {
+      const { data } = await refreshTokens({
+        ...publicConnection,
+        body: { refreshToken: this.data.refreshToken },
+      });
+      await this.save({ ...data, refreshedAt: clock.getTime() });
+      return data.accessToken;
+    } catch (error) {
+      if (isRefusal(error)) {
+        await onRefusal();
+      }
+      throw error;
+    }
+  }
+
+  private save(patch: Partial<StoredSession>): Promise<void> {
+    this.data = { ...this.data, ...patch };
+    return this.options.onChange();
+  }
+}

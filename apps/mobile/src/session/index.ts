@@ -1,0 +1,3 @@
+export { AccountProvider } from './AccountProvider';
+export { type Session, useAccessToken, useProfile, useServerClock, useSession } from './hooks';
+export { SessionProvider } from './SessionProvider';

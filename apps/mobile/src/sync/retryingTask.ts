@@ -1,0 +1,47 @@
+import { Mutex } from 'async-mutex';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 2 * 60 * 1000;
+
+/** Runs `work` one run at a time. After a failed run it calls `onRetryDue`, with backoff. */
+export class RetryingTask {
+  private readonly mutex = new Mutex();
+  private queuedRun: Promise<void> | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+
+  constructor(
+    private readonly work: () => Promise<void>,
+    private readonly onRetryDue: () => void,
+  ) {}
+
+  /** Settles with a run that starts after this call. Callers that wait share that run. */
+  run(): Promise<void> {
+    this.queuedRun ??= this.mutex.runExclusive(async () => {
+      this.queuedRun = null;
+      clearTimeout(this.retryTimer);
+      try {
+        await this.work();
+        this.failureCount = 0;
+      } catch (error) {
+        this.scheduleRetry();
+        throw error;
+      }
+    });
+    return this.queuedRun;
+  }
+
+  /** Waits for the current runs and cancels the retry. */
+  async stop(): Promise<void> {
+    await this.mutex.runExclusive(() => {
+      clearTimeout(this.retryTimer);
+    });
+  }
+
+  private scheduleRetry(): void {
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    this.failureCount += 1;
+    // Jitter keeps phones from returning all at once after an outage.
+    this.retryTimer = setTimeout(this.onRetryDue, delayMs * (0.5 + Math.random() / 2));
+  }
+}
