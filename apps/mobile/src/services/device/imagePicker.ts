@@ -1,0 +1,35 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import type { ImagePicker } from '../types';
+
+const MAX_EDGE_PIXELS = 1280;
+const JPEG_QUALITY = 0.7;
+
+async function resizeImage(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // The rendered size accounts for EXIF rotation; the picker's reported size may be 0.
+  const { width, height } = await context.renderAsync();
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return result.uri;
+}
+
+export const imagePicker: ImagePicker = {
+  async pickImage(source) {
+    // The system photo picker needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+    return asset ? { status: 'picked', uri: await resizeImage(asset.uri) } : { status: 'cancelled' };
+  },
+};

@@ -1,0 +1,35 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement, Fragment } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@yaylov/mobile/src/App';
+import type { Services } from '@yaylov/mobile/src/services';
+import type * as DeviceModule from '@yaylov/mobile/src/services/device';
+
+import { AccountChooser, googleSignIn } from './AccountChooser';
+import type * as BrowserModule from './browser';
+
+const apiPort = String(Constants.expoConfig?.extra?.apiPort);
+
+// Each side is loaded on demand: react-native-maps throws when a browser imports it.
+function createPlatformServices(): DeviceModule.DeviceServices {
+  if (Platform.OS === 'web') {
+    const { createBrowserServices } = require('./browser') as typeof BrowserModule;
+    return createBrowserServices(`http://${window.location.hostname}:${apiPort}`);
+  }
+  const { createDeviceServices } =
+    require('@yaylov/mobile/src/services/device') as typeof DeviceModule;
+  const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return createDeviceServices(`http://${metroHost}:${apiPort}`);
+}
+
+const services: Services = {
+  ...createPlatformServices(),
+  googleSignIn,
+  crashReporter: { recordError: (error) => console.error(error) },
+};
+
+registerRootComponent(() =>
+  createElement(Fragment, null, createElement(App, { services }), createElement(AccountChooser)),
+);

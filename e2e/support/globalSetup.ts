@@ -1,0 +1,17 @@
+import { startApiServer } from '../../dev/harness/apiServer';
+import { startPreview } from '../../dev/harness/preview';
+
+/** Builds the preview and seeds one database, of which every test gets a copy. */
+export default async function setUpSuite(): Promise<() => Promise<void>> {
+  const preview = await startPreview();
+  const templateServer = await startApiServer({ isSeeded: true });
+  await templateServer.kill();
+
+  process.env.PREVIEW_URL = preview.url;
+  process.env.SERVER_TEMPLATE = JSON.stringify(templateServer.data);
+
+  return async () => {
+    preview.stop();
+    await templateServer.stop();
+  };
+}
