@@ -30,7 +30,10 @@ module.exports = {
       name: 'features-import-each-other-through-index',
       severity: 'error',
       from: { path: `${SOURCE}/(features/[^/]+|navigation)/`, pathNot: TEST_FILES },
-      to: { path: `${SOURCE}/features/`, pathNot: [`${SOURCE}/$1/`, `${SOURCE}/features/[^/]+/index\\.ts$`] },
+      to: {
+        path: `${SOURCE}/features/`,
+        pathNot: [`${SOURCE}/$1/`, `${SOURCE}/features/[^/]+/index\\.ts$`],
+      },
     },
     ...Object.entries(FORBIDDEN_IMPORTS).map(([directories, higherDirectories]) => ({
       name: `layer-${directories.replaceAll('|', '-')}`,
@@ -43,6 +46,9 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '/dist/|node_modules' },
     tsPreCompilationDeps: true,
-    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
   },
 };

@@ -25,7 +25,10 @@ export default defineConfig(
       'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
     },
   },
   { files: ['{apps,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
@@ -38,7 +41,10 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
     },
   },
   {
@@ -48,7 +54,10 @@ export default defineConfig(
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\()/i]', message: 'Use a colour from src/theme.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\()/i]',
+          message: 'Use a colour from src/theme.',
+        },
         { selector: 'JSXText[value=/[A-Za-zА-я]/]', message: 'Move the text to a catalogue.' },
       ],
     },

@@ -7,7 +7,12 @@ import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { findFreePort } from './listen';
-import { connectToPostgres, findServerPython, getDatabaseUrl, ROOT_DIRECTORY } from './prerequisites';
+import {
+  connectToPostgres,
+  findServerPython,
+  getDatabaseUrl,
+  ROOT_DIRECTORY,
+} from './prerequisites';
 
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;

@@ -60,7 +60,9 @@ export function findServerPython(): string {
 export function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ??
-    spawnSync('which', ['chromium', 'chromium-browser'], { encoding: 'utf8' }).stdout.split('\n')[0];
+    spawnSync('which', ['chromium', 'chromium-browser'], { encoding: 'utf8' }).stdout.split(
+      '\n',
+    )[0];
   if (!path) {
     throw new PrerequisiteError('Chromium is missing: install it, or set CHROMIUM_PATH.');
   }

@@ -40,7 +40,9 @@ export class Device {
   }
 
   async openTab(tab: 'home' | 'farm' | 'health' | 'market' | 'auction' | 'vets'): Promise<void> {
-    await this.getByRole('tab', this.t(`tabs.${tab}`)).last().click();
+    await this.getByRole('tab', this.t(`tabs.${tab}`))
+      .last()
+      .click();
   }
 
   async goBack(): Promise<void> {
@@ -76,7 +78,10 @@ export class Device {
     await this.page.evaluate(
       ([key, isOnline]) => {
         const options = JSON.parse(localStorage.getItem(key) ?? '{}') as PreviewOptions;
-        localStorage.setItem(key, JSON.stringify({ ...options, state: { ...options.state, isOnline } }));
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...options, state: { ...options.state, isOnline } }),
+        );
         window.fakeDevice.setOnline(isOnline);
       },
       [PREVIEW_OPTIONS_KEY, isOnline] as const,

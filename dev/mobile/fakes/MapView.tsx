@@ -32,8 +32,20 @@ export function MapView(props: MapViewProps): ReactElement {
         })
       }
     >
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Path d={ROADS_PATH} stroke="white" strokeWidth={6} fill="none" vectorEffect="non-scaling-stroke" />
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
+        <Path
+          d={ROADS_PATH}
+          stroke="white"
+          strokeWidth={6}
+          fill="none"
+          vectorEffect="non-scaling-stroke"
+        />
       </Svg>
       {userPoint && <View style={[styles.user, { left: userPoint.x - 9, top: userPoint.y - 9 }]} />}
       {markers.map((marker) => {

@@ -2,7 +2,8 @@ import type { Services } from '@yaylov/mobile/src/services/types';
 
 import { createDeviceState, type DeviceState } from './deviceState';
 
-type FakedService = 'network' | 'location' | 'localNotifications' | 'calendar' | 'links' | 'haptics';
+type FakedService =
+  'network' | 'location' | 'localNotifications' | 'calendar' | 'links' | 'haptics';
 
 /** In-memory services shared by the browser preview and Jest, with the controls that drive them. */
 export interface FakeDevice {

@@ -73,9 +73,7 @@ export interface Documents {
 export type ImageSource = 'camera' | 'gallery';
 
 export type ImagePickerResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface ImagePicker {
   /** A picked image is a resized JPEG in a temporary file. */

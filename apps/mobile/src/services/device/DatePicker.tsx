@@ -66,9 +66,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-
   },
-  scrim: { ...StyleSheet.absoluteFill, opacity: opacities.backdrop, backgroundColor: colors.backdrop },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    opacity: opacities.backdrop,
+    backgroundColor: colors.backdrop,
+  },
   dialog: { padding: spacing.md, borderRadius: radius.listCard, backgroundColor: colors.card },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
 });

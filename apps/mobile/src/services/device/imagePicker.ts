@@ -30,6 +30,8 @@ export const imagePicker: ImagePicker = {
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
-    return asset ? { status: 'picked', uri: await resizeImage(asset.uri) } : { status: 'cancelled' };
+    return asset
+      ? { status: 'picked', uri: await resizeImage(asset.uri) }
+      : { status: 'cancelled' };
   },
 };

@@ -9,7 +9,8 @@ async function openDatabase(fileName: string): Promise<SqlConnection> {
     async query(sql, parameters) {
       const statement = await database.prepareAsync(sql);
       try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();
