@@ -1,0 +1,11 @@
+/** The server enforces the same limits, so a row beyond them would never sync. */
+export const ANIMAL_LIMITS = {
+  tagLength: 40,
+  nameLength: 60,
+  breedLength: 60,
+  notesLength: 2000,
+  groupNameLength: 60,
+  minWeightKg: 0.1,
+  maxWeightKg: 2000,
+  maxAgeYears: 50,
+} as const;
