@@ -16,7 +16,8 @@ import {
 import { getTagKey } from '../apps/mobile/src/sync/tagKey';
 import { toCalendarDate } from '../apps/mobile/src/text';
 
-const USAGE = 'Usage: npm run -s import:preview -- FILE [--species NAME] [--date-order day-first|month-first]';
+const USAGE =
+  'Usage: npm run -s import:preview -- FILE [--species NAME] [--date-order day-first|month-first]';
 const DATE_ORDERS = new Map<string, DateOrder>([
   ['day-first', 'dayFirst'],
   ['month-first', 'monthFirst'],
@@ -25,7 +26,8 @@ const FILE_ERROR_MESSAGES: Record<HerdFileError['reason'], string> = {
   file_too_large: 'The file exceeds 10 MB, or 64 MB after decompression. Split it.',
   too_many_rows: 'The file has more than 50,000 rows. Split it.',
   not_utf8: 'The file is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX.',
-  legacy_workbook: 'The file is an XLS or a password-protected workbook. Save it as XLSX without a password.',
+  legacy_workbook:
+    'The file is an XLS or a password-protected workbook. Save it as XLSX without a password.',
   unreadable_workbook: 'The file is not a readable XLSX workbook. Save it again as XLSX.',
   unclosed_quote: 'A double quote is not closed. Correct the row, or save the file as XLSX.',
   no_rows: 'The file has no data rows.',
@@ -41,7 +43,9 @@ function parseArguments() {
 
   const defaultSpecies = findAnimalKind(values.species ?? '')?.species ?? null;
   if (values.species !== undefined && defaultSpecies === null) {
-    throw new Error(`Unknown --species "${values.species}". Use cattle, sheep, goat, horse, poultry or other.`);
+    throw new Error(
+      `Unknown --species "${values.species}". Use cattle, sheep, goat, horse, poultry or other.`,
+    );
   }
   const dateOrder = DATE_ORDERS.get(values['date-order'] ?? '') ?? null;
   if (values['date-order'] !== undefined && dateOrder === null) throw new Error(USAGE);
@@ -54,18 +58,28 @@ async function buildPreview(): Promise<object> {
   const table = await readHerdTable(await readFile(filePath));
   const mapping = matchColumns(table.headers);
   if (mapping.tag === undefined) {
-    throw new Error(`No tag column among the headers ${JSON.stringify(table.headers)}. Name one "Tag".`);
+    throw new Error(
+      `No tag column among the headers ${JSON.stringify(table.headers)}. Name one "Tag".`,
+    );
   }
 
   const parsed = await parseRows(table, { mapping, dateOrder, today });
   const options = { defaultSpecies, isWeighingList: isWeighingList(mapping), today };
   if (options.isWeighingList && defaultSpecies === null) {
     // There is no farm to match the tags against, so the weighings are listed as read.
-    const weighings = parsed.rows.map(({ tag, weightKg, weighedOn }) => ({ tag, weightKg, weighedOn }));
+    const weighings = parsed.rows.map(({ tag, weightKg, weighedOn }) => ({
+      tag,
+      weightKg,
+      weighedOn,
+    }));
     return { animals: [], weighings, errors: parsed.errors };
   }
 
-  const { newAnimals, weighings, errors } = planImport(parsed, { animals: [], weighings: [] }, options);
+  const { newAnimals, weighings, errors } = planImport(
+    parsed,
+    { animals: [], weighings: [] },
+    options,
+  );
   const latestWeighings = findLatestWeighings(weighings);
   const animals = newAnimals.map((animal) => ({
     ...animal,
@@ -75,7 +89,8 @@ async function buildPreview(): Promise<object> {
 }
 
 function describeError(error: unknown): string {
-  if (!(error instanceof HerdFileError)) return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof HerdFileError))
+    return error instanceof Error ? error.message : String(error);
   const location = error.rowNumber === null ? '' : ` in row ${error.rowNumber}`;
   return `${error.reason}${location}: ${FILE_ERROR_MESSAGES[error.reason]}`;
 }

@@ -1,3 +1,4 @@
+export * from './animalLimits';
 export * from './animals';
 export * from './groups';
 export * from './outbox';

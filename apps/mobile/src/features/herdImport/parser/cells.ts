@@ -16,7 +16,8 @@ export function getCellText(cell: Cell | undefined): string {
   if (cell === undefined) return '';
   if (typeof cell === 'number') return String(cell);
   // Workbook dates have no time zone; the reader returns them as UTC.
-  if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '' : cell.toISOString().slice(0, 10);
+  if (cell instanceof Date)
+    return Number.isNaN(cell.getTime()) ? '' : cell.toISOString().slice(0, 10);
   const text = cell.replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
   return text.replace(PROTECTED_TEXT_PATTERN, '$1$2$3').trim();
 }

@@ -3,18 +3,31 @@ import { assignColumn, canFillField, matchColumns } from './columns';
 test.each([
   ['Uzbek', ['№', 'Birka raqami', 'Turi', 'Jinsi', "Tug'ilgan sanasi", 'Vazni, kg', 'Guruh nomi']],
   ['Uzbek Cyrillic', ['Т/р', 'Бирка рақами', 'Тури', 'Жинси', 'Туғилган санаси', 'Вазни', 'Гуруҳ']],
-  ['Russian', ['№ п/п', 'Инв. номер', 'Вид животного', 'Пол', 'Дата рождения', 'Живая масса', 'Номер группы']],
+  [
+    'Russian',
+    ['№ п/п', 'Инв. номер', 'Вид животного', 'Пол', 'Дата рождения', 'Живая масса', 'Номер группы'],
+  ],
   ['English', ['Row', 'EarTag', 'SPECIES', 'sex', 'date_of_birth', 'Weight (kg)', 'Group name']],
 ])('matches %s headers', (_language, headers) => {
-  expect(matchColumns(headers)).toEqual({ tag: 1, species: 2, sex: 3, birthDate: 4, weightKg: 5, groupName: 6 });
+  expect(matchColumns(headers)).toEqual({
+    tag: 1,
+    species: 2,
+    sex: 3,
+    birthDate: 4,
+    weightKg: 5,
+    groupName: 6,
+  });
 });
 
-test.each(['BirthWeight-Kg', 'Вес при рождении', 'Tugʻilgandagi vazni', 'Weight (lb)', 'Привес, кг'])(
-  'leaves the column "%s" unmatched',
-  (header) => {
-    expect(matchColumns(['Tag', header])).toEqual({ tag: 0 });
-  },
-);
+test.each([
+  'BirthWeight-Kg',
+  'Вес при рождении',
+  'Tugʻilgandagi vazni',
+  'Weight (lb)',
+  'Привес, кг',
+])('leaves the column "%s" unmatched', (header) => {
+  expect(matchColumns(['Tag', header])).toEqual({ tag: 0 });
+});
 
 test('does not offer a birth weight as the weight', () => {
   expect(canFillField('Вес при рождении', 'weightKg')).toBe(false);

@@ -39,12 +39,14 @@ const DATE_KEYWORDS = 'date, sana*, дата';
 const COLUMN_RULES: readonly ColumnRule[] = [
   {
     field: 'weighedOn',
-    keywords: 'weighed*, weigh date, weighing date, weight date, date of weigh*, tortilgan, olchangan, vazn sana*, дата взвеш*',
+    keywords:
+      'weighed*, weigh date, weighing date, weight date, date of weigh*, tortilgan, olchangan, vazn sana*, дата взвеш*',
     exclusions: 'kg, кг',
   },
   {
     field: 'weightKg',
-    keywords: 'current weight, текущий вес, hozirgi vazn*, live weight, weight*, vazn*, ogirli*, вес, масса, kg',
+    keywords:
+      'current weight, текущий вес, hozirgi vazn*, live weight, weight*, vazn*, ogirli*, вес, масса, kg',
     exclusions: `${BIRTH_KEYWORDS}, ${OTHER_EVENT_KEYWORDS}, ${DATE_KEYWORDS}, gain, target, milk, feed, sut, osish*, привес*, прирост*, удой, молок*, lb, lbs, pound*, g, gram*, грамм*`,
   },
   {
@@ -53,11 +55,18 @@ const COLUMN_RULES: readonly ColumnRule[] = [
     exclusions: 'weight*, birthweight*, vazn*, ogirli*, вес, масса, kg, place, type, joy*, место',
   },
   { field: 'age', keywords: 'age, yosh, yoshi, возраст', exclusions: 'group, guruh*, группа' },
-  { field: 'groupName', keywords: 'group*, guruh*, групп*, poda*, otar*, стадо, отара, гурт, herd, pen' },
+  {
+    field: 'groupName',
+    keywords: 'group*, guruh*, групп*, poda*, otar*, стадо, отара, гурт, herd, pen',
+  },
   { field: 'breed', keywords: 'breed, zot, zoti, порода' },
   { field: 'sex', keywords: 'sex, gender, jins*, пол' },
   { field: 'species', keywords: 'species, tur, turi, вид, animal type, type, тип' },
-  { field: 'name', keywords: 'nickname, laqab*, кличка, name, ism, ismi, nomi, имя', exclusions: 'farm, ferma*, tag' },
+  {
+    field: 'name',
+    keywords: 'nickname, laqab*, кличка, name, ism, ismi, nomi, имя',
+    exclusions: 'farm, ferma*, tag',
+  },
   {
     field: 'tag',
     keywords:
@@ -65,7 +74,10 @@ const COLUMN_RULES: readonly ColumnRule[] = [
     exclusions: 'tartib, row, порядк*, пп, phone, telefon*, color, colour, rang*, цвет',
   },
   { field: 'status', keywords: 'status, holat*, состояние' },
-  { field: 'notes', keywords: 'note*, comment*, remark*, izoh*, eslatma*, примеч*, коммент*, заметк*' },
+  {
+    field: 'notes',
+    keywords: 'note*, comment*, remark*, izoh*, eslatma*, примеч*, коммент*, заметк*',
+  },
 ];
 
 /** Last resort for the weighing date, in a file that has weights and no better date column. */
@@ -83,14 +95,18 @@ function compileKeywords(keywords: string): ((phrase: string) => boolean)[] {
 const COMPILED_RULES = COLUMN_RULES.map(({ field, keywords, exclusions }) => ({
   field,
   keywords: compileKeywords(keywords),
-  exclusions: compileKeywords(exclusions ? `${RELATIVE_KEYWORDS}, ${exclusions}` : RELATIVE_KEYWORDS),
+  exclusions: compileKeywords(
+    exclusions ? `${RELATIVE_KEYWORDS}, ${exclusions}` : RELATIVE_KEYWORDS,
+  ),
 }));
 
 /** Joins each run of up to three words, so "Date of birth" and "DATEOFBIRTH" share a phrase. */
 function listPhrases(header: string): string[] {
   if (header.length > MAX_HEADER_LENGTH) return [];
   const words = splitWords(header);
-  return words.flatMap((_, start) => [1, 2, 3].map((length) => words.slice(start, start + length).join('')));
+  return words.flatMap((_, start) =>
+    [1, 2, 3].map((length) => words.slice(start, start + length).join('')),
+  );
 }
 
 export function matchColumns(headers: readonly string[]): ColumnMapping {
@@ -98,8 +114,12 @@ export function matchColumns(headers: readonly string[]): ColumnMapping {
   let unclaimedColumns = headers.map((header, index) => ({ index, phrases: listPhrases(header) }));
 
   for (const { field, keywords, exclusions } of COMPILED_RULES) {
-    const candidates = unclaimedColumns.filter(({ phrases }) => !exclusions.some((test) => phrases.some(test)));
-    const [column] = keywords.flatMap((test) => candidates.filter(({ phrases }) => phrases.some(test)));
+    const candidates = unclaimedColumns.filter(
+      ({ phrases }) => !exclusions.some((test) => phrases.some(test)),
+    );
+    const [column] = keywords.flatMap((test) =>
+      candidates.filter(({ phrases }) => phrases.some(test)),
+    );
     if (!column) continue;
     mapping[field] = column.index;
     unclaimedColumns = unclaimedColumns.filter((other) => other !== column);
@@ -120,9 +140,17 @@ export function canFillField(header: string, field: ImportField): boolean {
 }
 
 /** Returns `mapping` with `field` read from `columnIndex` (or from nowhere); a column fills one field. */
-export function assignColumn(mapping: ColumnMapping, field: ImportField, columnIndex: number | null): ColumnMapping {
-  const otherEntries = Object.entries(mapping).filter(([name, index]) => name !== field && index !== columnIndex);
-  return Object.fromEntries(columnIndex === null ? otherEntries : [...otherEntries, [field, columnIndex]]);
+export function assignColumn(
+  mapping: ColumnMapping,
+  field: ImportField,
+  columnIndex: number | null,
+): ColumnMapping {
+  const otherEntries = Object.entries(mapping).filter(
+    ([name, index]) => name !== field && index !== columnIndex,
+  );
+  return Object.fromEntries(
+    columnIndex === null ? otherEntries : [...otherEntries, [field, columnIndex]],
+  );
 }
 
 /** A list of weighings has dated weights and nothing that describes a new animal. */

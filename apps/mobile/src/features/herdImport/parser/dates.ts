@@ -56,7 +56,11 @@ function buildApproximateDate(year: number, month: number | null, today: string)
 function parseSingleNumber(digits: string, today: string): DateResult {
   if (digits.length === 4) return buildApproximateDate(Number(digits), null, today);
   if (digits.length === 8) {
-    return buildDate(Number(digits.slice(0, 4)), Number(digits.slice(4, 6)), Number(digits.slice(6)));
+    return buildDate(
+      Number(digits.slice(0, 4)),
+      Number(digits.slice(4, 6)),
+      Number(digits.slice(6)),
+    );
   }
   if (digits.length !== 5) return 'invalid';
   const instant = new Date(SERIAL_EPOCH_MILLISECONDS + Number(digits) * MILLISECONDS_PER_DAY);
@@ -97,7 +101,9 @@ export function parseDateText(text: string, order: DateOrder | null, today: stri
     .replace(TIME_PATTERN, '')
     .replace(/^(\d{4,5})[.,]0+$|^(\d{5})[.,]\d+$/, '$1$2');
   const numbers = dateText.match(/\d+/g) ?? [];
-  const words = (dateText.match(/[^\d\s.,/-]+/g) ?? []).filter((word) => !YEAR_WORD_PATTERN.test(word));
+  const words = (dateText.match(/[^\d\s.,/-]+/g) ?? []).filter(
+    (word) => !YEAR_WORD_PATTERN.test(word),
+  );
   const [word] = words;
   if (word === undefined) return parseNumbers(numbers, order, today);
   const month = words.length === 1 ? findMonthNumber(word) : undefined;

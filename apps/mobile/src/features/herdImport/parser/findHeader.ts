@@ -15,7 +15,9 @@ interface HeaderCandidate<Source> {
  * Finds the row, in any of `sheets`, that names the most known fields; the widest, then the first, wins a tie.
  * Returns `undefined` when every sheet is empty.
  */
-export function findBestHeader<Source extends Sheet>(sheets: readonly Source[]): HeaderCandidate<Source> | undefined {
+export function findBestHeader<Source extends Sheet>(
+  sheets: readonly Source[],
+): HeaderCandidate<Source> | undefined {
   const candidates = sheets.flatMap((sheet) =>
     sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, rowIndex) => {
       const cells = row.slice(0, MAX_COLUMN_COUNT);
@@ -32,7 +34,8 @@ export function findBestHeader<Source extends Sheet>(sheets: readonly Source[]):
     .reduce<HeaderCandidate<Source> | undefined>((best, candidate) => {
       if (!best) return candidate;
       const advantage =
-        candidate.matchedFieldCount - best.matchedFieldCount || candidate.filledCellCount - best.filledCellCount;
+        candidate.matchedFieldCount - best.matchedFieldCount ||
+        candidate.filledCellCount - best.filledCellCount;
       return advantage > 0 ? candidate : best;
     }, undefined);
 }

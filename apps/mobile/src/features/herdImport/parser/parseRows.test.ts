@@ -1,7 +1,10 @@
 import { parseFile } from '../testing/parseFile';
 
 const parseCell = (header: string, value: string) => parseFile(`Tag;${header}\n1;${value}`);
-const parseBirthDates = async (values: string[], dateOrder: 'dayFirst' | 'monthFirst' | null = null) => {
+const parseBirthDates = async (
+  values: string[],
+  dateOrder: 'dayFirst' | 'monthFirst' | null = null,
+) => {
   const lines = values.map((value, index) => `${index};${value}`);
   const { rows, errors } = await parseFile(['Tag;Born', ...lines].join('\n'), dateOrder);
   return [...rows.map((row) => row.birthDate), ...errors.map((error) => error.reason)];
@@ -26,11 +29,17 @@ describe('dates', () => {
   });
 
   test('infers day first from another row', async () => {
-    expect(await parseBirthDates(['03/05/2022', '25/05/2022'])).toEqual(['2022-05-03', '2022-05-25']);
+    expect(await parseBirthDates(['03/05/2022', '25/05/2022'])).toEqual([
+      '2022-05-03',
+      '2022-05-25',
+    ]);
   });
 
   test('infers month first from another row', async () => {
-    expect(await parseBirthDates(['03/05/2022', '05/25/2022'])).toEqual(['2022-03-05', '2022-05-25']);
+    expect(await parseBirthDates(['03/05/2022', '05/25/2022'])).toEqual([
+      '2022-03-05',
+      '2022-05-25',
+    ]);
   });
 
   test('does not guess an order that no row settles', async () => {
@@ -38,7 +47,9 @@ describe('dates', () => {
   });
 
   test('does not guess when rows contradict each other', async () => {
-    expect(await parseBirthDates(['25/05/2022', '05/25/2022', '03/05/2022'])).toContain('ambiguous_date');
+    expect(await parseBirthDates(['25/05/2022', '05/25/2022', '03/05/2022'])).toContain(
+      'ambiguous_date',
+    );
   });
 
   test("applies the user's order to an ambiguous column", async () => {
@@ -53,7 +64,9 @@ describe('dates', () => {
     ['Yoshi', '1 yosh 6 oy', '2025-07-11'],
     ['Возраст, мес.', '8', '2026-05-11'],
   ])('reads %s "%s" as the approximate birth date %s', async (header, value, birthDate) => {
-    expect((await parseCell(header, value)).rows).toMatchObject([{ birthDate, isBirthDateApproximate: true }]);
+    expect((await parseCell(header, value)).rows).toMatchObject([
+      { birthDate, isBirthDateApproximate: true },
+    ]);
   });
 });
 
@@ -78,7 +91,9 @@ test.each([
 });
 
 test('reports a tag that a spreadsheet has rounded', async () => {
-  expect((await parseFile('Tag;Sex\n2,76E+14;F')).errors).toMatchObject([{ reason: 'rounded_tag' }]);
+  expect((await parseFile('Tag;Sex\n2,76E+14;F')).errors).toMatchObject([
+    { reason: 'rounded_tag' },
+  ]);
 });
 
 test.each([
@@ -101,9 +116,14 @@ test.each([
   ['Sex', '2', 'unknown_sex'],
   ['Name', 'a'.repeat(61), 'too_long'],
 ])('reports %s "%s" as %s', async (header, value, reason) => {
-  expect(await parseCell(header, value)).toMatchObject({ rows: [], errors: [{ rowNumber: 2, reason, value }] });
+  expect(await parseCell(header, value)).toMatchObject({
+    rows: [],
+    errors: [{ rowNumber: 2, reason, value }],
+  });
 });
 
 test('requires a date in a list of weighings', async () => {
-  expect((await parseFile('Tag;Date;Weight\n1;;50')).errors).toMatchObject([{ reason: 'missing_weighing_date' }]);
+  expect((await parseFile('Tag;Date;Weight\n1;;50')).errors).toMatchObject([
+    { reason: 'missing_weighing_date' },
+  ]);
 });

@@ -53,19 +53,32 @@ const MAX_TEXT_LENGTHS = {
   notes: ANIMAL_LIMITS.notesLength,
 };
 
-function getCell(row: TableRow, mapping: ColumnMapping, field: ImportField | null): Cell | undefined {
+function getCell(
+  row: TableRow,
+  mapping: ColumnMapping,
+  field: ImportField | null,
+): Cell | undefined {
   const columnIndex = field === null ? undefined : mapping[field];
   return columnIndex === undefined ? undefined : row.cells[columnIndex];
 }
 
-function inferColumnOrder(table: HerdTable, mapping: ColumnMapping, field: DateField): DateOrderInference {
+function inferColumnOrder(
+  table: HerdTable,
+  mapping: ColumnMapping,
+  field: DateField,
+): DateOrderInference {
   return inferDateOrder(table.rows.map((row) => getCellValueText(getCell(row, mapping, field))));
 }
 
 /** Returns a date such as 03/05/2022 when the file does not settle how to read it, else null. */
 export function findAmbiguousDate(table: HerdTable, mapping: ColumnMapping): string | null {
-  const inferences = [inferColumnOrder(table, mapping, 'birthDate'), inferColumnOrder(table, mapping, 'weighedOn')];
-  return inferences.find(({ order, example }) => order === null && example !== null)?.example ?? null;
+  const inferences = [
+    inferColumnOrder(table, mapping, 'birthDate'),
+    inferColumnOrder(table, mapping, 'weighedOn'),
+  ];
+  return (
+    inferences.find(({ order, example }) => order === null && example !== null)?.example ?? null
+  );
 }
 
 function parseDate(text: string, field: DateField, context: RowContext) {
@@ -107,7 +120,8 @@ function parseRow(row: TableRow, context: RowContext): ParsedRow {
     checkLength(readText(field).replace(/\s+/g, ' '), field) || undefined;
 
   // An unquoted decimal comma splits a cell and shifts every later column.
-  if (countFilledCells(row.cells.slice(headers.length)) > 0) throw new CellError('extra_cells', null);
+  if (countFilledCells(row.cells.slice(headers.length)) > 0)
+    throw new CellError('extra_cells', null);
 
   const tag = checkLength(parseTag(getCell(row, mapping, 'tag')).replace(/\s+/g, ' '), 'tag');
   const { species, sex } = parseKind(readText('species'), readText('sex'));
@@ -143,7 +157,8 @@ export async function parseRows(
   options: ParseOptions,
   onProgress?: (fraction: number) => Promise<void>,
 ): Promise<ParseResult> {
-  const getOrder = (field: DateField) => inferColumnOrder(table, options.mapping, field).order ?? options.dateOrder;
+  const getOrder = (field: DateField) =>
+    inferColumnOrder(table, options.mapping, field).order ?? options.dateOrder;
   const context: RowContext = {
     ...options,
     headers: table.headers,
@@ -158,7 +173,12 @@ export async function parseRows(
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       const value = getCellText(getCell(row, options.mapping, error.field));
-      result.errors.push({ rowNumber: row.rowNumber, reason: error.reason, field: error.field, value });
+      result.errors.push({
+        rowNumber: row.rowNumber,
+        reason: error.reason,
+        field: error.field,
+        value,
+      });
     }
   }
   return result;

@@ -14,7 +14,10 @@ const COW: HerdAnimal = {
   status: 'active',
   notes: null,
 };
-const HERD: Herd = { animals: [COW], weighings: [{ tag: 'UZ-42', weightKg: 400, weighedOn: '2026-06-01' }] };
+const HERD: Herd = {
+  animals: [COW],
+  weighings: [{ tag: 'UZ-42', weightKg: 400, weighedOn: '2026-06-01' }],
+};
 
 async function planFile(content: string, options: Partial<PlanOptions> = {}) {
   const defaults = { defaultSpecies: null, isWeighingList: false, today: TODAY };
@@ -24,7 +27,10 @@ async function planFile(content: string, options: Partial<PlanOptions> = {}) {
 test('gives the default species only to rows without one', async () => {
   const plan = await planFile('Tag;Species\n1;\n2;goat', { defaultSpecies: 'sheep' });
 
-  expect(plan.newAnimals).toMatchObject([{ species: 'sheep', sex: 'unknown' }, { species: 'goat' }]);
+  expect(plan.newAnimals).toMatchObject([
+    { species: 'sheep', sex: 'unknown' },
+    { species: 'goat' },
+  ]);
 });
 
 test('reports a new animal without a species', async () => {
@@ -34,7 +40,10 @@ test('reports a new animal without a species', async () => {
 test('keeps the first of two rows with the same tag in another case', async () => {
   const plan = await planFile('Tag;Species\na1;goat\n A1 ;goat');
 
-  expect(plan).toMatchObject({ newAnimals: [{ tag: 'a1' }], errors: [{ rowNumber: 3, reason: 'repeated_tag' }] });
+  expect(plan).toMatchObject({
+    newAnimals: [{ tag: 'a1' }],
+    errors: [{ rowNumber: 3, reason: 'repeated_tag' }],
+  });
 });
 
 test('updates only the filled cells of an existing animal', async () => {
@@ -58,7 +67,9 @@ test('refuses to turn an existing cow into a sheep', async () => {
 });
 
 test('dates an undated weight today', async () => {
-  expect((await planFile('Tag;Weight\nUZ-42;410')).weighings).toEqual([{ tag: 'UZ-42', weightKg: 410, weighedOn: TODAY }]);
+  expect((await planFile('Tag;Weight\nUZ-42;410')).weighings).toEqual([
+    { tag: 'UZ-42', weightKg: 410, weighedOn: TODAY },
+  ]);
 });
 
 test('does not record an undated weight that is already in the history', async () => {
@@ -66,7 +77,8 @@ test('does not record an undated weight that is already in the history', async (
 });
 
 describe('a list of weighings', () => {
-  const planWeighings = (lines: string) => planFile(`Tag;Date;Weight\n${lines}`, { isWeighingList: true });
+  const planWeighings = (lines: string) =>
+    planFile(`Tag;Date;Weight\n${lines}`, { isWeighingList: true });
 
   test('gives one animal a weighing for each date', async () => {
     const plan = await planWeighings('UZ-42;2026-07-01;405\nUZ-42;2026-08-01;412');
@@ -75,7 +87,10 @@ describe('a list of weighings', () => {
   });
 
   test('skips a weighing that is already recorded', async () => {
-    expect(await planWeighings('UZ-42;2026-06-01;400')).toMatchObject({ weighings: [], unchangedRowCount: 1 });
+    expect(await planWeighings('UZ-42;2026-06-01;400')).toMatchObject({
+      weighings: [],
+      unchangedRowCount: 1,
+    });
   });
 
   test.each([

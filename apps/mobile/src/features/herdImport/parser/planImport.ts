@@ -30,7 +30,10 @@ export interface Herd {
   weighings: readonly Weighing[];
 }
 
-export type AnimalValues = Omit<ParsedRow, 'rowNumber' | 'tag' | 'species' | 'weightKg' | 'weighedOn'>;
+export type AnimalValues = Omit<
+  ParsedRow,
+  'rowNumber' | 'tag' | 'species' | 'weightKg' | 'weighedOn'
+>;
 export type NewAnimal = AnimalValues & Pick<Animal, 'species' | 'sex'> & { tag: string };
 
 export interface ImportPlan {
@@ -57,7 +60,10 @@ function findChanges(row: ParsedRow, animal: HerdAnimal): AnimalValues {
   }
   if (row.sex && row.sex !== 'unknown' && row.sex !== animal.sex) changes.sex = row.sex;
   if (row.status && animal.status === 'active') changes.status = row.status;
-  if (row.groupName && normalizeSearchText(row.groupName) !== normalizeSearchText(animal.groupName ?? '')) {
+  if (
+    row.groupName &&
+    normalizeSearchText(row.groupName) !== normalizeSearchText(animal.groupName ?? '')
+  ) {
     changes.groupName = row.groupName;
   }
   const isBirthDateNew = row.isBirthDateApproximate
@@ -91,7 +97,12 @@ function listWeighingKeys(herd: Herd): Set<string> {
 
 function isWeighedBeforeBirth(row: ParsedRow, animal: HerdAnimal | undefined): boolean {
   const birth = row.birthDate ? row : animal;
-  return Boolean(row.weighedOn && birth?.birthDate && !birth.isBirthDateApproximate && row.weighedOn < birth.birthDate);
+  return Boolean(
+    row.weighedOn &&
+    birth?.birthDate &&
+    !birth.isBirthDateApproximate &&
+    row.weighedOn < birth.birthDate,
+  );
 }
 
 function createError(row: ParsedRow, reason: RowErrorReason, field: ImportField = 'tag'): RowError {
@@ -106,12 +117,15 @@ function findRowError(
   options: PlanOptions,
 ): RowError | null {
   if (earlierRows.length > 0) {
-    if (row.weighedOn === undefined || row.weightKg === undefined) return createError(row, 'repeated_tag');
-    if (earlierRows.some((earlier) => earlier.weighedOn === row.weighedOn)) return createError(row, 'repeated_weighing');
+    if (row.weighedOn === undefined || row.weightKg === undefined)
+      return createError(row, 'repeated_tag');
+    if (earlierRows.some((earlier) => earlier.weighedOn === row.weighedOn))
+      return createError(row, 'repeated_weighing');
   }
   const knownSpecies = animal?.species ?? earlierRows[0]?.species;
   // The same number on a cow and a sheep is two animals, not a correction.
-  if (knownSpecies && row.species && knownSpecies !== row.species) return createError(row, 'species_conflict');
+  if (knownSpecies && row.species && knownSpecies !== row.species)
+    return createError(row, 'species_conflict');
   if (!(knownSpecies ?? row.species ?? options.defaultSpecies)) {
     return createError(row, options.isWeighingList ? 'unknown_tag' : 'missing_species');
   }
@@ -120,7 +134,13 @@ function findRowError(
 
 /** Decides what each row does to `herd`. Planning the same rows against the result gives an empty plan. */
 export function planImport(parsed: ParseResult, herd: Herd, options: PlanOptions): ImportPlan {
-  const plan: ImportPlan = { newAnimals: [], updates: [], weighings: [], unchangedRowCount: 0, errors: [...parsed.errors] };
+  const plan: ImportPlan = {
+    newAnimals: [],
+    updates: [],
+    weighings: [],
+    unchangedRowCount: 0,
+    errors: [...parsed.errors],
+  };
   const animalsByTagKey = new Map(herd.animals.map((animal) => [getTagKey(animal.tag), animal]));
   const knownWeighingKeys = listWeighingKeys(herd);
   const rowsByTagKey = new Map<string, ParsedRow[]>();
@@ -128,7 +148,12 @@ export function planImport(parsed: ParseResult, herd: Herd, options: PlanOptions
   function planProfile(row: ParsedRow, animal: HerdAnimal | undefined): boolean {
     const species = row.species ?? options.defaultSpecies;
     if (!animal && species) {
-      plan.newAnimals.push({ tag: row.tag, species, sex: row.sex ?? 'unknown', ...getAnimalValues(row) });
+      plan.newAnimals.push({
+        tag: row.tag,
+        species,
+        sex: row.sex ?? 'unknown',
+        ...getAnimalValues(row),
+      });
       return true;
     }
     const changes = animal ? findChanges(row, animal) : {};
@@ -138,7 +163,8 @@ export function planImport(parsed: ParseResult, herd: Herd, options: PlanOptions
   }
 
   function planWeighing({ tag, weightKg, weighedOn }: ParsedRow): boolean {
-    if (weightKg === undefined || knownWeighingKeys.has(getWeighingKey(tag, weightKg, weighedOn))) return false;
+    if (weightKg === undefined || knownWeighingKeys.has(getWeighingKey(tag, weightKg, weighedOn)))
+      return false;
     plan.weighings.push({ tag, weightKg, weighedOn: weighedOn ?? options.today });
     return true;
   }
@@ -168,7 +194,8 @@ export function findLatestWeighings(weighings: readonly Weighing[]): Map<string,
   const latestByTagKey = new Map<string, Weighing>();
   for (const weighing of weighings) {
     const tagKey = getTagKey(weighing.tag);
-    if (weighing.weighedOn >= (latestByTagKey.get(tagKey)?.weighedOn ?? '')) latestByTagKey.set(tagKey, weighing);
+    if (weighing.weighedOn >= (latestByTagKey.get(tagKey)?.weighedOn ?? ''))
+      latestByTagKey.set(tagKey, weighing);
   }
   return latestByTagKey;
 }

@@ -18,14 +18,18 @@ function decodeUtf8(bytes: Uint8Array): string {
 function findDelimiter(text: string): string | undefined {
   const previews = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rows: Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT }).data,
+    rows: Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT })
+      .data,
   }));
   return findBestHeader(previews)?.sheet.delimiter;
 }
 
 export function readCsv(bytes: Uint8Array): Sheet {
   const text = decodeUtf8(bytes).replace(/\r+\n?/g, '\n');
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text), newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    newline: '\n',
+  });
   // After a misplaced quote Papa reads on to the next quote, which merges rows.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw new HerdFileError('unclosed_quote', (quoteError.row ?? 0) + 1);

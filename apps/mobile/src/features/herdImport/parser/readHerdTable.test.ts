@@ -26,7 +26,9 @@ describe('CSV layout', () => {
   test('numbers rows as a spreadsheet does', async () => {
     const { errors } = await parseFile('Title\n\nTag;Weight\n1;50\n\n2;heavy');
 
-    expect(errors).toEqual([{ rowNumber: 6, reason: 'invalid_weight', field: 'weightKg', value: 'heavy' }]);
+    expect(errors).toEqual([
+      { rowNumber: 6, reason: 'invalid_weight', field: 'weightKg', value: 'heavy' },
+    ]);
   });
 
   test('reports a first animal without a tag instead of taking it for a header', async () => {
@@ -85,7 +87,9 @@ describe('XLSX', () => {
       ['7', 'F'],
     ];
 
-    expect(await readHerdTable(buildWorkbook(sheet, sheet))).toMatchObject({ skippedSheetCount: 1 });
+    expect(await readHerdTable(buildWorkbook(sheet, sheet))).toMatchObject({
+      skippedSheetCount: 1,
+    });
   });
 
   test('reads a sheet that is too large to inflate without a Worker', async () => {

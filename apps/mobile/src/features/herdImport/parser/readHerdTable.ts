@@ -23,12 +23,14 @@ export interface HerdTable {
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** Starts both .xls files and password-protected workbooks. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?|jami|hammasi|жами|ҳаммаси|итого?|всего)(?:$|[\s:])/i;
+const TOTAL_ROW_PATTERN =
+  /^(?:(?:grand |sub)?totals?|jami|hammasi|жами|ҳаммаси|итого?|всего)(?:$|[\s:])/i;
 const UNIT_PATTERN = /^[([]?(?:kg|кг)[)\]]?$/i;
 const MIN_HEADER_FIELD_COUNT = 2;
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
-  const hasSignature = (signature: number[]): boolean => signature.every((byte, index) => bytes[index] === byte);
+  const hasSignature = (signature: number[]): boolean =>
+    signature.every((byte, index) => bytes[index] === byte);
   if (bytes.length > MAX_FILE_BYTE_COUNT) throw new HerdFileError('file_too_large');
   if (hasSignature(COMPOUND_FILE_SIGNATURE)) throw new HerdFileError('legacy_workbook');
   return hasSignature(ZIP_SIGNATURE) ? readWorkbook(bytes) : [readCsv(bytes)];
@@ -45,7 +47,8 @@ function hasDigit(texts: readonly string[]): boolean {
 /** A second header row holds units, or the parts of a merged header such as "Weight": "at birth", "now". */
 function isSubheader(headers: readonly string[], texts: readonly string[]): boolean {
   const tagIndex = matchColumns(headers).tag;
-  const describesAnimal = hasDigit(texts) || texts.some((text) => findAnimalKind(text) ?? findSex(text));
+  const describesAnimal =
+    hasDigit(texts) || texts.some((text) => findAnimalKind(text) ?? findSex(text));
   if (tagIndex === undefined || describesAnimal) return false;
   return texts[tagIndex] ? texts.some((text) => UNIT_PATTERN.test(text)) : texts.some(Boolean);
 }
@@ -94,7 +97,9 @@ export async function readHerdTable(bytes: Uint8Array): Promise<HerdTable> {
   if (rows.length === 0) throw new HerdFileError('no_rows');
 
   const skippedSheets = sheets.filter(
-    (other) => other !== sheet && (findBestHeader([other])?.matchedFieldCount ?? 0) >= MIN_HEADER_FIELD_COUNT,
+    (other) =>
+      other !== sheet &&
+      (findBestHeader([other])?.matchedFieldCount ?? 0) >= MIN_HEADER_FIELD_COUNT,
   );
   return { headers, rows, skippedSheetCount: skippedSheets.length };
 }

@@ -19,7 +19,9 @@ const MONTH_UNIT_PATTERN = /\boy|ой|мес|month/i;
 
 /** Undoes what a spreadsheet does to a tag that it takes for a number, unless digits were lost. */
 export function parseTag(cell: Cell | undefined): string {
-  const text = getCellValueText(cell).replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'));
+  const text = getCellValueText(cell).replace(FULL_WIDTH_PATTERN, (character) =>
+    character.normalize('NFKC'),
+  );
   if (!LETTER_OR_DIGIT_PATTERN.test(text)) throw new CellError('missing_tag', 'tag');
   if (cell instanceof Date || (typeof cell === 'number' && cell >= 10 ** MAX_EXACT_DIGIT_COUNT)) {
     throw new CellError('rounded_tag', 'tag');
@@ -31,12 +33,15 @@ export function parseTag(cell: Cell | undefined): string {
     if (otherDigits.length !== Number(exponent)) throw new CellError('rounded_tag', 'tag');
     return firstDigit + otherDigits;
   }
-  return GROUPED_DIGITS_PATTERN.test(text) ? text.replace(/\D/g, '') : text.replace(/^(\d+)[.,]0$/, '$1');
+  return GROUPED_DIGITS_PATTERN.test(text)
+    ? text.replace(/\D/g, '')
+    : text.replace(/^(\d+)[.,]0$/, '$1');
 }
 
 function parseWeightText(text: string): number | null {
   const numberText = text.normalize('NFKC').replace(KILOGRAM_PATTERN, '');
-  if (AMBIGUOUS_WEIGHT_PATTERN.test(numberText)) throw new CellError('ambiguous_weight', 'weightKg');
+  if (AMBIGUOUS_WEIGHT_PATTERN.test(numberText))
+    throw new CellError('ambiguous_weight', 'weightKg');
   if (/^[\d.]+e[+-]?\d+$/i.test(numberText)) return Number(numberText);
   return parseDecimal(numberText.replace(GROUPED_WEIGHT_PATTERN, '$1$2$3.$4'));
 }
@@ -45,7 +50,8 @@ export function parseWeightKg(cell: Cell | undefined): number | undefined {
   const text = getCellValueText(cell);
   if (text === '') return undefined;
   const weightKg = typeof cell === 'number' ? cell : parseWeightText(text);
-  if (weightKg === null || Number.isNaN(weightKg)) throw new CellError('invalid_weight', 'weightKg');
+  if (weightKg === null || Number.isNaN(weightKg))
+    throw new CellError('invalid_weight', 'weightKg');
   if (weightKg < ANIMAL_LIMITS.minWeightKg || weightKg > ANIMAL_LIMITS.maxWeightKg) {
     throw new CellError('weight_out_of_range', 'weightKg');
   }

@@ -17,14 +17,20 @@ export const findAnimalKind = createPhraseLookup<AnimalKind>([
     { species: 'cattle', sex: 'female' },
     'sigir, sigirlar, gʻunajin, корова, коровы, тёлка, тёлочка, нетель, cow, cows, heifer',
   ],
-  [{ species: 'cattle', sex: 'male' }, 'buqa, buqacha, hoʻkiz, novvos, бык, быки, бычок, вол, bull, steer, ox'],
+  [
+    { species: 'cattle', sex: 'male' },
+    'buqa, buqacha, hoʻkiz, novvos, бык, быки, бычок, вол, bull, steer, ox',
+  ],
   [{ species: 'sheep' }, 'qoʻy, qoʻylar, qoʻzi, toʻqli, овца, овцы, ягнёнок, sheep, ovine, lamb'],
   [{ species: 'sheep', sex: 'female' }, 'sovliq, овцематка, ярка, ewe'],
   [{ species: 'sheep', sex: 'male' }, 'qoʻchqor, баран, баранчик, валух, ram, wether'],
   [{ species: 'goat' }, 'echki, echkilar, uloq, коза, козы, козлёнок, goat, goats, caprine, kid'],
   [{ species: 'goat', sex: 'female' }, 'козоматка, doe'],
   [{ species: 'goat', sex: 'male' }, 'taka, serka, козёл, buck'],
-  [{ species: 'horse' }, 'ot, otlar, yilqi, toy, qulun, лошадь, лошади, конь, жеребёнок, horse, horses, equine, foal'],
+  [
+    { species: 'horse' },
+    'ot, otlar, yilqi, toy, qulun, лошадь, лошади, конь, жеребёнок, horse, horses, equine, foal',
+  ],
   [{ species: 'horse', sex: 'female' }, 'biya, baytal, кобыла, mare, filly'],
   [{ species: 'horse', sex: 'male' }, 'aygʻir, жеребец, мерин, stallion, gelding, colt'],
   [
@@ -47,5 +53,8 @@ export const findSex = createPhraseLookup<Animal['sex']>([
 
 export const findStatus = createPhraseLookup<'sold' | 'dead'>([
   ['sold', 'sotilgan, sotildi, продан, продана, продано, sold'],
-  ['dead', 'oʻlgan, oʻldi, nobud, nobud boʻlgan, пал, пала, пало, падёж, погиб, погибла, dead, died'],
+  [
+    'dead',
+    'oʻlgan, oʻldi, nobud, nobud boʻlgan, пал, пала, пало, падёж, погиб, погибла, dead, died',
+  ],
 ]);

@@ -23,7 +23,9 @@ export function createPhraseLookup<Value>(
   entries: readonly (readonly [Value, string])[],
 ): (text: string) => Value | undefined {
   const valuesByKey = new Map(
-    entries.flatMap(([value, phrases]) => phrases.split(',').map((phrase) => [getPhraseKey(phrase), value])),
+    entries.flatMap(([value, phrases]) =>
+      phrases.split(',').map((phrase) => [getPhraseKey(phrase), value]),
+    ),
   );
   const cache = new Map<string, Value | undefined>();
   return (text) => {

@@ -17,7 +17,10 @@ export function findZeroPaddedStyles(stylesXml: string): Map<string, number> {
     }
   }
 
-  const cellStylesXml = stylesXml.slice(stylesXml.indexOf('<cellXfs'), stylesXml.indexOf('</cellXfs>'));
+  const cellStylesXml = stylesXml.slice(
+    stylesXml.indexOf('<cellXfs'),
+    stylesXml.indexOf('</cellXfs>'),
+  );
   const digitCountsByStyle = new Map<string, number>();
   [...cellStylesXml.matchAll(/<xf\b[^<>]*>/g)].forEach(([element], styleIndex) => {
     const digitCount = digitCountsByFormatId.get(getAttribute(element, 'numFmtId'));
@@ -26,7 +29,10 @@ export function findZeroPaddedStyles(stylesXml: string): Map<string, number> {
   return digitCountsByStyle;
 }
 
-export function convertZeroPaddedCells(sheetXml: string, digitCountsByStyle: Map<string, number>): string {
+export function convertZeroPaddedCells(
+  sheetXml: string,
+  digitCountsByStyle: Map<string, number>,
+): string {
   return sheetXml.replace(
     /<c(\s[^<>]*)><v>(\d{1,15})<\/v><\/c>/g,
     (element, attributes: string, digits: string) => {

@@ -1,0 +1,44 @@
+import { and, count, eq, sql } from 'drizzle-orm';
+
+import { animals, type Db, groups } from '../../database';
+import type { Writer } from '../../sync';
+import { normalizeSearchText } from '../../text';
+import { animalColumns } from './animalColumns';
+import { FarmError } from './FarmError';
+import type { AnimalGroup } from './types';
+
+export async function listGroups(db: Db): Promise<AnimalGroup[]> {
+  const rows = await db
+    .select({
+      id: groups.id,
+      name: groups.name,
+      animalCount: count(animals.id),
+      headCount: sql<number>`total(${animalColumns.headCount}) filter (where ${animals.id} is not null)`,
+    })
+    .from(groups)
+    .leftJoin(
+      animals,
+      and(
+        eq(animals.groupId, groups.id),
+        eq(animals.isDeleted, false),
+        eq(animals.status, 'active'),
+      ),
+    )
+    .where(eq(groups.isDeleted, false))
+    .groupBy(groups.id);
+  return rows.sort((first, second) =>
+    normalizeSearchText(first.name) < normalizeSearchText(second.name) ? -1 : 1,
+  );
+}
+
+/** Creates a group, or renames `groupId`, and returns its id. Throws `duplicate_group_name`. */
+export async function saveGroup(writer: Writer, name: string, groupId?: string): Promise<string> {
+  const nameKey = normalizeSearchText(name);
+  const otherGroups = (await listGroups(writer.db)).filter(({ id }) => id !== groupId);
+  if (otherGroups.some((group) => normalizeSearchText(group.name) === nameKey)) {
+    throw new FarmError('duplicate_group_name', name);
+  }
+  if (groupId === undefined) return writer.create('group', { name });
+  await writer.update('group', groupId, { name });
+  return groupId;
+}

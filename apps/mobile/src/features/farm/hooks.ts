@@ -1,0 +1,59 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { outbox } from '../../database';
+import { useLocalQuery } from '../../sync';
+import { ANIMAL_TABLES } from './animalColumns';
+import { countHeads, countHeadsBySpecies, getAnimal, listAnimals } from './animalQueries';
+import { listGroups } from './groupQueries';
+import type { AnimalFilter } from './types';
+
+/** The data is null when `animalId` is null, unknown or deleted. */
+export function useAnimal(animalId: string | null | undefined) {
+  return useLocalQuery({
+    queryKey: ['animal', animalId],
+    tables: [...ANIMAL_TABLES, outbox],
+    queryFn: async (db) => (animalId ? getAnimal(db, animalId) : null),
+  });
+}
+
+/** Keeps the previous rows while a changed `filter` loads, so a list does not flash during a search. */
+export function useAnimals(filter: AnimalFilter = {}) {
+  return useLocalQuery({
+    queryKey: ['animals', filter],
+    tables: [...ANIMAL_TABLES, outbox],
+    queryFn: (db) => listAnimals(db, filter),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useHeadCount(filter: AnimalFilter = {}) {
+  return useLocalQuery({
+    queryKey: ['headCount', filter],
+    tables: ANIMAL_TABLES,
+    queryFn: (db) => countHeads(db, filter),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSpeciesCounts(filter: AnimalFilter = {}) {
+  return useLocalQuery({
+    queryKey: ['speciesCounts', filter],
+    tables: ANIMAL_TABLES,
+    queryFn: (db) => countHeadsBySpecies(db, filter),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useGroups() {
+  return useLocalQuery({ queryKey: ['groups'], tables: ANIMAL_TABLES, queryFn: listGroups });
+}
+
+/** The data is null when `groupId` is null, unknown or deleted. */
+export function useGroup(groupId: string | null | undefined) {
+  return useLocalQuery({
+    queryKey: ['group', groupId],
+    tables: ANIMAL_TABLES,
+    queryFn: async (db) =>
+      groupId ? ((await listGroups(db)).find(({ id }) => id === groupId) ?? null) : null,
+  });
+}
