@@ -1,4 +1,11 @@
-import { animals, groups } from '../database';
+import {
+  animals,
+  feedingPlans,
+  getWithdrawalKey,
+  groups,
+  healthRecords,
+  vaccinations,
+} from '../database';
 import { normalizeSearchText } from '../text';
 import { defineEntity } from './entity';
 import { getTagKey } from './tagKey';
@@ -20,5 +27,40 @@ export const registry = {
       tagKey: ({ tag }) => (tag === null ? null : getTagKey(tag)),
       searchText: ({ tag, name }) => normalizeSearchText(`${tag ?? ''} ${name ?? ''}`),
     },
+  }),
+  healthRecord: defineEntity({
+    table: healthRecords,
+    fieldGroups: [
+      [
+        'medicationId',
+        'medicationName',
+        'doseMl',
+        'courseDayCount',
+        'meatWithdrawal',
+        'milkWithdrawal',
+        'eggWithdrawal',
+      ],
+    ],
+    parentFields: ['animalId'],
+    serverFields: ['confirmedByVetId'],
+    derivedColumns: {
+      meatWithdrawalKey: (record) => getWithdrawalKey(record, record.meatWithdrawal),
+      milkWithdrawalKey: (record) => getWithdrawalKey(record, record.milkWithdrawal),
+      eggWithdrawalKey: (record) => getWithdrawalKey(record, record.eggWithdrawal),
+    },
+  }),
+  vaccination: defineEntity({
+    table: vaccinations,
+    fieldGroups: [
+      ['vaccine', 'templateId'],
+      ['boosterAfterDays', 'repeatIntervalMonths'],
+    ],
+    parentFields: ['animalId'],
+    serverFields: ['confirmedByVetId'],
+  }),
+  feedingPlan: defineEntity({
+    table: feedingPlans,
+    fieldGroups: [['targetType', 'targetId']],
+    parentFields: ['targetId'],
   }),
 };

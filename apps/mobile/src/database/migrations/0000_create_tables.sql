@@ -33,6 +33,17 @@ CREATE TABLE `animals` (
 CREATE INDEX `animals_tag_key` ON `animals` (`tag_key`);--> statement-breakpoint
 CREATE INDEX `animals_group_id` ON `animals` (`group_id`);--> statement-breakpoint
 CREATE INDEX `animals_mother_id` ON `animals` (`mother_id`);--> statement-breakpoint
+CREATE TABLE `feeding_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`name` text NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text NOT NULL,
+	`items` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `feeding_plans_target_id` ON `feeding_plans` (`target_id`);--> statement-breakpoint
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_deleted` integer DEFAULT false NOT NULL,
@@ -40,6 +51,33 @@ CREATE TABLE `groups` (
 	`name` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `health_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`animal_id` text NOT NULL,
+	`type` text NOT NULL,
+	`date` text NOT NULL,
+	`diagnosis` text,
+	`medication_id` text,
+	`medication_name` text,
+	`dose_ml` real,
+	`course_day_count` integer DEFAULT 1 NOT NULL,
+	`meat_withdrawal` text,
+	`milk_withdrawal` text,
+	`egg_withdrawal` text,
+	`vet_name` text,
+	`notes` text,
+	`confirmed_by_vet_id` text,
+	`meat_withdrawal_key` text,
+	`milk_withdrawal_key` text,
+	`egg_withdrawal_key` text
+);
+--> statement-breakpoint
+CREATE INDEX `health_records_animal_date` ON `health_records` (`animal_id`,`date`);--> statement-breakpoint
+CREATE INDEX `health_records_meat_withdrawal` ON `health_records` (`meat_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "meat_withdrawal_key" is not null;--> statement-breakpoint
+CREATE INDEX `health_records_milk_withdrawal` ON `health_records` (`milk_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "milk_withdrawal_key" is not null;--> statement-breakpoint
+CREATE INDEX `health_records_egg_withdrawal` ON `health_records` (`egg_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "egg_withdrawal_key" is not null;--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`entity_type` text NOT NULL,
@@ -72,3 +110,22 @@ CREATE TABLE `sync_state` (
 	`clock_offset_ms` integer NOT NULL,
 	`last_synced_at` integer
 );
+--> statement-breakpoint
+CREATE TABLE `vaccinations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`animal_id` text NOT NULL,
+	`vaccine` text NOT NULL,
+	`template_id` text,
+	`due_date` text NOT NULL,
+	`done_date` text,
+	`booster_after_days` integer,
+	`repeat_interval_months` integer,
+	`vet_name` text,
+	`notes` text,
+	`confirmed_by_vet_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `vaccinations_animal_id` ON `vaccinations` (`animal_id`);--> statement-breakpoint
+CREATE INDEX `vaccinations_open` ON `vaccinations` (`done_date`,`is_deleted`,`due_date`);
