@@ -1,14 +1,20 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { outbox } from '../../database';
 import { useLocalQuery } from '../../sync';
 import { ANIMAL_TABLES } from './animalColumns';
-import { countHeads, countHeadsBySpecies, getAnimal, listAnimals } from './animalQueries';
+import {
+  countHeads,
+  countHeadsBySpecies,
+  getAnimal,
+  listAnimals,
+  type SpeciesCount,
+} from './animalQueries';
 import { listGroups } from './groupQueries';
-import type { AnimalFilter } from './types';
+import type { Animal, AnimalFilter, AnimalGroup } from './types';
 
 /** The data is null when `animalId` is null, unknown or deleted. */
-export function useAnimal(animalId: string | null | undefined) {
+export function useAnimal(animalId: string | null | undefined): UseQueryResult<Animal | null> {
   return useLocalQuery({
     queryKey: ['animal', animalId],
     tables: [...ANIMAL_TABLES, outbox],
@@ -17,7 +23,7 @@ export function useAnimal(animalId: string | null | undefined) {
 }
 
 /** Keeps the previous rows while a changed `filter` loads, so a list does not flash during a search. */
-export function useAnimals(filter: AnimalFilter = {}) {
+export function useAnimals(filter: AnimalFilter = {}): UseQueryResult<Animal[]> {
   return useLocalQuery({
     queryKey: ['animals', filter],
     tables: [...ANIMAL_TABLES, outbox],
@@ -26,7 +32,7 @@ export function useAnimals(filter: AnimalFilter = {}) {
   });
 }
 
-export function useHeadCount(filter: AnimalFilter = {}) {
+export function useHeadCount(filter: AnimalFilter = {}): UseQueryResult<number> {
   return useLocalQuery({
     queryKey: ['headCount', filter],
     tables: ANIMAL_TABLES,
@@ -35,7 +41,7 @@ export function useHeadCount(filter: AnimalFilter = {}) {
   });
 }
 
-export function useSpeciesCounts(filter: AnimalFilter = {}) {
+export function useSpeciesCounts(filter: AnimalFilter = {}): UseQueryResult<SpeciesCount[]> {
   return useLocalQuery({
     queryKey: ['speciesCounts', filter],
     tables: ANIMAL_TABLES,
@@ -44,12 +50,12 @@ export function useSpeciesCounts(filter: AnimalFilter = {}) {
   });
 }
 
-export function useGroups() {
+export function useGroups(): UseQueryResult<AnimalGroup[]> {
   return useLocalQuery({ queryKey: ['groups'], tables: ANIMAL_TABLES, queryFn: listGroups });
 }
 
 /** The data is null when `groupId` is null, unknown or deleted. */
-export function useGroup(groupId: string | null | undefined) {
+export function useGroup(groupId: string | null | undefined): UseQueryResult<AnimalGroup | null> {
   return useLocalQuery({
     queryKey: ['group', groupId],
     tables: ANIMAL_TABLES,

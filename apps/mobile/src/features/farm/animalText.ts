@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n';
+import type { Animal } from './types';
+
+const SEPARATOR = ' · ';
+const APPROXIMATION_SIGN = '≈';
+
+export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(SEPARATOR);
+}
+
+/** `0042 · Targʻil`, or whichever of the two the animal has. */
+export function getAnimalTitle({
+  tag,
+  name,
+}: {
+  tag?: string | null;
+  name?: string | null;
+}): string {
+  return joinDetails([tag, name]);
+}
+
+export interface AnimalText {
+  /** `Sigir`, or `Parranda · 120 bosh` for a flock. */
+  getKind: (animal: Animal) => string;
+  /** The age today, or on the day that the animal left the farm. */
+  getAge: (animal: Animal) => string | null;
+  getWeight: (animal: Animal) => string | null;
+  getStatus: (animal: Animal) => string;
+}
+
+export function useAnimalText(): AnimalText {
+  const { t } = useTranslation(['common', 'farm']);
+  const format = useFormat();
+  const markApproximate = (text: string, isApproximate: boolean) =>
+    isApproximate ? APPROXIMATION_SIGN + text : text;
+
+  return {
+    getKind: ({ species, sex, isFlock, headCount }) =>
+      isFlock
+        ? joinDetails([t(`speciesPlural.${species}`), t('counts.head', { count: headCount })])
+        : t(`animalKind.${species}.${sex}`),
+    getAge: ({ birthDate, isBirthDateApproximate, disposedOn }) =>
+      birthDate &&
+      markApproximate(format.age(birthDate, disposedOn ?? undefined), isBirthDateApproximate),
+    getWeight: ({ weightKg, isWeightEstimated }) =>
+      weightKg === null
+        ? null
+        : markApproximate(format.quantity(weightKg, 'kg'), isWeightEstimated),
+    getStatus: ({ status, disposalReason }) =>
+      disposalReason ? t(`farm:disposalReason.${disposalReason}`) : t(`farm:status.${status}`),
+  };
+}
+
+/** Returns a function that gives an animal's quiet line: `Sigir · 4 yosh · 420 kg`. */
+export function useAnimalSummary(): (animal: Animal) => string {
+  const { getKind, getAge, getWeight } = useAnimalText();
+  return (animal) => joinDetails([getKind(animal), getAge(animal), getWeight(animal)]);
+}
