@@ -24,7 +24,7 @@ const transformIgnorePatterns = [
 ];
 
 /** Screens and device services run once per platform. */
-function createPlatformProject({ watchPlugins: _watchPlugins, ...preset }) {
+function createPlatformProject({ watchPlugins, passWithNoTests, ...preset }) {
   return {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/**/*.native.test.ts'],
