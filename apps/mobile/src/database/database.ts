@@ -32,6 +32,8 @@ function createDb(runQuery: RunQuery): Db {
       // For `get`, drizzle expects the row itself, or undefined, although its type says array.
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     },
+    // drizzle reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
