@@ -1,38 +1,50 @@
-import { and, eq, gte, lte, max, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import { animals, type Db, healthRecords, isOneOf } from '../../../database';
+import { animals, type Db, groups, healthRecords, isOneOf } from '../../../database';
 import type { CalendarDate } from '../../../text';
+import { type Cohort, cohortKey, getCohortColumns, groupJoin, isOnFarm } from '../cohorts';
 import { type Product, PRODUCTS, toRestriction, type Withdrawal } from './rules';
 
-/** Selects each animal's strictest running restriction of `product`, as a subquery. */
-export function selectRestrictedAnimals(
-  db: Db,
-  product: Product,
-  onDate: CalendarDate,
-  recordCondition?: SQL,
-) {
-  const keyColumn = healthRecords[`${product}WithdrawalKey`];
-  return db
-    .select({
-      animalId: healthRecords.animalId,
-      withdrawalKey: max(keyColumn).mapWith(String).as('withdrawal_key'),
-    })
-    .from(healthRecords)
-    .where(
-      and(
-        gte(keyColumn, onDate),
-        eq(healthRecords.isDeleted, false),
-        lte(healthRecords.date, onDate),
-        recordCondition,
-      ),
-    )
-    .groupBy(healthRecords.animalId)
-    .as('restricted');
+/** The animals of one cohort that have the same restrictions. */
+export interface WithdrawalBatch extends Cohort {
+  withdrawal: Withdrawal;
 }
 
-/** The SQL form of `getApplicableProducts`. The species was applied when the record was saved. */
-export function givesProduct(product: Product): SQL | undefined {
-  return product === 'meat' ? undefined : ne(animals.sex, 'male');
+type WithdrawalKeys = Record<Product, string | null>;
+
+/** The strictest key of `product` that runs on `onDate`, for the row of `animals` in scope. */
+function selectStrictestKey(product: Product, onDate: CalendarDate): SQL<string | null> {
+  const keyColumn = healthRecords[`${product}WithdrawalKey`];
+  const isRunning = and(
+    eq(healthRecords.animalId, animals.id),
+    gte(keyColumn, onDate),
+    eq(healthRecords.isDeleted, false),
+    lte(healthRecords.date, onDate),
+    // The SQL form of `getApplicableProducts`; the species was applied when the record was saved.
+    product === 'meat' ? undefined : sql`${animals.sex} <> 'male'`,
+  );
+  return sql`(select max(${keyColumn}) from ${healthRecords} where ${isRunning})`;
+}
+
+function getKeyColumns(onDate: CalendarDate): Record<Product, SQL.Aliased<string | null>> {
+  return {
+    milk: selectStrictestKey('milk', onDate).as('milk_key'),
+    egg: selectStrictestKey('egg', onDate).as('egg_key'),
+    meat: selectStrictestKey('meat', onDate).as('meat_key'),
+  };
+}
+
+function toWithdrawal(keys: WithdrawalKeys): Withdrawal {
+  const withdrawal: Withdrawal = {};
+  for (const product of PRODUCTS) {
+    const key = keys[product];
+    if (key !== null) withdrawal[product] = toRestriction(key);
+  }
+  return withdrawal;
+}
+
+function hasRestriction(keyColumns: ReturnType<typeof getKeyColumns>): SQL | undefined {
+  return or(...PRODUCTS.map((product) => isNotNull(keyColumns[product])));
 }
 
 /** Returns the withdrawal of each animal that has one on `onDate`, whatever the animal's status. */
@@ -41,19 +53,34 @@ export async function listRunningWithdrawals(
   onDate: CalendarDate,
   animalIds?: readonly string[],
 ): Promise<Map<string, Withdrawal>> {
-  const withdrawals = new Map<string, Withdrawal>();
-  const recordCondition = animalIds && isOneOf(healthRecords.animalId, animalIds);
-  for (const product of PRODUCTS) {
-    const restricted = selectRestrictedAnimals(db, product, onDate, recordCondition);
-    const rows = await db
-      .select({ animalId: restricted.animalId, withdrawalKey: restricted.withdrawalKey })
-      .from(restricted)
-      .innerJoin(animals, eq(animals.id, restricted.animalId))
-      .where(and(eq(animals.isDeleted, false), givesProduct(product)));
-    for (const { animalId, withdrawalKey } of rows) {
-      const restriction = toRestriction(withdrawalKey);
-      withdrawals.set(animalId, { ...withdrawals.get(animalId), [product]: restriction });
-    }
-  }
-  return withdrawals;
+  const keyColumns = getKeyColumns(onDate);
+  const rows = await db
+    .select({ id: animals.id, ...keyColumns })
+    .from(animals)
+    .where(
+      and(
+        eq(animals.isDeleted, false),
+        animalIds && isOneOf(animals.id, animalIds),
+        hasRestriction(keyColumns),
+      ),
+    );
+  return new Map(rows.map((row) => [row.id, toWithdrawal(row)]));
+}
+
+/** Lists the active animals under withdrawal, strictest first. `headCount` is the farm's column. */
+export async function listWithdrawalBatches(
+  db: Db,
+  headCount: SQL<number>,
+  onDate: CalendarDate,
+): Promise<WithdrawalBatch[]> {
+  const keyColumns = getKeyColumns(onDate);
+  const { milk, egg, meat } = keyColumns;
+  const rows = await db
+    .select({ ...getCohortColumns(headCount), ...keyColumns })
+    .from(animals)
+    .leftJoin(groups, groupJoin)
+    .where(and(isOnFarm, hasRestriction(keyColumns)))
+    .groupBy(cohortKey, milk, egg, meat)
+    .orderBy(desc(milk), desc(egg), desc(meat));
+  return rows.map((row) => ({ ...row, withdrawal: toWithdrawal(row) }));
 }

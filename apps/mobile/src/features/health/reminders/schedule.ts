@@ -1,0 +1,58 @@
+import { set } from 'date-fns';
+
+import type { LocalNotification, LocalNotifications } from '../../../services/types';
+import { addCalendarDays, type CalendarDate, toLocalDate } from '../../../text';
+
+/** iOS keeps 64 scheduled notifications per app, and birth reminders share them. */
+export const MAX_REMINDER_COUNT = 45;
+/** Early enough in the day before to buy the vaccine or call the vet. */
+const REMINDER_HOUR = 9;
+const REMINDER_ID_PREFIX = 'vaccination-';
+
+export const REMINDER_DATA = { type: 'vaccinationReminder' };
+
+export interface ReminderDay<Batch> {
+  dueDate: CalendarDate;
+  fireAt: Date;
+  batches: Batch[];
+}
+
+export interface Reminder extends Pick<LocalNotification, 'title' | 'body'> {
+  dueDate: CalendarDate;
+  fireAt: Date;
+}
+
+/** Returns the next days that need a reminder. `batches` are ordered by `dueDate`. */
+export function listReminderDays<Batch extends { dueDate: CalendarDate }>(
+  batches: readonly Batch[],
+  now: Date,
+): ReminderDay<Batch>[] {
+  const days: ReminderDay<Batch>[] = [];
+  for (const batch of batches) {
+    const { dueDate } = batch;
+    const lastDay = days.at(-1);
+    if (lastDay?.dueDate === dueDate) {
+      lastDay.batches.push(batch);
+    } else {
+      const fireAt = set(toLocalDate(addCalendarDays(dueDate, -1)), { hours: REMINDER_HOUR });
+      days.push({ dueDate, fireAt, batches: [batch] });
+    }
+  }
+  return days.filter(({ fireAt }) => fireAt > now).slice(0, MAX_REMINDER_COUNT);
+}
+
+/** Makes the phone's scheduled vaccination reminders equal `reminders`. */
+export async function replaceReminders(
+  notifications: LocalNotifications,
+  reminders: readonly Reminder[],
+): Promise<void> {
+  const getId = (reminder: Reminder) => REMINDER_ID_PREFIX + reminder.dueDate;
+  const expectedIds = new Set(reminders.map(getId));
+  for (const id of await notifications.getScheduledIds()) {
+    if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
+  }
+  for (const reminder of reminders) {
+    const { title, body, fireAt } = reminder;
+    await notifications.schedule({ id: getId(reminder), title, body, data: REMINDER_DATA }, fireAt);
+  }
+}
