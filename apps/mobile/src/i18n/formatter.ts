@@ -25,6 +25,10 @@ function toDate(input: DateInput): Date {
   return typeof input === 'string' && isCalendarDate(input) ? toLocalDate(input) : new Date(input);
 }
 
+export function formatNumericDate(input: DateInput): string {
+  return lightFormat(toDate(input), 'dd.MM.yyyy');
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -87,7 +91,7 @@ export function createFormatter(locale: Locale, getNow: () => Date) {
     /** `11-yanvar`; the year is added when it is not the current one. */
     date: formatDate,
     /** `11.01.2027` */
-    numericDate: (input: DateInput) => lightFormat(toDate(input), 'dd.MM.yyyy'),
+    numericDate: formatNumericDate,
     /** Today, tomorrow, yesterday or the date. */
     relativeDate: formatRelativeDate,
     /** `10:00` */

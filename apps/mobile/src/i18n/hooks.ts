@@ -14,5 +14,5 @@ export function useLocale(): Locale {
 export function useFormat(): Formatter {
   const locale = useLocale();
   const { clock } = useServices();
-  return useMemo(() => createFormatter(locale, () => clock.now()), [locale, clock]);
+  return useMemo(() => createFormatter(locale, () => new Date(clock.getTime())), [locale, clock]);
 }

@@ -1,4 +1,5 @@
 export { findReasonMessage, getErrorMessage } from './errorMessages';
+export { fieldSchemas } from './fieldSchemas';
 export { createFormatter, type Formatter, type Unit } from './formatter';
 export { useFormat, useLocale } from './hooks';
 export { getLocale, i18n } from './instance';
@@ -12,3 +13,4 @@ export {
 } from './locale';
 export { changeLocale, restoreLocale } from './localePreference';
 export { REGION_CODES, REGION_COORDINATES, type RegionCode } from './regions';
+export { useClockValue, useToday } from './useToday';

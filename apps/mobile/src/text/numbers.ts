@@ -51,3 +51,8 @@ export function formatNumber(value: number, maxFractionDigits = 2): string {
   const text = formatFixed(value, maxFractionDigits);
   return text.includes(',') ? text.replace(/,?0*$/, '') : text;
 }
+
+/** Returns the initial text of a number field: blank for a missing value. */
+export function toInputText(value: number | null | undefined): string {
+  return value === null || value === undefined ? '' : formatNumber(value, 6);
+}

@@ -15,10 +15,13 @@ export function normalizeSearchText(text: string): string {
   );
 }
 
+/** Returns a predicate over normalised text: every word of `query` must occur in it. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(' ');
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
 /** Returns true when every word of `query` occurs in `text`. An empty query matches any text. */
 export function matchesSearch(text: string, query: string): boolean {
-  const normalizedText = normalizeSearchText(text);
-  return normalizeSearchText(query)
-    .split(' ')
-    .every((word) => normalizedText.includes(word));
+  return createSearchMatcher(query)(normalizeSearchText(text));
 }

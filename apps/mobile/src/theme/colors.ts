@@ -15,6 +15,7 @@ export const colors = {
   page: '#F8FAFC',
   card: '#FFFFFF',
   border: '#E2E8F0',
+  inputBorder: '#CBD5E1',
   /** Outline of an unselected checkbox, radio button or switch: 3:1 on white. */
   controlBorder: '#8492A6',
   pressed: '#F1F5F9',

@@ -39,6 +39,7 @@ export const sizes = {
   listRow: 72,
   textArea: 104,
   selectionMark: 26,
+  tabBar: 64,
   tabPillWidth: 44,
   tabPillHeight: 34,
   dot: 8,
@@ -54,10 +55,8 @@ export const sizes = {
   map: 180,
   cover: 200,
   messageWidth: 300,
-  /** Space below a list that keeps its last row clear of the floating button. */
-  floatingButtonClearance: 96,
 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45, backdrop: 0.45 } as const;
 
-export const durationsMs = { fade: 180, pulse: 800, toast: 3500, toastWithAction: 8000 } as const;
+export const durationsMs = { sheet: 220, pulse: 800, toast: 3500, longToast: 8000, maxRefresh: 10000 } as const;

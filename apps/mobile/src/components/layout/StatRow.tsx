@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { borderWidths, type ColorName, colors, spacing } from '../../theme';
+import { Text } from '../basics/Text';
+import { Touchable } from '../controls/Touchable';
+import { Card } from './Card';
+
+/** A card of two or three `Stat` columns. */
+export function StatRow({ children }: { children: ReactNode }) {
+  return (
+    <Card isFlush>
+      <View style={styles.row}>{children}</View>
+    </Card>
+  );
+}
+
+interface StatProps {
+  value: string | number;
+  label: string;
+  color?: ColorName;
+  onPress?: () => void;
+}
+
+export function Stat({ value, label, color, onPress }: StatProps) {
+  const content = (
+    <View style={styles.content}>
+      <Text variant="title" color={color} align="center">
+        {value}
+      </Text>
+      <Text variant="caption" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+  if (!onPress) return <View style={styles.stat}>{content}</View>;
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.stat}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The offset clips the first column's divider.
+  row: { flexDirection: 'row', marginLeft: -borderWidths.thin },
+  stat: { flex: 1, paddingVertical: spacing.md },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+});

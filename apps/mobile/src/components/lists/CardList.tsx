@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { SectionLabel } from '../layout/SectionLabel';
+import { CardSegment } from './ListCard';
+import { type ListProps, listStyles, useListProps } from './useListProps';
+
+interface CardListProps<Item> extends ListProps<Item> {
+  /** `rows` share one card; `cards` are spaced apart; `grid` is two columns of cards. */
+  variant?: 'rows' | 'cards' | 'grid';
+  /** Adjacent rows with the same title form one card under that label. */
+  getSectionTitle?: (item: Item) => string;
+}
+
+/** Mounts only visible rows and recycles them, so a row must keep no state of its own. */
+export function CardList<Item>({
+  variant = 'rows',
+  getSectionTitle,
+  ...props
+}: CardListProps<Item>) {
+  const { data, renderItem } = props;
+  const listProps = useListProps(props);
+
+  function isSectionBoundary(item: Item, adjacentIndex: number): boolean {
+    const adjacentItem = data[adjacentIndex];
+    return adjacentItem === undefined || getSectionTitle?.(item) !== getSectionTitle?.(adjacentItem);
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }) {
+    const content = renderItem(item, index);
+    if (variant === 'grid') {
+      const columnStyle = index % 2 === 0 ? styles.leftCell : styles.rightCell;
+      return <View style={[styles.card, columnStyle]}>{content}</View>;
+    }
+    const isFirst = isSectionBoundary(item, index - 1);
+    const hasGapAbove = index > 0 && variant === 'rows';
+    return (
+      <View>
+        {isFirst && getSectionTitle && (
+          <View style={[styles.card, hasGapAbove && styles.laterSection]}>
+            <SectionLabel title={getSectionTitle(item)} />
+          </View>
+        )}
+        {variant === 'cards' ? (
+          <View style={styles.card}>{content}</View>
+        ) : (
+          <CardSegment isFirst={isFirst} isLast={isSectionBoundary(item, index + 1)}>
+            {content}
+          </CardSegment>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={listStyles.container}>
+      <FlashList
+        {...listProps}
+        numColumns={variant === 'grid' ? 2 : 1}
+        renderItem={renderCell}
+        // Anchoring would hide a row that was just added at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  laterSection: { paddingTop: spacing.md },
+  leftCell: { flexGrow: 1, paddingRight: spacing.md / 2 },
+  rightCell: { flexGrow: 1, paddingLeft: spacing.md / 2 },
+});
