@@ -23,7 +23,13 @@ export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryView } from './feedback/QueryView';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './feedback/Skeleton';
-export { EmptyState, ErrorState, NeedsInternet, NoResults, PermissionDenied } from './feedback/states';
+export {
+  EmptyState,
+  ErrorState,
+  NeedsInternet,
+  NoResults,
+  PermissionDenied,
+} from './feedback/states';
 export { StatusStrip } from './feedback/StatusStrip';
 export { ChoiceField, SelectField, SwitchField } from './forms/choiceFields';
 export { DateField, DateInput, TimeField } from './forms/dateFields';

@@ -41,7 +41,8 @@ function requireValue<Value, Input>(schema: z.ZodType<Value | null, Input>, erro
 
 function limitRange(schema: z.ZodType<number | null, string>, { min, max }: NumberLimits) {
   return schema.refine((value) => value === null || (value >= min && value <= max), {
-    error: () => i18n.t('validation.range', { min: formatNumber(min, 6), max: formatNumber(max, 6) }),
+    error: () =>
+      i18n.t('validation.range', { min: formatNumber(min, 6), max: formatNumber(max, 6) }),
   });
 }
 
@@ -59,15 +60,24 @@ function createOptionalText(maxLength: number) {
 }
 
 function createOptionalDecimal(limits: NumberLimits) {
-  return limitRange(createParsedSchema(parseDecimal, () => i18n.t('validation.number')), limits);
+  return limitRange(
+    createParsedSchema(parseDecimal, () => i18n.t('validation.number')),
+    limits,
+  );
 }
 
 function createOptionalInteger(limits: NumberLimits) {
-  return limitRange(createParsedSchema(parseInteger, () => i18n.t('validation.integer')), limits);
+  return limitRange(
+    createParsedSchema(parseInteger, () => i18n.t('validation.integer')),
+    limits,
+  );
 }
 
 function createOptionalMoney({ min = 1, max = MAX_MONEY_UZS }: Partial<NumberLimits> = {}) {
-  return limitRange(createParsedSchema(parseMoney, () => i18n.t('validation.money')), { min, max });
+  return limitRange(
+    createParsedSchema(parseMoney, () => i18n.t('validation.money')),
+    { min, max },
+  );
 }
 
 function createOptionalPhone() {

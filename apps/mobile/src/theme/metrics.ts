@@ -59,4 +59,10 @@ export const sizes = {
 
 export const opacities = { pressed: 0.7, disabled: 0.45, backdrop: 0.45 } as const;
 
-export const durationsMs = { sheet: 220, pulse: 800, toast: 3500, longToast: 8000, maxRefresh: 10000 } as const;
+export const durationsMs = {
+  sheet: 220,
+  pulse: 800,
+  toast: 3500,
+  longToast: 8000,
+  maxRefresh: 10000,
+} as const;

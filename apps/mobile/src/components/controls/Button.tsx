@@ -1,14 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import {
-  borderWidths,
-  type ColorName,
-  colors,
-  radius,
-  shadows,
-  sizes,
-  spacing,
-} from '../../theme';
+import { borderWidths, type ColorName, colors, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from './Touchable';

@@ -11,7 +11,12 @@ const VARIANTS = {
   plain: { icon: 'textSecondary', fill: 'transparent', border: 'transparent', pressed: 'pressed' },
   outline: { icon: 'primary', fill: 'card', border: 'border', pressed: 'primaryTint' },
   primary: { icon: 'onPrimary', fill: 'primary', border: 'primary', pressed: 'primaryPressed' },
-  hero: { icon: 'onPrimary', fill: 'heroControl', border: 'transparent', pressed: 'primaryPressed' },
+  hero: {
+    icon: 'onPrimary',
+    fill: 'heroControl',
+    border: 'transparent',
+    pressed: 'primaryPressed',
+  },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
 interface IconButtonProps {

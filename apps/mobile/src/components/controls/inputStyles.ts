@@ -1,6 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { borderWidths, colors, fontFamilies, radius, sizes, spacing, typography } from '../../theme';
+import {
+  borderWidths,
+  colors,
+  fontFamilies,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
 
 /** The box shared by text inputs, the search field and picker inputs. */
 export const inputStyles = StyleSheet.create({

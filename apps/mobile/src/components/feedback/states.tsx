@@ -63,7 +63,9 @@ function RetryState({ onRetry, ...props }: EmptyStateProps & RetryStateProps) {
 export function ErrorState({ error, ...props }: RetryStateProps & { error?: unknown }) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
-  return <RetryState picture="warning" title={t('states.errorTitle')} message={message} {...props} />;
+  return (
+    <RetryState picture="warning" title={t('states.errorTitle')} message={message} {...props} />
+  );
 }
 
 export function NeedsInternet(props: RetryStateProps) {
@@ -78,7 +80,10 @@ export function NeedsInternet(props: RetryStateProps) {
   );
 }
 
-export function NoResults({ onReset, ...props }: Partial<EmptyStateProps> & { onReset?: () => void }) {
+export function NoResults({
+  onReset,
+  ...props
+}: Partial<EmptyStateProps> & { onReset?: () => void }) {
   const { t } = useTranslation();
   const label = t('states.noResultsAction');
   return (

@@ -14,8 +14,10 @@ import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 /** Saves, then navigates or resets the form. A rejection is shown and the typed values stay. */
 type SubmitHandler<Output> = (values: Output) => unknown;
 
-interface FormScreenProps<Values extends FieldValues, Output>
-  extends Omit<ScreenProps, 'footer' | 'floatingAction' | 'isScrollable'> {
+interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
+  ScreenProps,
+  'footer' | 'floatingAction' | 'isScrollable'
+> {
   form: UseFormReturn<Values, unknown, Output>;
   onSubmit: SubmitHandler<Output>;
   submitLabel?: string;

@@ -2,8 +2,10 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import type { FieldFrameProps } from './FieldFrame';
 
-export interface FieldProps<Values extends FieldValues, Output>
-  extends Omit<FieldFrameProps, 'error'> {
+export interface FieldProps<Values extends FieldValues, Output> extends Omit<
+  FieldFrameProps,
+  'error'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

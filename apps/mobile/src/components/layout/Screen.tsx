@@ -88,7 +88,12 @@ export function Screen({
     <View style={styles.screen}>
       {isFocused && <StatusBar style={title === undefined ? 'light' : 'dark'} />}
       {title !== undefined && (
-        <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack ?? goBack} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={onBack ?? goBack}
+        />
       )}
       {strip}
       {isScrollable ? (

@@ -22,7 +22,12 @@ export function ScreenHeader({ title, subtitle, actions, onBack }: ScreenHeaderP
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[styles.row, onBack && styles.rowWithBack]}>
         {onBack && (
-          <IconButton icon="arrow-left" color="primary" label={t('actions.back')} onPress={onBack} />
+          <IconButton
+            icon="arrow-left"
+            color="primary"
+            label={t('actions.back')}
+            onPress={onBack}
+          />
         )}
         <View style={styles.titles}>
           <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>

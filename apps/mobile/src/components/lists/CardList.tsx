@@ -24,7 +24,9 @@ export function CardList<Item>({
 
   function isSectionBoundary(item: Item, adjacentIndex: number): boolean {
     const adjacentItem = data[adjacentIndex];
-    return adjacentItem === undefined || getSectionTitle?.(item) !== getSectionTitle?.(adjacentItem);
+    return (
+      adjacentItem === undefined || getSectionTitle?.(item) !== getSectionTitle?.(adjacentItem)
+    );
   }
 
   function renderCell({ item, index }: { item: Item; index: number }) {

@@ -64,7 +64,13 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {leading}
-      <View style={[styles.body, leading ? styles.bodyAfterTile : null, action ? styles.bodyBeforeAction : null]}>
+      <View
+        style={[
+          styles.body,
+          leading ? styles.bodyAfterTile : null,
+          action ? styles.bodyBeforeAction : null,
+        ]}
+      >
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? (
@@ -111,8 +117,10 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-interface SwitchRowProps
-  extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'isDisabled'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -36,7 +36,7 @@ export function useListProps<Item>(props: ListProps<Item>) {
       paddingHorizontal: spacing.gutter,
       paddingBottom: bottomInset,
     },
-    ListHeaderComponent: header ? <View style={listStyles.header}>{header}</View> : null,
+    ListHeaderComponent: header ? <View style={listStyles.header}>{header}</View> : undefined,
     ListEmptyComponent: <View>{empty}</View>,
     ListFooterComponent: (
       <View style={listStyles.footer}>

@@ -40,7 +40,8 @@ function OptionRow<Value>({
 function SearchableOptions<Value>({ options, ...rowProps }: OptionListProps<Value>) {
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
-    () => options.map(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`)),
+    () =>
+      options.map(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`)),
     [options],
   );
   const isMatch = createSearchMatcher(query);
@@ -86,7 +87,12 @@ export function SelectSheet<Value>({
       ) : (
         <ListCard>
           {options.map((option) => (
-            <OptionRow key={String(option.value)} option={option} value={value} onSelect={selectValue} />
+            <OptionRow
+              key={String(option.value)}
+              option={option}
+              value={value}
+              onSelect={selectValue}
+            />
           ))}
         </ListCard>
       )}
