@@ -1,0 +1,13 @@
+from yaylov.core.errors import ForbiddenError, UnauthorizedError
+
+
+class InvalidIdTokenError(UnauthorizedError):
+    """idToken is not a valid Google ID token for this app."""
+
+    reason = "invalid_id_token"
+
+
+class AccountSuspendedError(ForbiddenError):
+    """The account is suspended."""
+
+    reason = "account_suspended"

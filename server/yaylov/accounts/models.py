@@ -1,0 +1,54 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlmodel import Field
+
+from yaylov.core.database import TableModel, create_enum_type
+from yaylov.core.schemas import Language, Region
+
+
+class Role(StrEnum):
+    FARMER = "farmer"
+    VET = "vet"
+
+
+class Profile(TableModel, table=True):
+    __tablename__ = "profile"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    auth_sub: str = Field(unique=True)
+    email: str | None = None
+    name: str | None = None
+    phone: str | None = None
+    region: Region | None = Field(default=None, sa_type=create_enum_type(Region))
+    role: Role = Field(default=Role.FARMER, sa_type=create_enum_type(Role))
+    language: Language = Field(default=Language.UZ, sa_type=create_enum_type(Language))
+    is_seller: bool = False
+    is_admin: bool = False
+    suspended_at: datetime | None = None
+    created_at: datetime
+
+    @property
+    def is_complete(self) -> bool:
+        """Whether the first-run form has been submitted."""
+        return None not in (self.name, self.phone, self.region)
+
+
+class AuthSession(TableModel, table=True):
+    """One sign-in on one device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "auth_session"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    profile_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", index=True)
+    expires_at: datetime = Field(index=True)
+
+
+class RefreshToken(TableModel, table=True):
+    __tablename__ = "refresh_token"
+
+    token_hash: str = Field(primary_key=True)
+    auth_session_id: UUID = Field(foreign_key="auth_session.id", ondelete="CASCADE", index=True)
+    # The number of rotations since sign-in.
+    generation: int

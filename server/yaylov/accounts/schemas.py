@@ -1,0 +1,47 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from yaylov.accounts.models import Role
+from yaylov.core.schemas import ApiModel, Language, PhoneNumber, Region, constrain_text
+
+Token = Annotated[str, constrain_text(8192)]
+
+
+class GoogleSignInRequest(ApiModel):
+    id_token: Token
+
+
+class RefreshTokenRequest(ApiModel):
+    refresh_token: Token
+
+
+class ProfileUpdate(ApiModel):
+    """An absent or null field keeps its value."""
+
+    name: Annotated[str, constrain_text(80)] | None = None
+    phone: PhoneNumber | None = None
+    region: Region | None = None
+    role: Role | None = None
+    language: Language | None = None
+    is_seller: bool | None = None
+
+
+class ProfileResponse(ApiModel):
+    id: UUID
+    email: str | None
+    name: str | None
+    phone: str | None
+    region: Region | None
+    role: Role
+    language: Language
+    is_seller: bool
+    is_admin: bool
+    is_complete: bool
+    created_at: datetime
+
+
+class AuthResponse(ApiModel):
+    access_token: str
+    refresh_token: str
+    profile: ProfileResponse

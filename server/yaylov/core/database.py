@@ -1,0 +1,55 @@
+"""Engine, base class of tables, and column types."""
+
+from enum import StrEnum
+
+import sqlalchemy as sa
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel import SQLModel
+
+from yaylov.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+MAX_ENUM_VALUE_LENGTH = 40
+
+SQLModel.metadata.naming_convention = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+class TableModel(SQLModel):
+    """Base of every table; importing it installs the constraint naming convention."""
+
+    @classmethod
+    def get_table(cls) -> sa.Table:
+        return cls.metadata.tables[str(cls.__tablename__)]
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> sa.Enum:
+    """Store the enum's values as text, so that adding a member needs no migration."""
+    return sa.Enum(
+        enum_class,
+        native_enum=False,
+        length=MAX_ENUM_VALUE_LENGTH,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+def get_driver_url(database_url: str) -> sa.URL:
+    return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        get_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )

@@ -1,0 +1,24 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+PACKAGE_DIRECTORY = Path(__file__).parents[1]
+
+
+def find_migration_directory() -> Path:
+    """The wheel holds the migrations inside the package; the checkout holds them beside it."""
+    packaged_directory = PACKAGE_DIRECTORY / "migrations"
+    if packaged_directory.is_dir():
+        return packaged_directory
+    return PACKAGE_DIRECTORY.parent / "migrations"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", str(find_migration_directory()))
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

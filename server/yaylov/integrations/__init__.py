@@ -1,0 +1,1 @@
+"""Production implementations of the interfaces in `core.services`."""

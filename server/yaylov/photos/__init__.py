@@ -1,0 +1,1 @@
+"""Photo upload, storage and access control."""

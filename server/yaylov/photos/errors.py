@@ -1,0 +1,20 @@
+from yaylov.core.errors import ApiError, InvalidRequestError, PayloadTooLargeError
+
+
+class InvalidPhotoError(InvalidRequestError):
+    """file is not a complete JPEG, PNG or WebP image."""
+
+    reason = "invalid_photo"
+
+
+class PhotoTooLargeError(PayloadTooLargeError):
+    """file exceeds 10 MB or 50 megapixels."""
+
+    reason = "photo_too_large"
+
+
+class StorageFullError(ApiError):
+    """The server has no disk space for the photo; retry later."""
+
+    status_code = 507
+    reason = "storage_full"

@@ -1,0 +1,54 @@
+"""Decodes an upload and encodes it again, which drops EXIF and every other kind of metadata."""
+
+import io
+from dataclasses import dataclass
+
+from PIL import Image, ImageOps
+
+from yaylov.photos.errors import InvalidPhotoError, PhotoTooLargeError
+from yaylov.photos.models import PhotoSize
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
+JPEG_QUALITY = 80
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    width: int
+    height: int
+    jpeg_by_size: dict[PhotoSize, bytes]
+
+
+def process_image(content: bytes) -> ProcessedImage:
+    """Blocks for up to a second; call it in a worker thread."""
+    try:
+        image = decode_image(content)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError from error
+    except (OSError, ValueError, SyntaxError) as error:
+        raise InvalidPhotoError from error
+    jpeg_by_size = {size: encode_jpeg(image, edge) for size, edge in MAX_EDGE_PIXELS.items()}
+    return ProcessedImage(image.width, image.height, jpeg_by_size)
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Return upright RGB pixels on white, at most the full size, with no metadata."""
+    with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise PhotoTooLargeError
+        max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
+        source.thumbnail((max_edge, max_edge))
+        upright = ImageOps.exif_transpose(source).convert("RGBA")
+    image = Image.new("RGB", upright.size, "white")
+    image.paste(upright, mask=upright)
+    return image
+
+
+def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
+    resized = image.copy()
+    resized.thumbnail((max_edge, max_edge))
+    output = io.BytesIO()
+    resized.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return output.getvalue()

@@ -1,0 +1,70 @@
+from uuid import UUID
+
+import aiofiles.os
+from fastapi import APIRouter, Request, UploadFile
+from fastapi.responses import FileResponse
+
+from yaylov.accounts.dependencies import CurrentProfile
+from yaylov.core.dependencies import NowDep, SessionDep, SettingsDep
+from yaylov.core.errors import NotFoundError
+from yaylov.core.request_body import MAX_UPLOAD_BYTES
+from yaylov.photos import service
+from yaylov.photos.errors import PhotoTooLargeError
+from yaylov.photos.models import PhotoSize
+from yaylov.photos.schemas import PhotoResponse
+from yaylov.photos.storage import get_photo_path
+
+router = APIRouter(prefix="/photos", tags=["photos"])
+
+# A photo's content never changes, but only the viewer's own cache may keep it.
+PHOTO_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+@router.put("/{id}")
+async def upload_photo(
+    id: UUID,
+    file: UploadFile,
+    profile: CurrentProfile,
+    session: SessionDep,
+    settings: SettingsDep,
+    now: NowDep,
+) -> PhotoResponse:
+    """Accepts JPEG, PNG or WebP, up to 10 MB and 50 megapixels. Idempotent."""
+    content = await file.read()
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise PhotoTooLargeError
+    photo = await service.store_photo(
+        session,
+        settings.photo_directory,
+        photo_id=id,
+        owner_id=profile.id,
+        content=content,
+        now=now,
+    )
+    return PhotoResponse.model_validate(photo)
+
+
+@router.get(
+    "/{id}",
+    response_class=FileResponse,
+    responses={
+        200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
+    },
+)
+async def get_photo(
+    id: UUID,
+    request: Request,
+    profile: CurrentProfile,
+    session: SessionDep,
+    settings: SettingsDep,
+    size: PhotoSize = PhotoSize.FULL,
+) -> FileResponse:
+    rules = request.app.state.photo_access_rules
+    photo = await service.get_visible_photo(session, id, profile, rules)
+    path = get_photo_path(settings.photo_directory, photo.id, size)
+    if not await aiofiles.os.path.isfile(path):
+        raise NotFoundError
+    return FileResponse(path, media_type="image/jpeg", headers=PHOTO_HEADERS)

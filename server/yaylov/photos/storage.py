@@ -1,0 +1,69 @@
+"""Photo files on the server's disk."""
+
+import asyncio
+import errno
+import os
+from collections.abc import Mapping
+from contextlib import suppress
+from pathlib import Path
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+
+from yaylov.photos.errors import StorageFullError
+from yaylov.photos.models import PhotoSize
+
+
+def get_photo_path(photo_directory: Path, photo_id: UUID, size: PhotoSize) -> Path:
+    return photo_directory / photo_id.hex[-2:] / f"{photo_id}.{size}.jpg"
+
+
+async def write_photo_files(
+    photo_directory: Path, photo_id: UUID, jpeg_by_size: Mapping[PhotoSize, bytes]
+) -> None:
+    """Write every size, or none."""
+    try:
+        for size, content in jpeg_by_size.items():
+            await write_file_atomically(get_photo_path(photo_directory, photo_id, size), content)
+    except OSError as error:
+        await delete_photo_files(photo_directory, photo_id)
+        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+            raise StorageFullError from error
+        raise
+
+
+async def read_photo_files(photo_directory: Path, photo_id: UUID) -> dict[PhotoSize, bytes]:
+    jpeg_by_size = {}
+    for size in PhotoSize:
+        async with aiofiles.open(get_photo_path(photo_directory, photo_id, size), "rb") as file:
+            jpeg_by_size[size] = await file.read()
+    return jpeg_by_size
+
+
+async def has_photo_files(photo_directory: Path, photo_id: UUID) -> bool:
+    paths = [get_photo_path(photo_directory, photo_id, size) for size in PhotoSize]
+    return all([await aiofiles.os.path.isfile(path) for path in paths])
+
+
+async def delete_photo_files(photo_directory: Path, photo_id: UUID) -> None:
+    for size in PhotoSize:
+        await delete_file(get_photo_path(photo_directory, photo_id, size))
+
+
+async def write_file_atomically(path: Path, content: bytes) -> None:
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    try:
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(content)
+            await file.flush()
+            await asyncio.to_thread(os.fsync, file.fileno())
+        await aiofiles.os.replace(temporary_path, path)
+    finally:
+        await delete_file(temporary_path)
+
+
+async def delete_file(path: Path) -> None:
+    with suppress(FileNotFoundError):
+        await aiofiles.os.remove(path)

@@ -1,0 +1,13 @@
+"""The list of domains. Importing it also imports every table and error class."""
+
+from yaylov.accounts import domain as accounts
+from yaylov.farm import domain as farm
+from yaylov.photos import domain as photos
+from yaylov.sync import domain as sync
+
+DOMAINS = (
+    accounts.DOMAIN,
+    photos.DOMAIN,
+    sync.DOMAIN,
+    farm.DOMAIN,
+)

@@ -1,0 +1,1 @@
+"""Generic synchronisation of offline records."""

@@ -1,0 +1,190 @@
+"""Parses a request's changes and folds them into one new state per row. Pure."""
+
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import ValidationError
+from pydantic.alias_generators import to_camel
+
+from yaylov.core.dates import get_local_date
+from yaylov.core.error_handlers import describe_validation_errors
+from yaylov.sync.entity import SyncEntity
+from yaylov.sync.errors import ChangeRejectedError
+from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, merge_change
+from yaylov.sync.schemas import SyncChange, SyncRejection
+from yaylov.sync.schemas import SyncRejectionReason as Reason
+
+MAX_ECHO_LENGTH = 100
+
+
+@dataclass(slots=True, eq=False)
+class Change:
+    fields: RowValues
+    claimed_time: int
+    # False if the server trimmed a value or clamps the time, so the phone needs the row back.
+    is_verbatim: bool
+
+
+@dataclass(slots=True, eq=False)
+class PendingRow:
+    """One row's part of a batch."""
+
+    entity: SyncEntity
+    id: UUID
+    sent_id: str
+    # The changes that are not rejected, in request order.
+    changes: list[Change] = field(default_factory=list)
+    stored_state: RowState | None = None
+    # The stored state with `changes` applied; None if the row does not exist.
+    state: RowState | None = None
+    first_error: ChangeRejectedError | None = None
+
+    @property
+    def is_modified(self) -> bool:
+        return self.state != self.stored_state
+
+    @property
+    def is_created_verbatim(self) -> bool:
+        is_single_creation = self.stored_state is None and len(self.changes) == 1
+        return is_single_creation and self.first_error is None and self.changes[0].is_verbatim
+
+    def get_changed_value(self, name: str) -> Any:
+        """Return the field's new value, or None if the batch leaves it unchanged."""
+        if self.state is None:
+            return None
+        value = self.state.values[name]
+        return None if self.stored_state and self.stored_state.values[name] == value else value
+
+    def record_error(self, error: ChangeRejectedError) -> None:
+        self.first_error = self.first_error or error
+
+    def reject_last_change(
+        self, field_names: Collection[str], error: ChangeRejectedError, now: int
+    ) -> None:
+        """Reject the last change that writes one of `field_names`, and fold the others again."""
+        writers = [c for c in self.changes if not c.fields.keys().isdisjoint(field_names)]
+        self.changes.remove((writers or self.changes)[-1])
+        self.record_error(error)
+        self.fold_changes(now)
+
+    def fold_changes(self, now: int) -> None:
+        self.state = self.stored_state
+        if self.state is None:
+            self._move_creation_first()
+        for change in list(self.changes):
+            try:
+                self.state = self._apply_change(change, now)
+            except ChangeRejectedError as error:
+                self.changes.remove(change)
+                self.record_error(error)
+
+    def _move_creation_first(self) -> None:
+        """After a resync, a phone's older unsent edits precede the re-queued whole row."""
+        for index, change in enumerate(self.changes):
+            if self.entity.required_fields <= change.fields.keys():
+                self.changes.insert(0, self.changes.pop(index))
+                return
+
+    def _apply_change(self, change: Change, now: int) -> RowState:
+        entity = self.entity
+        if self.state is None and (missing := entity.required_fields - change.fields.keys()):
+            detail = f"The row does not exist, and creating it needs {format_names(missing)}."
+            raise ChangeRejectedError(Reason.NOT_FOUND, detail)
+
+        current = self.state or RowState({**entity.default_values, "id": self.id})
+        merged = merge_change(current, change.fields, change.claimed_time, now)
+        if self.stored_state and entity.get_read_only_fields:
+            read_only_fields = entity.get_read_only_fields(self.stored_state.values)
+            if changed := [n for n in read_only_fields if merged.values[n] != current.values[n]]:
+                raise ChangeRejectedError(Reason.READ_ONLY, f"Read-only: {format_names(changed)}.")
+        if entity.validate_row:
+            try:
+                entity.validate_row(merged.values)
+            except ValueError as error:
+                raise ChangeRejectedError(Reason.INVALID_FIELDS, str(error)) from error
+        return merged
+
+
+@dataclass(frozen=True)
+class Batch:
+    rows_by_entity: Mapping[SyncEntity, Sequence[PendingRow]]
+    # Rejections of changes that identify no row: an unknown entity type or a malformed envelope.
+    malformed_rejections: Sequence[SyncRejection]
+
+    def list_rows(self) -> list[PendingRow]:
+        return [row for rows in self.rows_by_entity.values() for row in rows]
+
+    def list_rejections(self) -> list[SyncRejection]:
+        row_rejections = [
+            SyncRejection(
+                entity_type=row.entity.name,
+                id=row.sent_id,
+                reason=row.first_error.reason,
+                detail=row.first_error.detail,
+            )
+            for row in self.list_rows()
+            if row.first_error
+        ]
+        return [*self.malformed_rejections, *row_rejections]
+
+
+def format_names(field_names: Collection[str]) -> str:
+    return ", ".join(sorted(map(to_camel, field_names)))
+
+
+def describe_error(error: ValueError) -> str:
+    if isinstance(error, ValidationError):
+        return describe_validation_errors(error.errors())
+    return "fields holds text that is not valid Unicode, or is nested too deeply."
+
+
+def reject_malformed_change(raw_change: object, detail: str) -> SyncRejection:
+    def echo_field(name: str) -> str:
+        value = raw_change.get(name, "") if isinstance(raw_change, dict) else ""
+        return str(value)[:MAX_ECHO_LENGTH].encode(errors="replace").decode()
+
+    return SyncRejection(
+        entity_type=echo_field("entityType"),
+        id=echo_field("id"),
+        reason=Reason.INVALID_FIELDS,
+        detail=detail,
+    )
+
+
+def has_same_text(fields: RowValues, raw_fields: RowValues) -> bool:
+    """Whether validation left every top-level text and nested value as it was sent."""
+    sent_values = list(raw_fields.values())
+    return all(v in sent_values for v in fields.values() if type(v) in (str, list, dict))
+
+
+def parse_batch(
+    raw_changes: Sequence[Any], entities: Mapping[str, SyncEntity], now: datetime
+) -> Batch:
+    today = get_local_date(now)
+    rows: dict[SyncEntity, dict[UUID, PendingRow]] = {}
+    malformed_rejections = []
+    for raw_change in raw_changes:
+        try:
+            envelope = SyncChange.model_validate(raw_change)
+        except ValidationError as error:
+            malformed_rejections.append(reject_malformed_change(raw_change, describe_error(error)))
+            continue
+        entity = entities.get(envelope.entity_type)
+        if entity is None:
+            malformed_rejections.append(reject_malformed_change(raw_change, "Unknown entityType."))
+            continue
+
+        new_row = PendingRow(entity, envelope.id, raw_change["id"])
+        row = rows.setdefault(entity, {}).setdefault(envelope.id, new_row)
+        try:
+            fields = entity.parse_fields(envelope.fields, today)
+        except ValueError as error:
+            row.record_error(ChangeRejectedError(Reason.INVALID_FIELDS, describe_error(error)))
+            continue
+        is_verbatim = envelope.updated_at <= now and has_same_text(fields, envelope.fields)
+        claimed_time = max(0, convert_to_milliseconds(envelope.updated_at))
+        row.changes.append(Change(fields, claimed_time, is_verbatim))
+    return Batch({e: list(by_id.values()) for e, by_id in rows.items()}, malformed_rejections)

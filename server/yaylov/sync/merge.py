@@ -1,0 +1,64 @@
+"""The merge rule: the latest change wins, field by field. Pure."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from datetime import UTC, datetime, timedelta
+from typing import Any
+
+RowValues = Mapping[str, Any]
+"""Column values by snake_case name."""
+
+MAX_CLAMPED_TIMES = 20
+UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MILLISECOND = timedelta(milliseconds=1)
+
+
+@dataclass(frozen=True, slots=True)
+class RowState:
+    """A row and its merge metadata. Times are Unix milliseconds."""
+
+    values: RowValues
+    # When each field was last written. A field that was never written loses to any change.
+    field_times: Mapping[str, int] = field(default_factory=dict)
+    # The time assigned to each recent future-dated change, by its claimed time. A resent change
+    # gets the same time again, and so cannot overwrite an edit made in between.
+    clamped_times: Mapping[str, int] = field(default_factory=dict)
+
+
+def convert_to_milliseconds(instant: datetime) -> int:
+    return (instant - UNIX_EPOCH) // MILLISECOND
+
+
+def convert_to_datetime(milliseconds: int) -> datetime:
+    return UNIX_EPOCH + milliseconds * MILLISECOND
+
+
+def merge_change(state: RowState, fields: RowValues, claimed_time: int, now: int) -> RowState:
+    """Apply the `fields` that are not older than the row's. On equal times the change wins."""
+    clamped_times = state.clamped_times
+    change_time = clamped_times.get(str(claimed_time), claimed_time)
+    if change_time > now:
+        change_time = now
+        entries = sorted({**clamped_times, str(claimed_time): now}.items(), key=lambda e: e[1])
+        clamped_times = dict(entries[-MAX_CLAMPED_TIMES:])
+
+    winning_fields = {
+        name: value
+        for name, value in fields.items()
+        if change_time >= state.field_times.get(name, change_time)
+    }
+    return RowState(
+        values={**state.values, **winning_fields},
+        field_times={**state.field_times, **dict.fromkeys(winning_fields, change_time)},
+        clamped_times=clamped_times,
+    )
+
+
+def overwrite_fields(state: RowState, fields: RowValues, now: int) -> RowState:
+    """Apply the server's own write, which beats every change made before it."""
+    field_times = {name: max(now, state.field_times.get(name, 0) + 1) for name in fields}
+    return RowState(
+        values={**state.values, **fields},
+        field_times={**state.field_times, **field_times},
+        clamped_times=state.clamped_times,
+    )

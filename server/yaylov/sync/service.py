@@ -1,0 +1,126 @@
+"""The sync exchange, and the server's own writes to synced rows."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID, uuid4
+
+import orjson
+from sqlmodel import select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from yaylov.core.context import AppContext
+from yaylov.sync.entity import SyncEntity, SyncRegistry
+from yaylov.sync.errors import RowIdTakenError
+from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, overwrite_fields
+from yaylov.sync.models import SyncCounter, SyncedModel, SyncEpoch
+from yaylov.sync.pull import pull_page, pull_records_outside_page
+from yaylov.sync.push import push_changes
+from yaylov.sync.schemas import SyncRequest, SyncResponse
+from yaylov.sync.store import fetch_states, lock_owners, save_states
+
+__all__ = ["ServerWrite", "exchange_changes", "lock_owners", "rotate_epoch", "write_records"]
+
+
+@dataclass(frozen=True)
+class ServerWrite:
+    entity: SyncEntity
+    owner_id: UUID
+    id: UUID
+    # Column values by snake_case name: the changed ones, or at least the required ones to create.
+    fields: RowValues
+
+
+async def exchange_changes(
+    session: AsyncSession,
+    context: AppContext,
+    registry: SyncRegistry,
+    owner_id: UUID,
+    request: SyncRequest,
+) -> bytes:
+    """Push the request's changes, pull the next page, and return `SyncResponse` as JSON."""
+    now = context.services.clock.now()
+    epoch, counter = await get_sync_position(session, owner_id)
+    response = SyncResponse(
+        rejections=[],
+        records=[],
+        cursor=0,
+        has_more=False,
+        epoch=epoch,
+        is_resync_required=request.epoch not in (None, epoch) or request.cursor > counter,
+        server_time=now,
+    )
+    if response.is_resync_required:
+        return response.model_dump_json().encode()
+
+    push = await push_changes(session, context, registry, owner_id, request.changes, now)
+    page = await pull_page(
+        session, registry.entities.values(), owner_id, request.cursor, push.omitted_versions
+    )
+    echoed_records = await pull_records_outside_page(
+        session, push.echoed_ids, owner_id, range(request.cursor + 1, page.cursor + 1)
+    )
+    records = sorted((page.record_json_by_version | echoed_records).items())
+
+    response.rejections = push.rejections
+    response.cursor = page.cursor
+    response.has_more = page.has_more
+    records_json = orjson.Fragment(f"[{','.join(record for _, record in records)}]")
+    return orjson.dumps(response.model_dump(mode="json") | {"records": records_json})
+
+
+async def get_sync_position(session: AsyncSession, owner_id: UUID) -> tuple[str, int]:
+    counter = select(SyncCounter.value).where(SyncCounter.owner_id == owner_id).scalar_subquery()
+    epoch, counter_value = (await session.exec(select(SyncEpoch.value, counter))).one()
+    return str(epoch), counter_value or 0
+
+
+async def rotate_epoch(session: AsyncSession) -> str:
+    """Make every phone upload what it holds and pull again. Run after a restore from backup."""
+    epoch = uuid4()
+    await session.exec(update(SyncEpoch).values(value=epoch))
+    return str(epoch)
+
+
+async def write_records(
+    session: AsyncSession, writes: Sequence[ServerWrite], now: datetime
+) -> None:
+    """Create or update rows of any owners, so that their phones pull them.
+
+    The caller is trusted: it can set server-written fields, and neither field validation,
+    read-only rules nor after-write hooks run. Database constraints still apply.
+    """
+    await session.flush()
+    owner_ids = {write.owner_id for write in writes}
+    await lock_owners(session, *owner_ids)
+    for owner_id in owner_ids:
+        owner_writes = [write for write in writes if write.owner_id == owner_id]
+        states = await merge_server_writes(session, owner_writes, convert_to_milliseconds(now))
+        await save_states(session, owner_id, states)
+
+    written_ids = {write.id for write in writes}
+    for instance in list(session.identity_map.values()):
+        if isinstance(instance, SyncedModel) and instance.id in written_ids:
+            await session.refresh(instance)
+
+
+async def merge_server_writes(
+    session: AsyncSession, writes: Sequence[ServerWrite], now: int
+) -> list[tuple[SyncEntity, RowState]]:
+    stored_rows = {
+        entity: await fetch_states(session, entity, [w.id for w in writes if w.entity is entity])
+        for entity in {write.entity for write in writes}
+    }
+    states: dict[tuple[SyncEntity, UUID], RowState] = {}
+    for write in writes:
+        entity = write.entity
+        if unknown_names := write.fields.keys() - entity.default_values.keys():
+            raise ValueError(f"{entity.name} has no fields {sorted(unknown_names)}.")
+        stored = stored_rows[entity].get(write.id)
+        if stored and stored.owner_id != write.owner_id:
+            raise RowIdTakenError
+        initial = stored.state if stored else RowState({**entity.default_values, "id": write.id})
+        fields = entity.serialize_json_fields(dict(write.fields))
+        key = (entity, write.id)
+        states[key] = overwrite_fields(states.get(key, initial), fields, now)
+    return [(entity, state) for (entity, _), state in states.items()]
