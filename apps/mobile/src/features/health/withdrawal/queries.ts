@@ -80,7 +80,7 @@ export async function listWithdrawalBatches(
     .from(animals)
     .leftJoin(groups, groupJoin)
     .where(and(isOnFarm, hasRestriction(keyColumns)))
-    .groupBy(cohortKey, milk, egg, meat)
+    .groupBy(cohortKey, sql`${milk}, ${egg}, ${meat}`)
     .orderBy(desc(milk), desc(egg), desc(meat));
   return rows.map((row) => ({ ...row, withdrawal: toWithdrawal(row) }));
 }

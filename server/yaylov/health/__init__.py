@@ -1,0 +1,1 @@
+"""Health records, vaccinations and feeding plans."""
