@@ -2,6 +2,7 @@
 
 from yaylov.accounts import domain as accounts
 from yaylov.farm import domain as farm
+from yaylov.health import domain as health
 from yaylov.photos import domain as photos
 from yaylov.sync import domain as sync
 
@@ -10,4 +11,5 @@ DOMAINS = (
     photos.DOMAIN,
     sync.DOMAIN,
     farm.DOMAIN,
+    health.DOMAIN,
 )
