@@ -11,7 +11,7 @@ import { SheetHost } from './overlays/SheetHost';
 import { ToastProvider } from './overlays/Toast';
 
 /** Mounts everything the components need. Requires an enclosing `ServicesContext`. */
-export function UiProvider({ children }: { children: ReactNode }) {
+export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
       <I18nextProvider i18n={i18n}>

@@ -1,10 +1,11 @@
+import { getErrorReason } from '../api/errors';
 import { getLocale, i18n } from './instance';
 import { LOCALE_DEFINITIONS } from './locale';
 
-function getReason(error: unknown): string | undefined {
+function getReason(error: unknown): string {
   if (typeof error === 'string') return error;
-  if (typeof error !== 'object' || error === null || !('reason' in error)) return undefined;
-  return typeof error.reason === 'string' ? error.reason : undefined;
+  const hasReason = typeof error === 'object' && error !== null && 'reason' in error;
+  return hasReason && typeof error.reason === 'string' ? error.reason : getErrorReason(error);
 }
 
 /** Returns the sentence for `reason` from the `errors` object of any namespace. */
@@ -17,7 +18,7 @@ export function findReasonMessage(reason: string, locale = getLocale()): string 
     .find(([key]) => key === reason)?.[1];
 }
 
-/** `error` is a reason or an object with a `reason`; anything else gives the general sentence. */
+/** `error` is a reason, an object with a `reason`, or a failed request. Others get a general text. */
 export function getErrorMessage(error: unknown): string {
-  return findReasonMessage(getReason(error) ?? 'unknown') ?? i18n.t('errors.unknown');
+  return findReasonMessage(getReason(error)) ?? i18n.t('errors.unknown');
 }

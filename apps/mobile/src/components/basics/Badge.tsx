@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, radius, spacing, type Tone, tones } from '../../theme';
@@ -10,7 +11,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { fill, border } = tones[tone];
   // The outer row keeps the pill at its content's width inside a column.
   return (

@@ -1,5 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
+import type { ReactNode } from 'react';
+
 import { type ColorName, colors, type IconSize, iconSizes } from '../../theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -12,7 +14,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 'md', color = 'textMuted', label }: IconProps) {
+export function Icon({ name, size = 'md', color = 'textMuted', label }: IconProps): ReactNode {
   return (
     <MaterialCommunityIcons
       name={name}

@@ -1,5 +1,7 @@
 import { Image } from 'expo-image';
 
+import type { ReactNode } from 'react';
+
 import { tileSizes } from '../../theme';
 import { type PictureName, PICTURES } from './pictures';
 
@@ -9,7 +11,7 @@ interface PictureProps {
 }
 
 /** A decorative drawing; screen readers skip it. */
-export function Picture({ name, size = tileSizes.sm }: PictureProps) {
+export function Picture({ name, size = tileSizes.sm }: PictureProps): ReactNode {
   return (
     <Image
       source={PICTURES[name].source}

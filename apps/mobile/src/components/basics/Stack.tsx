@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingName } from '../../theme';
@@ -10,12 +11,12 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: StackProps) {
+export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: StackProps): ReactNode {
   const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
   return <View {...props} style={[layout, isFlexible && { flex: 1 }, style]} />;
 }
 
-export function Row({ isWrapping, style, ...props }: StackProps & { isWrapping?: boolean }) {
+export function Row({ isWrapping, style, ...props }: StackProps & { isWrapping?: boolean }): ReactNode {
   return (
     <Column
       gap="sm"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -16,7 +17,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
   const defaultColor = variant === 'caption' ? 'textMuted' : 'text';
   return (
     <NativeText

@@ -27,7 +27,7 @@ function Tile({
   size = 'sm',
   style,
   children,
-}: TileProps & { children: ReactNode }) {
+}: TileProps & { children: ReactNode }): ReactNode {
   return (
     <View
       aria-hidden
@@ -42,7 +42,7 @@ function isLarge(size: TileSize = 'sm'): boolean {
   return tileSizes[size] > tileSizes.md;
 }
 
-export function IconTile({ icon, ...props }: TileProps & { icon: IconName }) {
+export function IconTile({ icon, ...props }: TileProps & { icon: IconName }): ReactNode {
   return (
     <Tile {...props}>
       <Icon name={icon} color={props.tone ?? 'primary'} size={isLarge(props.size) ? 'xl' : 'md'} />
@@ -55,7 +55,7 @@ export function PictureTile({
   size = 'md',
   tone = PICTURES[picture].tone,
   style,
-}: TileProps & { picture: PictureName }) {
+}: TileProps & { picture: PictureName }): ReactNode {
   return (
     <Tile size={size} tone={tone} style={style}>
       <Picture name={picture} size={Math.round(tileSizes[size] * PICTURE_TO_TILE_RATIO)} />
@@ -68,7 +68,7 @@ function getInitials(name: string): string {
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }
 
-export function Avatar({ name, size = 'md', tone = 'info', style }: TileProps & { name: string }) {
+export function Avatar({ name, size = 'md', tone = 'info', style }: TileProps & { name: string }): ReactNode {
   return (
     <Tile size={size} tone={tone} style={[styles.round, style]}>
       <Text variant={isLarge(size) ? 'headline' : 'heading'} color={tone} allowFontScaling={false}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
@@ -24,7 +25,7 @@ interface BarChartProps {
   formatValue?: (value: number) => string;
 }
 
-export function BarChart({ label, groups, series, formatValue }: BarChartProps) {
+export function BarChart({ label, groups, series, formatValue }: BarChartProps): ReactNode {
   const maxValue = Math.max(0, ...groups.flatMap(({ values }) => values));
   const groupPercent = 100 / groups.length;
   const labelStep = Math.ceil(groups.length / MAX_LABEL_COUNT);

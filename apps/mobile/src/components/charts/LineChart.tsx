@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
@@ -33,7 +33,7 @@ function createScale(values: number[], start: number, end: number) {
   return (value: number) => start + (end - start) * (span === 0 ? 0.5 : (value - min) / span);
 }
 
-function Plot({ points, isSparkline }: Pick<LineChartProps, 'points' | 'isSparkline'>) {
+function Plot({ points, isSparkline }: Pick<LineChartProps, 'points' | 'isSparkline'>): ReactNode {
   const [width, setWidth] = useState(0);
   const height = isSparkline ? sizes.sparkline : sizes.chart;
   const xValues = points.map(({ x }) => x);
@@ -71,7 +71,7 @@ function Plot({ points, isSparkline }: Pick<LineChartProps, 'points' | 'isSparkl
 }
 
 /** Renders nothing without points. */
-export function LineChart({ label, points, isSparkline, formatX, formatY }: LineChartProps) {
+export function LineChart({ label, points, isSparkline, formatX, formatY }: LineChartProps): ReactNode {
   if (points.length === 0) return null;
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
@@ -101,7 +101,7 @@ function getTickAlignment(ticks: number[]) {
   return ticks.length > 1 ? 'space-between' : 'center';
 }
 
-function TickLabels(props: { ticks: number[]; formatTick: (tick: number) => string }) {
+function TickLabels(props: { ticks: number[]; formatTick: (tick: number) => string }): ReactNode {
   return props.ticks.map((tick) => (
     <Text key={tick} variant="caption">
       {props.formatTick(tick)}

@@ -9,7 +9,7 @@ import { cardStyles } from '../layout/Card';
 import { Touchable } from './Touchable';
 
 /** Up to four tiles a line; a tile widens for a long label and the rest wrap. */
-export function ActionGrid({ children }: { children: ReactNode }) {
+export function ActionGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }
 
@@ -21,7 +21,7 @@ interface ActionTileProps {
   accessibilityLabel?: string;
 }
 
-export function ActionTile({ label, icon, tone, onPress, accessibilityLabel }: ActionTileProps) {
+export function ActionTile({ label, icon, tone, onPress, accessibilityLabel }: ActionTileProps): ReactNode {
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { borderWidths, type ColorName, colors, radius, shadows, sizes, spacing } from '../../theme';
@@ -38,7 +39,7 @@ export function Button({
   isDisabled = false,
   accessibilityLabel = label,
   style,
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { text, fill, border, pressed } = VARIANTS[variant];
   return (
     <Touchable

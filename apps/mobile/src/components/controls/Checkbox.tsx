@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, colors, radius, sizes, spacing } from '../../theme';
@@ -6,7 +7,7 @@ import { Text } from '../basics/Text';
 import { Touchable } from './Touchable';
 
 /** The circle of a checkbox or radio button, for a control that is pressable as a whole. */
-export function SelectionMark({ isSelected }: { isSelected: boolean }) {
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (
     <View style={[styles.mark, isSelected && styles.selectedMark]}>
       {isSelected && <Icon name="check-bold" size="xs" color="onPrimary" />}
@@ -22,7 +23,7 @@ interface CheckboxProps {
   isDisabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, isLabelHidden, isDisabled }: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange, isLabelHidden, isDisabled }: CheckboxProps): ReactNode {
   return (
     <Touchable
       role="checkbox"

@@ -31,7 +31,7 @@ export function Chip({
   isDisabled,
   icon,
   role = isSelected === undefined ? 'button' : 'checkbox',
-}: ChipProps) {
+}: ChipProps): ReactNode {
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Pressable
@@ -70,7 +70,7 @@ export function ChipGroup({
   isWrapping,
   role = 'group',
   children,
-}: ChipGroupProps & { role?: 'group' | 'radiogroup'; children: ReactNode }) {
+}: ChipGroupProps & { role?: 'group' | 'radiogroup'; children: ReactNode }): ReactNode {
   const group = (
     <View role={role} aria-label={label} style={[styles.group, isWrapping && styles.wrapping]}>
       {children}
@@ -97,7 +97,7 @@ interface ChipRowProps<Value> extends ChipGroupProps {
 }
 
 /** A single choice among chips. */
-export function ChipRow<Value>({ options, value, onChange, ...props }: ChipRowProps<Value>) {
+export function ChipRow<Value>({ options, value, onChange, ...props }: ChipRowProps<Value>): ReactNode {
   return (
     <ChipGroup role="radiogroup" {...props}>
       {options.map((option) => (

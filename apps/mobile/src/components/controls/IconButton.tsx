@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, type ColorName, colors, radius, sizes, spacing } from '../../theme';
@@ -39,7 +40,7 @@ export function IconButton({
   color = VARIANTS[variant].icon,
   count = 0,
   isDisabled,
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const { fill, border, pressed } = VARIANTS[variant];
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, colors, radius, sizes, spacing } from '../../theme';
@@ -24,7 +25,7 @@ export function OptionCards<Value>({
   value,
   onChange,
   variant = 'cards',
-}: OptionCardsProps<Value>) {
+}: OptionCardsProps<Value>): ReactNode {
   const isGrid = variant === 'pictures';
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, isGrid && styles.grid]}>
@@ -54,7 +55,7 @@ export function OptionCards<Value>({
   );
 }
 
-function GridLabel({ label, isSelected }: { label: string; isSelected: boolean }) {
+function GridLabel({ label, isSelected }: { label: string; isSelected: boolean }): ReactNode {
   return (
     <>
       <Text variant="badge" align="center" color={isSelected ? 'primary' : 'text'}>
@@ -69,7 +70,7 @@ function GridLabel({ label, isSelected }: { label: string; isSelected: boolean }
   );
 }
 
-function RowLabel({ option, isSelected }: { option: Option<unknown>; isSelected: boolean }) {
+function RowLabel({ option, isSelected }: { option: Option<unknown>; isSelected: boolean }): ReactNode {
   return (
     <>
       <View style={styles.texts}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function SearchField({
   placeholder,
   onFilterPress,
   activeFilterCount,
-}: SearchFieldProps) {
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const label = placeholder ?? t('actions.search');

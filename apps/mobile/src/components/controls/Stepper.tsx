@@ -32,7 +32,7 @@ export function Stepper({
   step = 1,
   formatValue = formatNumber,
   children,
-}: StepperProps) {
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   const changeBy = (delta: number) =>
     onChange(Math.min(max, Math.max(min, roundHalfUp(value + delta, MAX_FRACTION_DIGITS))));

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '../../theme';
@@ -8,7 +9,7 @@ import { Touchable } from './Touchable';
  * The picture of a switch. The row around it is the control, because the platform's
  * Switch is smaller than the 48-point target.
  */
-export function ToggleMark({ isOn }: { isOn: boolean }) {
+export function ToggleMark({ isOn }: { isOn: boolean }): ReactNode {
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
       <View style={styles.thumb} />
@@ -25,7 +26,7 @@ export interface ToggleProps {
 }
 
 /** A labelled switch inside a card or a sheet. In a `ListCard`, use `SwitchRow`. */
-export function Toggle({ label, description, isOn, onChange, isDisabled }: ToggleProps) {
+export function Toggle({ label, description, isOn, onChange, isDisabled }: ToggleProps): ReactNode {
   return (
     <Touchable
       role="switch"

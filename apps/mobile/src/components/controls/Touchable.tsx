@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, opacities } from '../../theme';
@@ -15,7 +16,7 @@ export function Touchable({
   style,
   pressedColor = colors.pressed,
   ...props
-}: TouchableProps) {
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"

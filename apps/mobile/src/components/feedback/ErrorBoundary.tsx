@@ -11,7 +11,7 @@ interface BoundaryProps {
   onError: (error: unknown) => void;
 }
 
-function CrashFallback({ onRetry }: { onRetry: () => void }) {
+function CrashFallback({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.fallback}>
@@ -42,7 +42,7 @@ class Boundary extends Component<BoundaryProps, { hasError: boolean }> {
 }
 
 /** Reports a render error of its children and offers to mount them again. */
-export function ErrorBoundary({ children }: { children: ReactNode }) {
+export function ErrorBoundary({ children }: { children: ReactNode }): ReactNode {
   const { crashReporter } = useServices();
   return <Boundary onError={(error) => crashReporter.recordError(error)}>{children}</Boundary>;
 }

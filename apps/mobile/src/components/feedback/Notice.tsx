@@ -35,7 +35,7 @@ export function Notice({
   onPress,
   isAlert,
   children,
-}: NoticeProps) {
+}: NoticeProps): ReactNode {
   const { fill, border } = tones[tone];
   const style = [styles.notice, { backgroundColor: fill, borderColor: border }];
   const content = (

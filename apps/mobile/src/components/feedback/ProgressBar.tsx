@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, type Tone, tones } from '../../theme';
@@ -9,7 +10,7 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ label, progress, tone = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ label, progress, tone = 'primary' }: ProgressBarProps): ReactNode {
   const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
   return (
     <View

@@ -29,7 +29,7 @@ export function QueryView<Data>({
   empty,
   isEmpty = isEmptyArray,
   isCompact,
-}: QueryViewProps<Data>) {
+}: QueryViewProps<Data>): ReactNode {
   const { data, error, isError, fetchStatus } = query;
   if (data === null) return empty ?? <ErrorState error="not_found" isCompact={isCompact} />;
   if (data !== undefined) return empty !== undefined && isEmpty(data) ? empty : children(data);

@@ -13,7 +13,7 @@ import { Column, Row } from '../basics/Stack';
 import { Card } from '../layout/Card';
 
 /** Announces loading and pulses its `SkeletonBlock` children, unless motion is reduced. */
-export function Skeleton({ children }: { children: ReactNode }) {
+export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -35,11 +35,11 @@ interface SkeletonBlockProps {
   height?: number;
 }
 
-export function SkeletonBlock({ width, height = sizes.skeletonLine }: SkeletonBlockProps) {
+export function SkeletonBlock({ width, height = sizes.skeletonLine }: SkeletonBlockProps): ReactNode {
   return <View style={[styles.block, { width, height }]} />;
 }
 
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   return (
     <Skeleton>
       <Card>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone, tones } from '../../theme';
@@ -21,7 +22,7 @@ export function StatusStrip({
   icon = TONE_ICONS[tone],
   isBusy,
   onPress,
-}: StatusStripProps) {
+}: StatusStripProps): ReactNode {
   const { text, fill, border } = tones[tone];
   const style = [styles.strip, { backgroundColor: fill }];
   const content = (

@@ -27,7 +27,7 @@ export function EmptyState({
   action,
   isCompact,
   children,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactNode {
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <PictureTile picture={picture} size={isCompact ? 'lg' : 'xl'} style={styles.picture} />
@@ -49,7 +49,7 @@ interface RetryStateProps extends Partial<EmptyStateProps> {
   onRetry?: () => void;
 }
 
-function RetryState({ onRetry, ...props }: EmptyStateProps & RetryStateProps) {
+function RetryState({ onRetry, ...props }: EmptyStateProps & RetryStateProps): ReactNode {
   const { t } = useTranslation();
   const label = t('actions.retry');
   return (
@@ -60,7 +60,7 @@ function RetryState({ onRetry, ...props }: EmptyStateProps & RetryStateProps) {
   );
 }
 
-export function ErrorState({ error, ...props }: RetryStateProps & { error?: unknown }) {
+export function ErrorState({ error, ...props }: RetryStateProps & { error?: unknown }): ReactNode {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
   return (
@@ -68,7 +68,7 @@ export function ErrorState({ error, ...props }: RetryStateProps & { error?: unkn
   );
 }
 
-export function NeedsInternet(props: RetryStateProps) {
+export function NeedsInternet(props: RetryStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <RetryState
@@ -83,7 +83,7 @@ export function NeedsInternet(props: RetryStateProps) {
 export function NoResults({
   onReset,
   ...props
-}: Partial<EmptyStateProps> & { onReset?: () => void }) {
+}: Partial<EmptyStateProps> & { onReset?: () => void }): ReactNode {
   const { t } = useTranslation();
   const label = t('states.noResultsAction');
   return (
@@ -98,7 +98,7 @@ export function NoResults({
 }
 
 /** `message` says which permission is missing and what it is for. */
-export function PermissionDenied(props: Partial<EmptyStateProps> & { message: string }) {
+export function PermissionDenied(props: Partial<EmptyStateProps> & { message: string }): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
   return (

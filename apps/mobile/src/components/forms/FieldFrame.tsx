@@ -21,7 +21,7 @@ export function FieldFrame({
   isOptional,
   isLabelHidden,
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="xs">

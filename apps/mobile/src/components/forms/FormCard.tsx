@@ -5,7 +5,7 @@ import { radius, spacing } from '../../theme';
 import { Card } from '../layout/Card';
 import { SectionLabel } from '../layout/SectionLabel';
 
-export function FormCard({ title, children }: { title?: string; children: ReactNode }) {
+export function FormCard({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   return (
     <>
       {title ? <SectionLabel title={title} /> : null}

@@ -39,7 +39,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   summary,
   children,
   ...screenProps
-}: FormScreenProps<Values, Output>) {
+}: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const isInNavigator = use(NavigationRouteContext) !== undefined;

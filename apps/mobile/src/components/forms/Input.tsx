@@ -26,7 +26,7 @@ export function Input({
   onBlur,
   style,
   ...inputProps
-}: InputProps) {
+}: InputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame {...{ label, hint, error, isOptional, isLabelHidden }}>

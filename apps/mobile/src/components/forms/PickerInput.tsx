@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +27,7 @@ export function PickerInput({
   onPress,
   onClear,
   ...frameProps
-}: PickerInputProps) {
+}: PickerInputProps): ReactNode {
   const { t } = useTranslation();
   const { label, error } = frameProps;
   const isClearable = Boolean(text) && onClear !== undefined;

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../overlays/dialogs';
@@ -10,7 +11,7 @@ interface UnsavedChangesGuardProps {
 }
 
 /** Asks before the back arrow, gesture or button closes a screen that has changes. */
-export function UnsavedChangesGuard({ hasChanges, canLeave }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({ hasChanges, canLeave }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();

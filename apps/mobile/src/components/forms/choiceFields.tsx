@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { ChipRow, type Option } from '../controls/Chip';
@@ -20,7 +20,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   variant = 'chips',
   ...frameProps
-}: OptionFieldProps<Values, Output> & { variant?: 'chips' | 'cards' | 'pictures' }) {
+}: OptionFieldProps<Values, Output> & { variant?: 'chips' | 'cards' | 'pictures' }): ReactNode {
   const { value, error, setValue } = useField(control, name);
   const choiceProps = { label: frameProps.label, options, value, onChange: setValue };
   return (
@@ -40,7 +40,7 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   options,
   ...inputProps
-}: OptionFieldProps<Values, Output> & { placeholder?: string }) {
+}: OptionFieldProps<Values, Output> & { placeholder?: string }): ReactNode {
   const { value, error, setValue } = useField(control, name);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -69,7 +69,7 @@ export function SwitchField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-}: FieldProps<Values, Output>) {
+}: FieldProps<Values, Output>): ReactNode {
   const { value, error, setValue } = useField(control, name);
   return (
     <FieldFrame label={label} error={error} isLabelHidden>

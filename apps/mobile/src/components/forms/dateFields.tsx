@@ -1,5 +1,5 @@
 import { endOfDay, parse, startOfDay } from 'date-fns';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -29,7 +29,7 @@ function DateTimeInput({
   maximumDate,
   onChange,
   ...inputProps
-}: DateTimeInputProps) {
+}: DateTimeInputProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { DatePicker } = useServices();
@@ -73,7 +73,7 @@ interface DateInputProps extends FieldFrameProps, DateLimits {
 }
 
 /** A date picker that is not bound to a form. */
-export function DateInput({ value, onChange, minDate, maxDate, ...frameProps }: DateInputProps) {
+export function DateInput({ value, onChange, minDate, maxDate, ...frameProps }: DateInputProps): ReactNode {
   const format = useFormat();
   const { clock } = useServices();
   return (
@@ -94,7 +94,7 @@ export function DateField<Values extends FieldValues, Output>({
   control,
   name,
   ...inputProps
-}: FieldProps<Values, Output> & DateLimits) {
+}: FieldProps<Values, Output> & DateLimits): ReactNode {
   const { text, error, setValue } = useField(control, name);
   return <DateInput {...inputProps} value={text || null} error={error} onChange={setValue} />;
 }
@@ -104,7 +104,7 @@ export function TimeField<Values extends FieldValues, Output>({
   control,
   name,
   ...frameProps
-}: FieldProps<Values, Output>) {
+}: FieldProps<Values, Output>): ReactNode {
   const format = useFormat();
   const { clock } = useServices();
   const { text, error, setValue } = useField(control, name);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   formatText,
   ...inputProps
-}: TextFieldProps<Values, Output>) {
+}: TextFieldProps<Values, Output>): ReactNode {
   const { text, error, setValue, markTouched, registerInput } = useField(control, name);
   return (
     <Input
@@ -37,7 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
 export function NumberField<Values extends FieldValues, Output>({
   isInteger,
   ...props
-}: TextFieldProps<Values, Output> & { isInteger?: boolean }) {
+}: TextFieldProps<Values, Output> & { isInteger?: boolean }): ReactNode {
   return <TextField inputMode={isInteger ? 'numeric' : 'decimal'} {...props} />;
 }
 
@@ -48,7 +49,7 @@ function formatMoneyText(text: string): string {
 
 export function MoneyField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
-) {
+): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField inputMode="numeric" unit={t('units.uzs')} formatText={formatMoneyText} {...props} />
@@ -57,7 +58,7 @@ export function MoneyField<Values extends FieldValues, Output>(
 
 export function PhoneField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
-) {
+): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField

@@ -14,7 +14,7 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, accessibilityLabel, isFlush, style }: CardProps) {
+export function Card({ children, onPress, accessibilityLabel, isFlush, style }: CardProps): ReactNode {
   const cardStyle = [cardStyles.surface, isFlush ? cardStyles.flush : cardStyles.padded, style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
@@ -24,7 +24,7 @@ export function Card({ children, onPress, accessibilityLabel, isFlush, style }: 
   );
 }
 
-export function Divider() {
+export function Divider(): ReactNode {
   return <View style={cardStyles.divider} />;
 }
 

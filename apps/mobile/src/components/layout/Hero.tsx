@@ -11,7 +11,7 @@ interface HeroProps {
 }
 
 /** The primary fill with two faint circles. Text on it uses the `onPrimary` colour. */
-export function Hero({ children, isCard, style }: HeroProps) {
+export function Hero({ children, isCard, style }: HeroProps): ReactNode {
   return (
     <View style={[styles.hero, isCard && styles.card, style]}>
       <View style={[styles.circle, styles.topCircle]} />

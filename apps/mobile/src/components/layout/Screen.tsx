@@ -50,7 +50,7 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   children,
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const navigation = use(NavigationContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFocused = useIsScreenFocused();
@@ -87,7 +87,9 @@ export function Screen({
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style={title === undefined ? 'light' : 'dark'} />}
-      {title !== undefined && (
+      {title === undefined ? (
+        <View style={{ height: insets.top, backgroundColor: colors.primary }} />
+      ) : (
         <ScreenHeader
           title={title}
           subtitle={subtitle}

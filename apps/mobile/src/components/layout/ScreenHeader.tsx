@@ -15,7 +15,7 @@ interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-export function ScreenHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, colors, radius, sizes, spacing } from '../../theme';
@@ -9,7 +10,7 @@ interface SectionLabelProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function SectionLabel({ title, action }: SectionLabelProps) {
+export function SectionLabel({ title, action }: SectionLabelProps): ReactNode {
   return (
     <View style={styles.row}>
       <Text role="heading" aria-level={2} variant="section" color="textMuted" style={styles.title}>

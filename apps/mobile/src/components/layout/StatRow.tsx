@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../text';
 import { borderWidths, type ColorName, colors, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
 import { Card } from './Card';
 
 /** A card of two or three `Stat` columns. */
-export function StatRow({ children }: { children: ReactNode }) {
+export function StatRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card isFlush>
       <View style={styles.row}>{children}</View>
@@ -16,17 +17,19 @@ export function StatRow({ children }: { children: ReactNode }) {
 }
 
 interface StatProps {
-  value: string | number;
+  /** A dash stands for a value that is still loading. */
+  value: string | number | undefined;
   label: string;
   color?: ColorName;
   onPress?: () => void;
 }
 
-export function Stat({ value, label, color, onPress }: StatProps) {
+export function Stat({ value, label, color, onPress }: StatProps): ReactNode {
+  const text = typeof value === 'number' ? formatNumber(value) : (value ?? '–');
   const content = (
     <View style={styles.content}>
       <Text variant="title" color={color} align="center">
-        {value}
+        {text}
       </Text>
       <Text variant="caption" align="center">
         {label}
@@ -35,7 +38,7 @@ export function Stat({ value, label, color, onPress }: StatProps) {
   );
   if (!onPress) return <View style={styles.stat}>{content}</View>;
   return (
-    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.stat}>
+    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.stat}>
       {content}
     </Touchable>
   );

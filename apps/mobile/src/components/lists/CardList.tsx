@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -18,7 +19,7 @@ export function CardList<Item>({
   variant = 'rows',
   getSectionTitle,
   ...props
-}: CardListProps<Item>) {
+}: CardListProps<Item>): ReactNode {
   const { data, renderItem } = props;
   const listProps = useListProps(props);
 

@@ -5,7 +5,7 @@ import { borderWidths, colors, radius } from '../../theme';
 import { Card } from '../layout/Card';
 
 /** One card around a few rows. A list of unbounded length is a `CardList`. */
-export function ListCard({ children }: { children: ReactNode }) {
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card isFlush>
       <View style={styles.firstDividerOffset}>{children}</View>
@@ -20,7 +20,7 @@ interface CardSegmentProps {
 }
 
 /** The part of a card around one row of a virtualised list. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   return (
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
       <View style={isFirst && styles.firstDividerOffset}>{children}</View>

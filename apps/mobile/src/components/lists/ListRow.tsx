@@ -57,7 +57,7 @@ function renderTrailing({ trailing, isSelected, role, onPress, badge, action }: 
 }
 
 /** Draws a divider above itself; `ListCard` and `CardList` clip the first one. */
-export function ListRow(props: ListRowProps) {
+export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, subtitleTone, badge, value, action, children, onPress, isSelected } =
     props;
   const leading = renderLeading(props);
@@ -125,12 +125,12 @@ interface SwitchRowProps extends Pick<
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
   return <ListRow {...props} role="switch" isSelected={isOn} onPress={() => onChange(!isOn)} />;
 }
 
 /** A label and its value. Renders nothing for a missing value. */
-export function KeyValueRow({ label, value }: { label: string; value?: string | null }) {
+export function KeyValueRow({ label, value }: { label: string; value?: string | null }): ReactNode {
   if (!value) return null;
   return (
     <View style={[styles.body, styles.keyValue]}>

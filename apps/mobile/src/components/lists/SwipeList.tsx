@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
@@ -21,7 +21,7 @@ interface SwipeListProps<Item> extends ListProps<Item> {
   getActions: (item: Item) => SwipeAction[];
 }
 
-function SwipeButton({ label, icon, tone, onPress }: SwipeAction) {
+function SwipeButton({ label, icon, tone, onPress }: SwipeAction): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -38,7 +38,7 @@ function SwipeButton({ label, icon, tone, onPress }: SwipeAction) {
 }
 
 /** Ignores the props that SwipeRow injects into its children. */
-function SwipeActions({ actions, onClose }: { actions: SwipeAction[]; onClose: () => void }) {
+function SwipeActions({ actions, onClose }: { actions: SwipeAction[]; onClose: () => void }): ReactNode {
   return (
     <View style={styles.actions}>
       {actions.map((action) => (
@@ -56,7 +56,7 @@ function SwipeActions({ actions, onClose }: { actions: SwipeAction[]; onClose: (
 }
 
 /** A list of one-row cards that reveal their actions when swiped to the left. */
-export function SwipeList<Item>({ getActions, ...props }: SwipeListProps<Item>) {
+export function SwipeList<Item>({ getActions, ...props }: SwipeListProps<Item>): ReactNode {
   const listProps = useListProps(props);
   // Only the swiped row mounts its buttons, so screen readers skip the covered ones.
   const [swipedKey, setSwipedKey] = useState<string | null>(null);

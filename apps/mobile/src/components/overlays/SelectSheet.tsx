@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { createSearchMatcher, normalizeSearchText } from '../../text';
@@ -23,7 +23,7 @@ function OptionRow<Value>({
   option,
   value,
   onSelect,
-}: Omit<OptionListProps<Value>, 'options'> & { option: Option<Value> }) {
+}: Omit<OptionListProps<Value>, 'options'> & { option: Option<Value> }): ReactNode {
   return (
     <ListRow
       role="radio"
@@ -37,7 +37,7 @@ function OptionRow<Value>({
   );
 }
 
-function SearchableOptions<Value>({ options, ...rowProps }: OptionListProps<Value>) {
+function SearchableOptions<Value>({ options, ...rowProps }: OptionListProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
     () =>
@@ -73,7 +73,7 @@ export function SelectSheet<Value>({
   value,
   onSelect,
   ...sheetProps
-}: OptionListProps<Value> & Pick<SheetProps, 'isOpen' | 'onClose' | 'title'>) {
+}: OptionListProps<Value> & Pick<SheetProps, 'isOpen' | 'onClose' | 'title'>): ReactNode {
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const selectValue = (selectedValue: Value) => {
     sheetProps.onClose();

@@ -30,7 +30,7 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <BottomSheetBackdrop
@@ -44,15 +44,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function Background({ style }: BottomSheetBackgroundProps) {
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, styles.background]} />;
 }
 
-function Handle() {
+function Handle(): ReactNode {
   return <View style={styles.handle} />;
 }
 
-function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOpen'>) {
+function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const registerSheet = use(SheetHostContext);
@@ -114,7 +114,7 @@ function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOp
 }
 
 /** A modal bottom sheet. Its children are mounted only while it is open. */
-export function Sheet({ isOpen, ...props }: SheetProps) {
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   const navigation = use(NavigationContext);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();

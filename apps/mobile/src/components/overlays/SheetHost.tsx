@@ -11,7 +11,7 @@ export const SheetHostContext = createContext<(() => () => void) | null>(null);
  * Draws the sheets of its children above them. A sheet's content sees the providers
  * around the nearest host, not those between the host and the sheet.
  */
-export function SheetHost({ children }: { children: ReactNode }) {
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [openCount, setOpenCount] = useState(0);
   const registerSheet = useCallback(() => {
     setOpenCount((count) => count + 1);

@@ -44,7 +44,7 @@ export function useToastOffset(offset: number, isActive: boolean): void {
   }, [isActive, offset, setOffset]);
 }
 
-function ToastView({ message, isError, onUndo }: ToastContent) {
+function ToastView({ message, isError, onUndo }: ToastContent): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[styles.toast, isError && styles.errorToast]}>
@@ -65,7 +65,7 @@ function ToastView({ message, isError, onUndo }: ToastContent) {
   );
 }
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastContent | null>(null);

@@ -26,7 +26,7 @@ interface ActiveDialog {
 const DialogContext = createContext<OpenDialog | null>(null);
 
 /** Shows one dialog at a time; opening another dismisses the previous one. */
-export function DialogProvider({ children }: { children: ReactNode }) {
+export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [dialog, setDialog] = useState<ActiveDialog | null>(null);
   const latestDialogRef = useRef<ActiveDialog | null>(null);
 

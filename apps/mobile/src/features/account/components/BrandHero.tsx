@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import mark from '../../../../assets/mark.svg';
+import { Hero, Picture, type PictureName, Row, Text } from '../../../components';
+import { radius, spacing, tileSizes } from '../../../theme';
+
+const HERD: { name: PictureName; size: number }[] = [
+  { name: 'horse', size: tileSizes.md },
+  { name: 'cow', size: tileSizes.md },
+  { name: 'ram', size: tileSizes.sm },
+  { name: 'goat', size: tileSizes.sm },
+];
+
+/** The mark and name, with a herd that stands on the sheet overlapping the hero. */
+export function BrandHero(): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const insets = useSafeAreaInsets();
+  return (
+    <Hero style={[styles.hero, { paddingTop: insets.top }]}>
+      <View style={styles.brand}>
+        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <Text role="heading" variant="display" color="onPrimary">
+          {t('common:appName')}
+        </Text>
+        <Text color="onPrimary" align="center">
+          {t('signIn.tagline')}
+        </Text>
+      </View>
+      <Row aria-hidden align="flex-end" justify="center" gap="md">
+        {HERD.map((animal) => (
+          <Picture key={animal.name} {...animal} />
+        ))}
+      </Row>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The drawings have a margin under their feet.
+  hero: { flexGrow: 1, paddingBottom: radius.sheet - spacing.xs },
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.lg,
+  },
+  mark: { width: tileSizes.lg, height: tileSizes.lg },
+});

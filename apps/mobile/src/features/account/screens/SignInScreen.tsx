@@ -1,0 +1,77 @@
+import { useMutation } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '../../../api';
+import { Button, Column, Notice, Text } from '../../../components';
+import { getErrorMessage, getLanguage, useLocale } from '../../../i18n';
+import { useSession } from '../../../session';
+import { colors, radius, spacing } from '../../../theme';
+import { BrandHero } from '../components/BrandHero';
+import { LanguageOptions } from '../components/LanguageOptions';
+
+function SignInNotice({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation('account');
+  const isOnline = useIsOnline();
+  const { hasExpired } = useSession();
+
+  if (!isOnline) {
+    return <Notice tone="warning" icon="cloud-off-outline" message={t('signIn.offline')} />;
+  }
+  if (error) {
+    return (
+      <Notice isAlert tone="danger" title={t('signIn.failed')} message={getErrorMessage(error)} />
+    );
+  }
+  return (
+    hasExpired && <Notice title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const locale = useLocale();
+  const insets = useSafeAreaInsets();
+  const session = useSession();
+  const signIn = useMutation({ mutationFn: () => session.signIn(getLanguage(locale)) });
+
+  return (
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar style="light" />
+      <BrandHero />
+      <Column gap="lg" style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <Column gap="xs">
+          <Text variant="headline">{t('signIn.welcome')}</Text>
+          <Text color="textMuted">{t('signIn.chooseLanguage')}</Text>
+        </Column>
+        <LanguageOptions />
+        <SignInNotice error={signIn.error} />
+        <Button
+          variant="outline"
+          icon="google"
+          label={t('signIn.google')}
+          isLoading={signIn.isPending}
+          onPress={() => signIn.mutate()}
+          style={styles.button}
+        />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  sheet: {
+    marginTop: -radius.sheet,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  button: { marginTop: spacing.sm },
+});

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../../components';
+import { useSyncEngine } from '../../../sync';
+import { HomeHero } from '../components/HomeHero';
+import { HomeStats } from '../components/HomeStats';
+
+/** Each section belongs to its feature and renders nothing when it has nothing to show. */
+export function HomeScreen(): ReactNode {
+  const { syncNow } = useSyncEngine();
+  return (
+    <Screen cover={<HomeHero />} onRefresh={syncNow}>
+      <HomeStats />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import appConfig from '../../../../app.json';
+import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
+import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen title={t('title')}>
+      <ProfileCard />
+
+      <SectionLabel title={t('sections.app')} />
+      <ListCard>
+        <LanguageRow />
+      </ListCard>
+
+      <SignOutButton />
+      <Column gap="xxs">
+        <Text variant="caption" align="center">
+          {t('version', { version: appConfig.expo.version })}
+        </Text>
+        <Text variant="caption" align="center">
+          {t('credits')}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}

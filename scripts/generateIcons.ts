@@ -1,0 +1,35 @@
+/** Renders apps/mobile/assets/mark.svg as the app icon, the adaptive icon and the splash image. */
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+import { colors } from '../apps/mobile/src/theme';
+import { findChromium, ROOT_DIRECTORY } from '../dev/harness/prerequisites';
+
+const ASSETS_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile/assets');
+const IMAGE_SIZE = 1024;
+
+// Android masks the adaptive icon and the splash image with a circle, so their marks are smaller.
+const IMAGES = [
+  { fileName: 'icon.png', markPercent: 74, background: colors.primary },
+  { fileName: 'adaptive-icon.png', markPercent: 52, background: colors.transparent },
+  { fileName: 'splash-icon.png', markPercent: 90, background: colors.transparent },
+];
+
+async function generateIcons(): Promise<void> {
+  const mark = readFileSync(join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
+  for (const { fileName, markPercent, background } of IMAGES) {
+    await page.setContent(`
+      <style>
+        body { display: grid; place-items: center; height: 100vh; margin: 0; background: ${background} }
+        svg { width: ${markPercent}%; height: ${markPercent}% }
+      </style>${mark}`);
+    await page.screenshot({ path: join(ASSETS_DIRECTORY, fileName), omitBackground: true });
+  }
+  await browser.close();
+}
+
+void generateIcons();
