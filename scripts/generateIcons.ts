@@ -12,8 +12,8 @@ const IMAGE_SIZE = 1024;
 
 // Android masks the adaptive icon and the splash image with a circle, so their marks are smaller.
 const IMAGES = [
-  { fileName: 'icon.png', markPercent: 74, background: colors.primary },
-  { fileName: 'adaptive-icon.png', markPercent: 52, background: colors.transparent },
+  { fileName: 'icon.png', markPercent: 82, background: colors.primary },
+  { fileName: 'adaptive-icon.png', markPercent: 56, background: colors.transparent },
   { fileName: 'splash-icon.png', markPercent: 90, background: colors.transparent },
 ];
 

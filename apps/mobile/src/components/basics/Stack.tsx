@@ -11,12 +11,23 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: StackProps): ReactNode {
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  isFlexible,
+  style,
+  ...props
+}: StackProps): ReactNode {
   const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
   return <View {...props} style={[layout, isFlexible && { flex: 1 }, style]} />;
 }
 
-export function Row({ isWrapping, style, ...props }: StackProps & { isWrapping?: boolean }): ReactNode {
+export function Row({
+  isWrapping,
+  style,
+  ...props
+}: StackProps & { isWrapping?: boolean }): ReactNode {
   return (
     <Column
       gap="sm"

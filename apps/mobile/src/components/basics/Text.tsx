@@ -17,7 +17,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const defaultColor = variant === 'caption' ? 'textMuted' : 'text';
   return (
     <NativeText

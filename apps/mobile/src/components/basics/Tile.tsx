@@ -68,7 +68,12 @@ function getInitials(name: string): string {
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }
 
-export function Avatar({ name, size = 'md', tone = 'info', style }: TileProps & { name: string }): ReactNode {
+export function Avatar({
+  name,
+  size = 'md',
+  tone = 'info',
+  style,
+}: TileProps & { name: string }): ReactNode {
   return (
     <Tile size={size} tone={tone} style={[styles.round, style]}>
       <Text variant={isLarge(size) ? 'headline' : 'heading'} color={tone} allowFontScaling={false}>

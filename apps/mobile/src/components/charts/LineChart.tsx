@@ -71,7 +71,13 @@ function Plot({ points, isSparkline }: Pick<LineChartProps, 'points' | 'isSparkl
 }
 
 /** Renders nothing without points. */
-export function LineChart({ label, points, isSparkline, formatX, formatY }: LineChartProps): ReactNode {
+export function LineChart({
+  label,
+  points,
+  isSparkline,
+  formatX,
+  formatY,
+}: LineChartProps): ReactNode {
   if (points.length === 0) return null;
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);

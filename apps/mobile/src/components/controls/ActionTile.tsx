@@ -21,7 +21,13 @@ interface ActionTileProps {
   accessibilityLabel?: string;
 }
 
-export function ActionTile({ label, icon, tone, onPress, accessibilityLabel }: ActionTileProps): ReactNode {
+export function ActionTile({
+  label,
+  icon,
+  tone,
+  onPress,
+  accessibilityLabel,
+}: ActionTileProps): ReactNode {
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}

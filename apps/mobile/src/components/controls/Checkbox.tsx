@@ -23,7 +23,13 @@ interface CheckboxProps {
   isDisabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, isLabelHidden, isDisabled }: CheckboxProps): ReactNode {
+export function Checkbox({
+  label,
+  isChecked,
+  onChange,
+  isLabelHidden,
+  isDisabled,
+}: CheckboxProps): ReactNode {
   return (
     <Touchable
       role="checkbox"

@@ -97,7 +97,12 @@ interface ChipRowProps<Value> extends ChipGroupProps {
 }
 
 /** A single choice among chips. */
-export function ChipRow<Value>({ options, value, onChange, ...props }: ChipRowProps<Value>): ReactNode {
+export function ChipRow<Value>({
+  options,
+  value,
+  onChange,
+  ...props
+}: ChipRowProps<Value>): ReactNode {
   return (
     <ChipGroup role="radiogroup" {...props}>
       {options.map((option) => (

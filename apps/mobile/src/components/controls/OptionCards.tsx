@@ -70,7 +70,13 @@ function GridLabel({ label, isSelected }: { label: string; isSelected: boolean }
   );
 }
 
-function RowLabel({ option, isSelected }: { option: Option<unknown>; isSelected: boolean }): ReactNode {
+function RowLabel({
+  option,
+  isSelected,
+}: {
+  option: Option<unknown>;
+  isSelected: boolean;
+}): ReactNode {
   return (
     <>
       <View style={styles.texts}>

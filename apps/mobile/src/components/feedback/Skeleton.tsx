@@ -35,7 +35,10 @@ interface SkeletonBlockProps {
   height?: number;
 }
 
-export function SkeletonBlock({ width, height = sizes.skeletonLine }: SkeletonBlockProps): ReactNode {
+export function SkeletonBlock({
+  width,
+  height = sizes.skeletonLine,
+}: SkeletonBlockProps): ReactNode {
   return <View style={[styles.block, { width, height }]} />;
 }
 

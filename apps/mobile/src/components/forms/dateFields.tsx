@@ -73,7 +73,13 @@ interface DateInputProps extends FieldFrameProps, DateLimits {
 }
 
 /** A date picker that is not bound to a form. */
-export function DateInput({ value, onChange, minDate, maxDate, ...frameProps }: DateInputProps): ReactNode {
+export function DateInput({
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  ...frameProps
+}: DateInputProps): ReactNode {
   const format = useFormat();
   const { clock } = useServices();
   return (

@@ -14,7 +14,13 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, accessibilityLabel, isFlush, style }: CardProps): ReactNode {
+export function Card({
+  children,
+  onPress,
+  accessibilityLabel,
+  isFlush,
+  style,
+}: CardProps): ReactNode {
   const cardStyle = [cardStyles.surface, isFlush ? cardStyles.flush : cardStyles.padded, style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (

@@ -38,7 +38,13 @@ function SwipeButton({ label, icon, tone, onPress }: SwipeAction): ReactNode {
 }
 
 /** Ignores the props that SwipeRow injects into its children. */
-function SwipeActions({ actions, onClose }: { actions: SwipeAction[]; onClose: () => void }): ReactNode {
+function SwipeActions({
+  actions,
+  onClose,
+}: {
+  actions: SwipeAction[];
+  onClose: () => void;
+}): ReactNode {
   return (
     <View style={styles.actions}>
       {actions.map((action) => (

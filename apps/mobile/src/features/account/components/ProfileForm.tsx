@@ -26,8 +26,10 @@ const profileSchema = z.object({
   role: fieldSchemas.choice(ROLES),
 });
 
-interface ProfileFormProps
-  extends Pick<ComponentProps<typeof FormScreen>, 'title' | 'submitLabel' | 'children'> {
+interface ProfileFormProps extends Pick<
+  ComponentProps<typeof FormScreen>,
+  'title' | 'submitLabel' | 'children'
+> {
   onSaved?: () => void;
 }
 

@@ -1,11 +1,17 @@
+import account from './account.json';
 import animalDetail from './animalDetail.json';
 import common from './common.json';
 import farm from './farm.json';
 import herdImport from './herdImport.json';
+import home from './home.json';
+import settings from './settings.json';
 
 export const ru = {
+  account,
   animalDetail,
   common,
   farm,
   herdImport,
+  home,
+  settings,
 };
