@@ -67,4 +67,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: TEST_FILES, rules: { 'max-lines': 'off' } },
+  {
+    // React Navigation's root route types are declared by merging into its namespace.
+    files: ['apps/mobile/src/navigation/RootStack.tsx'],
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
+  },
 );

@@ -1,0 +1,22 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ErrorBoundary } from '../components';
+import { BackgroundWork } from './BackgroundWork';
+import { Tabs } from './Tabs';
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  layout: ({ children }) => <BackgroundWork>{children}</BackgroundWork>,
+  screens: {
+    Tabs,
+  },
+});
+
+// Types useNavigation() everywhere, so that no feature imports this directory.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

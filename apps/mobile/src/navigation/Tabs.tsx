@@ -1,0 +1,13 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ErrorBoundary, TabBar } from '../components';
+import { HomeScreen } from '../features/home';
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Home: HomeScreen,
+  },
+});
