@@ -2,6 +2,8 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary } from '../components';
+import { accountScreens } from '../features/account';
+import { settingsScreens } from '../features/settings';
 import { BackgroundWork } from './BackgroundWork';
 import { Tabs } from './Tabs';
 
@@ -11,6 +13,8 @@ export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <BackgroundWork>{children}</BackgroundWork>,
   screens: {
     Tabs,
+    ...accountScreens,
+    ...settingsScreens,
   },
 });
 
