@@ -1,0 +1,19 @@
+import type { Guide, Medication } from '@yaylov/api-client';
+
+import { matchesSearch } from '../../text';
+
+/** Matches the names, the source's product name and the indications, in both languages. */
+export function matchesMedication(medication: Medication, query: string): boolean {
+  const indications = medication.dosages.flatMap((dosage) => [
+    dosage.indicationUz,
+    dosage.indicationRu,
+  ]);
+  const texts = [medication.nameUz, medication.nameRu, medication.sourceName, ...indications];
+  return matchesSearch(texts.join(' '), query);
+}
+
+/** Matches the titles and the signs, in both languages. */
+export function matchesGuide(guide: Guide, query: string): boolean {
+  const texts = [guide.titleUz, guide.titleRu, ...guide.signsUz, ...guide.signsRu];
+  return matchesSearch(texts.join(' '), query);
+}
