@@ -45,10 +45,6 @@ async function readNextSince(db: Db): Promise<string | undefined> {
   return state?.nextSince;
 }
 
-export async function hasReferenceItems(db: Db): Promise<boolean> {
-  return (await db.$count(referenceItems)) > 0;
-}
-
 /** Stores the items that changed since the last call, together with the next cursor. */
 export async function refreshReference(
   store: Store,

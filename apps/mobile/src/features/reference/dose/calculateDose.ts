@@ -36,6 +36,10 @@ export function getDosagesForSpecies(
   return medication.dosages.filter((dosage) => dosage.species === species);
 }
 
+export function isSpeciesListed(medication: Pick<Medication, 'dosages'>, species: string): boolean {
+  return getDosagesForSpecies(medication, species).length > 0;
+}
+
 export function isWeightRequired(dosage: Dosage): boolean {
   return dosage.dosePerKgMl !== null || dosage.minWeightKg !== null || dosage.maxWeightKg !== null;
 }
