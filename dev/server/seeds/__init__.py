@@ -5,11 +5,12 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.seeds import accounts, farm
+from dev.server.seeds import accounts, farm, reference
 from yaylov.core.context import AppContext
 
 SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
     accounts.seed_accounts,
+    reference.seed_reference,
     farm.seed_farms,
 ]
 

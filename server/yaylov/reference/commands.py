@@ -7,7 +7,7 @@ from yaylov.reference.loader import load_items, read_packaged_items
 
 
 def load_reference() -> None:
-    """Publish the packaged medications, guides, vaccine templates and feeds. Keeps admins' edits."""
+    """Publish the packaged reference content. Items that an admin has edited are kept."""
     packaged_items = read_packaged_items()
     result = run_in_transaction(
         lambda session: load_items(session, packaged_items, datetime.now(UTC))

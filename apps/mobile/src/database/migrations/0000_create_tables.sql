@@ -94,6 +94,18 @@ CREATE TABLE `photos` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `reference_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`is_retired` integer NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reference_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`next_since` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `rejections` (
 	`entity_id` text PRIMARY KEY NOT NULL,
 	`entity_type` text NOT NULL,

@@ -5,6 +5,7 @@ export * from './groups';
 export * from './healthRecords';
 export * from './outbox';
 export * from './photos';
+export * from './referenceItems';
 export * from './rejections';
 export * from './syncState';
 export * from './vaccinations';

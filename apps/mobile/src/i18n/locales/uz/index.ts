@@ -4,6 +4,7 @@ import common from './common.json';
 import farm from './farm.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
+import reference from './reference.json';
 import settings from './settings.json';
 
 export const uz = {
@@ -13,5 +14,6 @@ export const uz = {
   farm,
   herdImport,
   home,
+  reference,
   settings,
 };
