@@ -4,8 +4,10 @@ import common from './common.json';
 import farm from './farm.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
+import photos from './photos.json';
 import reference from './reference.json';
 import settings from './settings.json';
+import syncStatus from './syncStatus.json';
 
 export const ru = {
   account,
@@ -14,6 +16,8 @@ export const ru = {
   farm,
   herdImport,
   home,
+  photos,
   reference,
   settings,
+  syncStatus,
 };
