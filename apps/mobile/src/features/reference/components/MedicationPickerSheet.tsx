@@ -10,7 +10,6 @@ import {
   QueryView,
   SearchField,
   Sheet,
-  type SheetProps,
   Text,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -78,7 +77,7 @@ export function MedicationPickerSheet({
   onClose,
   onSelect,
   ...optionProps
-}: MedicationOptionsProps & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
+}: MedicationOptionsProps & { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation('reference');
   const query = useMedications();
   const selectMedication = (medication: Medication) => {
