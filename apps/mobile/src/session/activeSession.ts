@@ -1,8 +1,8 @@
 import {
   getProfile,
-  type Profile,
+  type ProfileResponse,
   type ProfileUpdate,
-  refreshTokens,
+  refreshSession,
   updateProfile,
 } from '@yaylov/api-client';
 
@@ -61,7 +61,7 @@ export class ActiveSession {
     return this.pendingRefresh;
   };
 
-  async updateProfile(patch: ProfileUpdate): Promise<Profile> {
+  async updateProfile(patch: ProfileUpdate): Promise<ProfileResponse> {
     const { data: profile } = await updateProfile({ ...this.connection, body: patch });
     const { unsentLanguage } = this.data;
     await this.save({
@@ -85,7 +85,7 @@ export class ActiveSession {
     }
   }
 
-  async saveLanguage(language: Profile['language']): Promise<void> {
+  async saveLanguage(language: ProfileResponse['language']): Promise<void> {
     await this.save({ unsentLanguage: language });
     // After a failure the language stays unsent, and the next `refreshProfile` sends it.
     this.refreshProfile().catch(() => undefined);
@@ -94,7 +94,7 @@ export class ActiveSession {
   private async rotateTokens(): Promise<string> {
     const { publicConnection, clock, onRefusal } = this.options;
     try {
-      const { data } = await refreshTokens({
+      const { data } = await refreshSession({
         ...publicConnection,
         body: { refreshToken: this.data.refreshToken },
       });

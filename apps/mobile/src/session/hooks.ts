@@ -1,4 +1,4 @@
-import type { Profile, ProfileUpdate } from '@yaylov/api-client';
+import type { ProfileResponse, ProfileUpdate } from '@yaylov/api-client';
 import { Image } from 'expo-image';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 
@@ -10,10 +10,10 @@ import { useSessionManager } from './SessionProvider';
 
 interface SessionActions extends Pick<SessionManager, 'signIn' | 'signOut'> {
   /** Needs a connection and throws without one. */
-  updateProfile: (patch: ProfileUpdate) => Promise<Profile>;
+  updateProfile: (patch: ProfileUpdate) => Promise<ProfileResponse>;
   refreshProfile: () => Promise<void>;
   /** Works offline: the language reaches the profile later. Does nothing while signed out. */
-  saveLanguage: (language: Profile['language']) => Promise<void>;
+  saveLanguage: (language: ProfileResponse['language']) => Promise<void>;
   /** Signs out and deletes the account's database and photos from this phone. */
   eraseAccount: () => Promise<void>;
 }
@@ -53,7 +53,7 @@ function useActiveSession(): ActiveSession {
 }
 
 /** For screens that are shown only while signed in. */
-export function useProfile(): Profile {
+export function useProfile(): ProfileResponse {
   const session = useActiveSession();
   return useSyncExternalStore(useSessionManager().subscribe, () => session.data.profile);
 }

@@ -1,4 +1,4 @@
-import { type Profile, signInWithGoogle, signOut } from '@yaylov/api-client';
+import { type ProfileResponse, signInWithGoogle, signOut } from '@yaylov/api-client';
 import { Mutex } from 'async-mutex';
 
 import { type ApiConnection, createHttpClient } from '../api';
@@ -14,7 +14,7 @@ export type SessionState =
   | { status: 'restoring'; profile: null; hasExpired: false }
   /** `hasExpired`: the server ended the session, not the user. */
   | { status: 'signedOut'; profile: null; hasExpired: boolean }
-  | { status: 'signedIn'; profile: Profile; hasExpired: false };
+  | { status: 'signedIn'; profile: ProfileResponse; hasExpired: false };
 
 /** Signs in and out, keeps the session in secure storage, and opens its account's data. */
 export class SessionManager {
@@ -62,7 +62,7 @@ export class SessionManager {
   }
 
   /** Resolves to false when the user cancels Google's account chooser. */
-  readonly signIn = async (language: Profile['language']): Promise<boolean> => {
+  readonly signIn = async (language: ProfileResponse['language']): Promise<boolean> => {
     const idToken = await this.services.googleSignIn.signIn();
     if (idToken === null) {
       return false;

@@ -1,4 +1,4 @@
-import type { Profile } from '@yaylov/api-client';
+import type { ProfileResponse } from '@yaylov/api-client';
 
 import type { SecureStorage } from '../services/types';
 
@@ -10,9 +10,9 @@ export interface StoredSession {
   refreshToken: string;
   /** Device time at which the tokens arrived, in Unix milliseconds. */
   refreshedAt: number;
-  profile: Profile;
+  profile: ProfileResponse;
   /** A language that was chosen on this phone and has not reached the server. */
-  unsentLanguage: Profile['language'] | null;
+  unsentLanguage: ProfileResponse['language'] | null;
 }
 
 export async function readStoredSession(storage: SecureStorage): Promise<StoredSession | null> {

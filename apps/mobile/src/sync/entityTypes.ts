@@ -38,3 +38,11 @@ export async function readRows(
   const rows = await db.select().from(entity.table).where(isOneOf(entity.table.id, ids));
   return new Map((rows as SyncedRow[]).map((row) => [row.id, row]));
 }
+
+export async function readRow(
+  db: Db,
+  entityType: string,
+  id: string,
+): Promise<SyncedRow | undefined> {
+  return (await readRows(db, getEntity(entityType), [id])).get(id);
+}

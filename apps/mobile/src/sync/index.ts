@@ -1,10 +1,10 @@
 export { type Account, type AccountServices, deleteAccountData, openAccount } from './account';
 export { AccountContext, useAccount, useStore, useSyncEngine } from './AccountContext';
-export type { EntityType, NewRow, RowFields } from './entityTypes';
+export { type EntityType, type NewRow, readRow, type RowFields } from './entityTypes';
 export { createId, deriveId } from './ids';
 export { invalidateLocalQueries, useLocalMutation, useLocalQuery } from './localQueries';
 export { hasUnsentChanges, isDirty } from './outbox';
-export { discardRejectedRow, resumeRejectedRows } from './resolveRejections';
+export { discardRejectedRow, resumeRejectedRow } from './resolveRejections';
 export type { Store } from './store';
 export { readSyncCounts, type SyncStatus, useSyncStatus } from './syncStatus';
 export { getTagKey } from './tagKey';

@@ -102,7 +102,7 @@ export class RecordSync {
     try {
       const { data } = await syncRecords({
         ...this.connection,
-        body: { cursor, epoch, changes, limit: this.batchSize },
+        body: { cursor, epoch, changes },
         bodySerializer: (body) => gzipSync(strToU8(JSON.stringify(body))),
         headers: { 'Content-Encoding': 'gzip' },
         // The engine retries, with a smaller batch.

@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import { animals, type Db, isOneOf, outbox, rejections, upsertRows } from '../database';
 import type { SyncedRow } from './entity';
-import { type EntityType, entityTypes, getEntity, readRows } from './entityTypes';
+import { type EntityType, entityTypes, getEntity, readRow } from './entityTypes';
 import { readChangesByRow } from './outbox';
 import { resumeUnblockedRows } from './settleBatch';
 import type { Writer } from './writer';
@@ -19,7 +19,7 @@ export async function discardRejectedRow(writer: Writer, id: string): Promise<vo
     return;
   }
   const entity = getEntity(rejection.entityType);
-  const row = (await readRows(db, entity, [id])).get(id);
+  const row = await readRow(db, rejection.entityType, id);
 
   if (row && rejection.serverFields) {
     await dropChanges(db, [id]);
@@ -73,9 +73,9 @@ async function filterUnsentCreations(db: Db, ids: string[]): Promise<string[]> {
   return ids.filter((id) => changesByRow.get(id)?.[0]?.isCreation);
 }
 
-/** Resumes every paused row, so that the next sync sends it again. */
-export async function resumeRejectedRows(db: Db): Promise<void> {
-  await db.delete(rejections);
+/** Resumes the paused row with `id`, so that the next sync sends it again. */
+export async function resumeRejectedRow(db: Db, id: string): Promise<void> {
+  await db.delete(rejections).where(eq(rejections.entityId, id));
 }
 
 /** Resumes the animals whose duplicate tag the other animal has given up. Returns their count. */

@@ -1,0 +1,3 @@
+export { Photo } from './Photo';
+export { PhotoField } from './PhotoField';
+export { usePhotoPicker, useUploadPhoto } from './usePhotoPicker';

@@ -1,0 +1,5 @@
+import { SyncStatusScreen } from './screens/SyncStatusScreen';
+
+export { SyncStrip } from './components/SyncStrip';
+
+export const syncStatusScreens = { SyncStatus: SyncStatusScreen };

@@ -1,0 +1,33 @@
+import type { SyncStatus } from '../../sync';
+
+export type SyncPhase = 'offline' | 'failed' | 'sending' | 'restoring' | 'synced';
+
+export function countUnsent(status: SyncStatus): number {
+  return status.pendingCount + status.pendingPhotoCount;
+}
+
+export function countProblems(status: SyncStatus): number {
+  return status.rejectedCount + status.rejectedPhotoCount;
+}
+
+/** A failure stays the phase during its retries, so that the strip does not flicker. */
+export function getSyncPhase(status: SyncStatus): SyncPhase {
+  if (!status.isOnline) {
+    return 'offline';
+  }
+  if (status.hasFailed) {
+    return 'failed';
+  }
+  if (status.isSyncing && countUnsent(status) > 0) {
+    return 'sending';
+  }
+  return status.isLoading || status.hasCompletedFirstSync ? 'synced' : 'restoring';
+}
+
+export const PHASE_APPEARANCES = {
+  offline: { tone: 'warning', icon: 'cloud-off-outline' },
+  failed: { tone: 'warning', icon: 'cloud-alert-outline' },
+  sending: { tone: 'info', icon: 'cloud-upload-outline' },
+  restoring: { tone: 'info', icon: 'cloud-download-outline' },
+  synced: { tone: 'success', icon: 'cloud-check-outline' },
+} as const;
