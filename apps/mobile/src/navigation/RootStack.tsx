@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
 import { settingsScreens } from '../features/settings';
+import { syncStatusScreens } from '../features/syncStatus';
 import { BackgroundWork } from './BackgroundWork';
 import { Tabs } from './Tabs';
 
@@ -15,6 +16,7 @@ export const RootStack = createNativeStackNavigator({
     Tabs,
     ...accountScreens,
     ...settingsScreens,
+    ...syncStatusScreens,
   },
 });
 
