@@ -11,11 +11,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// gesture-handler's own mock of its native module lacks this method.
-require('react-native-gesture-handler/src/mocks/module').default.installUIRuntimeBindings = () =>
-  true;
-require('react-native-gesture-handler/lib/module/mocks/module').default.installUIRuntimeBindings =
-  () => true;
+// Jest has no UI runtime to bind to.
+jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings');
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
