@@ -1,0 +1,77 @@
+import { listAnimals, listGroups } from '../farm';
+import { openFarm, type TestFarm, TODAY } from '../farm/testing/openFarm';
+import { importHerd } from './importHerd';
+import { parseFile } from './testing/parseFile';
+
+const HERD_FILE = "Birka;Turi;Vazni;Guruh\n0042;sigir;420,5;Sog'in\n0043;sigir;;sogʻin";
+
+let farm: TestFarm;
+beforeEach(async () => {
+  farm = await openFarm();
+});
+afterEach(() => farm.close());
+
+async function importFile(content: string, onProgress = async () => {}) {
+  const parsed = await parseFile(content);
+  const options = { defaultSpecies: null, isWeighingList: false, today: TODAY };
+  return farm.write((writer) => importHerd(writer, parsed, options, onProgress));
+}
+
+test('creates the animals with their weights', async () => {
+  await importFile(HERD_FILE);
+
+  expect(await listAnimals(farm.db)).toMatchObject([
+    { tag: '0042', species: 'cattle', sex: 'female', weightKg: 420.5, weighedOn: TODAY },
+    { tag: '0043', weightKg: null },
+  ]);
+});
+
+test('creates one group for two spellings of its name', async () => {
+  await importFile(HERD_FILE);
+
+  expect(await listGroups(farm.db)).toMatchObject([{ animalCount: 2 }]);
+});
+
+test('changes nothing when the same file is imported again', async () => {
+  await importFile(HERD_FILE);
+
+  expect(await importFile(HERD_FILE)).toEqual({
+    newAnimals: [],
+    updates: [],
+    weighings: [],
+    unchangedRowCount: 2,
+    errors: [],
+  });
+});
+
+test('keeps the values of an existing animal where its cells are blank', async () => {
+  await farm.addAnimal({ tag: '0042', name: 'Targʻil' });
+
+  await importFile('Birka;Laqabi;Zoti\n0042;;Shvis');
+
+  expect(await listAnimals(farm.db)).toMatchObject([{ name: 'Targʻil', breed: 'Shvis' }]);
+});
+
+test('keeps the current weight when an older weighing is imported', async () => {
+  await importFile(HERD_FILE);
+
+  await importFile('Birka;Sana;Vazn\n0042;2026-05-01;300');
+
+  expect(await listAnimals(farm.db, { search: '0042' })).toMatchObject([{ weightKg: 420.5 }]);
+});
+
+test('imports a sold animal as sold', async () => {
+  await importFile('Birka;Turi;Holati\n1;buqa;sotilgan');
+
+  expect(await listAnimals(farm.db, { status: 'sold' })).toMatchObject([
+    { disposalReason: 'sold' },
+  ]);
+});
+
+test('saves nothing when the import fails halfway', async () => {
+  await expect(
+    importFile(HERD_FILE, () => Promise.reject(new Error('Disk is full'))),
+  ).rejects.toThrow('Disk is full');
+
+  expect(await listAnimals(farm.db)).toEqual([]);
+});
