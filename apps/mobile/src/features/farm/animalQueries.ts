@@ -16,7 +16,16 @@ function buildGroupCondition(groupId: AnimalFilter['groupId']): SQL | undefined 
 }
 
 function buildCondition(filter: AnimalFilter): SQL | undefined {
-  const { search = '', species, sex, groupId, status = 'active', isFlock, ids } = filter;
+  const {
+    search = '',
+    species,
+    sex,
+    groupId,
+    status = 'active',
+    isFlock,
+    ids,
+    excludedGroupId,
+  } = filter;
   const searchWords = normalizeSearchText(search).split(' ').filter(Boolean);
   return and(
     eq(animals.isDeleted, false),
@@ -26,6 +35,7 @@ function buildCondition(filter: AnimalFilter): SQL | undefined {
     isFlock === undefined ? undefined : eq(animals.isFlock, isFlock),
     ids && isOneOf(animals.id, ids),
     buildGroupCondition(groupId),
+    excludedGroupId === undefined ? undefined : sql`${groups.id} is not ${excludedGroupId}`,
     ...searchWords.map((word) => sql`instr(${animals.searchText}, ${word}) > 0`),
   );
 }

@@ -1,4 +1,5 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { outbox } from '../../database';
 import { useLocalQuery } from '../../sync';
@@ -30,6 +31,23 @@ export function useAnimals(filter: AnimalFilter = {}): UseQueryResult<Animal[]> 
     queryFn: (db) => listAnimals(db, filter),
     placeholderData: keepPreviousData,
   });
+}
+
+const PAGE_SIZE = 50;
+
+/** Reads only as many animals as the user has scrolled to, so a search costs the same on any farm. */
+export function usePagedAnimals(filter: AnimalFilter): {
+  query: UseQueryResult<Animal[]>;
+  loadMore: () => void;
+} {
+  const filterKey = JSON.stringify(filter);
+  const [page, setPage] = useState({ filterKey, limit: PAGE_SIZE });
+  const limit = page.filterKey === filterKey ? page.limit : PAGE_SIZE;
+  const query = useAnimals({ ...filter, limit });
+  const loadMore = () => {
+    if (query.data?.length === limit) setPage({ filterKey, limit: limit * 2 });
+  };
+  return { query, loadMore };
 }
 
 export function useHeadCount(filter: AnimalFilter = {}): UseQueryResult<number> {

@@ -1,3 +1,5 @@
+import { AnimalFormScreen } from './form/AnimalFormScreen';
+
 export { ANIMAL_TABLES, animalColumns } from './animalColumns';
 export {
   countHeads,
@@ -8,9 +10,31 @@ export {
 } from './animalQueries';
 export { getAnimalTitle, joinDetails, useAnimalSummary, useAnimalText } from './animalText';
 export { createAnimals, restoreAnimal, updateAnimal } from './animalWrites';
+export { AnimalOptions } from './components/AnimalOptions';
+export { AnimalPickerField, AnimalPickerSheet } from './components/AnimalPicker';
+export { AnimalPicture } from './components/AnimalPicture';
+export { AnimalRow } from './components/AnimalRow';
+export { GroupNameSheet } from './components/GroupNameSheet';
+export { GroupPickerField } from './components/GroupPickerField';
+export { GROUP_ICON, GroupRow } from './components/GroupRow';
+export { AddAnimalTile, HeadCountStat } from './components/homeItems';
+export { MissingAnimal } from './components/MissingAnimal';
+export { TargetPickerField } from './components/TargetPickerField';
 export { FarmError } from './FarmError';
 export { listGroups } from './groupQueries';
-export { useAnimal, useAnimals, useGroup, useGroups, useHeadCount } from './hooks';
+export {
+  useAnimal,
+  useAnimals,
+  useGroup,
+  useGroups,
+  useHeadCount,
+  usePagedAnimals,
+  useSpeciesCounts,
+} from './hooks';
 export { findTakenTags, incrementTag, suggestTags } from './tags';
 export * from './types';
+export { useMoveAnimals } from './useMoveAnimals';
+export { useSpeciesOptions } from './useSpeciesOptions';
 export { listWeights, recordWeights } from './weights';
+
+export const farmScreens = { AnimalForm: AnimalFormScreen };

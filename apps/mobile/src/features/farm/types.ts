@@ -27,6 +27,7 @@ export interface AnimalFilter {
   sex?: Animal['sex'];
   /** Null selects the animals without a group. */
   groupId?: string | null;
+  excludedGroupId?: string;
   /** Defaults to `'active'`. */
   status?: AnimalStatus | 'all';
   isFlock?: boolean;

@@ -34,3 +34,12 @@ export async function recordWeights(
   });
   await writer.updateMany('animal', edits);
 }
+
+/** Removes the current weight, which the user entered by mistake. */
+export function clearWeight(writer: Writer, animalId: string): Promise<void> {
+  return writer.update('animal', animalId, {
+    weightKg: null,
+    weighedOn: null,
+    isWeightEstimated: false,
+  });
+}

@@ -1,0 +1,38 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen } from '../../components';
+import { type Animal, getAnimalTitle, MissingAnimal, useAnimal } from '../farm';
+import { AnimalActions } from './AnimalActions';
+import { AnimalMenu } from './AnimalMenu';
+import { AnimalSections } from './AnimalSections';
+import { ProfileCard } from './ProfileCard';
+
+function AnimalDetail({ animal }: { animal: Animal }) {
+  return (
+    <>
+      <ProfileCard animal={animal} />
+      {animal.status === 'active' && <AnimalActions animal={animal} />}
+      <AnimalSections animal={animal} />
+    </>
+  );
+}
+
+/** Composes what every feature knows about one animal. */
+export function AnimalDetailScreen({
+  route,
+}: StaticScreenProps<{ animalId: string }>): ReactElement {
+  const { t } = useTranslation('farm');
+  const query = useAnimal(route.params.animalId);
+  return (
+    <Screen
+      title={query.data ? getAnimalTitle(query.data) : t('animal')}
+      actions={query.data && <AnimalMenu animal={query.data} />}
+    >
+      <QueryView query={query} empty={<MissingAnimal />}>
+        {(animal) => <AnimalDetail key={animal.id} animal={animal} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow } from '../../components';
+import type { Animal } from '../farm';
+import { AboutSection } from './AboutSection';
+
+interface Section {
+  value: string;
+  label: string;
+  Content: ComponentType<{ animal: Animal }>;
+  isHidden?: boolean;
+}
+
+/** The section chips, and the content of the chosen one. The first section opens by default. */
+export function AnimalSections({ animal }: { animal: Animal }): ReactElement {
+  const { t } = useTranslation('animalDetail');
+  const [chosenValue, setChosenValue] = useState<string | null>(null);
+
+  const sections: Section[] = [{ value: 'about', label: t('about'), Content: AboutSection }];
+
+  const shownSections = sections.filter(({ isHidden }) => !isHidden);
+  const section = shownSections.find(({ value }) => value === chosenValue) ?? shownSections[0];
+  return (
+    <>
+      <ChipRow
+        label={t('sections')}
+        options={shownSections}
+        value={section?.value}
+        onChange={setChosenValue}
+      />
+      {section && <section.Content animal={animal} />}
+    </>
+  );
+}

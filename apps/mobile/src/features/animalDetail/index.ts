@@ -1,0 +1,3 @@
+import { AnimalDetailScreen } from './AnimalDetailScreen';
+
+export const animalDetailScreens = { AnimalDetail: AnimalDetailScreen };

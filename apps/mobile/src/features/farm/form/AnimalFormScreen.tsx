@@ -1,0 +1,167 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, QueryView, Screen, useToast, useZodForm } from '../../../components';
+import { getErrorMessage, useToday } from '../../../i18n';
+import { useLocalQuery, useStore, type Writer } from '../../../sync';
+import { getAnimalTitle } from '../animalText';
+import { MissingAnimal } from '../components/MissingAnimal';
+import { FarmError } from '../FarmError';
+import { useAnimal } from '../hooks';
+import { suggestTags } from '../tags';
+import type { Animal, Species } from '../types';
+import { AnimalFields } from './AnimalFields';
+import {
+  type AnimalDraft,
+  type AnimalFormValues,
+  createAnimalSchema,
+  EMPTY_FORM_VALUES,
+  pickEditedFields,
+  toFormValues,
+} from './animalForm';
+import { saveAnimalEdits, saveNewAnimal } from './saveAnimal';
+
+/** Without `animalId`, the other parameters fill in a new animal. */
+interface AnimalFormParams {
+  animalId?: string;
+  tag?: string;
+  species?: Species;
+  groupId?: string | null;
+}
+
+/** The returned function resolves to false, with the error under the field, when the tag is taken. */
+function useSaveAnimal(form: UseFormReturn<AnimalFormValues, unknown, AnimalDraft>) {
+  const { t } = useTranslation('farm');
+  const store = useStore();
+  const toast = useToast();
+  return async (draft: AnimalDraft, write: (writer: Writer) => Promise<void>): Promise<boolean> => {
+    try {
+      await store.write(write);
+    } catch (error) {
+      if (!(error instanceof FarmError)) throw error;
+      form.setError('tag', { message: getErrorMessage(error) }, { shouldFocus: true });
+      return false;
+    }
+    toast.show(t('form.saved', { title: getAnimalTitle(draft) }));
+    return true;
+  };
+}
+
+interface NewAnimalFormProps {
+  initialValues: AnimalFormValues;
+  isTagSuggested: boolean;
+  onAddAnother: (saved: AnimalDraft) => void;
+}
+
+function NewAnimalForm({ initialValues, isTagSuggested, onAddAnother }: NewAnimalFormProps) {
+  const { t } = useTranslation('farm');
+  const navigation = useNavigation();
+  const today = useToday();
+  const form = useZodForm(createAnimalSchema(today, false), initialValues);
+  const saveAnimal = useSaveAnimal(form);
+
+  const createSubmitHandler =
+    (onSaved: (draft: AnimalDraft) => void) => async (draft: AnimalDraft) => {
+      if (await saveAnimal(draft, (writer) => saveNewAnimal(writer, draft, today))) onSaved(draft);
+    };
+
+  return (
+    <FormScreen
+      title={t('form.newTitle')}
+      form={form}
+      onSubmit={createSubmitHandler(() => navigation.goBack())}
+      secondarySubmit={{ label: t('form.saveAndAdd'), onSubmit: createSubmitHandler(onAddAnother) }}
+    >
+      <AnimalFields
+        form={form}
+        tagHint={isTagSuggested && !form.formState.dirtyFields.tag ? t('form.tagHint') : undefined}
+      />
+    </FormScreen>
+  );
+}
+
+/** Each "save and add another" mounts a fresh form that keeps what a batch of animals has in common. */
+function NewAnimalScreen({ tag, species, groupId }: AnimalFormParams) {
+  const { t } = useTranslation('farm');
+  const [{ formIndex, presets }, setBatch] = useState<{
+    formIndex: number;
+    presets: Partial<AnimalFormValues>;
+  }>({
+    formIndex: 0,
+    presets: { tag, species: species ?? null, groupId: groupId ?? null },
+  });
+  const tagQuery = useLocalQuery({
+    queryKey: ['suggestedTag', formIndex],
+    tables: [],
+    queryFn: (db) => suggestTags(db),
+    gcTime: 0,
+  });
+
+  if (!tagQuery.data) {
+    return (
+      <Screen title={t('form.newTitle')}>
+        <QueryView query={tagQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <NewAnimalForm
+      key={formIndex}
+      initialValues={{
+        ...EMPTY_FORM_VALUES,
+        ...presets,
+        tag: presets.tag ?? tagQuery.data[0] ?? '',
+      }}
+      isTagSuggested={presets.tag === undefined}
+      onAddAnother={({ species, sex, breed, groupId, acquiredOn }) =>
+        setBatch({
+          formIndex: formIndex + 1,
+          presets: { species, sex, breed: breed ?? '', groupId, acquiredOn },
+        })
+      }
+    />
+  );
+}
+
+function EditAnimalForm({ animal }: { animal: Animal }) {
+  const { t } = useTranslation('farm');
+  const navigation = useNavigation();
+  const today = useToday();
+  const [initialValues] = useState(() => toFormValues(animal, today));
+  const form = useZodForm(createAnimalSchema(today, animal.isFlock), initialValues);
+  const saveAnimal = useSaveAnimal(form);
+
+  async function submitForm(draft: AnimalDraft) {
+    const edits = pickEditedFields(draft, initialValues, form.getValues());
+    if (await saveAnimal(draft, (writer) => saveAnimalEdits(writer, animal.id, edits, today)))
+      navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={t('form.editTitle')} form={form} onSubmit={submitForm}>
+      <AnimalFields form={form} isFlock={animal.isFlock} />
+    </FormScreen>
+  );
+}
+
+function EditAnimalScreen({ animalId }: { animalId: string }) {
+  const { t } = useTranslation('farm');
+  const query = useAnimal(animalId);
+  if (query.data) return <EditAnimalForm animal={query.data} />;
+  return (
+    <Screen title={t('form.editTitle')}>
+      <QueryView query={query} empty={<MissingAnimal />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function AnimalFormScreen({
+  route,
+}: StaticScreenProps<AnimalFormParams | undefined>): ReactElement {
+  const { animalId, ...presets } = route.params ?? {};
+  return animalId ? <EditAnimalScreen animalId={animalId} /> : <NewAnimalScreen {...presets} />;
+}

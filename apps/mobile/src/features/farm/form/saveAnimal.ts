@@ -1,0 +1,30 @@
+import type { Writer } from '../../../sync';
+import type { CalendarDate } from '../../../text';
+import { createAnimals, updateAnimal } from '../animalWrites';
+import { clearWeight, recordWeights } from '../weights';
+import type { AnimalDraft } from './animalForm';
+
+export async function saveNewAnimal(
+  writer: Writer,
+  { weightKg, ...fields }: AnimalDraft,
+  today: CalendarDate,
+): Promise<void> {
+  const animalIds = await createAnimals(writer, [fields], today);
+  if (weightKg === null) return;
+  await recordWeights(
+    writer,
+    animalIds.map((animalId) => ({ animalId, weightKg, weighedOn: today })),
+  );
+}
+
+export async function saveAnimalEdits(
+  writer: Writer,
+  animalId: string,
+  { weightKg, ...fields }: Partial<AnimalDraft>,
+  today: CalendarDate,
+): Promise<void> {
+  await updateAnimal(writer, animalId, fields);
+  if (weightKg === null) await clearWeight(writer, animalId);
+  else if (weightKg !== undefined)
+    await recordWeights(writer, [{ animalId, weightKg, weighedOn: today }]);
+}

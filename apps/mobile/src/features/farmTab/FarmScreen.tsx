@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList, QueryView, Screen } from '../../components';
+import { type AnimalFilter, AnimalRow, useAnimals, useHeadCount, usePagedAnimals } from '../farm';
+import { SyncStrip } from '../syncStatus';
+import { EmptyFarm, NoMatches } from './emptyStates';
+import { FarmHeaderActions } from './FarmHeaderActions';
+import { FilterBar } from './FilterBar';
+
+/** The Farm tab. It sits above the farm feature, so that other features can add to its rows and header. */
+export function FarmScreen(): ReactElement {
+  const { t } = useTranslation(['common', 'farm']);
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<AnimalFilter>({});
+  const { query, loadMore } = usePagedAnimals(filter);
+  const { data: headCount } = useHeadCount();
+  const isFarmEmpty = useAnimals({ status: 'all', limit: 1 }).data?.length === 0;
+
+  const addAction = {
+    label: t('actions.add'),
+    accessibilityLabel: t('farm:addAnimal'),
+    onPress: () =>
+      navigation.navigate('AnimalForm', { species: filter.species, groupId: filter.groupId }),
+  };
+
+  return (
+    <Screen
+      title={t('tabs.farm')}
+      subtitle={headCount ? t('counts.head', { count: headCount }) : undefined}
+      actions={<FarmHeaderActions />}
+      strip={<SyncStrip />}
+      isScrollable={isFarmEmpty}
+      floatingAction={isFarmEmpty ? undefined : addAction}
+    >
+      {isFarmEmpty ? (
+        <EmptyFarm />
+      ) : (
+        <QueryView query={query}>
+          {(animals) => (
+            <CardList
+              data={animals}
+              keyExtractor={({ id }) => id}
+              header={<FilterBar filter={filter} onChange={setFilter} />}
+              empty={<NoMatches filter={filter} onChange={setFilter} />}
+              onEndReached={loadMore}
+              renderItem={(animal) => (
+                <AnimalRow
+                  animal={animal}
+                  onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+                />
+              )}
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
+import { useSyncStatus } from '../../sync';
+import { type AnimalFilter, useHeadCount } from '../farm';
+import { countActiveFilters } from './FilterSheet';
+
+/** For a farm without any animal. A new phone waits for its first sync before it says so. */
+export function EmptyFarm(): ReactElement {
+  const { t } = useTranslation('farm');
+  const navigation = useNavigation();
+  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
+  if (isSyncing && !hasCompletedFirstSync) return <ListSkeleton />;
+  return (
+    <EmptyState
+      picture="cow"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{
+        label: t('addAnimal'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('AnimalForm'),
+      }}
+    >
+      <Button
+        isCompact
+        variant="text"
+        icon="file-table-outline"
+        label={t('importFromFile')}
+        onPress={() => navigation.navigate('HerdImport')}
+      />
+    </EmptyState>
+  );
+}
+
+interface NoMatchesProps {
+  filter: AnimalFilter;
+  onChange: (filter: AnimalFilter) => void;
+}
+
+/** The list hides sold and dead animals by default, so this offers them when they would match. */
+export function NoMatches({ filter, onChange }: NoMatchesProps): ReactElement {
+  const { t } = useTranslation('farm');
+  const anyStatusFilter: AnimalFilter = { ...filter, status: 'all' };
+  const { data: otherStatusCount = 0 } = useHeadCount(anyStatusFilter);
+  if (otherStatusCount === 0 || (filter.status ?? 'active') !== 'active')
+    return <NoResults isCompact onReset={() => onChange({})} />;
+
+  const isFiltered = Boolean(filter.search) || countActiveFilters(filter) > 0;
+  return (
+    <EmptyState
+      isCompact
+      picture="books"
+      title={isFiltered ? t('empty.noActiveMatchTitle') : t('empty.noActiveTitle')}
+      message={t('empty.noActiveMessage')}
+      action={{
+        label: t('showFormer', { count: otherStatusCount }),
+        variant: 'secondary',
+        onPress: () => onChange(anyStatusFilter),
+      }}
+    />
+  );
+}

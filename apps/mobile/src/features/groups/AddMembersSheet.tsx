@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Sheet } from '../../components';
+import { spacing } from '../../theme';
+import { AnimalOptions, useMoveAnimals } from '../farm';
+
+interface AddMembersSheetProps {
+  groupId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function MemberSelection({ groupId, onClose }: Omit<AddMembersSheetProps, 'isOpen'>) {
+  const { t } = useTranslation('farm');
+  const [animalIds, setAnimalIds] = useState<string[]>([]);
+  const moveAnimals = useMoveAnimals();
+  const count = animalIds.length;
+
+  return (
+    <>
+      <AnimalOptions
+        role="checkbox"
+        filter={{ excludedGroupId: groupId }}
+        isSelected={({ id }) => animalIds.includes(id)}
+        onPress={({ id }) =>
+          setAnimalIds(
+            animalIds.includes(id) ? animalIds.filter((other) => other !== id) : [...animalIds, id],
+          )
+        }
+      />
+      <Column style={{ paddingBottom: spacing.md }}>
+        <Button
+          label={t('groups.addSelected', { count })}
+          isDisabled={count === 0}
+          isLoading={moveAnimals.isPending}
+          onPress={() => moveAnimals.mutate({ animalIds, groupId }, { onSuccess: onClose })}
+        />
+      </Column>
+    </>
+  );
+}
+
+export function AddMembersSheet({ isOpen, ...props }: AddMembersSheetProps): ReactElement {
+  const { t } = useTranslation('farm');
+  return (
+    <Sheet isTall isOpen={isOpen} onClose={props.onClose} title={t('groups.addMembers')}>
+      <MemberSelection {...props} />
+    </Sheet>
+  );
+}
