@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
+import { animalDetailScreens } from '../features/animalDetail';
+import { farmScreens } from '../features/farm';
+import { groupsScreens } from '../features/groups';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
 import { BackgroundWork } from './BackgroundWork';
@@ -15,6 +18,9 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     ...accountScreens,
+    ...animalDetailScreens,
+    ...farmScreens,
+    ...groupsScreens,
     ...settingsScreens,
     ...syncStatusScreens,
   },

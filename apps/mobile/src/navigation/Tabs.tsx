@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ErrorBoundary, TabBar } from '../components';
+import { FarmScreen } from '../features/farmTab';
 import { HomeScreen } from '../features/home';
 
 export const Tabs = createBottomTabNavigator({
@@ -9,5 +10,6 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Home: HomeScreen,
+    Farm: FarmScreen,
   },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
+import { EmptyState, ListSkeleton, NoResults } from '../../components';
 import { useSyncStatus } from '../../sync';
 import { type AnimalFilter, useHeadCount } from '../farm';
 import { countActiveFilters } from './FilterSheet';
@@ -24,13 +24,7 @@ export function EmptyFarm(): ReactElement {
         onPress: () => navigation.navigate('AnimalForm'),
       }}
     >
-      <Button
-        isCompact
-        variant="text"
-        icon="file-table-outline"
-        label={t('importFromFile')}
-        onPress={() => navigation.navigate('HerdImport')}
-      />
+      {null}
     </EmptyState>
   );
 }

@@ -161,7 +161,7 @@ function EditAnimalScreen({ animalId }: { animalId: string }) {
 
 export function AnimalFormScreen({
   route,
-}: StaticScreenProps<AnimalFormParams | undefined>): ReactElement {
+}: StaticScreenProps<Readonly<AnimalFormParams> | undefined>): ReactElement {
   const { animalId, ...presets } = route.params ?? {};
   return animalId ? <EditAnimalScreen animalId={animalId} /> : <NewAnimalScreen {...presets} />;
 }
