@@ -12,8 +12,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from yaylov.sync.entity import SyncEntity
 from yaylov.sync.store import fetch_rows
 
-PAGE_SIZE = 1000
-
 
 @dataclass(frozen=True)
 class PulledPage:
@@ -59,7 +57,7 @@ def build_page_query(entities: tuple[SyncEntity, ...]) -> sa.TextClause:
     is_unseen = "version > :cursor AND version NOT BETWEEN :first_omitted AND :last_omitted"
     versions = " UNION ALL ".join(
         f"""(SELECT version FROM "{entity.table.name}" WHERE owner_id = :owner_id AND {is_unseen}
-             ORDER BY version LIMIT {PAGE_SIZE + 1})"""
+             ORDER BY version LIMIT :limit + 1)"""
         for entity in entities
     )
     records = " UNION ALL ".join(
@@ -69,7 +67,7 @@ def build_page_query(entities: tuple[SyncEntity, ...]) -> sa.TextClause:
     return sa.text(
         f"""
         WITH next_page AS (
-            SELECT version FROM ({versions}) AS unseen ORDER BY version OFFSET {PAGE_SIZE} LIMIT 1
+            SELECT version FROM ({versions}) AS unseen ORDER BY version OFFSET :limit LIMIT 1
         ), page_end AS (
             SELECT coalesce(
                 (SELECT version - 1 FROM next_page),
@@ -87,12 +85,15 @@ async def pull_page(
     session: AsyncSession,
     entities: Collection[SyncEntity],
     owner_id: UUID,
+    *,
     cursor: int,
+    limit: int,
     omitted_versions: range,
 ) -> PulledPage:
     parameters = {
         "owner_id": owner_id,
         "cursor": cursor,
+        "limit": limit,
         "first_omitted": omitted_versions.start,
         "last_omitted": omitted_versions.stop - 1,
     }

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, SkipValidation, Valid
 from yaylov.core.schemas import ApiModel, CalendarDate, constrain_text
 
 MAX_BATCH_SIZE = 1000
+MAX_PAGE_SIZE = 1000
 MAX_CURSOR = 2**53 - 1
 
 
@@ -45,6 +46,9 @@ class SyncChange(ApiModel):
 class SyncRequest(ApiModel):
     cursor: int = Field(ge=0, le=MAX_CURSOR)
     epoch: Annotated[str, constrain_text(64)] | None = None
+    limit: int = Field(
+        default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE, description="Page size of `records`."
+    )
     # Each change is validated separately, so that an invalid one does not fail the batch.
     changes: list[SkipValidation[SyncChange]] = Field(default=[], max_length=MAX_BATCH_SIZE)
 

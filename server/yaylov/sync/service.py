@@ -55,7 +55,12 @@ async def exchange_changes(
 
     push = await push_changes(session, context, registry, owner_id, request.changes, now)
     page = await pull_page(
-        session, registry.entities.values(), owner_id, request.cursor, push.omitted_versions
+        session,
+        registry.entities.values(),
+        owner_id,
+        cursor=request.cursor,
+        limit=request.limit,
+        omitted_versions=push.omitted_versions,
     )
     echoed_records = await pull_records_outside_page(
         session, push.echoed_ids, owner_id, range(request.cursor + 1, page.cursor + 1)
