@@ -9,6 +9,7 @@ export class RetryingTask {
   private queuedRun: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private isStopped = false;
 
   constructor(
     private readonly work: () => Promise<void>,
@@ -31,14 +32,17 @@ export class RetryingTask {
     return this.queuedRun;
   }
 
-  /** Waits for the current runs and cancels the retry. */
+  /** Ends the retries and waits for the current runs. */
   async stop(): Promise<void> {
-    await this.mutex.runExclusive(() => {
-      clearTimeout(this.retryTimer);
-    });
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+    await this.mutex.runExclusive(() => undefined);
   }
 
   private scheduleRetry(): void {
+    if (this.isStopped) {
+      return;
+    }
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
     // Jitter keeps phones from returning all at once after an outage.

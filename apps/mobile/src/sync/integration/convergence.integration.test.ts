@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { groups } from '../../database';
 import { discardRejectedRow } from '../resolveRejections';
