@@ -12,7 +12,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 // Jest has no UI runtime to bind to.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings');
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
