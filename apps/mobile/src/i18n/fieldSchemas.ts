@@ -25,6 +25,11 @@ interface DateLimits {
   max?: CalendarDate | null;
 }
 
+/** The schema of a typed field, which holds text. */
+type TypedSchema<Output> = z.ZodType<Output, string>;
+/** The schema of a picked field, which holds null until a value is chosen. */
+type PickedSchema<Output, Input = string> = z.ZodType<Output, Input | null>;
+
 /** Trims and parses typed text. Blank text gives null; text that `parse` refuses is an issue. */
 function createParsedSchema<Value>(parse: (text: string) => Value | null, getError: () => string) {
   return z.string().transform((text, context) => {
@@ -51,7 +56,7 @@ function parseInteger(text: string): number | null {
   return Number.isInteger(value) ? value : null;
 }
 
-function createOptionalText(maxLength: number) {
+function createOptionalText(maxLength: number): TypedSchema<string | null> {
   return z
     .string()
     .trim()
@@ -59,28 +64,31 @@ function createOptionalText(maxLength: number) {
     .transform((text) => text || null);
 }
 
-function createOptionalDecimal(limits: NumberLimits) {
+function createOptionalDecimal(limits: NumberLimits): TypedSchema<number | null> {
   return limitRange(
     createParsedSchema(parseDecimal, () => i18n.t('validation.number')),
     limits,
   );
 }
 
-function createOptionalInteger(limits: NumberLimits) {
+function createOptionalInteger(limits: NumberLimits): TypedSchema<number | null> {
   return limitRange(
     createParsedSchema(parseInteger, () => i18n.t('validation.integer')),
     limits,
   );
 }
 
-function createOptionalMoney({ min = 1, max = MAX_MONEY_UZS }: Partial<NumberLimits> = {}) {
+function createOptionalMoney({
+  min = 1,
+  max = MAX_MONEY_UZS,
+}: Partial<NumberLimits> = {}): TypedSchema<number | null> {
   return limitRange(
     createParsedSchema(parseMoney, () => i18n.t('validation.money')),
     { min, max },
   );
 }
 
-function createOptionalPhone() {
+function createOptionalPhone(): TypedSchema<string | null> {
   return createParsedSchema(parsePhone, () => i18n.t('validation.phone'));
 }
 
@@ -91,7 +99,7 @@ function findDateError(date: string, { min, max }: DateLimits): string | undefin
   return undefined;
 }
 
-function createOptionalDate(limits: DateLimits = {}) {
+function createOptionalDate(limits: DateLimits = {}): PickedSchema<CalendarDate | null> {
   return z
     .string()
     .nullable()
@@ -106,23 +114,27 @@ function createOptionalDate(limits: DateLimits = {}) {
  * date, time and choice fields hold null until chosen. Optional schemas output null when blank.
  */
 export const fieldSchemas = {
-  text: (maxLength: number) => requireValue(createOptionalText(maxLength)),
+  text: (maxLength: number): TypedSchema<string> => requireValue(createOptionalText(maxLength)),
   optionalText: createOptionalText,
-  decimal: (limits: NumberLimits) => requireValue(createOptionalDecimal(limits)),
+  decimal: (limits: NumberLimits): TypedSchema<number> =>
+    requireValue(createOptionalDecimal(limits)),
   optionalDecimal: createOptionalDecimal,
-  integer: (limits: NumberLimits) => requireValue(createOptionalInteger(limits)),
+  integer: (limits: NumberLimits): TypedSchema<number> =>
+    requireValue(createOptionalInteger(limits)),
   optionalInteger: createOptionalInteger,
-  money: (limits?: Partial<NumberLimits>) => requireValue(createOptionalMoney(limits)),
+  money: (limits?: Partial<NumberLimits>): TypedSchema<number> =>
+    requireValue(createOptionalMoney(limits)),
   optionalMoney: createOptionalMoney,
-  phone: () => requireValue(createOptionalPhone()),
+  phone: (): TypedSchema<string> => requireValue(createOptionalPhone()),
   optionalPhone: createOptionalPhone,
-  date: (limits?: DateLimits) =>
+  date: (limits?: DateLimits): PickedSchema<CalendarDate> =>
     requireValue(createOptionalDate(limits), { error: () => i18n.t('validation.date') }),
   optionalDate: createOptionalDate,
-  time: () => requireValue(z.string().nullable(), { error: () => i18n.t('validation.time') }),
-  choice: <const Value extends string>(values: readonly Value[]) =>
+  time: (): PickedSchema<string> =>
+    requireValue(z.string().nullable(), { error: () => i18n.t('validation.time') }),
+  choice: <const Value extends string>(values: readonly Value[]): PickedSchema<Value, Value> =>
     requireValue(z.enum(values).nullable(), { error: () => i18n.t('validation.choiceRequired') }),
   /** A required selection among records, by id. */
-  id: () =>
+  id: (): PickedSchema<string> =>
     requireValue(z.string().nullable(), { error: () => i18n.t('validation.choiceRequired') }),
 };

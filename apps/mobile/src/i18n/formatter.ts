@@ -21,6 +21,41 @@ export type Unit = keyof typeof uz.common.units;
 /** A calendar date, an ISO 8601 instant or a `Date`. Instants are shown in the phone's time zone. */
 type DateInput = string | Date;
 
+export interface Formatter {
+  /** `2,5` */
+  number: (value: number, maxFractionDigits?: number) => string;
+  /** `42,0` */
+  fixed: (value: number, fractionDigits: number) => string;
+  /** `420 kg` */
+  quantity: (value: number, unit: Unit, maxFractionDigits?: number) => string;
+  /** `5 100 000 soʻm` */
+  money: (amountUzs: number) => string;
+  /** `11-yanvar`; the year is added when it is not the current one. */
+  date: (input: DateInput, options?: { hasYear?: boolean }) => string;
+  /** `11.01.2027` */
+  numericDate: (input: DateInput) => string;
+  /** Today, tomorrow, yesterday or the date. */
+  relativeDate: (input: DateInput) => string;
+  /** `10:00` */
+  time: (input: DateInput) => string;
+  /** `Ertaga, 10:00` or `14-yanvar, 10:00` */
+  dateTime: (input: DateInput) => string;
+  /** `Yanvar 2027` */
+  month: (input: DateInput) => string;
+  /** `yan` */
+  shortMonth: (input: DateInput) => string;
+  /** `Du` */
+  weekday: (input: DateInput) => string;
+  /** Days in the first month, months until two years, then years. */
+  age: (birthDate: CalendarDate, onDate?: CalendarDate) => string;
+  /** `0:47`, `2:05:09` or `2 kun 3 soat` */
+  countdown: (remainingMs: number) => string;
+  /** `+998 90 123 45 67` */
+  phone: (phone: string) => string;
+  /** `localized(medication, 'name')` reads `nameUz` or `nameRu`. */
+  localized: <Field extends string>(item: LocalizedFields<NoInfer<Field>>, field: Field) => string;
+}
+
 function toDate(input: DateInput): Date {
   return typeof input === 'string' && isCalendarDate(input) ? toLocalDate(input) : new Date(input);
 }
@@ -34,7 +69,7 @@ function padTwoDigits(value: number): string {
 }
 
 /** Uses no `Intl`: its Uzbek data differs between Android versions and is missing on some. */
-export function createFormatter(locale: Locale, getNow: () => Date) {
+export function createFormatter(locale: Locale, getNow: () => Date): Formatter {
   const t = i18n.getFixedT(locale, 'common');
   const { dates } = LOCALE_DEFINITIONS[locale].catalogue.common;
 
@@ -80,41 +115,22 @@ export function createFormatter(locale: Locale, getNow: () => Date) {
   }
 
   return {
-    /** `2,5` */
     number: formatNumber,
-    /** `42,0` */
     fixed: formatFixed,
-    /** `420 kg` */
     quantity: formatQuantity,
-    /** `5 100 000 soʻm` */
-    money: (amountUzs: number) => formatQuantity(amountUzs, 'uzs', 0),
-    /** `11-yanvar`; the year is added when it is not the current one. */
+    money: (amountUzs) => formatQuantity(amountUzs, 'uzs', 0),
     date: formatDate,
-    /** `11.01.2027` */
     numericDate: formatNumericDate,
-    /** Today, tomorrow, yesterday or the date. */
     relativeDate: formatRelativeDate,
-    /** `10:00` */
     time: formatTime,
-    /** `Ertaga, 10:00` or `14-yanvar, 10:00` */
-    dateTime: (input: DateInput) => `${formatRelativeDate(input)}, ${formatTime(input)}`,
-    /** `Yanvar 2027` */
-    month: (input: DateInput) =>
+    dateTime: (input) => `${formatRelativeDate(input)}, ${formatTime(input)}`,
+    month: (input) =>
       `${dates.months[toDate(input).getMonth()] ?? ''} ${toDate(input).getFullYear()}`,
-    /** `yan` */
-    shortMonth: (input: DateInput) => dates.monthsShort[toDate(input).getMonth()] ?? '',
-    /** `Du` */
-    weekday: (input: DateInput) => dates.weekdaysShort[toDate(input).getDay()] ?? '',
-    /** Days in the first month, months until two years, then years. */
+    shortMonth: (input) => dates.monthsShort[toDate(input).getMonth()] ?? '',
+    weekday: (input) => dates.weekdaysShort[toDate(input).getDay()] ?? '',
     age: formatAge,
-    /** `0:47`, `2:05:09` or `2 kun 3 soat` */
     countdown: formatCountdown,
-    /** `+998 90 123 45 67` */
     phone: formatPhone,
-    /** `localized(medication, 'name')` reads `nameUz` or `nameRu`. */
-    localized: <Field extends string>(item: LocalizedFields<NoInfer<Field>>, field: Field) =>
-      pickLocalizedText(item, field, locale),
+    localized: (item, field) => pickLocalizedText(item, field, locale),
   };
 }
-
-export type Formatter = ReturnType<typeof createFormatter>;

@@ -16,7 +16,7 @@ interface TileProps {
 }
 
 /** Size and corners of a tile, for a photo that takes its position. */
-export function getTileStyle(size: TileSize) {
+export function getTileStyle(size: TileSize): Record<'width' | 'height' | 'borderRadius', number> {
   const side = tileSizes[size];
   const borderRadius = side > tileSizes.md ? radius.listCard : radius.input;
   return { width: side, height: side, borderRadius };

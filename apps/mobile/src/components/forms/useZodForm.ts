@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { i18n } from '../../i18n';
@@ -8,7 +8,7 @@ import { i18n } from '../../i18n';
 export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<Values>,
-) {
+): UseFormReturn<Values, unknown, Output> {
   return useForm<Values, unknown, Output>({
     // The fallback replaces zod's English text for a rule that has no message of its own.
     resolver: zodResolver(schema, { error: () => i18n.t('validation.invalid') }),

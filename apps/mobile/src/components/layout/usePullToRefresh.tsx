@@ -1,11 +1,13 @@
-import { useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { colors, durationsMs } from '../../theme';
 import { useToast } from '../overlays/Toast';
 
 /** Returns a `refreshControl` that spins until `onRefresh` settles and shows its failure. */
-export function usePullToRefresh(onRefresh?: () => Promise<unknown>) {
+export function usePullToRefresh(
+  onRefresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
   const toast = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -1,5 +1,5 @@
-import { type ReactNode, use } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, spacing } from '../../theme';
 import { ScreenInsetContext } from '../layout/ScreenInsetContext';
@@ -19,8 +19,21 @@ export interface ListProps<Item> {
   isLoadingMore?: boolean;
 }
 
+interface VirtualListProps<Item> extends Pick<
+  ListProps<Item>,
+  'data' | 'keyExtractor' | 'onEndReached'
+> {
+  refreshControl: ReturnType<typeof usePullToRefresh>;
+  keyboardShouldPersistTaps: 'handled';
+  keyboardDismissMode: 'on-drag';
+  contentContainerStyle: ViewStyle;
+  ListHeaderComponent: ReactElement | undefined;
+  ListEmptyComponent: ReactElement;
+  ListFooterComponent: ReactElement;
+}
+
 /** Props common to the virtualised lists, which fill a `Screen` with `isScrollable={false}`. */
-export function useListProps<Item>(props: ListProps<Item>) {
+export function useListProps<Item>(props: ListProps<Item>): VirtualListProps<Item> {
   const { data, keyExtractor, header, footer, empty, onEndReached, isLoadingMore } = props;
   const bottomInset = use(ScreenInsetContext);
   const refreshControl = usePullToRefresh(props.onRefresh);
@@ -44,7 +57,7 @@ export function useListProps<Item>(props: ListProps<Item>) {
         {footer}
       </View>
     ),
-  } as const;
+  };
 }
 
 export const listStyles = StyleSheet.create({

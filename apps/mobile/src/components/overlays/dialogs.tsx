@@ -73,10 +73,10 @@ interface ConfirmOptions {
 }
 
 /** The returned function resolves to true only when the user presses the confirm button. */
-export function useConfirm() {
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const { t } = useTranslation();
   const openDialog = useOpenDialog();
-  return async ({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmOptions) => {
+  return async ({ title, message, confirmLabel, cancelLabel, isDestructive }) => {
     const isConfirmed = await openDialog<boolean>({
       title,
       renderContent: (resolve) => (
@@ -105,7 +105,9 @@ interface ActionSheetOptions<Value> {
 }
 
 /** The returned function resolves to the chosen action's value, or to null when dismissed. */
-export function useActionSheet() {
+export function useActionSheet(): <const Value>(
+  options: ActionSheetOptions<Value>,
+) => Promise<Value | null> {
   const openDialog = useOpenDialog();
   return <const Value,>({ title, actions }: ActionSheetOptions<Value>) =>
     openDialog<Value>({

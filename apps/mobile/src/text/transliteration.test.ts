@@ -1,0 +1,31 @@
+import { transliterateToCyrillic, transliterateToLatin } from './transliteration';
+
+const WORD_PAIRS = [
+  ['Qoʻchqor', 'Қўчқор'],
+  ['Fargʻona', 'Фарғона'],
+  ['yoʻq', 'йўқ'],
+  ['yosh', 'ёш'],
+  ['echki', 'эчки'],
+  ['yem', 'ем'],
+  ['maʼlumot', 'маълумот'],
+  ['Oksitetratsiklin', 'Окситетрациклин'],
+  ['sutsiz', 'сутсиз'],
+  ['SHAHAR', 'ШАҲАР'],
+  ['togʻ 2,5 kg', 'тоғ 2,5 кг'],
+];
+
+test.each(WORD_PAIRS)('converts %j to Cyrillic', (latin, cyrillic) => {
+  expect(transliterateToCyrillic(latin)).toBe(cyrillic);
+});
+
+test.each(WORD_PAIRS)('converts to %j from Cyrillic', (latin, cyrillic) => {
+  expect(transliterateToLatin(cyrillic)).toBe(latin);
+});
+
+test('reads an ASCII apostrophe as part of the letter', () => {
+  expect(transliterateToCyrillic("sog'liq")).toBe('соғлиқ');
+});
+
+test('keeps a word that has letters outside the Uzbek alphabet', () => {
+  expect(transliterateToCyrillic('Brucella')).toBe('Brucella');
+});
