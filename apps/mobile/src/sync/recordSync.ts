@@ -102,7 +102,7 @@ export class RecordSync {
     try {
       const { data } = await syncRecords({
         ...this.connection,
-        body: { cursor, epoch, changes },
+        body: { cursor, epoch, changes, limit: this.batchSize },
         bodySerializer: (body) => gzipSync(strToU8(JSON.stringify(body))),
         headers: { 'Content-Encoding': 'gzip' },
         // The engine retries, with a smaller batch.

@@ -31,3 +31,5 @@ export const PHASE_APPEARANCES = {
   restoring: { tone: 'info', icon: 'cloud-download-outline' },
   synced: { tone: 'success', icon: 'cloud-check-outline' },
 } as const;
+
+export const PROBLEM_APPEARANCE = { tone: 'danger', icon: 'alert-circle-outline' } as const;

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { createNodeDevice, type NodeDevice } from '../../../../../dev/mobile/node';
 import { eq } from 'drizzle-orm';
@@ -12,8 +10,7 @@ import type { NewRow, RowFields } from '../entityTypes';
 import type { Store } from '../store';
 import { readSyncCounts, type SyncCounts } from '../syncStatus';
 import { type FaultProxy, startFaultProxy } from './faultProxy';
-
-const PHOTO_URI = pathToFileURL(join(__dirname, 'photo.jpg')).href;
+import { PHOTO_URI } from './photoUri';
 
 export function createSubject(): string {
   return `sync-${randomUUID()}`;

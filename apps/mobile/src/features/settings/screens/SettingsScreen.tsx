@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import appConfig from '../../../../app.json';
 import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
 import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
+import { SyncStatusRow } from '../../syncStatus';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel title={t('sections.app')} />
       <ListCard>
         <LanguageRow />
+        <SyncStatusRow />
       </ListCard>
 
       <SignOutButton />

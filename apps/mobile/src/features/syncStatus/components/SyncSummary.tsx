@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, KeyValueRow, ListCard, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import type { SyncStatus } from '../../../sync';
-import { countProblems, getSyncPhase, PHASE_APPEARANCES } from '../syncPhase';
-
-const PROBLEM_APPEARANCE = { tone: 'danger', icon: 'alert-circle-outline' } as const;
+import { countProblems, getSyncPhase, PHASE_APPEARANCES, PROBLEM_APPEARANCE } from '../syncPhase';
 
 export function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
   const { t } = useTranslation('syncStatus');
