@@ -16,6 +16,7 @@ from yaylov.core.request_logging import configure_logging
 from yaylov.core.schemas import ApiModel
 from yaylov.core.services import Mail, Services
 from yaylov.core.settings import Settings
+from yaylov.main import tune_garbage_collector
 
 MAX_ADVANCE_SECONDS = timedelta(days=3650).total_seconds()
 
@@ -56,6 +57,7 @@ def create_dev_router(clock: OffsetClock, mail_sender: FileMailSender) -> APIRou
 
 def create_dev_app() -> FastAPI:
     configure_logging(logging.WARNING)
+    tune_garbage_collector()
     options = DevOptions()
     clock = OffsetClock(options.state_directory)
     mail_sender = FileMailSender(options.state_directory)

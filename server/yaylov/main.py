@@ -1,5 +1,7 @@
 """The production entry point, started by `yaylov serve`."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -14,6 +16,13 @@ from yaylov.integrations.mail import SmtpMailSender
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def tune_garbage_collector() -> None:
+    """Keep a sync batch's short-lived objects from triggering scans of all imported modules."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_production_services(settings: Settings) -> Services:
@@ -26,6 +35,7 @@ def create_production_services(settings: Settings) -> Services:
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    tune_garbage_collector()
     settings = load_settings(Settings)
     return create_app(settings, create_production_services(settings))
 

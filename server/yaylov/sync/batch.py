@@ -72,7 +72,7 @@ class PendingRow:
 
     def fold_changes(self, now: int) -> None:
         self.state = self.stored_state
-        if self.state is None:
+        if self.state is None and len(self.changes) > 1:
             self._move_creation_first()
         for change in list(self.changes):
             try:
