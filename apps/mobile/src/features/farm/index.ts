@@ -17,7 +17,6 @@ export { AnimalRow } from './components/AnimalRow';
 export { GroupNameSheet } from './components/GroupNameSheet';
 export { GroupPickerField } from './components/GroupPickerField';
 export { GROUP_ICON, GroupRow } from './components/GroupRow';
-export { AddAnimalTile, HeadCountStat } from './components/homeItems';
 export { MissingAnimal } from './components/MissingAnimal';
 export { TargetPickerField } from './components/TargetPickerField';
 export { FarmError } from './FarmError';

@@ -13,7 +13,14 @@ export function FarmHeaderActions(): ReactElement {
   async function openMenu() {
     const runAction = await showActionSheet<() => void>({
       title: t('common:tabs.farm'),
-      actions: [{ label: t('groups.title'), value: () => navigation.navigate('GroupList') }],
+      actions: [
+        {
+          label: t('importFromFile'),
+          description: t('importHint'),
+          icon: 'file-table-outline',
+          value: () => navigation.navigate('HerdImport'),
+        },
+      ],
     });
     runAction?.();
   }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListSkeleton, NoResults } from '../../components';
+import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
 import { useSyncStatus } from '../../sync';
 import { type AnimalFilter, useHeadCount } from '../farm';
 import { countActiveFilters } from './FilterSheet';
@@ -24,7 +24,13 @@ export function EmptyFarm(): ReactElement {
         onPress: () => navigation.navigate('AnimalForm'),
       }}
     >
-      {null}
+      <Button
+        isCompact
+        variant="text"
+        icon="file-table-outline"
+        label={t('importFromFile')}
+        onPress={() => navigation.navigate('HerdImport')}
+      />
     </EmptyState>
   );
 }

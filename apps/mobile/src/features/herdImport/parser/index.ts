@@ -8,9 +8,9 @@ export {
   isWeighingList,
   matchColumns,
 } from './columns';
-export type { DateOrder } from './dates';
+export { type DateOrder, parseDateText } from './dates';
 export { HerdFileError, MAX_FILE_BYTE_COUNT } from './fileErrors';
-export { findAmbiguousDate, parseRows, type ParseResult } from './parseRows';
+export { findAmbiguousDate, hasBlankCell, parseRows, type ParseResult } from './parseRows';
 export * from './planImport';
 export { type HerdTable, readHerdTable } from './readHerdTable';
 export type { RowError } from './rowErrors';

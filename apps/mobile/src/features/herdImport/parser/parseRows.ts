@@ -81,6 +81,11 @@ export function findAmbiguousDate(table: HerdTable, mapping: ColumnMapping): str
   );
 }
 
+/** True when `field` has no column, or is blank in some row. */
+export function hasBlankCell(table: HerdTable, mapping: ColumnMapping, field: ImportField): boolean {
+  return table.rows.some((row) => getCellValueText(getCell(row, mapping, field)) === '');
+}
+
 function parseDate(text: string, field: DateField, context: RowContext) {
   if (text === '') return undefined;
   const result = parseDateText(text, context.dateOrders[field], context.today);

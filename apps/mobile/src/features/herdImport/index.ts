@@ -1,0 +1,3 @@
+import { HerdImportScreen } from './HerdImportScreen';
+
+export const herdImportScreens = { HerdImport: HerdImportScreen };
