@@ -6,6 +6,7 @@ import { accountScreens } from '../features/account';
 import { animalDetailScreens } from '../features/animalDetail';
 import { farmScreens } from '../features/farm';
 import { groupsScreens } from '../features/groups';
+import { herdImportScreens } from '../features/herdImport';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
 import { BackgroundWork } from './BackgroundWork';
@@ -21,6 +22,7 @@ export const RootStack = createNativeStackNavigator({
     ...animalDetailScreens,
     ...farmScreens,
     ...groupsScreens,
+    ...herdImportScreens,
     ...settingsScreens,
     ...syncStatusScreens,
   },

@@ -9,7 +9,8 @@ import { ResultStep } from './steps/ResultStep';
 import { useHerdImport } from './useHerdImport';
 
 export function HerdImportScreen(): ReactElement {
-  const { step, progress, error, pickFile, showColumns, showPreview, savePreview } = useHerdImport();
+  const { step, progress, error, pickFile, showColumns, showPreview, savePreview } =
+    useHerdImport();
 
   // Back leads from the preview to the columns, and does nothing until a running save has ended.
   usePreventRemove(step.name === 'preview', () => {
@@ -21,7 +22,15 @@ export function HerdImportScreen(): ReactElement {
     case 'pick':
       return <PickStep error={error} onPick={pickFile} />;
     case 'columns':
-      return <ColumnsStep setup={step.setup} error={error} onChange={showColumns} onPickAnother={pickFile} onContinue={() => showPreview(step.setup)} />;
+      return (
+        <ColumnsStep
+          setup={step.setup}
+          error={error}
+          onChange={showColumns}
+          onPickAnother={pickFile}
+          onContinue={() => showPreview(step.setup)}
+        />
+      );
     case 'preview':
       return <PreviewStep plan={step.plan} error={error} onImport={() => savePreview(step)} />;
     case 'result':

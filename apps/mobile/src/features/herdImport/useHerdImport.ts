@@ -38,7 +38,11 @@ interface PreviewStep {
   plan: ImportPlan;
 }
 
-type Step = { name: 'pick' } | { name: 'columns'; setup: ImportSetup } | PreviewStep | { name: 'result'; plan: ImportPlan };
+type Step =
+  | { name: 'pick' }
+  | { name: 'columns'; setup: ImportSetup }
+  | PreviewStep
+  | { name: 'result'; plan: ImportPlan };
 
 export interface ImportProgress {
   phase: 'reading' | 'checking' | 'saving';
@@ -87,19 +91,32 @@ export function useHerdImport(): HerdImport {
     await reportProgress('reading', 0.5);
     const table = await readHerdTable(bytes);
     const mapping = matchColumns(table.headers);
-    return { name: 'columns', setup: { fileName: document.name, table, mapping, defaultSpecies: null, dateOrder: null } };
+    return {
+      name: 'columns',
+      setup: { fileName: document.name, table, mapping, defaultSpecies: null, dateOrder: null },
+    };
   }
 
   async function buildPreview(setup: ImportSetup): Promise<Step> {
     const { table, mapping, dateOrder, defaultSpecies } = setup;
-    const parsed = await parseRows(table, { mapping, dateOrder, today }, (fraction) => reportProgress('checking', fraction));
+    const parsed = await parseRows(table, { mapping, dateOrder, today }, (fraction) =>
+      reportProgress('checking', fraction),
+    );
     const options = { defaultSpecies, isWeighingList: isWeighingList(mapping), today };
-    return { name: 'preview', setup, parsed, options, plan: planImport(parsed, await readHerd(store.db), options) };
+    return {
+      name: 'preview',
+      setup,
+      parsed,
+      options,
+      plan: planImport(parsed, await readHerd(store.db), options),
+    };
   }
 
   async function saveRows({ parsed, options }: PreviewStep): Promise<Step> {
     await reportProgress('saving', 0);
-    const plan = await store.write((writer) => importHerd(writer, parsed, options, (fraction) => reportProgress('saving', fraction)));
+    const plan = await store.write((writer) =>
+      importHerd(writer, parsed, options, (fraction) => reportProgress('saving', fraction)),
+    );
     haptics.notifySuccess();
     return { name: 'result', plan };
   }

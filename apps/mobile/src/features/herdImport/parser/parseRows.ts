@@ -82,7 +82,11 @@ export function findAmbiguousDate(table: HerdTable, mapping: ColumnMapping): str
 }
 
 /** True when `field` has no column, or is blank in some row. */
-export function hasBlankCell(table: HerdTable, mapping: ColumnMapping, field: ImportField): boolean {
+export function hasBlankCell(
+  table: HerdTable,
+  mapping: ColumnMapping,
+  field: ImportField,
+): boolean {
   return table.rows.some((row) => getCellValueText(getCell(row, mapping, field)) === '');
 }
 

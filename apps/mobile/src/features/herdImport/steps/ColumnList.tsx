@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard, ListRow, SelectSheet } from '../../../components';
 import { joinDetails } from '../../farm';
-import { assignColumn, canFillField, type ColumnMapping, getCellText, type HerdTable, IMPORT_FIELDS, type ImportField } from '../parser';
+import {
+  assignColumn,
+  canFillField,
+  type ColumnMapping,
+  getCellText,
+  type HerdTable,
+  IMPORT_FIELDS,
+  type ImportField,
+} from '../parser';
 
 const SAMPLE_ROW_COUNT = 50;
 const MAX_SAMPLE_LENGTH = 40;
@@ -15,7 +23,9 @@ interface ColumnListProps {
 }
 
 function findSample(table: HerdTable, columnIndex: number): string | undefined {
-  const texts = table.rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => getCellText(cells[columnIndex]));
+  const texts = table.rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ cells }) => getCellText(cells[columnIndex]));
   return texts.find(Boolean)?.slice(0, MAX_SAMPLE_LENGTH);
 }
 
@@ -29,7 +39,9 @@ export function ColumnList({ table, mapping, onChange }: ColumnListProps): React
     label: header || t('columns.numbered', { number: index + 1 }),
     description: findSample(table, index),
   }));
-  const shownFields = IMPORT_FIELDS.filter((field) => isExpanded || field === 'tag' || mapping[field] !== undefined);
+  const shownFields = IMPORT_FIELDS.filter(
+    (field) => isExpanded || field === 'tag' || mapping[field] !== undefined,
+  );
 
   function renderField(field: ImportField) {
     const column = columns.find(({ value }) => value === mapping[field]);
@@ -50,14 +62,23 @@ export function ColumnList({ table, mapping, onChange }: ColumnListProps): React
     <>
       <ListCard>{shownFields.map(renderField)}</ListCard>
       {shownFields.length < IMPORT_FIELDS.length && (
-        <Button isCompact variant="text" icon="chevron-down" label={t('columns.showAll')} onPress={() => setIsExpanded(true)} />
+        <Button
+          isCompact
+          variant="text"
+          icon="chevron-down"
+          label={t('columns.showAll')}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       {editedField && (
         <SelectSheet<number | null>
           isOpen
           onClose={() => setEditedField(null)}
           title={t(`farm:fields.${editedField}`)}
-          options={[...columns.filter(({ label }) => canFillField(label, editedField)), { value: null, label: t('columns.unused') }]}
+          options={[
+            ...columns.filter(({ label }) => canFillField(label, editedField)),
+            { value: null, label: t('columns.unused') },
+          ]}
           value={mapping[editedField] ?? null}
           onSelect={(columnIndex) => onChange(assignColumn(mapping, editedField, columnIndex))}
         />

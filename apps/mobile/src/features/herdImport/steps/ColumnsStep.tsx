@@ -1,7 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, ListCard, ListRow, Notice, OptionCards, Screen, SectionLabel, Text } from '../../../components';
+import {
+  Button,
+  IconButton,
+  ListCard,
+  ListRow,
+  Notice,
+  OptionCards,
+  Screen,
+  SectionLabel,
+  Text,
+} from '../../../components';
 import { useSpeciesOptions } from '../../farm';
 import { findAmbiguousDate, hasBlankCell, isWeighingList } from '../parser';
 import type { ImportSetup } from '../useHerdImport';
@@ -28,14 +38,26 @@ function DefaultSpeciesQuestion({ setup, onChange }: Pick<ColumnsStepProps, 'set
         label={t('columns.defaultSpecies')}
         options={options}
         value={setup.defaultSpecies}
-        onChange={(species) => onChange({ ...setup, defaultSpecies: species === setup.defaultSpecies ? null : species })}
+        onChange={(species) =>
+          onChange({ ...setup, defaultSpecies: species === setup.defaultSpecies ? null : species })
+        }
       />
-      <Text variant="caption">{isWeighingList(setup.mapping) ? t('columns.weighingSpeciesHint') : t('columns.defaultSpeciesHint')}</Text>
+      <Text variant="caption">
+        {isWeighingList(setup.mapping)
+          ? t('columns.weighingSpeciesHint')
+          : t('columns.defaultSpeciesHint')}
+      </Text>
     </>
   );
 }
 
-export function ColumnsStep({ setup, error, onChange, onPickAnother, onContinue }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({
+  setup,
+  error,
+  onChange,
+  onPickAnother,
+  onContinue,
+}: ColumnsStepProps): ReactElement {
   const { t } = useTranslation(['herdImport', 'common']);
   const { fileName, table, mapping, dateOrder } = setup;
   const ambiguousDate = useMemo(() => findAmbiguousDate(table, mapping), [table, mapping]);
@@ -44,7 +66,9 @@ export function ColumnsStep({ setup, error, onChange, onPickAnother, onContinue 
   const isBlocked = isTagMissing || (ambiguousDate !== null && dateOrder === null);
   // A list of weighings concerns animals that the farm already has, so the question moves out of the way.
   const isSpeciesAskedFirst = !isWeighingList(mapping);
-  const speciesQuestion = isSpeciesMissing && <DefaultSpeciesQuestion setup={setup} onChange={onChange} />;
+  const speciesQuestion = isSpeciesMissing && (
+    <DefaultSpeciesQuestion setup={setup} onChange={onChange} />
+  );
 
   const footer = (
     <>
@@ -66,18 +90,32 @@ export function ColumnsStep({ setup, error, onChange, onPickAnother, onContinue 
           tone="success"
           title={fileName}
           subtitle={t('columns.rowCount', { count: table.rows.length })}
-          action={<IconButton icon="swap-horizontal" label={t('pick.another')} onPress={onPickAnother} />}
+          action={
+            <IconButton icon="swap-horizontal" label={t('pick.another')} onPress={onPickAnother} />
+          }
         />
       </ListCard>
       {table.skippedSheetCount > 0 && (
-        <Notice tone="warning" title={t('columns.skippedSheets')} message={t('columns.skippedSheetsHint', { count: table.skippedSheetCount })} />
+        <Notice
+          tone="warning"
+          title={t('columns.skippedSheets')}
+          message={t('columns.skippedSheetsHint', { count: table.skippedSheetCount })}
+        />
       )}
       {ambiguousDate !== null && (
-        <DateOrderQuestion example={ambiguousDate} value={dateOrder} onChange={(order) => onChange({ ...setup, dateOrder: order })} />
+        <DateOrderQuestion
+          example={ambiguousDate}
+          value={dateOrder}
+          onChange={(order) => onChange({ ...setup, dateOrder: order })}
+        />
       )}
       {isSpeciesAskedFirst && !isTagMissing && speciesQuestion}
       <SectionLabel title={t('columns.section')} />
-      <ColumnList table={table} mapping={mapping} onChange={(newMapping) => onChange({ ...setup, mapping: newMapping })} />
+      <ColumnList
+        table={table}
+        mapping={mapping}
+        onChange={(newMapping) => onChange({ ...setup, mapping: newMapping })}
+      />
       {!isSpeciesAskedFirst && speciesQuestion}
     </Screen>
   );

@@ -14,14 +14,19 @@ interface DateOrderQuestionProps {
   onChange: (order: DateOrder) => void;
 }
 
-export function DateOrderQuestion({ example, value, onChange }: DateOrderQuestionProps): ReactElement {
+export function DateOrderQuestion({
+  example,
+  value,
+  onChange,
+}: DateOrderQuestionProps): ReactElement {
   const { t } = useTranslation('herdImport');
   const format = useFormat();
   const today = useToday();
   const question = t('columns.dateQuestion', { value: example });
   const options = DATE_ORDERS.map((order) => {
     const reading = parseDateText(example, order, today);
-    const label = typeof reading === 'string' ? example : format.date(reading.date, { hasYear: true });
+    const label =
+      typeof reading === 'string' ? example : format.date(reading.date, { hasYear: true });
     return { value: order, label, description: t(`columns.${order}`) };
   });
 

@@ -30,7 +30,8 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
   const format = useFormat();
 
   const describeBirth = ({ birthDate, isBirthDateApproximate }: AnimalValues) =>
-    birthDate && (isBirthDateApproximate ? `≈${format.age(birthDate)}` : format.numericDate(birthDate));
+    birthDate &&
+    (isBirthDateApproximate ? `≈${format.age(birthDate)}` : format.numericDate(birthDate));
 
   function describeChanges(changes: AnimalValues): string {
     const texts = [
@@ -42,18 +43,36 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
       ['status', changes.status && t(`farm:status.${changes.status}`)],
       ['notes', changes.notes?.slice(0, MAX_SHOWN_VALUE_LENGTH)],
     ] as const;
-    return joinDetails(texts.map(([field, text]) => text && `${t(`farm:fields.${field}`)}: ${text}`));
+    return joinDetails(
+      texts.map(([field, text]) => text && `${t(`farm:fields.${field}`)}: ${text}`),
+    );
   }
 
   switch (item.section) {
     case 'errors': {
       const { rowNumber, reason, field, value } = item.error;
-      const cause = t(`rowErrors.${reason}`, { field: field && t(`farm:fields.${field}`), value: value.slice(0, MAX_SHOWN_VALUE_LENGTH) });
-      return <ListRow icon="alert-circle-outline" tone="danger" title={t('preview.row', { number: rowNumber })} subtitle={cause} />;
+      const cause = t(`rowErrors.${reason}`, {
+        field: field && t(`farm:fields.${field}`),
+        value: value.slice(0, MAX_SHOWN_VALUE_LENGTH),
+      });
+      return (
+        <ListRow
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('preview.row', { number: rowNumber })}
+          subtitle={cause}
+        />
+      );
     }
     case 'updates': {
       const { animal, changes } = item.update;
-      return <ListRow picture={getSpeciesPicture(animal.species, animal.sex)} title={getAnimalTitle(animal)} subtitle={describeChanges(changes)} />;
+      return (
+        <ListRow
+          picture={getSpeciesPicture(animal.species, animal.sex)}
+          title={getAnimalTitle(animal)}
+          subtitle={describeChanges(changes)}
+        />
+      );
     }
     case 'newAnimals': {
       const { animal } = item;
@@ -61,14 +80,25 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
         <ListRow
           picture={getSpeciesPicture(animal.species, animal.sex)}
           title={getAnimalTitle(animal)}
-          subtitle={joinDetails([t(`common:animalKind.${animal.species}.${animal.sex}`), describeBirth(animal), animal.groupName])}
+          subtitle={joinDetails([
+            t(`common:animalKind.${animal.species}.${animal.sex}`),
+            describeBirth(animal),
+            animal.groupName,
+          ])}
           badge={animal.status && { label: t(`farm:status.${animal.status}`) }}
         />
       );
     }
     case 'weighings': {
       const { tag, weightKg, weighedOn } = item.weighing;
-      return <ListRow icon="scale" tone="success" title={tag} subtitle={joinDetails([format.quantity(weightKg, 'kg'), format.numericDate(weighedOn)])} />;
+      return (
+        <ListRow
+          icon="scale"
+          tone="success"
+          title={tag}
+          subtitle={joinDetails([format.quantity(weightKg, 'kg'), format.numericDate(weighedOn)])}
+        />
+      );
     }
   }
 }

@@ -23,23 +23,49 @@ export function PreviewStep({ plan, error, onImport }: PreviewStepProps): ReactE
   const header = (
     <>
       <PlanSummary plan={plan} />
-      {plan.unchangedRowCount > 0 && <Notice tone="success" message={t('preview.unchanged', { count: plan.unchangedRowCount })} />}
-      {plan.errors.length > 0 && <Notice tone="warning" title={t('preview.errorsSkipped', { count: plan.errors.length })} message={t('preview.errorsHint')} />}
+      {plan.unchangedRowCount > 0 && (
+        <Notice
+          tone="success"
+          message={t('preview.unchanged', { count: plan.unchangedRowCount })}
+        />
+      )}
+      {plan.errors.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('preview.errorsSkipped', { count: plan.errors.length })}
+          message={t('preview.errorsHint')}
+        />
+      )}
     </>
   );
   const footer = (
     <>
-      {error !== null && <Notice isAlert tone="danger" title={t('common:form.saveFailed')} message={getErrorMessage(error)} />}
+      {error !== null && (
+        <Notice
+          isAlert
+          tone="danger"
+          title={t('common:form.saveFailed')}
+          message={getErrorMessage(error)}
+        />
+      )}
       {hasChanges ? (
         <Button label={t('preview.action')} onPress={onImport} />
       ) : (
-        <Button variant="secondary" label={t('preview.backToColumns')} onPress={() => navigation.goBack()} />
+        <Button
+          variant="secondary"
+          label={t('preview.backToColumns')}
+          onPress={() => navigation.goBack()}
+        />
       )}
     </>
   );
 
   return (
-    <Screen title={hasChanges ? t('preview.title') : t('preview.nothingNew')} isScrollable={false} footer={footer}>
+    <Screen
+      title={hasChanges ? t('preview.title') : t('preview.nothingNew')}
+      isScrollable={false}
+      footer={footer}
+    >
       <CardList
         data={items}
         header={header}

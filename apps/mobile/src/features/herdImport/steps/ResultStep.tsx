@@ -10,10 +10,24 @@ export function ResultStep({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation('herdImport');
   const navigation = useNavigation();
   return (
-    <Screen title={t('title')} footer={<Button label={t('result.action')} onPress={() => navigation.goBack()} />}>
-      <EmptyState isCompact picture="done" title={t('result.title')} message={t('result.message')} />
+    <Screen
+      title={t('title')}
+      footer={<Button label={t('result.action')} onPress={() => navigation.goBack()} />}
+    >
+      <EmptyState
+        isCompact
+        picture="done"
+        title={t('result.title')}
+        message={t('result.message')}
+      />
       <PlanSummary plan={plan} />
-      {plan.errors.length > 0 && <Notice tone="warning" title={t('result.skipped', { count: plan.errors.length })} message={t('preview.errorsHint')} />}
+      {plan.errors.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('result.skipped', { count: plan.errors.length })}
+          message={t('preview.errorsHint')}
+        />
+      )}
     </Screen>
   );
 }

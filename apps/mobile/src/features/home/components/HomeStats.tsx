@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +7,15 @@ import { useHeadCount } from '../../farm';
 
 export function HomeStats(): ReactNode {
   const { t } = useTranslation('home');
+  const navigation = useNavigation();
   const headCount = useHeadCount({});
   return (
     <StatRow>
-      <Stat label={t('stats.animals')} value={headCount.data} />
+      <Stat
+        label={t('stats.animals')}
+        value={headCount.data}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Farm' })}
+      />
     </StatRow>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../../components';
 import { useSyncEngine } from '../../../sync';
 import { SyncNotice } from '../../syncStatus';
+import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
+import { QuickActions } from '../components/QuickActions';
 
 /** Each section belongs to its feature and renders nothing when it has nothing to show. */
 export function HomeScreen(): ReactNode {
@@ -13,6 +15,8 @@ export function HomeScreen(): ReactNode {
     <Screen cover={<HomeHero />} onRefresh={syncNow}>
       <HomeStats />
       <SyncNotice />
+      <FirstAnimalCard />
+      <QuickActions />
     </Screen>
   );
 }

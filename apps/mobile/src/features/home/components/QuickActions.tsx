@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionGrid, ActionTile, SectionLabel } from '../../../components';
+
+export function QuickActions(): ReactNode {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionLabel title={t('quickActions.title')} />
+      <ActionGrid>
+        <ActionTile
+          icon="plus"
+          label={t('quickActions.animal')}
+          accessibilityLabel={t('quickActions.addAnimal')}
+          onPress={() => navigation.navigate('AnimalForm')}
+        />
+      </ActionGrid>
+    </>
+  );
+}
