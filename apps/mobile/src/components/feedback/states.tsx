@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../i18n';
 import { useServices } from '../../services';
@@ -9,6 +9,7 @@ import type { PictureName } from '../basics/pictures';
 import { Text } from '../basics/Text';
 import { PictureTile } from '../basics/Tile';
 import { Button, type ButtonProps } from '../controls/Button';
+import { ScreenInsetContext } from '../layout/ScreenInsetContext';
 
 export interface EmptyStateProps {
   picture: PictureName;
@@ -28,7 +29,8 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps): ReactNode {
-  return (
+  const bottomInset = use(ScreenInsetContext);
+  const content = (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <PictureTile picture={picture} size={isCompact ? 'lg' : 'xl'} style={styles.picture} />
       <Text variant={isCompact ? 'bodyStrong' : 'heading'} align="center">
@@ -42,6 +44,16 @@ export function EmptyState({
       {action && <Button isCompact={isCompact} {...action} style={styles.action} />}
       {children}
     </View>
+  );
+
+  if (isCompact || bottomInset === null) return content;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom: bottomInset }]}
+    >
+      {content}
+    </ScrollView>
   );
 }
 
@@ -123,6 +135,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  scrollContent: { flexGrow: 1 },
   compactContainer: { flexGrow: 0, paddingVertical: spacing.md },
   picture: { marginBottom: spacing.sm, borderRadius: radius.pill },
   message: { maxWidth: sizes.messageWidth },

@@ -1,4 +1,7 @@
 import { createContext } from 'react';
 
-/** Bottom padding that keeps a list's last row clear of the home bar and the floating button. */
-export const ScreenInsetContext = createContext(0);
+/**
+ * In a screen that does not scroll: the bottom padding that keeps a scrolling child clear of the
+ * home bar and the floating button. Null inside content that already scrolls.
+ */
+export const ScreenInsetContext = createContext<number | null>(null);

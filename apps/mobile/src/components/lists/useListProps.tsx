@@ -35,7 +35,7 @@ interface VirtualListProps<Item> extends Pick<
 /** Props common to the virtualised lists, which fill a `Screen` with `isScrollable={false}`. */
 export function useListProps<Item>(props: ListProps<Item>): VirtualListProps<Item> {
   const { data, keyExtractor, header, footer, empty, onEndReached, isLoadingMore } = props;
-  const bottomInset = use(ScreenInsetContext);
+  const bottomInset = use(ScreenInsetContext) ?? 0;
   const refreshControl = usePullToRefresh(props.onRefresh);
   return {
     data,
@@ -50,7 +50,11 @@ export function useListProps<Item>(props: ListProps<Item>): VirtualListProps<Ite
       paddingBottom: bottomInset,
     },
     ListHeaderComponent: header ? <View style={listStyles.header}>{header}</View> : undefined,
-    ListEmptyComponent: <View>{empty}</View>,
+    ListEmptyComponent: (
+      <View>
+        <ScreenInsetContext value={null}>{empty}</ScreenInsetContext>
+      </View>
+    ),
     ListFooterComponent: (
       <View style={listStyles.footer}>
         {isLoadingMore && <ActivityIndicator aria-hidden color={colors.primary} />}

@@ -8,7 +8,7 @@ import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ import { colors, durationsMs, opacities, radius, sizes, spacing } from '../../th
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { SHEET_HOST_NAME, SheetHostContext } from './SheetHost';
+import { useToast } from './Toast';
 
 const TALL_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: durationsMs.sheet };
@@ -60,6 +61,7 @@ function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOp
 
   useEffect(() => registerSheet?.(), [registerSheet]);
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
@@ -116,9 +118,14 @@ function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOp
 /** A modal bottom sheet. Its children are mounted only while it is open. */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   const navigation = use(NavigationContext);
+  const toast = useToast();
+
+  // Both would cover the sheet's buttons.
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    toast.hide();
+  }, [isOpen, toast]);
 
   if (!isOpen) return null;
   return (

@@ -25,6 +25,7 @@ interface ToastApi {
   showError: (error: unknown) => void;
   /** Shows an already translated failure. */
   showErrorMessage: (message: string) => void;
+  hide: () => void;
 }
 
 const ToastContext = createContext<ToastApi | null>(null);
@@ -83,6 +84,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       },
       showError: (error) => showErrorMessage(getErrorMessage(error)),
       showErrorMessage,
+      hide: () => setToast(null),
     };
   }, [haptics]);
 

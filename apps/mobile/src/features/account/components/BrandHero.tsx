@@ -9,9 +9,9 @@ import { Hero, Picture, type PictureName, Row, Text } from '../../../components'
 import { radius, spacing, tileSizes } from '../../../theme';
 
 const HERD: { name: PictureName; size: number }[] = [
-  { name: 'horse', size: tileSizes.md },
   { name: 'cow', size: tileSizes.md },
   { name: 'ram', size: tileSizes.sm },
+  { name: 'ewe', size: tileSizes.sm },
   { name: 'goat', size: tileSizes.sm },
 ];
 
