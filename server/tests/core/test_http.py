@@ -70,10 +70,11 @@ async def test_failed_commit_is_not_reported_as_success(app, farmer, clock):
     assert (await farmer.post("/failing")).status_code == 500
 
 
-async def test_gzip_request_is_decompressed(farmer):
+@pytest.mark.parametrize("headers", [GZIP_HEADERS, JSON_HEADERS], ids=["declared", "undeclared"])
+async def test_gzip_request_is_decompressed(farmer, headers):
     content = gzip.compress(b'{"name": "Aziz"}')
 
-    response = await farmer.patch("/profile", content=content, headers=GZIP_HEADERS)
+    response = await farmer.patch("/profile", content=content, headers=headers)
 
     assert response.json()["name"] == "Aziz"
 

@@ -14,6 +14,7 @@ MAX_JSON_BYTES = 5 * 1024 * 1024
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 GZIP_WINDOW_BITS = zlib.MAX_WBITS | 16
+GZIP_FIRST_BYTE = b"\x1f"
 
 
 class BodyReader:
@@ -38,6 +39,10 @@ class BodyReader:
         if message["type"] != "http.request":
             return message
         chunk = message.get("body", b"")
+        # React Native on Android removes Content-Encoding from a binary request. No JSON or
+        # multipart body starts with gzip's first byte.
+        if self.received_bytes == 0 and chunk.startswith(GZIP_FIRST_BYTE):
+            self.decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
         self.received_bytes += len(chunk)
         self.check_size(self.received_bytes)
         return {**message, "body": self.decode_chunk(chunk, is_last=not message.get("more_body"))}

@@ -104,6 +104,7 @@ export class RecordSync {
         ...this.connection,
         body: { cursor, epoch, changes, limit: this.batchSize },
         bodySerializer: (body) => gzipSync(strToU8(JSON.stringify(body))),
+        // Android drops this header from a binary body, so the server also detects gzip by content.
         headers: { 'Content-Encoding': 'gzip' },
         // The engine retries, with a smaller batch.
         'axios-retry': { retries: 0 },

@@ -78,6 +78,19 @@ describe.each([{ isDelivered: true }, { isDelivered: false }])('with %o', (fault
   });
 });
 
+test('delivers a compressed push whose Content-Encoding header Android removed', async () => {
+  const { first, second } = phones;
+  await first.addAnimal();
+  first.proxy.interceptor = (request, forward) => {
+    delete request.headers['content-encoding'];
+    return forward();
+  };
+
+  await syncInOrder(first, second);
+
+  expect(await second.listAnimals()).toHaveLength(1);
+});
+
 test('halves the batch after a timeout', async () => {
   const { first } = phones;
   await first.addAnimals(1000);

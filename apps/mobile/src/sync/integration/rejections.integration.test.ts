@@ -133,3 +133,16 @@ test('keeps a row with invalid fields paused across a restart', async () => {
   expect(await first.listRejections()).toMatchObject([{ reason: 'invalid_fields' }]);
   expect(await first.listAnimals()).toHaveLength(1);
 });
+
+test.each([
+  ['half an emoji', 'Olacha \ud83d'],
+  ['a NUL character', 'Ola\u0000cha'],
+])('syncs the other rows when a name holds %s', async (_, name) => {
+  const { first, second } = phones;
+  await first.addAnimal({ tag: '1', name });
+  await first.addAnimal({ tag: '2' });
+
+  await syncInOrder(first, second);
+
+  expect(await listTags(second)).toContain('2');
+});
