@@ -1,0 +1,1 @@
+"""Conversations between two users about a subject, and blocking."""

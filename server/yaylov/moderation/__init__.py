@@ -1,0 +1,1 @@
+"""Reports of listings, lots and users, which an admin reviews."""

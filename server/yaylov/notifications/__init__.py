@@ -1,0 +1,1 @@
+"""The stored inbox. The app words each entry from its kind and parameters."""
