@@ -8,6 +8,11 @@ export default defineConfig({
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/sdk',
     { name: 'zod', requests: false, responses: false },
-    '@tanstack/react-query',
+    // The tags let a socket event refetch the queries of its subject.
+    {
+      name: '@tanstack/react-query',
+      queryKeys: { tags: true },
+      infiniteQueryKeys: { tags: true },
+    },
   ],
 });

@@ -17,7 +17,7 @@ from yaylov.core.services import Services
 from yaylov.core.settings import Settings
 from yaylov.openapi import build_openapi_document
 from yaylov.registry import DOMAINS
-from yaylov.routes import create_api_router
+from yaylov.routes import create_api_router, create_socket_protocol
 from yaylov.sync.entity import SyncRegistry
 
 GZIP_LEVEL = 4
@@ -72,6 +72,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = FastAPI(lifespan=run_lifespan, middleware=list_middleware(context), docs=None)
     app.state.context = context
     app.state.photo_access_rules = [rule for d in DOMAINS for rule in d.photo_access_rules]
+    app.state.report_targets = {target.type: target for d in DOMAINS for target in d.report_targets}
+    app.state.socket_protocol = create_socket_protocol()
     app.state.sync_registry = SyncRegistry(
         entities={entity.name: entity for d in DOMAINS for entity in d.sync_entities},
         after_write_hooks=[hook for d in DOMAINS for hook in d.after_write_hooks],

@@ -9,7 +9,7 @@ from pydantic.json_schema import models_json_schema
 from yaylov.core.error_handlers import ErrorResponse
 from yaylov.core.errors import list_error_reasons
 from yaylov.registry import DOMAINS
-from yaylov.routes import create_api_router
+from yaylov.routes import create_api_router, create_socket_protocol
 
 REF_TEMPLATE = "#/components/schemas/{model}"
 
@@ -21,7 +21,8 @@ def create_reference(schema_name: str) -> JsonObject:
 
 
 def list_extra_schemas() -> list[type[BaseModel]]:
-    models: list[type[BaseModel]] = [ErrorResponse]
+    protocol = create_socket_protocol()
+    models: list[type[BaseModel]] = [ErrorResponse, protocol.message_model, protocol.event_model]
     for domain in DOMAINS:
         models += domain.openapi_schemas
         for entity in domain.sync_entities:

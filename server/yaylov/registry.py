@@ -1,9 +1,13 @@
 """The list of domains. Importing it also imports every table and error class."""
 
 from yaylov.accounts import domain as accounts
+from yaylov.chat import domain as chat
 from yaylov.farm import domain as farm
 from yaylov.health import domain as health
+from yaylov.moderation import domain as moderation
+from yaylov.notifications import domain as notifications
 from yaylov.photos import domain as photos
+from yaylov.realtime import domain as realtime
 from yaylov.reference import domain as reference
 from yaylov.sync import domain as sync
 
@@ -11,6 +15,10 @@ DOMAINS = (
     accounts.DOMAIN,
     photos.DOMAIN,
     sync.DOMAIN,
+    realtime.DOMAIN,
+    notifications.DOMAIN,
+    chat.DOMAIN,
+    moderation.DOMAIN,
     farm.DOMAIN,
     reference.DOMAIN,
     health.DOMAIN,

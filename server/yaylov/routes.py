@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 
 from yaylov.accounts.dependencies import get_current_profile
 from yaylov.core import healthz
+from yaylov.realtime.routing import SocketProtocol
 from yaylov.registry import DOMAINS
 
 
@@ -23,3 +24,7 @@ def create_api_router() -> APIRouter:
         for router in domain.routers:
             api_router.include_router(router, dependencies=[Depends(get_current_profile)])
     return api_router
+
+
+def create_socket_protocol() -> SocketProtocol:
+    return SocketProtocol([router for domain in DOMAINS for router in domain.socket_routers])

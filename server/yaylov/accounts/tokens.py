@@ -26,6 +26,7 @@ class TokenType(StrEnum):
 
 @dataclass(frozen=True)
 class TokenClaims:
+    profile_id: UUID
     auth_session_id: UUID
     expires_at: datetime
 
@@ -69,7 +70,7 @@ def decode_token(
     expires_at = datetime.fromtimestamp(claims["exp"], UTC)
     if expires_at <= now:
         raise UnauthorizedError("The token has expired.")
-    return TokenClaims(UUID(claims["sid"]), expires_at)
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), expires_at)
 
 
 def hash_token(token: str) -> str:

@@ -122,7 +122,10 @@ async def send_message(
     # The lock makes sequence order equal commit order, and so the order of the events.
     conversation = await get_own_conversation(session, conversation_id, sender.id, is_locked=True)
     if stored_message := await session.get(Message, content.id):
-        if (stored_message.sender_id, stored_message.conversation_id) != (sender.id, conversation_id):
+        if (stored_message.sender_id, stored_message.conversation_id) != (
+            sender.id,
+            conversation_id,
+        ):
             raise NotFoundError(f"Message {content.id} belongs to another sender or conversation.")
         return stored_message
     if conversation.status is ConversationStatus.CLOSED:

@@ -47,6 +47,8 @@ class Settings(DatabaseSettings):
 
     rate_limit_per_account: RateLimit = "1200/minute"
     rate_limit_per_address: RateLimit = "30000/minute"
+    rate_limit_chat_messages: RateLimit = "120/minute"
+    rate_limit_reports: RateLimit = "30/hour"
 
     is_scheduler_enabled: bool = True
 

@@ -90,7 +90,9 @@ class Dispatcher:
         elif handler := self.protocol.handlers.get(type(message)):
             now = self.context.services.clock.now()
             async with self.context.begin_session() as session:
-                socket_context = SocketContext(self.context, session, now, self.hub, self.connection)
+                socket_context = SocketContext(
+                    self.context, session, now, self.hub, self.connection
+                )
                 event = await handler(socket_context, message)
             if event is not None:
                 self.connection.send(event.model_dump_json())
