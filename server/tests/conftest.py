@@ -17,6 +17,7 @@ from dev.server.fakes import FakeGoogleVerifier
 from tests.support.clients import sign_in_client
 from tests.support.fakes import FakeClock, FakeMailSender
 from tests.support.live_server import serve_app
+from tests.support.sockets import create_socket_opener
 from yaylov.app import create_app, run_all_jobs
 from yaylov.core.migrations import migrate_database
 from yaylov.core.request_logging import configure_logging
@@ -157,3 +158,10 @@ async def live_address(app):
     """`127.0.0.1:<port>` of `app` served by uvicorn, for WebSocket tests."""
     async with serve_app(app) as address:
         yield address
+
+
+@pytest.fixture
+async def open_socket(live_address):
+    """`await open_socket(farmer)` returns an authenticated `SocketClient`."""
+    async with create_socket_opener(live_address) as open_socket:
+        yield open_socket
