@@ -3,7 +3,7 @@
 import io
 from dataclasses import dataclass
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from yaylov.photos.errors import InvalidPhotoError, PhotoTooLargeError
 from yaylov.photos.models import PhotoSize
@@ -40,10 +40,13 @@ def decode_image(content: bytes) -> Image.Image:
             raise PhotoTooLargeError
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_edge, max_edge))
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
-    return image
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        pixels = source.convert("RGBA")
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    # Transposing `source` would serialise its EXIF again, which fails on a malformed tag.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -18,6 +19,8 @@ from yaylov.sync.schemas import SyncChange, SyncRejection
 from yaylov.sync.schemas import SyncRejectionReason as Reason
 
 MAX_ECHO_LENGTH = 100
+
+get_json_name = cache(to_camel)
 
 
 @dataclass(slots=True, eq=False)
@@ -132,7 +135,7 @@ class Batch:
 
 
 def format_names(field_names: Collection[str]) -> str:
-    return ", ".join(sorted(map(to_camel, field_names)))
+    return ", ".join(sorted(map(get_json_name, field_names)))
 
 
 def describe_error(error: ValueError) -> str:
@@ -156,8 +159,11 @@ def reject_malformed_change(raw_change: object, detail: str) -> SyncRejection:
 
 def has_same_text(fields: RowValues, raw_fields: RowValues) -> bool:
     """Whether validation left every top-level text and nested value as it was sent."""
-    sent_values = list(raw_fields.values())
-    return all(v in sent_values for v in fields.values() if type(v) in (str, list, dict))
+    return all(
+        value == raw_fields[get_json_name(name)]
+        for name, value in fields.items()
+        if type(value) in (str, list, dict)
+    )
 
 
 def parse_batch(

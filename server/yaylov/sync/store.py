@@ -8,7 +8,7 @@ from uuid import UUID
 
 import orjson
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.sync.entity import SyncEntity
@@ -32,8 +32,10 @@ async def fetch_rows(
 
 
 def match_any(column: sa.ColumnElement[Any], values: Iterable[Any]) -> sa.ColumnElement[bool]:
-    """`column = ANY(array)`: one bind parameter however many values there are."""
-    return column == sa.any_(sa.literal(list(values), ARRAY(column.type)))
+    """`column = ANY(array)`, sent as one JSON parameter, which is faster to encode than a list."""
+    json_array = sa.cast(sa.literal(orjson.dumps(list(values)).decode()), sa.JSON)
+    elements = sa.select(sa.cast(sa.func.json_array_elements_text(json_array), column.type))
+    return column == sa.any_(sa.func.array(elements.scalar_subquery()))
 
 
 async def lock_owners(session: AsyncSession, *owner_ids: UUID) -> None:
@@ -98,6 +100,7 @@ def build_upsert(entity: SyncEntity) -> sa.TextClause:
 
 
 def serialize_state(entity: SyncEntity, state: RowState, version: int) -> dict[str, Any]:
+    # An absent key becomes NULL, and PostgreSQL parses the shorter text faster.
     row = {name: value for name, value in state.values.items() if value is not None}
     row["version"] = version
     row["updated_at"] = convert_to_datetime(max(state.field_times.values(), default=0))
