@@ -3,8 +3,6 @@
 import asyncio
 import os
 import tempfile
-from datetime import timedelta
-from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -12,7 +10,6 @@ import typer
 from dev.server.app import create_dev_app
 from dev.server.databases import create_database_if_missing
 from dev.server.environment import load_dev_environment
-from dev.server.fakes import OffsetClock
 from dev.server.seeds import apply_seeds
 from yaylov.core.commands import load_settings
 from yaylov.core.migrations import migrate_database
@@ -37,8 +34,6 @@ def start_dev_server(
         os.environ["DEV_STATE_DIRECTORY"] = state_directory
         # Beyond loopback there is no admin test login and no /dev route.
         os.environ["DEV_IS_EXPOSED"] = str(host not in LOOPBACK_HOSTS)
-        initial_offset = timedelta(seconds=float(os.environ.get("CLOCK_OFFSET_SECONDS", "0")))
-        OffsetClock(Path(state_directory)).advance(initial_offset)
         if seed:
             asyncio.run(apply_seeds(create_dev_app().state.context))
         port = int(os.environ["API_PORT"])
