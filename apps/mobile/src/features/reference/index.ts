@@ -1,12 +1,21 @@
+import { GuideDetailScreen } from './screens/GuideDetailScreen';
+import { GuideListScreen } from './screens/GuideListScreen';
+import { MedicationDetailScreen } from './screens/MedicationDetailScreen';
+import { MedicationListScreen } from './screens/MedicationListScreen';
+
 export { MedicationPickerSheet } from './components/MedicationPickerSheet';
 export { MedicationRow } from './components/MedicationRow';
+export { MedicationWarnings, RetiredMedicationNotice } from './components/MedicationWarnings';
+export { ReviewBadge } from './components/SourceSection';
 export {
   calculateDose,
+  calculateFlockWaterDose,
   type Dose,
   type DoseResult,
   getCourseDayCount,
   getDosagesForSpecies,
   isWeightRequired,
+  listSpecies,
   roundDoseMl,
   splitAcrossSites,
 } from './dose/calculateDose';
@@ -19,3 +28,10 @@ export {
 } from './queries';
 export { formatFigures, useMedicationText } from './useMedicationText';
 export { useReferenceRefresh } from './useReferenceRefresh';
+
+export const referenceScreens = {
+  MedicationList: MedicationListScreen,
+  MedicationDetail: MedicationDetailScreen,
+  GuideList: GuideListScreen,
+  GuideDetail: GuideDetailScreen,
+};

@@ -1,6 +1,7 @@
 import type { Dosage, Medication } from '@yaylov/api-client';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../i18n';
 import { formatNumber, NO_BREAK_SPACE } from '../../text';
 
 /** Shows every digit of a label's figure, so the displayed arithmetic gives the displayed dose. */
@@ -15,6 +16,9 @@ export interface MedicationText {
   routes: (dosage: Dosage) => string;
   /** `0,03–0,08 ml/kg` or `Bir boshga 2–5 ml` */
   doseRate: (dosage: Dosage) => string;
+  indication: (dosage: Dosage) => string;
+  /** `Bir marta` or `2 martagacha`; null when the label sets no limit. */
+  doseCount: (dosage: Dosage) => string | null;
 }
 
 /** Joins the known `values`. */
@@ -27,6 +31,7 @@ export function formatFigures(values: (number | null)[], separator = '–'): str
 
 export function useMedicationText(): MedicationText {
   const { t } = useTranslation('reference');
+  const format = useFormat();
 
   function formatStrength(medication: Medication): string {
     if (medication.strengthMgPerMl !== null) {
@@ -39,7 +44,14 @@ export function useMedicationText(): MedicationText {
       : t('strength.iuPerMl', { value: formatFigures([medication.strengthIuPerMl]) });
   }
 
+  function formatDoseCount({ maxDoseCount: count }: Dosage): string | null {
+    if (count === null) return null;
+    return count === 1 ? t('dosage.singleDose') : t('dosage.maxDoseCount', { count });
+  }
+
   return {
+    indication: (dosage) => format.localized(dosage, 'indication') || t('dosage.anyIndication'),
+    doseCount: formatDoseCount,
     strength: formatStrength,
     summary: (medication) => `${formatStrength(medication)} · ${t(`forms.${medication.form}`)}`,
     routes: ({ routes }) => routes.map((route) => t(`routes.${route}`)).join(t('routeSeparator')),

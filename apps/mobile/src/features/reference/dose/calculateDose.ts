@@ -1,4 +1,4 @@
-import type { Dosage, Medication } from '@yaylov/api-client';
+import type { Dosage, Medication, Species } from '@yaylov/api-client';
 
 import { roundHalfUp } from '../../../text';
 
@@ -31,12 +31,16 @@ export interface InjectionSplit {
 /** Empty for a species that the medication does not list, so no dose can be computed for it. */
 export function getDosagesForSpecies(
   medication: Pick<Medication, 'dosages'>,
-  species: string,
+  species: Species | undefined,
 ): Dosage[] {
   return medication.dosages.filter((dosage) => dosage.species === species);
 }
 
-export function isSpeciesListed(medication: Pick<Medication, 'dosages'>, species: string): boolean {
+export function listSpecies(medication: Pick<Medication, 'dosages'>): Species[] {
+  return [...new Set(medication.dosages.map((dosage) => dosage.species))];
+}
+
+export function isSpeciesListed(medication: Pick<Medication, 'dosages'>, species: Species): boolean {
   return getDosagesForSpecies(medication, species).length > 0;
 }
 
@@ -60,6 +64,17 @@ function getExactVolumesMl(dosage: Dosage, weightKg: number): number[] {
   return volumesPerKg.length > 0 ? volumesPerKg.map((ml) => ml * weightKg) : fixedVolumes;
 }
 
+function roundAndCap(exactVolumesMl: number[], maxMl: number): Dose {
+  const volumesMl = exactVolumesMl.map(roundDoseMl);
+  const doseMl = Math.min(...volumesMl, maxMl);
+  const doseMlUpper = Math.min(Math.max(...volumesMl), maxMl);
+  return {
+    doseMl,
+    doseMlUpper: doseMlUpper > doseMl ? doseMlUpper : null,
+    isCapped: volumesMl.some((ml) => ml > maxMl),
+  };
+}
+
 /** `weightKg` is the weight of one head, also in a flock. */
 export function calculateDose(dosage: Dosage, weightKg: number | null): DoseResult {
   const knownWeightKg = weightKg ?? 0;
@@ -71,16 +86,19 @@ export function calculateDose(dosage: Dosage, weightKg: number | null): DoseResu
     return { status: 'aboveMaxWeight', limitKg: dosage.maxWeightKg };
   }
 
-  const maxMl = dosage.maxMlPerAnimal ?? Infinity;
-  const volumesMl = getExactVolumesMl(dosage, knownWeightKg).map(roundDoseMl);
-  const doseMl = Math.min(...volumesMl, maxMl);
-  const doseMlUpper = Math.min(Math.max(...volumesMl), maxMl);
-  return {
-    status: 'calculated',
-    doseMl,
-    doseMlUpper: doseMlUpper > doseMl ? doseMlUpper : null,
-    isCapped: volumesMl.some((ml) => ml > maxMl),
-  };
+  const exactVolumesMl = getExactVolumesMl(dosage, knownWeightKg);
+  const dose = roundAndCap(exactVolumesMl, dosage.maxMlPerAnimal ?? Infinity);
+  return { status: 'calculated', ...dose };
+}
+
+/** The total for one day's drinking water. It is rounded once, not head by head. */
+export function calculateFlockWaterDose(
+  dosage: Dosage,
+  weightKg: number,
+  headCount: number,
+): Dose {
+  const maxMl = (dosage.maxMlPerAnimal ?? Infinity) * headCount;
+  return roundAndCap(getExactVolumesMl(dosage, weightKg * headCount), maxMl);
 }
 
 /** Returns null when `doseMl` fits one site or the label gives no limit. */

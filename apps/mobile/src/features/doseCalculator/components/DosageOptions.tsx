@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListRow, SectionLabel } from '../../../components';
+import { useMedicationText } from '../../reference';
+import type { DoseSelection } from '../useDoseSelection';
+
+/** Nothing is preselected: the indications of one medication can differ in dose severalfold. */
+export function DosageOptions({ selection }: { selection: DoseSelection }): ReactNode {
+  const { t } = useTranslation('doseCalculator');
+  const text = useMedicationText();
+  if (selection.dosages.length < 2) return null;
+
+  return (
+    <>
+      <SectionLabel title={t('indication')} />
+      <ListCard>
+        {selection.dosages.map((dosage, index) => (
+          <ListRow
+            key={index}
+            role="radio"
+            title={text.indication(dosage)}
+            subtitle={`${text.doseRate(dosage)} · ${text.routes(dosage)}`}
+            isSelected={dosage === selection.dosage}
+            onPress={() => selection.selectDosage(dosage)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Sex } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type IconName, Notice } from '../../../components';
+import { useFormat, useToday } from '../../../i18n';
+import { getApplicableProducts, getWithdrawalEndDate, type Product } from '../../health';
+import type { TreatmentPlan } from '../useTreatmentPlan';
+
+const ICONS: Record<Product, IconName> = {
+  milk: 'cup-off-outline',
+  egg: 'egg-off-outline',
+  meat: 'food-drumstick-off-outline',
+};
+
+function ProductNotice({ plan, product }: { plan: TreatmentPlan; product: Product }): ReactNode {
+  const { t } = useTranslation(['doseCalculator', 'reference', 'common']);
+  const format = useFormat();
+  const today = useToday();
+  const { status, days } = plan.dosage[`${product}Withdrawal`];
+  const name = t(`reference:withdrawal.${product}`);
+
+  if (status === 'prohibited') {
+    return (
+      <Notice
+        tone="danger"
+        icon={ICONS[product]}
+        title={t('withdrawal.prohibitedTitle', { name })}
+        message={t(`withdrawal.prohibited.${product}`)}
+      />
+    );
+  }
+  if (days == null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="help-circle-outline"
+        title={t('withdrawal.unknownTitle', { name })}
+        message={t('withdrawal.unknown')}
+      />
+    );
+  }
+  const endDate = getWithdrawalEndDate({ date: today, courseDayCount: plan.courseDayCount }, days);
+  if (endDate === null) {
+    return <Notice tone="success" title={t('withdrawal.noneTitle', { name })} />;
+  }
+  const period = t('common:counts.days', { count: Math.ceil(days) });
+  return (
+    <Notice
+      tone="warning"
+      icon={ICONS[product]}
+      title={t('withdrawal.periodTitle', { name, period })}
+      message={t(`withdrawal.until.${product}`, { date: format.date(endDate) })}
+    />
+  );
+}
+
+/** The restrictions that recording `plan` today would start. */
+export function WithdrawalPreview({ plan, sex }: { plan: TreatmentPlan; sex?: Sex }): ReactNode {
+  return getApplicableProducts({ species: plan.dosage.species, sex }).map((product) => (
+    <ProductNotice key={product} plan={plan} product={product} />
+  ));
+}
