@@ -7,6 +7,8 @@ import { type Animal, useAnimal } from '../farm';
 import { getDosagesForSpecies, useMedication } from '../reference';
 import { type NumberInput, readNumberInput } from './numberInput';
 
+const WEIGHT_LIMITS = { min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg };
+
 export interface DoseCalculatorParams {
   animalId?: string;
   medicationId?: string;
@@ -15,6 +17,7 @@ export interface DoseCalculatorParams {
 }
 
 export interface DoseSelection {
+  /** True while the medication or animal that the route names is being read. */
   isLoading: boolean;
   medication: Medication | null;
   animal: Animal | null;
@@ -27,7 +30,7 @@ export interface DoseSelection {
   /** Null until the user has chosen among several. */
   dosage: Dosage | null;
   selectMedication: (medicationId: string) => void;
-  selectAnimal: (animalId: string | null) => void;
+  selectAnimal: (animalId: string) => void;
   selectSpecies: (species: Species) => void;
   selectDosage: (dosage: Dosage) => void;
   setWeightText: (text: string) => void;
@@ -53,7 +56,9 @@ export function useDoseSelection(params: DoseCalculatorParams = {}): DoseSelecti
   const weightText = typedWeight ?? toInputText(animal?.weightKg);
 
   return {
-    isLoading: medicationQuery.isLoading || animalQuery.isLoading,
+    isLoading:
+      (medicationQuery.isLoading && medicationId === params.medicationId) ||
+      (animalQuery.isLoading && animalId === params.animalId),
     medication,
     animal,
     species,
