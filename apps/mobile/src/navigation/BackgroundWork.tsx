@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useReferenceRefresh } from '../features/reference';
+
 /** Hosts what runs whichever screen is open. It is inside the navigator, so it can navigate. */
 export function BackgroundWork({ children }: { children: ReactNode }): ReactNode {
+  useReferenceRefresh();
   return children;
 }

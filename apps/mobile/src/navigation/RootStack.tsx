@@ -4,9 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
 import { animalDetailScreens } from '../features/animalDetail';
+import { doseCalculatorScreens } from '../features/doseCalculator';
 import { farmScreens } from '../features/farm';
 import { groupsScreens } from '../features/groups';
 import { herdImportScreens } from '../features/herdImport';
+import { referenceScreens } from '../features/reference';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
 import { BackgroundWork } from './BackgroundWork';
@@ -20,9 +22,11 @@ export const RootStack = createNativeStackNavigator({
     Tabs,
     ...accountScreens,
     ...animalDetailScreens,
+    ...doseCalculatorScreens,
     ...farmScreens,
     ...groupsScreens,
     ...herdImportScreens,
+    ...referenceScreens,
     ...settingsScreens,
     ...syncStatusScreens,
   },

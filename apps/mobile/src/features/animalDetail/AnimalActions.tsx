@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionGrid, ActionTile } from '../../components';
+import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
 
 /** The tiles of an animal that is on the farm. */
@@ -16,6 +17,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
         label={t('actions.edit')}
         onPress={() => navigation.navigate('AnimalForm', { animalId: animal.id })}
       />
+      <DoseActionTile animal={animal} />
     </ActionGrid>
   );
 }

@@ -9,12 +9,12 @@ import { type NumberInput, readNumberInput } from './numberInput';
 
 const WEIGHT_LIMITS = { min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg };
 
-export interface DoseCalculatorParams {
-  animalId?: string;
-  medicationId?: string;
+export type DoseCalculatorParams = Partial<{
+  animalId: string;
+  medicationId: string;
   /** Used while no animal is selected. */
-  species?: Species;
-}
+  species: Species;
+}>;
 
 export interface DoseSelection {
   /** True while the medication or animal that the route names is being read. */

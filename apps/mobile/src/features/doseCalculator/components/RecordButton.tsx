@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { useFormat, useToday } from '../../../i18n';
-import { useRecordTreatments } from '../../health';
+import { useLocalMutation } from '../../../sync';
+import { type AnimalDose, recordTreatments, type Treatment } from '../../health';
 import type { TreatmentPlan } from '../useTreatmentPlan';
 
 interface RecordButtonProps {
@@ -19,7 +20,9 @@ export function RecordButton({ animalId, medication, plan }: RecordButtonProps):
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const record = useRecordTreatments();
+  const record = useLocalMutation((writer, input: { treatment: Treatment; doses: AnimalDose[] }) =>
+    recordTreatments(writer, input.treatment, input.doses),
+  );
 
   function recordTreatment(): void {
     const { meatWithdrawal, milkWithdrawal, eggWithdrawal } = plan.dosage;

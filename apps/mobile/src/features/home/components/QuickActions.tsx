@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionGrid, ActionTile, SectionLabel } from '../../../components';
+import { DoseActionTile } from '../../doseCalculator';
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation('home');
@@ -17,6 +18,7 @@ export function QuickActions(): ReactNode {
           accessibilityLabel={t('quickActions.addAnimal')}
           onPress={() => navigation.navigate('AnimalForm', {})}
         />
+        <DoseActionTile />
       </ActionGrid>
     </>
   );

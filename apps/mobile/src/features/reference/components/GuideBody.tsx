@@ -42,7 +42,7 @@ function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSection
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primary" />
       </Touchable>
       <View aria-hidden={!isExpanded}>
-        <Collapsible collapsed={!isExpanded} duration={durationsMs.fade}>
+        <Collapsible collapsed={!isExpanded} duration={durationsMs.sheet}>
           <Column gap="sm" style={styles.content}>
             <Blocks blocks={section.blocks} />
           </Column>

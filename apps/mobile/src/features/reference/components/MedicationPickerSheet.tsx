@@ -4,14 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  CardSegment,
-  NoResults,
-  QueryView,
-  SearchField,
-  Sheet,
-  Text,
-} from '../../../components';
+import { CardSegment, NoResults, QueryView, SearchField, Sheet, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { isSpeciesListed } from '../dose/calculateDose';
 import { useMedications } from '../queries';

@@ -40,7 +40,10 @@ export function listSpecies(medication: Pick<Medication, 'dosages'>): Species[] 
   return [...new Set(medication.dosages.map((dosage) => dosage.species))];
 }
 
-export function isSpeciesListed(medication: Pick<Medication, 'dosages'>, species: Species): boolean {
+export function isSpeciesListed(
+  medication: Pick<Medication, 'dosages'>,
+  species: Species,
+): boolean {
   return getDosagesForSpecies(medication, species).length > 0;
 }
 
@@ -92,11 +95,7 @@ export function calculateDose(dosage: Dosage, weightKg: number | null): DoseResu
 }
 
 /** The total for one day's drinking water. It is rounded once, not head by head. */
-export function calculateFlockWaterDose(
-  dosage: Dosage,
-  weightKg: number,
-  headCount: number,
-): Dose {
+export function calculateFlockWaterDose(dosage: Dosage, weightKg: number, headCount: number): Dose {
   const maxMl = (dosage.maxMlPerAnimal ?? Infinity) * headCount;
   return roundAndCap(getExactVolumesMl(dosage, weightKg * headCount), maxMl);
 }

@@ -1,6 +1,7 @@
 import account from './account.json';
 import animalDetail from './animalDetail.json';
 import common from './common.json';
+import doseCalculator from './doseCalculator.json';
 import farm from './farm.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
@@ -13,6 +14,7 @@ export const ru = {
   account,
   animalDetail,
   common,
+  doseCalculator,
   farm,
   herdImport,
   home,
