@@ -7,18 +7,11 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
 import { Card } from './Card';
 
-interface StatRowProps {
-  children: ReactNode;
-  /** A `StatusStrip` along the card's bottom edge. */
-  strip?: ReactNode;
-}
-
 /** A card of two or three `Stat` columns. */
-export function StatRow({ children, strip }: StatRowProps): ReactNode {
+export function StatRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card isFlush>
       <View style={styles.row}>{children}</View>
-      {strip}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export function HomeStats(): ReactNode {
   const navigation = useNavigation();
   const headCount = useHeadCount({});
   return (
-    <StatRow strip={<SyncStrip />}>
+    <StatRow>
       <Stat
         label={t('stats.animals')}
         value={headCount.data}
