@@ -10,7 +10,7 @@ async function pickFromCamera(pickImage) {
     services: { imagePicker: { pickImage } },
   });
   await userEvent.press(await screen.findByRole('button', { name: 'Добавить фото' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Сфотографировать' }));
+  await userEvent.press(await screen.findByRole('button', { name: /Сфотографировать/ }));
   return app;
 }
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '../../../components';
 import { useSyncEngine } from '../../../sync';
-import { SyncNotice } from '../../syncStatus';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
@@ -14,7 +13,6 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen cover={<HomeHero />} onRefresh={syncNow}>
       <HomeStats />
-      <SyncNotice />
       <FirstAnimalCard />
       <QuickActions />
     </Screen>
