@@ -1,6 +1,5 @@
 export const fontFamilies = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   extrabold: 'Inter_800ExtraBold',

@@ -48,7 +48,7 @@ export function Chip({
           <Text
             variant="label"
             color={isDisabled ? 'textMuted' : color}
-            weight={isSelected ? 'bold' : 'medium'}
+            weight={isSelected ? 'bold' : 'semibold'}
             style={styles.label}
           >
             {label}

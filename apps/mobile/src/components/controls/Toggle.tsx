@@ -38,7 +38,7 @@ export function Toggle({ label, description, isOn, onChange, isDisabled }: Toggl
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Text weight="medium">{label}</Text>
+        <Text weight="semibold">{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
       <ToggleMark isOn={isOn} />

@@ -29,7 +29,7 @@ export const inputStyles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     color: colors.text,
-    fontFamily: fontFamilies.medium,
+    fontFamily: fontFamilies.regular,
     fontSize: typography.body.fontSize,
     // The box shows focus.
     outlineStyle: 'solid',

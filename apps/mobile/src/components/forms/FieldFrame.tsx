@@ -36,7 +36,13 @@ export function FieldFrame({
         <Row gap="xs">
           <Icon name="alert-circle" size="xs" color="danger" />
           <Column isFlexible>
-            <Text role="alert" aria-live="polite" variant="caption" color="danger" weight="medium">
+            <Text
+              role="alert"
+              aria-live="polite"
+              variant="caption"
+              color="danger"
+              weight="semibold"
+            >
               {error}
             </Text>
           </Column>

@@ -81,7 +81,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         />
       )}
       {Object.keys(errors).length > 0 && (
-        <Text variant="caption" color="danger" weight="medium" align="center">
+        <Text variant="caption" color="danger" weight="semibold" align="center">
           {t('form.hasErrors')}
         </Text>
       )}

@@ -39,7 +39,7 @@ export function PickerInput({
           onPress={onPress}
           style={styles.button}
         >
-          <Text weight="medium" color={text ? 'text' : 'textMuted'} style={styles.text}>
+          <Text color={text ? 'text' : 'textMuted'} style={styles.text}>
             {text ?? placeholder ?? t('actions.choose')}
           </Text>
           {!isClearable && <Icon name={icon} />}

@@ -27,7 +27,7 @@ export function FirstAnimalCard(): ReactNode {
         message={t('firstAnimal.message')}
         action={{
           label: t('firstAnimal.action'),
-          onPress: () => navigation.navigate('AnimalForm', {}),
+          onPress: () => navigation.navigate('AnimalForm'),
         }}
       />
     </Card>

@@ -16,7 +16,7 @@ export function QuickActions(): ReactNode {
           icon="plus"
           label={t('quickActions.animal')}
           accessibilityLabel={t('quickActions.addAnimal')}
-          onPress={() => navigation.navigate('AnimalForm', {})}
+          onPress={() => navigation.navigate('AnimalForm')}
         />
         <DoseActionTile />
       </ActionGrid>
