@@ -1,5 +1,5 @@
 import { SyncStatusScreen } from './screens/SyncStatusScreen';
 
-export { SyncStatusRow, SyncStrip } from './components/statusLinks';
+export { SyncNotice, SyncStatusRow, SyncStrip } from './components/statusLinks';
 
 export const syncStatusScreens = { SyncStatus: SyncStatusScreen };

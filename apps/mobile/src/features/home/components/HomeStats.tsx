@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Stat, StatRow } from '../../../components';
 import { useHeadCount } from '../../farm';
-import { SyncStrip } from '../../syncStatus';
 
 export function HomeStats(): ReactNode {
   const { t } = useTranslation('home');

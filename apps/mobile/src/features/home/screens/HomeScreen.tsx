@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '../../../components';
 import { useSyncEngine } from '../../../sync';
+import { SyncNotice } from '../../syncStatus';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
@@ -13,6 +14,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen cover={<HomeHero />} onRefresh={syncNow}>
       <HomeStats />
+      <SyncNotice />
       <FirstAnimalCard />
       <QuickActions />
     </Screen>

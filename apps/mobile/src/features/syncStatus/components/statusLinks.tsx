@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, StatusStrip } from '../../../components';
+import { ListRow, Notice, StatusStrip } from '../../../components';
 import { useSyncAlert } from '../useSyncAlert';
 
 function useOpenSyncStatus(): () => void {
@@ -15,6 +15,17 @@ export function SyncStrip(): ReactNode {
   const alert = useSyncAlert();
   const openSyncStatus = useOpenSyncStatus();
   return alert && <StatusStrip {...alert} onPress={openSyncStatus} />;
+}
+
+/** The strip's content as a card, for Home, which has no header to pin it under. */
+export function SyncNotice(): ReactNode {
+  const alert = useSyncAlert();
+  const openSyncStatus = useOpenSyncStatus();
+  return (
+    alert && (
+      <Notice tone={alert.tone} icon={alert.icon} title={alert.message} onPress={openSyncStatus} />
+    )
+  );
 }
 
 export function SyncStatusRow(): ReactNode {
