@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../testing/renderApp';
+import { fillInput, pressControl } from '../farm/testing/userActions';
+
+function openCow() {
+  return renderApp({
+    arrange: (writer) => writer.create('animal', { tag: '0042', species: 'cattle', sex: 'female' }),
+    route: (animalId) => ({ name: 'AnimalDetail', params: { animalId } }),
+  });
+}
+
+async function deleteCow() {
+  await pressControl('button', 'Boshqa amallar');
+  await pressControl('button', /^Hayvonni oʻchirish/);
+}
+
+test('shows an edit after it is saved', async () => {
+  await openCow();
+  await pressControl('button', 'Tahrirlash');
+  await fillInput('Vazni', '420,5');
+
+  await pressControl('button', 'Saqlash');
+
+  expect(await screen.findByText('420,5 kg')).toBeOnTheScreen();
+});
+
+test('removes a deleted animal from the count on Home', async () => {
+  await openCow();
+
+  await deleteCow();
+
+  expect(await screen.findByRole('button', { name: /^Hayvon.*: 0$/ })).toBeOnTheScreen();
+});
+
+test('brings a deleted animal back with undo', async () => {
+  await openCow();
+  await deleteCow();
+  await screen.findByRole('button', { name: /^Hayvon.*: 0$/ });
+
+  await pressControl('button', 'Qaytarish');
+
+  expect(await screen.findByRole('button', { name: /^Hayvon.*: 1$/ })).toBeOnTheScreen();
+});
+
+test('says so when the animal no longer exists', async () => {
+  await renderApp({ route: { name: 'AnimalDetail', params: { animalId: 'unknown' } } });
+
+  expect(await screen.findByText('Hayvon topilmadi')).toBeOnTheScreen();
+});
