@@ -12,7 +12,7 @@ function openCow() {
 
 async function deleteCow() {
   await pressControl('button', 'Boshqa amallar');
-  await pressControl('button', /^Hayvonni oʻchirish/);
+  await pressControl('button', /Hayvonni oʻchirish/);
 }
 
 test('shows an edit after it is saved', async () => {

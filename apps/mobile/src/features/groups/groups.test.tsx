@@ -13,7 +13,7 @@ const openGroupList = () => renderApp({ arrange: addFarm, route: { name: 'GroupL
 
 async function openGroup() {
   await openGroupList();
-  await pressControl('button', /^Boʻrdoqi/);
+  await pressControl('button', /Boʻrdoqi/);
 }
 
 async function saveName(name) {
@@ -65,5 +65,5 @@ test('restores a deleted group with its members', async () => {
 
   await pressControl('button', 'Qaytarish');
 
-  expect(await screen.findByRole('button', { name: /^Boʻrdoqi.*1 bosh/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Boʻrdoqi.*1 bosh/ })).toBeOnTheScreen();
 });
