@@ -3,7 +3,7 @@ import { roundHalfUp } from '../../text';
 
 const DAYS_PER_WEEK = 7;
 /** Feed is entered to the gram; later digits of a sum are binary representation error. */
-const KG_FRACTION_DIGITS = 3;
+export const KG_FRACTION_DIGITS = 3;
 
 export interface FeedComposition {
   dryMatterPercent?: number | null;
@@ -92,4 +92,17 @@ export function calculateNutrition(
 
 export function calculateBodyWeightPercent(dryMatterKg: number, weightKg: number): number {
   return (dryMatterKg / weightKg) * 100;
+}
+
+export function countHeads(members: readonly { headCount: number }[]): number {
+  return sumValues(members.map(({ headCount }) => headCount));
+}
+
+/** Returns the mean weight of one head, or null when no member has a weight. */
+export function calculateMeanWeightKg(
+  members: readonly { weightKg: number | null; headCount: number }[],
+): number | null {
+  const weighedMembers = members.filter(({ weightKg }) => weightKg !== null);
+  const totalKg = sumValues(weighedMembers.map((item) => (item.weightKg ?? 0) * item.headCount));
+  return totalKg > 0 ? totalKg / countHeads(weighedMembers) : null;
 }

@@ -5,12 +5,6 @@ import type { RowFields, Writer } from '../../sync';
 
 export type PlanFields = RowFields<'feedingPlan'>;
 
-export interface SavedPlan {
-  planId: string;
-  /** The deleted plans that the target had before. */
-  replacedIds: string[];
-}
-
 /** Deletes the plans of `targetId`, except `keptPlanId`, and returns their ids. */
 export async function deleteTargetPlans(
   writer: Writer,
@@ -26,19 +20,17 @@ export async function deleteTargetPlans(
   return ids;
 }
 
-/** A target has one plan, so the new one replaces any other. */
-export async function createPlan(writer: Writer, fields: PlanFields): Promise<SavedPlan> {
-  const replacedIds = await deleteTargetPlans(writer, fields.targetId);
-  return { planId: await writer.create('feedingPlan', fields), replacedIds };
+/** Returns the new plan's id. A target has one plan, so the new one replaces any other. */
+export async function createPlan(writer: Writer, fields: PlanFields): Promise<string> {
+  await deleteTargetPlans(writer, fields.targetId);
+  return writer.create('feedingPlan', fields);
 }
 
 export async function updatePlan(
   writer: Writer,
   planId: string,
   fields: Partial<PlanFields>,
-): Promise<SavedPlan> {
-  const { targetId } = fields;
-  const replacedIds = targetId ? await deleteTargetPlans(writer, targetId, planId) : [];
+): Promise<void> {
+  if (fields.targetId) await deleteTargetPlans(writer, fields.targetId, planId);
   await writer.update('feedingPlan', planId, fields);
-  return { planId, replacedIds };
 }

@@ -1,5 +1,37 @@
+import { AnimalHistoryScreen } from './screens/AnimalHistoryScreen';
+import { HealthRecordDetailScreen } from './screens/HealthRecordDetailScreen';
+import { HealthRecordFormScreen } from './screens/HealthRecordFormScreen';
+import { VaccinationBatchScreen } from './screens/VaccinationBatchScreen';
+import { VaccinationDetailScreen } from './screens/VaccinationDetailScreen';
+import { VaccinationFormScreen } from './screens/VaccinationFormScreen';
+import { WithdrawalDetailScreen } from './screens/WithdrawalDetailScreen';
+import { WithdrawalFormScreen } from './screens/WithdrawalFormScreen';
+
 export { getWithdrawalEndDate, type WithdrawalPeriod } from '../../database';
+export { useRecordTreatments, useUndoableWrite } from './actions';
+export {
+  AnimalHealthTiles,
+  AnimalHistorySection,
+  AnimalVaccinationsSection,
+  AnimalWithdrawalNotice,
+  GroupVaccinationTile,
+} from './components/animalSections';
+export { DueBatchRow } from './components/DueBatchRow';
+export { FarmWithdrawalNotice, PRODUCT_ICONS } from './components/FarmWithdrawalNotice';
+export { VaccinationReminderSwitch } from './components/reminderControls';
+export { SharedHistoryView } from './components/SharedHistoryView';
+export { WithdrawalNotice } from './components/WithdrawalNotice';
+export { HealthEntryForm } from './forms/HealthEntryForm';
+export { useAnimalWithdrawal } from './hooks';
+export { listTimeline } from './records/queries';
 export { type AnimalDose, recordTreatments, type Treatment } from './records/writes';
+export {
+  useCancelRemindersOnSignOut,
+  useVaccinationReminders,
+} from './reminders/useVaccinationReminders';
+export { HealthScreen } from './screens/HealthScreen';
+export { useDueSummary, useHealthMarks } from './summaries';
+export { useHealthText } from './useHealthText';
 export { type NewVaccination, scheduleVaccinations, type Undo } from './vaccinations/writes';
 export { listRunningWithdrawals } from './withdrawal/queries';
 export {
@@ -8,3 +40,14 @@ export {
   type Restriction,
   type Withdrawal,
 } from './withdrawal/rules';
+
+export const healthScreens = {
+  AnimalHistory: AnimalHistoryScreen,
+  HealthRecordDetail: HealthRecordDetailScreen,
+  HealthRecordForm: HealthRecordFormScreen,
+  VaccinationBatch: VaccinationBatchScreen,
+  VaccinationDetail: VaccinationDetailScreen,
+  VaccinationForm: VaccinationFormScreen,
+  WithdrawalDetail: WithdrawalDetailScreen,
+  WithdrawalForm: WithdrawalFormScreen,
+};

@@ -19,7 +19,10 @@ export interface ReminderDay<Batch> {
 
 export interface Reminder extends Pick<LocalNotification, 'title' | 'body'> {
   dueDate: CalendarDate;
-  fireAt: Date;
+}
+
+export function getReminderTime(dueDate: CalendarDate): Date {
+  return set(toLocalDate(addCalendarDays(dueDate, -1)), { hours: REMINDER_HOUR });
 }
 
 /** Returns the next days that need a reminder. `batches` are ordered by `dueDate`. */
@@ -34,15 +37,13 @@ export function listReminderDays<Batch extends { dueDate: CalendarDate }>(
     if (lastDay?.dueDate === dueDate) {
       lastDay.batches.push(batch);
     } else {
-      const fireAt = set(toLocalDate(addCalendarDays(dueDate, -1)), { hours: REMINDER_HOUR });
-      days.push({ dueDate, fireAt, batches: [batch] });
+      days.push({ dueDate, fireAt: getReminderTime(dueDate), batches: [batch] });
     }
   }
   return days.filter(({ fireAt }) => fireAt > now).slice(0, MAX_REMINDER_COUNT);
 }
 
-/** Makes the phone's scheduled vaccination reminders equal `reminders`. */
-export async function replaceReminders(
+async function writeReminders(
   notifications: LocalNotifications,
   reminders: readonly Reminder[],
 ): Promise<void> {
@@ -52,7 +53,20 @@ export async function replaceReminders(
     if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
   }
   for (const reminder of reminders) {
-    const { title, body, fireAt } = reminder;
+    const { title, body, dueDate } = reminder;
+    const fireAt = getReminderTime(dueDate);
     await notifications.schedule({ id: getId(reminder), title, body, data: REMINDER_DATA }, fireAt);
   }
+}
+
+let lastReplacement: Promise<unknown> = Promise.resolve();
+
+/** Makes the phone's scheduled vaccination reminders equal `reminders`. Calls run in order. */
+export function replaceReminders(
+  notifications: LocalNotifications,
+  reminders: readonly Reminder[],
+): Promise<void> {
+  const replacement = lastReplacement.then(() => writeReminders(notifications, reminders));
+  lastReplacement = replacement.catch(() => undefined);
+  return replacement;
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, lte, min, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, min, type SQL, sql } from 'drizzle-orm';
 
 import {
   animals,
@@ -29,7 +29,6 @@ const vaccineKey = sql<string>`coalesce(${vaccinations.templateId}, ${vaccinatio
 export function listDueBatches(
   db: Db,
   headCount: SQL<number>,
-  lastDueDate?: CalendarDate,
 ): Promise<DueBatch[]> {
   return db
     .select({
@@ -42,7 +41,7 @@ export function listDueBatches(
     .from(vaccinations)
     .innerJoin(animals, animalJoin)
     .leftJoin(groups, groupJoin)
-    .where(and(isOpen, isOnFarm, lastDueDate ? lte(vaccinations.dueDate, lastDueDate) : undefined))
+    .where(and(isOpen, isOnFarm))
     .groupBy(vaccinations.dueDate, vaccineKey, cohortKey)
     .orderBy(vaccinations.dueDate, vaccineKey, cohortKey);
 }

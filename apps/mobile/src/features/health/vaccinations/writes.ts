@@ -79,6 +79,19 @@ export async function completeVaccinations(
   return (undoWriter) => updateVaccinations(undoWriter, openIds, { doneDate: null });
 }
 
+export async function moveVaccinations(
+  writer: Writer,
+  ids: readonly string[],
+  dueDate: CalendarDate,
+): Promise<Undo> {
+  const previousEdits = (await readVaccinations(writer, ids)).map((row) => ({
+    id: row.id,
+    fields: { dueDate: row.dueDate },
+  }));
+  await updateVaccinations(writer, ids, { dueDate });
+  return (undoWriter) => undoWriter.updateMany('vaccination', previousEdits);
+}
+
 /** Returns the open doses of the vaccine for `animalIds`, the earliest last. */
 async function listOpenDoses(
   writer: Writer,

@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import { animals, type Db, groups, healthRecords, isOneOf } from '../../../database';
+import { type Animal, animals, type Db, groups, type HealthRecord, healthRecords, isOneOf } from '../../../database';
 import type { CalendarDate } from '../../../text';
 import { type Cohort, cohortKey, getCohortColumns, groupJoin, isOnFarm } from '../cohorts';
 import { type Product, PRODUCTS, toRestriction, type Withdrawal } from './rules';
@@ -10,20 +10,35 @@ export interface WithdrawalBatch extends Cohort {
   withdrawal: Withdrawal;
 }
 
+/** One treatment as it was given to one or more animals. */
+export interface RestrictingTreatment {
+  /** Any one of the treatment's records. */
+  record: HealthRecord;
+  species: Animal['species'];
+  recordIds: string[];
+  animalIds: string[];
+}
+
+export type WithdrawalScope = { animalId: string } | { cohortKey: string };
+
 type WithdrawalKeys = Record<Product, string | null>;
 
-/** The strictest key of `product` that runs on `onDate`, for the row of `animals` in scope. */
-function selectStrictestKey(product: Product, onDate: CalendarDate): SQL<string | null> {
-  const keyColumn = healthRecords[`${product}WithdrawalKey`];
-  const isRunning = and(
+/** Matches the records that restrict `product` on `onDate`, for the row of `animals` in scope. */
+function isRestricting(product: Product, onDate: CalendarDate): SQL | undefined {
+  return and(
     eq(healthRecords.animalId, animals.id),
-    gte(keyColumn, onDate),
+    gte(healthRecords[`${product}WithdrawalKey`], onDate),
     eq(healthRecords.isDeleted, false),
     lte(healthRecords.date, onDate),
     // The SQL form of `getApplicableProducts`; the species was applied when the record was saved.
     product === 'meat' ? undefined : sql`${animals.sex} <> 'male'`,
   );
-  return sql`(select max(${keyColumn}) from ${healthRecords} where ${isRunning})`;
+}
+
+function selectStrictestKey(product: Product, onDate: CalendarDate): SQL<string | null> {
+  const keyColumn = healthRecords[`${product}WithdrawalKey`];
+  const condition = isRestricting(product, onDate);
+  return sql`(select max(${keyColumn}) from ${healthRecords} where ${condition})`;
 }
 
 function getKeyColumns(onDate: CalendarDate): Record<Product, SQL.Aliased<string | null>> {
@@ -83,4 +98,44 @@ export async function listWithdrawalBatches(
     .groupBy(cohortKey, sql`${milk}, ${egg}, ${meat}`)
     .orderBy(desc(milk), desc(egg), desc(meat));
   return rows.map((row) => ({ ...row, withdrawal: toWithdrawal(row) }));
+}
+
+/** Lists the treatments that restrict a product of the animals in `scope`, newest first. */
+export function listRestrictingTreatments(
+  db: Db,
+  scope: WithdrawalScope,
+  onDate: CalendarDate,
+): Promise<RestrictingTreatment[]> {
+  const parseIds = (json: string) => JSON.parse(json) as string[];
+  return db
+    .select({
+      record: healthRecords,
+      species: animals.species,
+      recordIds: sql`json_group_array(${healthRecords.id})`.mapWith(parseIds),
+      animalIds: sql`json_group_array(distinct ${animals.id})`.mapWith(parseIds),
+    })
+    .from(animals)
+    .innerJoin(healthRecords, eq(healthRecords.animalId, animals.id))
+    .leftJoin(groups, groupJoin)
+    .where(
+      and(
+        'animalId' in scope
+          ? eq(animals.id, scope.animalId)
+          : and(isOnFarm, eq(cohortKey, scope.cohortKey)),
+        or(...PRODUCTS.map((product) => isRestricting(product, onDate))),
+      ),
+    )
+    .groupBy(
+      healthRecords.date,
+      healthRecords.medicationName,
+      healthRecords.courseDayCount,
+      healthRecords.confirmedByVetId,
+      animals.species,
+      ...PRODUCTS.map((product) => healthRecords[`${product}WithdrawalKey`]),
+    )
+    .orderBy(desc(healthRecords.date));
+}
+
+export function getWithdrawalScope(batch: WithdrawalBatch): WithdrawalScope {
+  return batch.animalCount === 1 ? { animalId: batch.animalId } : { cohortKey: batch.cohortKey };
 }
