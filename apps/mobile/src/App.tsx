@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppProviders } from './AppProviders';
 import { useAppFonts } from './components';
 import { ProfileSetupScreen, SignInScreen } from './features/account';
+import { useCancelRemindersOnSignOut } from './features/health';
 import { restoreLocale } from './i18n';
 import { SignedInApp } from './navigation/SignedInApp';
 import type { Services } from './services';
@@ -24,6 +25,7 @@ function CurrentFlow(): ReactNode {
   const { status, profile } = useSession();
   const areFontsReady = useAppFonts();
   const isLocaleRestored = useIsLocaleRestored();
+  useCancelRemindersOnSignOut();
   const isReady = areFontsReady && isLocaleRestored && status !== 'restoring';
 
   useEffect(() => {

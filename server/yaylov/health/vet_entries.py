@@ -38,8 +38,9 @@ async def record_vet_entry(
 ) -> None:
     """The caller checks that the vet may treat `animal`. A repeated `entry.id` changes nothing."""
     await lock_owners(session, animal.owner_id)
-    stored = await session.get(HealthRecord, entry.id) or await session.get(Vaccination, entry.id)
-    if stored:
+    stored_record = await session.get(HealthRecord, entry.id)
+    stored_vaccination = await session.get(Vaccination, entry.id)
+    if stored := stored_record or stored_vaccination:
         if (stored.animal_id, stored.confirmed_by_vet_id) != (animal.id, vet_id):
             raise RowIdTakenError
         return

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useVaccinationReminders } from '../features/health';
 import { useReferenceRefresh } from '../features/reference';
 
 /** Hosts what runs whichever screen is open. It is inside the navigator, so it can navigate. */
 export function BackgroundWork({ children }: { children: ReactNode }): ReactNode {
   useReferenceRefresh();
+  useVaccinationReminders();
   return children;
 }

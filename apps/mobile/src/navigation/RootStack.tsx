@@ -6,7 +6,9 @@ import { accountScreens } from '../features/account';
 import { animalDetailScreens } from '../features/animalDetail';
 import { doseCalculatorScreens } from '../features/doseCalculator';
 import { farmScreens } from '../features/farm';
+import { feedingScreens } from '../features/feeding';
 import { groupsScreens } from '../features/groups';
+import { healthScreens } from '../features/health';
 import { herdImportScreens } from '../features/herdImport';
 import { referenceScreens } from '../features/reference';
 import { settingsScreens } from '../features/settings';
@@ -24,7 +26,9 @@ export const RootStack = createNativeStackNavigator({
     ...animalDetailScreens,
     ...doseCalculatorScreens,
     ...farmScreens,
+    ...feedingScreens,
     ...groupsScreens,
+    ...healthScreens,
     ...herdImportScreens,
     ...referenceScreens,
     ...settingsScreens,

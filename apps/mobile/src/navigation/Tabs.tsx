@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ErrorBoundary, TabBar } from '../components';
 import { FarmScreen } from '../features/farmTab';
+import { HealthScreen } from '../features/health';
 import { HomeScreen } from '../features/home';
 
 export const Tabs = createBottomTabNavigator({
@@ -11,5 +12,6 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: HomeScreen,
     Farm: FarmScreen,
+    Health: HealthScreen,
   },
 });

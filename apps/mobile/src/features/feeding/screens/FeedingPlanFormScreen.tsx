@@ -7,7 +7,9 @@ import { PlanForm } from '../components/PlanForm';
 import { usePlan } from '../hooks';
 
 /** `planId` edits a plan. `animalId` or `groupId` presets the target of a new one. */
-type Props = StaticScreenProps<{ planId?: string; animalId?: string; groupId?: string } | undefined>;
+type Props = StaticScreenProps<
+  { planId?: string; animalId?: string; groupId?: string } | undefined
+>;
 
 function EditPlanForm({ planId }: { planId: string }) {
   const { t } = useTranslation('feeding');

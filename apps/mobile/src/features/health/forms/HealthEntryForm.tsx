@@ -3,7 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, DateField, FormCard, FormScreen, TextField, useZodForm } from '../../../components';
+import {
+  ChipRow,
+  DateField,
+  FormCard,
+  FormScreen,
+  TextField,
+  useZodForm,
+} from '../../../components';
 import { useToday } from '../../../i18n';
 import { createId } from '../../../sync';
 import type { Animal } from '../../farm';

@@ -36,7 +36,11 @@ interface RecordFormProps {
   initialType?: HealthRecordType;
 }
 
-export function RecordForm({ animal, record, initialType = 'illness' }: RecordFormProps): ReactNode {
+export function RecordForm({
+  animal,
+  record,
+  initialType = 'illness',
+}: RecordFormProps): ReactNode {
   const { t } = useTranslation(['health', 'common']);
   const navigation = useNavigation();
   const today = useToday();

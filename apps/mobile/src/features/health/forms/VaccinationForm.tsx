@@ -59,7 +59,9 @@ export function VaccinationForm(props: VaccinationFormProps): ReactNode {
     if (!(await onSave(fields))) return;
     navigation.goBack();
     if (!fields.doneDate || fields.repeatIntervalMonths || fields.boosterAfterDays) {
-      reminderSetting.requestPermission().catch((error: unknown) => crashReporter.recordError(error));
+      reminderSetting
+        .requestPermission()
+        .catch((error: unknown) => crashReporter.recordError(error));
     }
   }
 

@@ -32,14 +32,16 @@ export function VaccineField({ recipients, suggestsDate }: VaccineFieldProps): R
   const listOtherSpecies = (template: VaccineTemplate) =>
     speciesList.filter((species) => !template.species.includes(species));
   const suitableTemplates = templates.filter(
-    (template) => speciesList.length === 0 || listOtherSpecies(template).length < speciesList.length,
+    (template) =>
+      speciesList.length === 0 || listOtherSpecies(template).length < speciesList.length,
   );
   const template = templates.find(({ id }) => id === templateId);
   const otherSpecies = template ? listOtherSpecies(template) : [];
 
   function selectTemplate(selected: VaccineTemplate | null) {
     const areAllYoung =
-      recipients.length > 0 && recipients.every(({ birthDate = null }) => isYoung(birthDate, today));
+      recipients.length > 0 &&
+      recipients.every(({ birthDate = null }) => isYoung(birthDate, today));
     setValue('templateId', selected?.id ?? null);
     setValue('boosterAfterDays', selected?.boosterAfterDays ?? null);
     setValue('isFirstDose', areAllYoung);

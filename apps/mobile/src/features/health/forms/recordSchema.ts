@@ -32,10 +32,13 @@ export type MedicineFields = Pick<HealthRecord, keyof z.output<typeof medicineSc
 export function createRecordSchema(today: CalendarDate): z.ZodType<RecordOutput, RecordValues> {
   return baseSchema
     .extend({ date: fieldSchemas.date({ max: today }) })
-    .refine(({ type, diagnosis, medicationName }) => type === 'checkup' || diagnosis || medicationName, {
-      path: ['diagnosis'],
-      error: () => i18n.t('validation.required'),
-    })
+    .refine(
+      ({ type, diagnosis, medicationName }) => type === 'checkup' || diagnosis || medicationName,
+      {
+        path: ['diagnosis'],
+        error: () => i18n.t('validation.required'),
+      },
+    )
     .refine(({ medicationName, doseMl }) => medicationName !== null || doseMl === null, {
       path: ['medicationName'],
       error: () => i18n.t('health:record.medicineRequired'),

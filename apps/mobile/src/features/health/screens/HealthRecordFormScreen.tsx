@@ -2,7 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, LoadedScreen, NoResults, QueryView, Screen, SearchField } from '../../../components';
+import {
+  CardList,
+  LoadedScreen,
+  NoResults,
+  QueryView,
+  Screen,
+  SearchField,
+} from '../../../components';
 import type { HealthRecord, HealthRecordType } from '../../../database';
 import { AnimalRow, useAnimal, useAnimals } from '../../farm';
 import { NoAnimalsState } from '../components/NoAnimalsState';
@@ -26,7 +33,9 @@ function AnimalChoice({ onSelect }: { onSelect: (animalId: string) => void }) {
           <CardList
             data={animals}
             keyExtractor={({ id }) => id}
-            renderItem={(animal) => <AnimalRow animal={animal} onPress={() => onSelect(animal.id)} />}
+            renderItem={(animal) => (
+              <AnimalRow animal={animal} onPress={() => onSelect(animal.id)} />
+            )}
           />
         )}
       </QueryView>

@@ -118,7 +118,10 @@ export function VaccinationBatchScreen({ route }: StaticScreenProps<DueBatchKey>
         )
       }
     >
-      <QueryView query={query} empty={<EmptyState picture="done" title={t('vaccination.allDone')} />}>
+      <QueryView
+        query={query}
+        empty={<EmptyState picture="done" title={t('vaccination.allDone')} />}
+      >
         {(rows) => (
           <CardList
             data={rows}

@@ -43,7 +43,9 @@ function VaccinationDetail({ vaccination }: { vaccination: Vaccination }) {
           icon="needle"
           tone={STATUS_TONES[status]}
           title={getVaccineName(vaccination)}
-          subtitle={status === 'overdue' ? getDueText(dueDate) : t(`vaccination.statuses.${status}`)}
+          subtitle={
+            status === 'overdue' ? getDueText(dueDate) : t(`vaccination.statuses.${status}`)
+          }
           subtitleTone={STATUS_TONES[status]}
         />
         <KeyValueRow

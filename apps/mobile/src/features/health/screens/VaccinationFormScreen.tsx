@@ -26,14 +26,11 @@ import {
   type VaccinationFields,
 } from '../vaccinations/writes';
 
-interface Recipients {
-  animalId?: string;
-  groupId?: string;
-  animalIds?: string[];
-}
-
 /** `vaccinationId` edits a vaccination. Without recipients, the form asks for them. */
-type Props = StaticScreenProps<(Recipients & { vaccinationId?: string }) | undefined>;
+type Props = StaticScreenProps<
+  { vaccinationId?: string; animalId?: string; groupId?: string; animalIds?: string[] } | undefined
+>;
+type Recipients = Omit<NonNullable<Props['route']['params']>, 'vaccinationId'>;
 
 function getRecipientFilter({ animalId, groupId, animalIds }: Recipients): AnimalFilter {
   return groupId ? { groupId } : { ids: animalId ? [animalId] : (animalIds ?? []) };
@@ -41,7 +38,9 @@ function getRecipientFilter({ animalId, groupId, animalIds }: Recipients): Anima
 
 function getTargetRecipients(target: AnimalTarget | null): Recipients {
   if (!target) return {};
-  return target.targetType === 'group' ? { groupId: target.targetId } : { animalId: target.targetId };
+  return target.targetType === 'group'
+    ? { groupId: target.targetId }
+    : { animalId: target.targetId };
 }
 
 function NewVaccinationForm({ givenRecipients }: { givenRecipients: Recipients }) {

@@ -4,7 +4,14 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormCard, FormScreen, LoadedScreen, Text, useToast, useZodForm } from '../../../components';
+import {
+  FormCard,
+  FormScreen,
+  LoadedScreen,
+  Text,
+  useToast,
+  useZodForm,
+} from '../../../components';
 import type { HealthRecord } from '../../../database';
 import { useFormat } from '../../../i18n';
 import { useStore } from '../../../sync';
@@ -15,11 +22,9 @@ import { useHealthRecord } from '../hooks';
 import { useHealthText } from '../useHealthText';
 import { getApplicableProducts, getStoredPeriods } from '../withdrawal/rules';
 
-interface Params {
-  /** The records of one treatment, which have the same periods. */
-  recordIds: string[];
-  species: Species;
-}
+/** `recordIds` are the records of one treatment, which have the same periods. */
+type Props = StaticScreenProps<{ recordIds: string[]; species: Species }>;
+type Params = Props['route']['params'];
 
 function WithdrawalForm({ record, recordIds, species }: Params & { record: HealthRecord }) {
   const { t } = useTranslation(['health', 'common']);
@@ -59,7 +64,7 @@ function WithdrawalForm({ record, recordIds, species }: Params & { record: Healt
 }
 
 /** Corrects the periods of one treatment from the bottle, for all its animals at once. */
-export function WithdrawalFormScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+export function WithdrawalFormScreen({ route: { params } }: Props): ReactNode {
   const { t } = useTranslation('health');
   return (
     <LoadedScreen title={t('withdrawal.title')} query={useHealthRecord(params.recordIds[0] ?? '')}>

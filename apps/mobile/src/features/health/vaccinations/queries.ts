@@ -1,12 +1,6 @@
 import { and, eq, isNull, lt, min, type SQL, sql } from 'drizzle-orm';
 
-import {
-  animals,
-  type Db,
-  groups,
-  type Vaccination,
-  vaccinations,
-} from '../../../database';
+import { animals, type Db, groups, type Vaccination, vaccinations } from '../../../database';
 import type { CalendarDate } from '../../../text';
 import { getCohortColumns, cohortKey, type Cohort, groupJoin, isOnFarm } from '../cohorts';
 
@@ -26,10 +20,7 @@ const animalJoin = eq(animals.id, vaccinations.animalId);
 const vaccineKey = sql<string>`coalesce(${vaccinations.templateId}, ${vaccinations.vaccine})`;
 
 /** Lists the open doses of active animals, earliest first. `headCount` is the farm's column. */
-export function listDueBatches(
-  db: Db,
-  headCount: SQL<number>,
-): Promise<DueBatch[]> {
+export function listDueBatches(db: Db, headCount: SQL<number>): Promise<DueBatch[]> {
   return db
     .select({
       ...getCohortColumns(headCount),

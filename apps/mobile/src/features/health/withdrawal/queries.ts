@@ -1,6 +1,14 @@
 import { and, desc, eq, gte, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import { type Animal, animals, type Db, groups, type HealthRecord, healthRecords, isOneOf } from '../../../database';
+import {
+  type Animal,
+  animals,
+  type Db,
+  groups,
+  type HealthRecord,
+  healthRecords,
+  isOneOf,
+} from '../../../database';
 import type { CalendarDate } from '../../../text';
 import { type Cohort, cohortKey, getCohortColumns, groupJoin, isOnFarm } from '../cohorts';
 import { type Product, PRODUCTS, toRestriction, type Withdrawal } from './rules';

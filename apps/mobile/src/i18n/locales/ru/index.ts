@@ -3,6 +3,8 @@ import animalDetail from './animalDetail.json';
 import common from './common.json';
 import doseCalculator from './doseCalculator.json';
 import farm from './farm.json';
+import feeding from './feeding.json';
+import health from './health.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
 import photos from './photos.json';
@@ -16,6 +18,8 @@ export const ru = {
   common,
   doseCalculator,
   farm,
+  feeding,
+  health,
   herdImport,
   home,
   photos,
