@@ -1,22 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ActionGrid, ActionTile } from '../../components';
+import { ActionGrid } from '../../components';
 import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
+import { AnimalHealthTiles } from '../health';
 
 /** The tiles of an animal that is on the farm. */
 export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <ActionGrid>
-      <ActionTile
-        icon="pencil-outline"
-        label={t('actions.edit')}
-        onPress={() => navigation.navigate('AnimalForm', { animalId: animal.id })}
-      />
+      <AnimalHealthTiles animal={animal} />
       <DoseActionTile animal={animal} />
     </ActionGrid>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen } from '../../components';
 import { type Animal, getAnimalTitle, MissingAnimal, useAnimal } from '../farm';
+import { AnimalWithdrawalNotice } from '../health';
 import { AnimalActions } from './AnimalActions';
 import { AnimalMenu } from './AnimalMenu';
 import { AnimalSections } from './AnimalSections';
@@ -13,6 +14,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
   return (
     <>
       <ProfileCard animal={animal} />
+      <AnimalWithdrawalNotice animal={animal} />
       {animal.status === 'active' && <AnimalActions animal={animal} />}
       <AnimalSections animal={animal} />
     </>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '../../components';
 import type { Animal } from '../farm';
+import { AnimalFeedingSection } from '../feeding';
+import { AnimalHistorySection, AnimalVaccinationsSection } from '../health';
 import { AboutSection } from './AboutSection';
 
 interface Section {
@@ -17,7 +19,17 @@ export function AnimalSections({ animal }: { animal: Animal }): ReactElement {
   const { t } = useTranslation('animalDetail');
   const [chosenValue, setChosenValue] = useState<string | null>(null);
 
-  const sections: Section[] = [{ value: 'about', label: t('about'), Content: AboutSection }];
+  const sections: Section[] = [
+    { value: 'history', label: t('history'), Content: AnimalHistorySection },
+    { value: 'vaccinations', label: t('vaccinations'), Content: AnimalVaccinationsSection },
+    {
+      value: 'feeding',
+      label: t('feeding'),
+      Content: AnimalFeedingSection,
+      isHidden: animal.status !== 'active',
+    },
+    { value: 'about', label: t('about'), Content: AboutSection },
+  ];
 
   const shownSections = sections.filter(({ isHidden }) => !isHidden);
   const section = shownSections.find(({ value }) => value === chosenValue) ?? shownSections[0];

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, QueryView, Screen } from '../../components';
 import { type AnimalFilter, AnimalRow, useAnimals, useHeadCount, usePagedAnimals } from '../farm';
+import { useHealthMarks } from '../health';
 import { SyncStrip } from '../syncStatus';
 import { EmptyFarm, NoMatches } from './emptyStates';
 import { FarmHeaderActions } from './FarmHeaderActions';
@@ -16,6 +17,7 @@ export function FarmScreen(): ReactElement {
   const [filter, setFilter] = useState<AnimalFilter>({});
   const { query, loadMore } = usePagedAnimals(filter);
   const { data: headCount } = useHeadCount();
+  const getHealthMarks = useHealthMarks();
   const isFarmEmpty = useAnimals({ status: 'all', limit: 1 }).data?.length === 0;
 
   const addAction = {
@@ -48,6 +50,7 @@ export function FarmScreen(): ReactElement {
               renderItem={(animal) => (
                 <AnimalRow
                   animal={animal}
+                  {...getHealthMarks(animal)}
                   onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
                 />
               )}

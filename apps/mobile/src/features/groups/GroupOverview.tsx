@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionLabel } from '../../components';
+import { ActionGrid, SectionLabel } from '../../components';
 import type { AnimalGroup } from '../farm';
+import { GroupFeedingTile } from '../feeding';
+import { GroupVaccinationTile } from '../health';
 
 /** What a group shows above its members: the actions that apply to all of them. */
 export function GroupOverview({ group }: { group: AnimalGroup }): ReactElement | null {
@@ -10,6 +12,10 @@ export function GroupOverview({ group }: { group: AnimalGroup }): ReactElement |
   if (group.animalCount === 0) return null;
   return (
     <>
+      <ActionGrid>
+        <GroupVaccinationTile group={group} />
+        <GroupFeedingTile group={group} />
+      </ActionGrid>
       <SectionLabel title={t('groups.members')} />
     </>
   );

@@ -30,7 +30,8 @@ export {
   useVaccinationReminders,
 } from './reminders/useVaccinationReminders';
 export { HealthScreen } from './screens/HealthScreen';
-export { useDueSummary, useHealthMarks } from './summaries';
+export { useDueSummary } from './useDueSummary';
+export { useHealthMarks } from './useHealthMarks';
 export { useHealthText } from './useHealthText';
 export { type NewVaccination, scheduleVaccinations, type Undo } from './vaccinations/writes';
 export { listRunningWithdrawals } from './withdrawal/queries';

@@ -11,16 +11,15 @@ import { PlanSummary } from './PlanSummary';
 export function AnimalFeedingSection({ animal }: { animal: Animal }): ReactNode {
   const { t } = useTranslation('feeding');
   const navigation = useNavigation();
-  const isActive = animal.status === 'active';
-  const query = usePlan((plans) => (isActive ? findAnimalPlan(plans, animal) : undefined));
+  const query = usePlan((plans) => findAnimalPlan(plans, animal));
   const addPlan = () => navigation.navigate('FeedingPlanForm', { animalId: animal.id });
   const empty = (
     <EmptyState
       isCompact
       picture="feed"
       title={t('empty')}
-      message={isActive ? t('emptyMessage') : undefined}
-      action={isActive ? { label: t('add'), variant: 'secondary', onPress: addPlan } : undefined}
+      message={t('emptyMessage')}
+      action={{ label: t('add'), variant: 'secondary', onPress: addPlan }}
     />
   );
 

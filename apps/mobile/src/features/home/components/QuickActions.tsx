@@ -18,6 +18,12 @@ export function QuickActions(): ReactNode {
           accessibilityLabel={t('quickActions.addAnimal')}
           onPress={() => navigation.navigate('AnimalForm')}
         />
+        <ActionTile
+          icon="pill"
+          tone="success"
+          label={t('quickActions.treatment')}
+          onPress={() => navigation.navigate('HealthRecordForm', { type: 'treatment' })}
+        />
         <DoseActionTile />
       </ActionGrid>
     </>

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '../../../components';
 import { useSyncEngine } from '../../../sync';
+import { FarmWithdrawalNotice } from '../../health';
 import { SyncNotice } from '../../syncStatus';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
 import { QuickActions } from '../components/QuickActions';
+import { UpcomingTasks } from '../components/UpcomingTasks';
 
 /** Each section belongs to its feature and renders nothing when it has nothing to show. */
 export function HomeScreen(): ReactNode {
@@ -16,6 +18,8 @@ export function HomeScreen(): ReactNode {
       <HomeStats />
       <SyncNotice />
       <FirstAnimalCard />
+      <FarmWithdrawalNotice />
+      <UpcomingTasks />
       <QuickActions />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import appConfig from '../../../../app.json';
 import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
 import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
+import { VaccinationReminderSwitch } from '../../health';
 import { SyncStatusRow } from '../../syncStatus';
 
 export function SettingsScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel title={t('sections.app')} />
       <ListCard>
         <LanguageRow />
+        <VaccinationReminderSwitch />
         <SyncStatusRow />
       </ListCard>
 

@@ -1,0 +1,22 @@
+import { useToday } from '../../i18n';
+import { useDueBatches } from './hooks';
+import type { DueBatch } from './vaccinations/queries';
+import { getDuePeriod } from './vaccinations/rules';
+
+interface DueSummary {
+  /** The overdue batches, then those of the next 7 days. */
+  batches: DueBatch[];
+  /** The doses of the next 7 days, without the overdue ones. Undefined while loading. */
+  dueSoonCount: number | undefined;
+}
+
+export function useDueSummary(): DueSummary {
+  const today = useToday();
+  const batches = useDueBatches().data;
+  return {
+    batches: batches?.filter(({ dueDate }) => getDuePeriod(dueDate, today) !== 'later') ?? [],
+    dueSoonCount: batches
+      ?.filter(({ dueDate }) => getDuePeriod(dueDate, today) === 'soon')
+      .reduce((total, { headCount }) => total + headCount, 0),
+  };
+}
