@@ -18,6 +18,7 @@ from tests.support.clients import sign_in_client
 from tests.support.fakes import FakeClock, FakeMailSender
 from tests.support.live_server import serve_app
 from tests.support.sockets import create_socket_opener
+from tests.support.vets import create_vet
 from yaylov.app import create_app, run_all_jobs
 from yaylov.core.migrations import migrate_database
 from yaylov.core.request_logging import configure_logging
@@ -146,6 +147,11 @@ async def farmer(sign_in):
 @pytest.fixture
 async def other_farmer(sign_in):
     return await sign_in("other-farmer")
+
+
+@pytest.fixture
+async def vet(sign_in, context):
+    return await create_vet(sign_in, context, "vet")
 
 
 @pytest.fixture

@@ -1,7 +1,9 @@
 """The list of domains. Importing it also imports every table and error class."""
 
 from yaylov.accounts import domain as accounts
+from yaylov.bookings import domain as bookings
 from yaylov.chat import domain as chat
+from yaylov.consultations import domain as consultations
 from yaylov.farm import domain as farm
 from yaylov.health import domain as health
 from yaylov.moderation import domain as moderation
@@ -10,6 +12,7 @@ from yaylov.photos import domain as photos
 from yaylov.realtime import domain as realtime
 from yaylov.reference import domain as reference
 from yaylov.sync import domain as sync
+from yaylov.vets import domain as vets
 
 DOMAINS = (
     accounts.DOMAIN,
@@ -22,4 +25,7 @@ DOMAINS = (
     farm.DOMAIN,
     reference.DOMAIN,
     health.DOMAIN,
+    vets.DOMAIN,
+    bookings.DOMAIN,
+    consultations.DOMAIN,
 )

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlmodel import Field
 
-from yaylov.core.database import TableModel, create_enum_type
+from yaylov.core.database import TableModel, create_enum_type, create_modification_time_field
 from yaylov.core.schemas import Language, Region
 
 
@@ -28,6 +28,7 @@ class Profile(TableModel, table=True):
     is_admin: bool = False
     suspended_at: datetime | None = None
     created_at: datetime
+    modified_at: datetime | None = create_modification_time_field()
 
     @property
     def is_complete(self) -> bool:

@@ -1,10 +1,11 @@
 """Engine, base class of tables, and column types."""
 
 from enum import StrEnum
+from typing import Any
 
 import sqlalchemy as sa
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlmodel import SQLModel
+from sqlmodel import Field, SQLModel
 
 from yaylov.core.settings import DatabaseSettings
 
@@ -36,6 +37,16 @@ def create_enum_type(enum_class: type[StrEnum]) -> sa.Enum:
         native_enum=False,
         length=MAX_ENUM_VALUE_LENGTH,
         values_callable=lambda members: [member.value for member in members],
+    )
+
+
+def create_modification_time_field() -> Any:
+    """A column that takes the database's time at each insert and update, for change queries."""
+    return Field(
+        default=None,
+        nullable=False,
+        exclude=True,
+        sa_column_kwargs={"server_default": sa.func.now(), "onupdate": sa.func.now()},
     )
 
 

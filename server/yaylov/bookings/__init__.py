@@ -1,0 +1,1 @@
+"""Weekly schedules, slots and bookings."""

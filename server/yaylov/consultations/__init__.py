@@ -1,0 +1,1 @@
+"""Online consultations: a conversation with a vet and an optional shared animal."""

@@ -1,0 +1,1 @@
+"""Review decisions and account closure, with their effects on bookings and consultations."""

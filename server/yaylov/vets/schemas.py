@@ -1,0 +1,104 @@
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from yaylov.core.pagination import Page
+from yaylov.core.schemas import ApiModel, Instant, PhoneNumber, Region, constrain_text
+from yaylov.farm.models import Sex, Species
+from yaylov.health.schemas import AnimalHistory
+from yaylov.vets.models import VetStatus
+
+# About one metre.
+COORDINATE_DIGITS = 5
+
+
+def round_coordinate(degrees: float) -> float:
+    return round(degrees, COORDINATE_DIGITS)
+
+
+class Party(StrEnum):
+    """A side of a booking or consultation. A vet who books a colleague is the farmer."""
+
+    FARMER = "farmer"
+    VET = "vet"
+
+
+class VetApplication(ApiModel):
+    clinic: Annotated[str, constrain_text(100)]
+    address: Annotated[str, constrain_text(200)] | None = None
+    licence_number: Annotated[str, constrain_text(40)]
+    phone: PhoneNumber
+    lat: Annotated[float, Field(ge=-90, le=90), AfterValidator(round_coordinate)]
+    lon: Annotated[float, Field(ge=-180, le=180), AfterValidator(round_coordinate)]
+
+
+class EmergencyAvailability(ApiModel):
+    """A null `until` switches availability off."""
+
+    until: Instant | None
+
+
+class OwnVetProfile(ApiModel):
+    profile_id: UUID
+    clinic: str
+    address: str | None
+    licence_number: str
+    phone: str
+    lat: float
+    lon: float
+    status: VetStatus
+    status_reason: str | None
+    submitted_at: datetime
+    emergency_until: datetime | None
+
+
+class ListedVet(ApiModel):
+    profile_id: UUID
+    name: str
+    region: Region
+    clinic: str
+    address: str | None
+    phone: str
+    lat: float
+    lon: float
+    verified: Literal[True]
+    emergency_available: bool
+    emergency_until: datetime | None
+
+
+class VetPage(Page[ListedVet]):
+    # Vets that left the directory after `since`.
+    removed_ids: list[UUID]
+    # The first page's value is the `since` of the next refresh.
+    next_since: datetime
+
+
+class AnimalSharing(ApiModel):
+    """A null `animalId` ends the sharing."""
+
+    animal_id: UUID | None
+
+
+class SharedAnimal(ApiModel):
+    """What a vet sees of an animal: never the owner's notes."""
+
+    id: UUID
+    tag: str | None
+    name: str | None
+    species: Species
+    breed: str | None
+    sex: Sex
+    birth_date: date | None
+    is_birth_date_approximate: bool
+    weight_kg: float | None
+    weighed_on: date | None
+    is_weight_estimated: bool
+    photo_id: UUID | None
+
+
+class SharedAnimalDetail(ApiModel):
+    animal: SharedAnimal
+    history: AnimalHistory
