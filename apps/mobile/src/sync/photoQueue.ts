@@ -24,6 +24,9 @@ interface PhotoQueueOptions {
 
 /** Keeps picked photos as files and uploads them, independently of the rows that name them. */
 export class PhotoQueue {
+  /** Goes last in the next run, so that one failing file does not hold up the others. */
+  private lastFailedId = '';
+
   constructor(private readonly options: PhotoQueueOptions) {}
 
   /** Stores the picker's temporary file as a draft and returns the new photo's id. */
@@ -68,7 +71,7 @@ export class PhotoQueue {
       .select()
       .from(photos)
       .where(eq(photos.status, 'pending'))
-      .orderBy(photos.createdAt);
+      .orderBy(eq(photos.id, this.lastFailedId), photos.createdAt);
 
     for (const { id } of pendingPhotos) {
       const isDeliverable =
@@ -102,6 +105,7 @@ export class PhotoQueue {
       if (REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0)) {
         return false;
       }
+      this.lastFailedId = id;
       throw error;
     }
   }

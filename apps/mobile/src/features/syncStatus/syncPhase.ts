@@ -2,10 +2,6 @@ import type { SyncStatus } from '../../sync';
 
 export type SyncPhase = 'offline' | 'failed' | 'sending' | 'restoring' | 'synced';
 
-export function countUnsent(status: SyncStatus): number {
-  return status.pendingCount + status.pendingPhotoCount;
-}
-
 export function countProblems(status: SyncStatus): number {
   return status.rejectedCount + status.rejectedPhotoCount;
 }
@@ -18,7 +14,7 @@ export function getSyncPhase(status: SyncStatus): SyncPhase {
   if (status.hasFailed) {
     return 'failed';
   }
-  if (status.isSyncing && countUnsent(status) > 0) {
+  if (status.isSyncing && status.pendingCount + status.pendingPhotoCount > 0) {
     return 'sending';
   }
   return status.isLoading || status.hasCompletedFirstSync ? 'synced' : 'restoring';

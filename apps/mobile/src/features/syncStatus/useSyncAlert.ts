@@ -6,7 +6,6 @@ import { useSyncStatus } from '../../sync';
 import type { Tone } from '../../theme';
 import {
   countProblems,
-  countUnsent,
   getSyncPhase,
   PHASE_APPEARANCES,
   PROBLEM_APPEARANCE,
@@ -46,7 +45,6 @@ export function useSyncAlert(): SyncAlert | null {
   const isBusy = phase === 'sending' || phase === 'restoring';
   const isSlow = useDelayedFlag(isBusy, BUSY_DELAY_MS);
   const problemCount = countProblems(status);
-  const count = countUnsent(status);
 
   if (problemCount > 0) {
     const message = t('strip.problems', { count: problemCount });
@@ -56,6 +54,11 @@ export function useSyncAlert(): SyncAlert | null {
     return null;
   }
   const cause = t(`summary.${phase}.title`);
-  const message = isBusy || count === 0 ? cause : t('strip.unsent', { cause, count });
+  let message: string = cause;
+  if (!isBusy && status.pendingCount > 0) {
+    message = t('strip.unsent', { cause, count: status.pendingCount });
+  } else if (!isBusy && status.pendingPhotoCount > 0) {
+    message = t('strip.unsentPhotos', { cause, count: status.pendingPhotoCount });
+  }
   return { ...PHASE_APPEARANCES[phase], message, isBusy };
 }

@@ -143,6 +143,34 @@ test('uploads the next photo after the server refuses one', async () => {
   expect(await first.getCounts()).toMatchObject({ pendingPhotoCount: 0, rejectedPhotoCount: 1 });
 });
 
+test('uploads the other photos while one keeps failing', async () => {
+  const { first } = phones;
+  const failingId = await first.addPhoto();
+  const otherId = await first.addPhoto();
+  await first.addAnimal({ photoId: failingId });
+  await first.addAnimal({ photoId: otherId });
+  first.proxy.interceptor = async ({ path }, forward) =>
+    path.endsWith(failingId) ? { status: 500 } : forward();
+
+  await expect(first.sync()).rejects.toThrow();
+  await expect(first.sync()).rejects.toThrow();
+
+  expect(await first.getPhotoStatus(otherId)).toBe(200);
+});
+
+test('deletes the photo of an abandoned form after a week', async () => {
+  const { first } = phones;
+  const abandonedId = await first.addPhoto();
+  const savedId = await first.addPhoto();
+  await first.addAnimal({ photoId: savedId });
+
+  first.shiftClock(8 * 24 * HOUR_MS);
+  await first.restart();
+
+  expect(await first.account.photoQueue.getLocalUri(abandonedId)).toBeNull();
+  expect(await first.account.photoQueue.getLocalUri(savedId)).not.toBeNull();
+});
+
 test('does not upload the photo of a form that was never saved', async () => {
   const { first } = phones;
   const photoId = await first.addPhoto();

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../dev/harness/prerequisites';
+import type { Device } from '../support/Device';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, describeInEachLocale } from '../support/screenshots';
+
+const PHOTO_PATH = join(ROOT_DIRECTORY, 'apps/mobile/src/sync/testing/photo.jpg');
+
+async function captureWhenVisible(phone: Device, text: string, name: string): Promise<void> {
+  await expect(phone.getByText(text).last()).toBeVisible();
+  await captureScreen(phone, name);
+}
+
+async function addAnimalWithPhoto(phone: Device, tag: string): Promise<void> {
+  const { t } = phone;
+  await phone.pressButton(t('farm:addAnimal'));
+  await phone.fillField(t('farm:fields.tag'), tag);
+  await phone.getByRole('radio', t('species.cattle')).click();
+  await phone.getByRole('radio', t('sex.female')).click();
+  await phone.pressButton(t('photos:add'));
+  await captureWhenVisible(phone, t('photos:source.camera'), 'photo-source');
+  await phone.pressButton(t('photos:source.camera'));
+  await captureWhenVisible(phone, t('photos:denied.camera'), 'photo-permission-denied');
+  await phone.pressButton(t('actions.cancel'));
+  await phone.pressButton(t('photos:add'));
+  await phone.pickFile(() => phone.pressButton(t('photos:source.gallery')), PHOTO_PATH);
+  await captureWhenVisible(phone, t('photos:replace'), 'photo-picked');
+  await phone.getByRole('button', t('actions.save'), true).click();
+}
+
+describeInEachLocale(() => {
+  test('sync', async ({ openDevice, openApi }) => {
+    const phone = await openDevice({ subject: 'farmer-2', state: { deniedPermissions: ['camera'] } });
+    const { t } = phone;
+    await phone.openTab('farm');
+    await expect(phone.getByText('1001')).toBeVisible();
+
+    await phone.setOnline(false);
+    await addAnimalWithPhoto(phone, '0042');
+    await captureWhenVisible(phone, '0042', 'sync-strip-offline');
+    await phone.restart();
+    await captureWhenVisible(phone, t('syncStatus:summary.offline.title'), 'sync-home-offline');
+    await phone.pressButton(t('syncStatus:summary.offline.title'));
+    await captureWhenVisible(phone, t('syncStatus:summary.offline.message'), 'sync-offline');
+
+    const otherPhone = await openApi('farmer-2');
+    const fields = { tag: '0042', name: 'Targʻil', species: 'cattle', sex: 'female' };
+    const change = { entityType: 'animal', id: randomUUID(), updatedAt: new Date(), fields };
+    await otherPhone.post('/sync', { cursor: 0, changes: [change] });
+    phone.link.setStalled(true);
+    await phone.setOnline(true);
+    await captureWhenVisible(phone, t('syncStatus:summary.sending.title'), 'sync-sending');
+    phone.link.setConnected(false);
+    await captureWhenVisible(phone, t('syncStatus:summary.failed.message'), 'sync-failed');
+
+    phone.link.setStalled(false);
+    phone.link.setConnected(true);
+    await phone.pressButton(t('syncStatus:syncNow'));
+    await captureWhenVisible(phone, t('syncStatus:summary.problems.title'), 'sync-conflict');
+    await phone.pressButton(t('syncStatus:remove.action'));
+    await captureWhenVisible(phone, t('syncStatus:remove.title'), 'sync-discard');
+    await phone.pressButton(t('actions.cancel'));
+    await phone.pressButton(t('syncStatus:rename.title'));
+    await phone.fillField(t('syncStatus:rename.label'), '0043');
+    await captureScreen(phone, 'sync-rename');
+    await phone.pressButton(t('actions.save'));
+    await captureWhenVisible(phone, t('syncStatus:summary.synced.message'), 'sync-done');
+
+    const secondPhone = await openDevice({ subject: 'farmer-2' });
+    const photoResponse = secondPhone.page.waitForResponse(/\/photos\//);
+    await secondPhone.openTab('farm');
+    expect((await photoResponse).status()).toBe(200);
+    await captureScreen(secondPhone, 'photo-second-phone');
+  });
+});
