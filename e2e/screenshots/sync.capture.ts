@@ -32,7 +32,10 @@ async function addAnimalWithPhoto(phone: Device, tag: string): Promise<void> {
 
 describeInEachLocale(() => {
   test('sync', async ({ openDevice, openApi }) => {
-    const phone = await openDevice({ subject: 'farmer-2', state: { deniedPermissions: ['camera'] } });
+    const phone = await openDevice({
+      subject: 'farmer-2',
+      state: { deniedPermissions: ['camera'] },
+    });
     const { t } = phone;
     await phone.openTab('farm');
     await expect(phone.getByText('1001')).toBeVisible();

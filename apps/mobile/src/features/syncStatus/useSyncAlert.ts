@@ -4,12 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components';
 import { useSyncStatus } from '../../sync';
 import type { Tone } from '../../theme';
-import {
-  countProblems,
-  getSyncPhase,
-  PHASE_APPEARANCES,
-  PROBLEM_APPEARANCE,
-} from './syncPhase';
+import { countProblems, getSyncPhase, PHASE_APPEARANCES, PROBLEM_APPEARANCE } from './syncPhase';
 
 /** A sync that is quicker than this shows nothing, so that a save does not shift the screen. */
 const BUSY_DELAY_MS = 1500;

@@ -1,3 +1,4 @@
+import { healthRecords } from '../../database';
 import { discardRejectedRow } from '../resolveRejections';
 import { setUpTwoPhones } from '../testing/setUpPhones';
 import { syncInOrder } from '../testing/testPhone';
@@ -79,6 +80,23 @@ describe('when two offline phones create tag 0042', () => {
     await syncInOrder(second, first);
 
     expect(await first.getAnimal(calfId)).toMatchObject({ motherId: duplicateId });
+  });
+
+  test('removes the health records of a discarded animal', async () => {
+    const { second } = phones;
+    const record = {
+      animalId: duplicateId,
+      type: 'illness',
+      date: '2025-01-05',
+      diagnosis: 'Yoʻtal',
+    };
+    await second.write((writer) => writer.create('healthRecord', record));
+    await second.sync();
+
+    await second.write((writer) => discardRejectedRow(writer, duplicateId));
+
+    expect(await second.account.store.db.$count(healthRecords)).toBe(0);
+    expect(await second.getCounts()).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
   });
 
   test('removes a discarded animal and keeps its calf', async () => {

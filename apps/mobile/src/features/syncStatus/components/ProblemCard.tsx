@@ -6,10 +6,8 @@ import {
   Button,
   Card,
   Column,
-  getSpeciesPicture,
   IconTile,
   Notice,
-  PictureTile,
   Row,
   Text,
   useConfirm,
@@ -21,7 +19,7 @@ import {
   useLocalMutation,
   useSyncEngine,
 } from '../../../sync';
-import { getAnimalTitle, joinDetails } from '../../farm';
+import { AnimalPicture, getAnimalTitle, joinDetails } from '../../farm';
 import type { Problem } from '../problems';
 import { RenameTagSheet } from './RenameTagSheet';
 
@@ -118,7 +116,7 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactNode {
     <Card>
       <Row gap="md">
         {animal ? (
-          <PictureTile picture={getSpeciesPicture(animal.species, animal.sex)} />
+          <AnimalPicture animal={animal} />
         ) : (
           <IconTile icon="file-document-outline" size="md" />
         )}

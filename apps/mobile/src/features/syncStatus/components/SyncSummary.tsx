@@ -33,10 +33,13 @@ export function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
 export function SyncDetails({ status }: { status: SyncStatus }): ReactNode {
   const { t } = useTranslation('syncStatus');
   const format = useFormat();
-  const { pendingCount, pendingPhotoCount, lastSyncedAt } = status;
+  const { pendingCount, rejectedCount, pendingPhotoCount, lastSyncedAt } = status;
   return (
     <ListCard>
-      <KeyValueRow label={t('details.records')} value={format.number(pendingCount)} />
+      <KeyValueRow
+        label={t('details.records')}
+        value={format.number(pendingCount + rejectedCount)}
+      />
       <KeyValueRow label={t('details.photos')} value={format.number(pendingPhotoCount)} />
       <KeyValueRow
         label={t('details.lastSync')}
