@@ -32,7 +32,7 @@ export interface DoseSelection {
   selectMedication: (medicationId: string) => void;
   selectAnimal: (animalId: string) => void;
   selectSpecies: (species: Species) => void;
-  selectDosage: (dosage: Dosage) => void;
+  selectDosage: (dosage: Dosage | null) => void;
   setWeightText: (text: string) => void;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListRow, SectionLabel } from '../../../components';
+import { ListCard, ListRow, SectionLabel, Text } from '../../../components';
 import { useMedicationText } from '../../reference';
 import type { DoseSelection } from '../useDoseSelection';
 
@@ -9,7 +9,6 @@ import type { DoseSelection } from '../useDoseSelection';
 export function DosageOptions({ selection }: { selection: DoseSelection }): ReactNode {
   const { t } = useTranslation('doseCalculator');
   const text = useMedicationText();
-  if (selection.dosages.length < 2) return null;
 
   return (
     <>
@@ -18,14 +17,13 @@ export function DosageOptions({ selection }: { selection: DoseSelection }): Reac
         {selection.dosages.map((dosage, index) => (
           <ListRow
             key={index}
-            role="radio"
             title={text.indication(dosage)}
             subtitle={`${text.doseRate(dosage)} · ${text.routes(dosage)}`}
-            isSelected={dosage === selection.dosage}
             onPress={() => selection.selectDosage(dosage)}
           />
         ))}
       </ListCard>
+      <Text variant="caption">{t('prompts.indication')}</Text>
     </>
   );
 }

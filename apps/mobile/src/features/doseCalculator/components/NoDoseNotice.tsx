@@ -5,13 +5,14 @@ import { Notice } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { calculateDose, listSpecies, RetiredMedicationNotice } from '../../reference';
 import type { DoseSelection } from '../useDoseSelection';
+import { DosageOptions } from './DosageOptions';
 
-/** Says why there is no dose, or what to enter next. */
+/** Says why there is no dose, or asks for the input that is missing. */
 export function NoDoseNotice({ selection }: { selection: DoseSelection }): ReactNode {
   const { t } = useTranslation(['doseCalculator', 'common']);
   const format = useFormat();
   const { medication, species, dosages, dosage, weight } = selection;
-  const renderPrompt = (missingInput: 'medication' | 'species' | 'indication' | 'weight') => (
+  const renderPrompt = (missingInput: 'medication' | 'species' | 'weight') => (
     <Notice tone="neutral" icon="calculator-variant" message={t(`prompts.${missingInput}`)} />
   );
 
@@ -29,7 +30,7 @@ export function NoDoseNotice({ selection }: { selection: DoseSelection }): React
       />
     );
   }
-  if (!dosage) return renderPrompt('indication');
+  if (!dosage) return <DosageOptions selection={selection} />;
 
   const result = calculateDose(dosage, weight.value);
   if (!('limitKg' in result)) return renderPrompt('weight');

@@ -2,12 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Input, Notice, Stepper, Text } from '../../../components';
-import {
-  calculateFlockWaterDose,
-  getCourseDayCount,
-  splitAcrossSites,
-  useMedicationText,
-} from '../../reference';
+import { calculateFlockWaterDose, getCourseDayCount, splitAcrossSites } from '../../reference';
 import { formatDoseMl, formatDoseRange } from '../doseText';
 import type { TreatmentPlan } from '../useTreatmentPlan';
 
@@ -66,10 +61,8 @@ function FlockWaterCard({ plan, weightKg }: PlanAdjustmentsProps): ReactNode {
 
 function CourseCard({ plan }: { plan: TreatmentPlan }): ReactNode {
   const { t } = useTranslation(['doseCalculator', 'common']);
-  const text = useMedicationText();
   const { dosage } = plan;
   const schedule = [
-    text.doseCount(dosage),
     dosage.maxDoseCount !== 1 &&
       dosage.intervalHours &&
       t('course.interval', { hours: dosage.intervalHours }),

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../../components';
-import { AnimalRow } from '../../farm';
+import { AnimalPicture, AnimalRow } from '../../farm';
 import { MedicationPickerSheet, MedicationRow, useMedicationText } from '../../reference';
 import type { DoseSelection } from '../useDoseSelection';
 
@@ -37,6 +37,7 @@ export function SelectionCard({ selection, onAnimalPress }: SelectionCardProps):
         {animal ? (
           <AnimalRow
             animal={animal}
+            leading={<AnimalPicture animal={animal} size="sm" />}
             subtitle={t(`common:animalKind.${animal.species}.${animal.sex}`)}
             onPress={onAnimalPress}
           />
@@ -46,6 +47,14 @@ export function SelectionCard({ selection, onAnimalPress }: SelectionCardProps):
             title={t('chooseAnimal')}
             subtitle={t('chooseAnimalHint')}
             onPress={onAnimalPress}
+          />
+        )}
+        {dosage && selection.dosages.length > 1 && (
+          <ListRow
+            icon="stethoscope"
+            tone="info"
+            title={text.indication(dosage)}
+            onPress={() => selection.selectDosage(null)}
           />
         )}
       </ListCard>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipRow, Input, Text } from '../../../components';
+import { Card, ChipRow, Column, Input, Text } from '../../../components';
 import { useFormat, useToday } from '../../../i18n';
 import { type Animal, SPECIES } from '../../farm';
 import type { DoseSelection } from '../useDoseSelection';
@@ -36,17 +36,19 @@ export function WeightCard({ selection }: { selection: DoseSelection }): ReactNo
           onChange={selection.selectSpecies}
         />
       )}
-      <Input
-        label={animal?.isFlock ? t('weight.flockLabel') : t('weight.label')}
-        unit={t('common:units.kg')}
-        inputMode="decimal"
-        selectTextOnFocus
-        value={weight.text}
-        onChangeText={selection.setWeightText}
-        error={weight.error}
-        hint={animal && isWeightTyped ? t('weight.typed') : undefined}
-      />
-      {animal?.weightKg != null && !isWeightTyped && <StoredWeightNote animal={animal} />}
+      <Column gap="xs">
+        <Input
+          label={animal?.isFlock ? t('weight.flockLabel') : t('weight.label')}
+          unit={t('common:units.kg')}
+          inputMode="decimal"
+          selectTextOnFocus
+          value={weight.text}
+          onChangeText={selection.setWeightText}
+          error={weight.error}
+          hint={animal && isWeightTyped ? t('weight.typed') : undefined}
+        />
+        {animal?.weightKg != null && !isWeightTyped && <StoredWeightNote animal={animal} />}
+      </Column>
     </Card>
   );
 }

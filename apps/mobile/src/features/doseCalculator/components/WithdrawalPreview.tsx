@@ -55,9 +55,24 @@ function ProductNotice({ plan, product }: { plan: TreatmentPlan; product: Produc
   );
 }
 
-/** The restrictions that recording `plan` today would start. */
-export function WithdrawalPreview({ plan, sex }: { plan: TreatmentPlan; sex?: Sex }): ReactNode {
-  return getApplicableProducts({ species: plan.dosage.species, sex }).map((product) => (
-    <ProductNotice key={product} plan={plan} product={product} />
-  ));
+interface WithdrawalProps {
+  plan: TreatmentPlan;
+  sex?: Sex;
+}
+
+function renderNotices({ plan, sex }: WithdrawalProps, isProhibited: boolean): ReactNode {
+  const { dosage } = plan;
+  return getApplicableProducts({ species: dosage.species, sex })
+    .filter((product) => (dosage[`${product}Withdrawal`].status === 'prohibited') === isProhibited)
+    .map((product) => <ProductNotice key={product} plan={plan} product={product} />);
+}
+
+/** Shown above the dose, so that a small screen cannot show the dose without them. */
+export function ProhibitionNotices(props: WithdrawalProps): ReactNode {
+  return renderNotices(props, true);
+}
+
+/** The waiting periods that recording `plan` today would start. */
+export function WithdrawalPreview(props: WithdrawalProps): ReactNode {
+  return renderNotices(props, false);
 }

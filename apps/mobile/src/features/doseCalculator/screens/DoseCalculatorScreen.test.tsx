@@ -76,6 +76,20 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('calculates the dose of the chosen indication', async () => {
+  await openCalculator({ dosages: [{}, { indicationUz: 'Jigar qurti', dosePerKgMl: 0.04 }] });
+
+  await userEvent.press(await screen.findByRole('button', { name: /Jigar qurti/ }));
+
+  expect(screen.getByText('10,0 ml')).toBeOnTheScreen();
+});
+
+test('warns that the medication is prohibited for milk animals', async () => {
+  await openCalculator({ dosages: [{ milkWithdrawal: { status: 'prohibited', days: null } }] });
+
+  expect(await screen.findByText('Sut: taqiqlangan')).toBeOnTheScreen();
+});
+
 test('splits a large dose across injection sites', async () => {
   await openCalculator({ dosages: [{ dosePerKgMl: 0.1, maxMlPerSite: 10 }] });
 

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListSkeleton, Screen, Text } from '../../../components';
 import { AnimalPickerSheet } from '../../farm';
 import { MedicationWarnings, ReviewBadge } from '../../reference';
-import { DosageOptions } from '../components/DosageOptions';
 import { DoseHero } from '../components/DoseHero';
 import { NoDoseNotice } from '../components/NoDoseNotice';
 import { PlanAdjustments } from '../components/PlanAdjustments';
 import { RecordButton } from '../components/RecordButton';
 import { SelectionCard } from '../components/SelectionCard';
 import { WeightCard } from '../components/WeightCard';
-import { WithdrawalPreview } from '../components/WithdrawalPreview';
+import { ProhibitionNotices, WithdrawalPreview } from '../components/WithdrawalPreview';
 import { type DoseCalculatorParams, useDoseSelection } from '../useDoseSelection';
 import { useTreatmentPlan } from '../useTreatmentPlan';
 
@@ -43,9 +42,9 @@ export function DoseCalculatorScreen({
         <>
           <SelectionCard selection={selection} onAnimalPress={openAnimalPicker} />
           <WeightCard selection={selection} />
-          <DosageOptions selection={selection} />
           {medication && plan ? (
             <>
+              <ProhibitionNotices plan={plan} sex={animal?.sex} />
               <DoseHero
                 medication={medication}
                 plan={plan}
