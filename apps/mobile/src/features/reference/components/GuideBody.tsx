@@ -32,6 +32,7 @@ function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSection
   return (
     <Card isFlush>
       <Touchable
+        aria-label={section.heading}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
