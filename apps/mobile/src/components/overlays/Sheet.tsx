@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durationsMs, opacities, radius, sizes, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { useIsScreenFocused } from '../layout/useIsScreenFocused';
 import { SHEET_HOST_NAME, SheetHostContext } from './SheetHost';
 import { useToast } from './Toast';
 
@@ -119,6 +120,7 @@ function SheetLayer({ onClose, title, isTall, children }: Omit<SheetProps, 'isOp
 export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   const navigation = use(NavigationContext);
   const toast = useToast();
+  const isScreenFocused = useIsScreenFocused();
 
   // Both would cover the sheet's buttons.
   useEffect(() => {
@@ -127,7 +129,8 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
     toast.hide();
   }, [isOpen, toast]);
 
-  if (!isOpen) return null;
+  // The portal is above the navigator, so it would also cover a screen opened from the sheet.
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Portal hostName={SHEET_HOST_NAME}>
       <NavigationContext value={navigation}>

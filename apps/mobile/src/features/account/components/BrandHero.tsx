@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import mark from '../../../../assets/mark.svg';
 import { Hero, Picture, type PictureName, Row, Text } from '../../../components';
 import { radius, spacing, tileSizes } from '../../../theme';
+
+const MARK_TO_SCREEN_RATIO = 0.15;
 
 const HERD: { name: PictureName; size: number }[] = [
   { name: 'cow', size: tileSizes.md },
@@ -19,10 +21,11 @@ const HERD: { name: PictureName; size: number }[] = [
 export function BrandHero(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
+  const markSize = useWindowDimensions().height * MARK_TO_SCREEN_RATIO;
   return (
     <Hero style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.brand}>
-        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <Image source={mark} accessibilityLabel="" style={{ width: markSize, height: markSize }} />
         <Text role="heading" variant="display" color="onPrimary">
           {t('common:appName')}
         </Text>
@@ -48,5 +51,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.lg,
   },
-  mark: { width: tileSizes.lg, height: tileSizes.lg },
 });
