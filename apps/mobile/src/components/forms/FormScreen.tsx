@@ -2,6 +2,7 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../i18n';
 import { Text } from '../basics/Text';
@@ -23,7 +24,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
   isSubmitDisabled?: boolean;
-  /** A second way to submit, such as "save and add another". */
+  /** A second way to submit, such as "save and add another". Hidden while typing, for space. */
   secondarySubmit?: { label: string; onSubmit: SubmitHandler<Output> };
   /** Pinned above the buttons, such as an order's total. */
   summary?: ReactNode;
@@ -42,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isInNavigator = use(NavigationRouteContext) !== undefined;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
@@ -93,7 +95,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         isDisabled={isSubmitDisabled}
         onPress={() => void submitForm(onSubmit)}
       />
-      {secondarySubmit && (
+      {secondarySubmit && !isKeyboardVisible && (
         <Button
           isCompact
           variant="text"

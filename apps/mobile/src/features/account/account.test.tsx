@@ -56,7 +56,7 @@ test('signing out says how many records are unsent', async () => {
     route: { name: 'Settings' },
     arrange: (writer) => writer.createMany('group', [{ name: 'Sogʻin' }, { name: 'Boʻrdoqi' }]),
   });
-  await screen.findByText(/2 ta yozuv keyin yuboriladi/, { includeHiddenElements: true });
+  await screen.findByText(/2 ta yozuv keyin yuboriladi/);
 
   await press('button', 'Hisobdan chiqish');
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../../api';
@@ -39,15 +39,19 @@ export function SignInScreen(): ReactNode {
   const signIn = useMutation({ mutationFn: () => session.signIn(getLanguage(locale)) });
 
   return (
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
-      <StatusBar style="light" />
-      <BrandHero />
-      <Column gap="lg" style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }]}>
-        <Column gap="xs">
-          <Text variant="headline">{t('signIn.welcome')}</Text>
-          <Text color="textMuted">{t('signIn.chooseLanguage')}</Text>
+    <View style={styles.screen}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <StatusBar style="light" />
+        <BrandHero />
+        <Column gap="lg" style={styles.sheet}>
+          <Column gap="xs">
+            <Text variant="headline">{t('signIn.welcome')}</Text>
+            <Text color="textMuted">{t('signIn.chooseLanguage')}</Text>
+          </Column>
+          <LanguageOptions />
         </Column>
-        <LanguageOptions />
+      </ScrollView>
+      <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.xl }]}>
         <SignInNotice error={signIn.error} />
         <Button
           variant="outline"
@@ -55,23 +59,23 @@ export function SignInScreen(): ReactNode {
           label={t('signIn.google')}
           isLoading={signIn.isPending}
           onPress={() => signIn.mutate()}
-          style={styles.button}
         />
       </Column>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.card },
+  screen: { flex: 1, backgroundColor: colors.card },
   content: { flexGrow: 1 },
   sheet: {
     marginTop: -radius.sheet,
     paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.gutter,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  button: { marginTop: spacing.sm },
+  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });
