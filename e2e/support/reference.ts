@@ -6,7 +6,7 @@ export async function openReferenceList(
   list: 'medications' | 'guides',
 ): Promise<void> {
   await phone.openTab('health');
-  await phone.pressButton(phone.t(`reference:${list}.title`));
+  await phone.pressButton(phone.t(`health:tiles.${list}`));
 }
 
 export async function searchFor(phone: Device, text: string): Promise<void> {

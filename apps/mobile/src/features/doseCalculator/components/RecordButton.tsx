@@ -3,10 +3,9 @@ import type { Medication } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { Button, useToast } from '../../../components';
 import { useFormat, useToday } from '../../../i18n';
-import { useLocalMutation } from '../../../sync';
-import { type AnimalDose, recordTreatments, type Treatment } from '../../health';
+import { useRecordTreatments } from '../../health';
 import type { TreatmentPlan } from '../useTreatmentPlan';
 
 interface RecordButtonProps {
@@ -20,9 +19,8 @@ export function RecordButton({ animalId, medication, plan }: RecordButtonProps):
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const record = useLocalMutation((writer, input: { treatment: Treatment; doses: AnimalDose[] }) =>
-    recordTreatments(writer, input.treatment, input.doses),
-  );
+  const toast = useToast();
+  const record = useRecordTreatments();
 
   function recordTreatment(): void {
     const { meatWithdrawal, milkWithdrawal, eggWithdrawal } = plan.dosage;
@@ -36,7 +34,10 @@ export function RecordButton({ animalId, medication, plan }: RecordButtonProps):
       eggWithdrawal,
     };
     const doses = [{ animalId, doseMl: plan.recordedDoseMl }];
-    record.mutate({ treatment, doses }, { onSuccess: () => navigation.goBack() });
+    record.mutate(
+      { treatment, doses },
+      { onSuccess: () => navigation.goBack(), onError: toast.showError },
+    );
   }
 
   return (

@@ -103,6 +103,14 @@ test("counts the withdrawal from the course's last dose and rounds it up", async
   expect(await screen.findByText('19-yanvargacha ichmang va sotmang')).toBeOnTheScreen();
 });
 
+test('records the treatment in one tap and offers to undo it', async () => {
+  await openCalculator();
+
+  await userEvent.press(await screen.findByRole('button', RECORD_BUTTON));
+
+  expect(await screen.findByRole('button', { name: 'Qaytarish' })).toBeOnTheScreen();
+});
+
 test("refuses to record a volume outside the label's range", async () => {
   await openCalculator({ dosages: [{ dosePerKgMlUpper: 0.04 }] });
 
