@@ -40,7 +40,7 @@ class HealthRecord(SyncedModel, table=True):
     medication_name: str | None = None
     dose_ml: float | None = None
     course_day_count: int = 1
-    # Each holds a `RecordedWithdrawal`.
+    # Each holds a `WithdrawalPeriod`.
     meat_withdrawal: dict[str, Any] | None = Field(default=None, sa_type=JSONB)
     milk_withdrawal: dict[str, Any] | None = Field(default=None, sa_type=JSONB)
     egg_withdrawal: dict[str, Any] | None = Field(default=None, sa_type=JSONB)

@@ -1,5 +1,4 @@
 import datetime as dt
-from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -7,6 +6,7 @@ from pydantic import Field, model_validator
 
 from yaylov.core.schemas import ApiModel, CalendarDate, MoneyUzs, constrain_text
 from yaylov.health.models import FeedingTargetType, HealthRecordType
+from yaylov.reference.schemas import WithdrawalPeriod, WithdrawalStatus
 from yaylov.sync.schemas import NonFutureDate, SyncFields
 
 Name = Annotated[str, constrain_text(200)]
@@ -18,35 +18,14 @@ BoosterAfterDays = Annotated[int, Field(ge=1, le=3650)]
 RepeatIntervalMonths = Annotated[int, Field(ge=1, le=120)]
 
 
-class RestrictionStatus(StrEnum):
-    """In ascending order of strictness."""
-
-    PERIOD = "period"
-    UNKNOWN = "unknown"
-    PROHIBITED = "prohibited"
-
-
-class RecordedWithdrawal(ApiModel):
-    """The withdrawal period of one product that applied to a treatment."""
-
-    status: RestrictionStatus
-    days: Annotated[float, Field(ge=0, le=3650)] | None = None
-
-    @model_validator(mode="after")
-    def validate_days(self) -> Self:
-        if (self.status is RestrictionStatus.PERIOD) != (self.days is not None):
-            raise ValueError("days must be set when status is period, and only then")
-        return self
-
-
 class MedicineFields(ApiModel):
     medication_id: UUID | None = None
     medication_name: OptionalText | None = None
     dose_ml: DoseMl | None = None
     course_day_count: CourseDayCount = 1
-    meat_withdrawal: RecordedWithdrawal | None = None
-    milk_withdrawal: RecordedWithdrawal | None = None
-    egg_withdrawal: RecordedWithdrawal | None = None
+    meat_withdrawal: WithdrawalPeriod | None = None
+    milk_withdrawal: WithdrawalPeriod | None = None
+    egg_withdrawal: WithdrawalPeriod | None = None
 
 
 class HealthRecordFields(MedicineFields, SyncFields):
@@ -97,7 +76,7 @@ class FeedingPlanFields(SyncFields):
 
 
 class Restriction(ApiModel):
-    status: RestrictionStatus
+    status: WithdrawalStatus
     # The last restricted day; null unless `status` is period.
     end_date: dt.date | None
 

@@ -13,18 +13,15 @@ from yaylov.health.entities import HEALTH_RECORD, VACCINATION
 from yaylov.health.history import list_vaccinations
 from yaylov.health.models import HealthRecord, HealthRecordType, Vaccination
 from yaylov.health.schemas import (
-    RecordedWithdrawal,
-    RestrictionStatus,
     VetEntry,
     VetTreatment,
-    VetVaccination,
+    VetVaccination
 )
 from yaylov.health.withdrawal import PRODUCTS, list_products
+from yaylov.reference.schemas import UNKNOWN_WITHDRAWAL
 from yaylov.sync.errors import RowIdTakenError
 from yaylov.sync.merge import RowValues
 from yaylov.sync.service import ServerWrite, lock_owners, write_records
-
-UNKNOWN_WITHDRAWAL = RecordedWithdrawal(status=RestrictionStatus.UNKNOWN)
 
 
 async def record_vet_entry(

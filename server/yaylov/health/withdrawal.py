@@ -7,13 +7,13 @@ from datetime import date, timedelta
 from yaylov.farm.models import Sex, Species
 from yaylov.health.models import HealthRecord
 from yaylov.health.schemas import (
-    RecordedWithdrawal,
     Restriction,
-    RestrictionStatus,
-    RunningWithdrawal,
+    RunningWithdrawal
 )
+from yaylov.reference.schemas import WithdrawalPeriod, WithdrawalStatus
 
 PRODUCTS = ("meat", "milk", "egg")
+STRICTNESS_ORDER = (WithdrawalStatus.PERIOD, WithdrawalStatus.UNKNOWN, WithdrawalStatus.PROHIBITED)
 
 
 def list_products(species: Species, sex: Sex = Sex.UNKNOWN) -> tuple[str, ...]:
@@ -27,7 +27,7 @@ def get_restriction(record: HealthRecord, product: str, today: date) -> Restrict
     stored_period = getattr(record, f"{product}_withdrawal")
     if stored_period is None or record.date > today:
         return None
-    period = RecordedWithdrawal.model_validate(stored_period)
+    period = WithdrawalPeriod.model_validate(stored_period)
     if period.days is None:
         return Restriction(status=period.status, end_date=None)
     end_date = record.date + timedelta(days=record.course_day_count - 1 + math.ceil(period.days))
@@ -37,7 +37,7 @@ def get_restriction(record: HealthRecord, product: str, today: date) -> Restrict
 
 
 def get_strictness(restriction: Restriction) -> tuple[int, date]:
-    return list(RestrictionStatus).index(restriction.status), restriction.end_date or date.max
+    return STRICTNESS_ORDER.index(restriction.status), restriction.end_date or date.max
 
 
 def calculate_withdrawal(
