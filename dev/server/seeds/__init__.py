@@ -5,13 +5,14 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.seeds import accounts, farm, reference, vets
+from dev.server.seeds import accounts, farm, health, reference, vets
 from yaylov.core.context import AppContext
 
 SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
     accounts.seed_accounts,
     reference.seed_reference,
     farm.seed_farms,
+    health.seed_health,
     vets.seed_vets,
     vets.seed_vet_requests,
 ]

@@ -73,7 +73,9 @@ async def test_owner_can_only_delete_a_confirmed_row(
     row_id = await add_vet_entry(context, animal_id, **entry)
     clock.advance(minutes=1)
 
-    reasons = await list_rejection_reasons(farmer, build_change(farmer, entity_type, row_id, **edit))
+    reasons = await list_rejection_reasons(
+        farmer, build_change(farmer, entity_type, row_id, **edit)
+    )
 
     assert reasons == expected_reasons
 

@@ -12,11 +12,7 @@ from yaylov.farm.models import Animal
 from yaylov.health.entities import HEALTH_RECORD, VACCINATION
 from yaylov.health.history import list_vaccinations
 from yaylov.health.models import HealthRecord, HealthRecordType, Vaccination
-from yaylov.health.schemas import (
-    VetEntry,
-    VetTreatment,
-    VetVaccination
-)
+from yaylov.health.schemas import VetEntry, VetTreatment, VetVaccination
 from yaylov.health.withdrawal import PRODUCTS, list_products
 from yaylov.reference.schemas import UNKNOWN_WITHDRAWAL
 from yaylov.sync.errors import RowIdTakenError

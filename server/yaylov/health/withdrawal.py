@@ -6,10 +6,7 @@ from datetime import date, timedelta
 
 from yaylov.farm.models import Sex, Species
 from yaylov.health.models import HealthRecord
-from yaylov.health.schemas import (
-    Restriction,
-    RunningWithdrawal
-)
+from yaylov.health.schemas import Restriction, RunningWithdrawal
 from yaylov.reference.schemas import WithdrawalPeriod, WithdrawalStatus
 
 PRODUCTS = ("meat", "milk", "egg")
