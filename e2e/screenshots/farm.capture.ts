@@ -31,6 +31,7 @@ describeInEachLocale(() => {
     await phone.fillField(phone.t('farm:groups.name'), 'Boʻrdoqi');
     await captureScreen(phone, 'farm-group-name');
     await saveForm(phone);
+    await phone.getByText(phone.t('farm:groups.noMembersTitle')).waitFor();
     await captureScreen(phone, 'farm-group-empty');
     await phone.goBack();
     await phone.goBack();
@@ -44,6 +45,7 @@ describeInEachLocale(() => {
     await phone.getByRole('radio', phone.t('farm:form.approximateAge')).click();
     await phone.fillField(phone.t('farm:form.ageYears'), '4');
     await phone.fillField(phone.t('farm:fields.weightKg'), '420');
+    await phone.getByRole('button', phone.t('photos:add')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'farm-form-age');
     await addGalleryPhoto(phone);
     await phone.fillField(phone.t('farm:fields.name'), 'Targʻil');

@@ -43,6 +43,8 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
   const connection = await driver.openDatabase(fileName);
   try {
     await connection.execute('pragma journal_mode = wal');
+    // 16 MB: with the default 2 MB, a bulk write keeps evicting the pages of the random-id indexes.
+    await connection.execute('pragma cache_size = -16000');
     await migrate(connection, migrations);
   } catch (error) {
     await connection.close();

@@ -20,7 +20,7 @@ interface SuggestionFieldProps<Values extends FieldValues, Output, Item> extends
   /** True while the text is the label of a chosen option. */
   hasSelection: boolean;
   /** Called with the chosen option's value, and with null when typing replaces that choice. */
-  onSelect: (item: Item | null) => void;
+  onSelect?: (item: Item | null) => void;
   /** Labels the button that opens every option in a sheet. */
   listLabel: string;
   placeholder?: string;
@@ -49,12 +49,12 @@ export function SuggestionField<Values extends FieldValues, Output, Item>({
   function selectItem(item: Item) {
     Keyboard.dismiss();
     setValue(options.find(({ value }) => value === item)?.label);
-    onSelect(item);
+    onSelect?.(item);
   }
 
   function changeText(newText: string) {
     setValue(newText);
-    if (hasSelection) onSelect(null);
+    if (hasSelection) onSelect?.(null);
   }
 
   const listButton = (

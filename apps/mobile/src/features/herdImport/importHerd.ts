@@ -4,6 +4,7 @@ import { type CalendarDate, normalizeSearchText } from '../../text';
 import { createAnimals, listAnimals, listGroups, listWeights, recordWeights } from '../farm';
 import {
   type AnimalValues,
+  findLatestWeighings,
   type Herd,
   type ImportPlan,
   type ParseResult,
@@ -70,7 +71,14 @@ export async function importHerd(
   const groupIdsByName = await createMissingGroups(writer, plan);
   const idsByTagKey = new Map(herd.animals.map(({ id, tag }) => [getTagKey(tag), id]));
 
-  const totalCount = plan.newAnimals.length + plan.updates.length + plan.weighings.length;
+  // A new animal is created with its latest weight, which saves a second write for each row.
+  const latestWeighings = findLatestWeighings(plan.weighings);
+  const otherWeighings = plan.weighings.filter((weighing) => {
+    const tagKey = getTagKey(weighing.tag);
+    return idsByTagKey.has(tagKey) || latestWeighings.get(tagKey) !== weighing;
+  });
+
+  const totalCount = plan.newAnimals.length + plan.updates.length + otherWeighings.length;
   let writtenCount = 0;
   async function writeInBatches<Item>(
     items: Item[],
@@ -87,6 +95,7 @@ export async function importHerd(
   await writeInBatches(plan.newAnimals, async (batch) => {
     const rows = batch.map(({ tag, species, ...values }) => {
       const id = createId();
+      const weighing = latestWeighings.get(getTagKey(tag));
       idsByTagKey.set(getTagKey(tag), id);
       return {
         ...getRowFields(values, groupIdsByName, options.today),
@@ -94,6 +103,8 @@ export async function importHerd(
         tag,
         species,
         sex: values.sex,
+        weightKg: weighing?.weightKg,
+        weighedOn: weighing?.weighedOn,
       };
     });
     await createAnimals(writer, rows, options.today);
@@ -107,7 +118,7 @@ export async function importHerd(
       })),
     ),
   );
-  await writeInBatches(plan.weighings, (batch) =>
+  await writeInBatches(otherWeighings, (batch) =>
     recordWeights(
       writer,
       batch.flatMap(({ tag, weightKg, weighedOn }) => {

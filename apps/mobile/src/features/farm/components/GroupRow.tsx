@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, type ListRowProps } from '../../../components';
 import type { AnimalGroup } from '../types';
 
-export const GROUP_ICON = 'fence';
+export const GROUP_ICON = 'folder-outline';
 
 export function GroupRow({
   group,

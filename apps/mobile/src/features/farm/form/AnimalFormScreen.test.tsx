@@ -31,6 +31,7 @@ test('shows an error under a tag that is taken', async () => {
 test('fills in the breed from a suggestion for the species', async () => {
   await openForm();
   await chooseEwe();
+  await fillInput('Zoti', 'his');
 
   await pressControl('button', 'Hisori');
 

@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, QueryView, Screen, useToast, useZodForm } from '../../../components';
+import { FormScreen, LoadedScreen, useToast, useZodForm } from '../../../components';
 import { getErrorMessage, useToday } from '../../../i18n';
 import { useLocalQuery, useStore, type Writer } from '../../../sync';
 import { getAnimalTitle } from '../animalText';
-import { MissingAnimal } from '../components/MissingAnimal';
 import { FarmError } from '../FarmError';
 import { useAnimal } from '../hooks';
 import { suggestTags } from '../tags';
@@ -74,10 +73,7 @@ function NewAnimalForm({ initialValues, isTagSuggested, onAddAnother }: NewAnima
       onSubmit={createSubmitHandler(() => navigation.goBack())}
       secondarySubmit={{ label: t('form.saveAndAdd'), onSubmit: createSubmitHandler(onAddAnother) }}
     >
-      <AnimalFields
-        form={form}
-        tagHint={isTagSuggested && !form.formState.dirtyFields.tag ? t('form.tagHint') : undefined}
-      />
+      <AnimalFields form={form} tagHint={isTagSuggested ? t('form.tagHint') : undefined} />
     </FormScreen>
   );
 }
@@ -99,29 +95,22 @@ function NewAnimalScreen({ tag, species, groupId }: AnimalFormParams) {
     gcTime: 0,
   });
 
-  if (!tagQuery.data) {
-    return (
-      <Screen title={t('form.newTitle')}>
-        <QueryView query={tagQuery}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   return (
-    <NewAnimalForm
-      key={formIndex}
-      initialValues={{
-        ...EMPTY_FORM_VALUES,
-        ...presets,
-        tag: presets.tag ?? tagQuery.data[0] ?? '',
-      }}
-      isTagSuggested={presets.tag === undefined}
-      onAddAnother={({ species, sex, breed, groupId, acquiredOn }) =>
-        setBatch({
-          formIndex: formIndex + 1,
-          presets: { species, sex, breed: breed ?? '', groupId, acquiredOn },
-        })
-      }
-    />
+    <LoadedScreen title={t('form.newTitle')} query={tagQuery}>
+      {([suggestedTag = '']) => (
+        <NewAnimalForm
+          key={formIndex}
+          initialValues={{ ...EMPTY_FORM_VALUES, ...presets, tag: presets.tag ?? suggestedTag }}
+          isTagSuggested={presets.tag === undefined}
+          onAddAnother={({ species, sex, breed, groupId, acquiredOn }) =>
+            setBatch({
+              formIndex: formIndex + 1,
+              presets: { species, sex, breed: breed ?? '', groupId, acquiredOn },
+            })
+          }
+        />
+      )}
+    </LoadedScreen>
   );
 }
 
@@ -149,13 +138,10 @@ function EditAnimalForm({ animal }: { animal: Animal }) {
 function EditAnimalScreen({ animalId }: { animalId: string }) {
   const { t } = useTranslation('farm');
   const query = useAnimal(animalId);
-  if (query.data) return <EditAnimalForm animal={query.data} />;
   return (
-    <Screen title={t('form.editTitle')}>
-      <QueryView query={query} empty={<MissingAnimal />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadedScreen title={t('form.editTitle')} query={query}>
+      {(animal) => <EditAnimalForm animal={animal} />}
+    </LoadedScreen>
   );
 }
 

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, Column, TextField, useField } from '../../../components';
+import { SuggestionField } from '../../../components';
 import { animals } from '../../../database';
 import { useLocalQuery } from '../../../sync';
-import { matchesSearch, normalizeSearchText } from '../../../text';
+import { normalizeSearchText } from '../../../text';
 import { listUsedBreeds } from '../animalQueries';
 import type { Species } from '../types';
 import type { AnimalDraft, AnimalFormValues } from './animalForm';
-
-const MAX_SUGGESTION_COUNT = 5;
 
 /** Catalogue keys of the breeds kept in Uzbekistan. */
 const LOCAL_BREEDS = {
@@ -34,8 +32,8 @@ const LOCAL_BREEDS = {
   other: [],
 } as const satisfies Record<Species, readonly string[]>;
 
-/** The farm's own breeds come first, then the local ones; typing narrows both. */
-function useBreedSuggestions(species: Species | null, text: string): string[] {
+/** The farm's own breeds come first, then the local ones. */
+function useBreeds(species: Species | null): string[] {
   const { t } = useTranslation('farm');
   const { data: usedBreeds = [] } = useLocalQuery({
     queryKey: ['usedBreeds', species],
@@ -46,10 +44,7 @@ function useBreedSuggestions(species: Species | null, text: string): string[] {
   const breedsByKey = new Map(
     [...usedBreeds, ...localBreeds].map((breed) => [normalizeSearchText(breed), breed]),
   );
-  breedsByKey.delete(normalizeSearchText(text));
-  return [...breedsByKey.values()]
-    .filter((breed) => matchesSearch(breed, text))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  return [...breedsByKey.values()];
 }
 
 export function BreedField({
@@ -58,25 +53,18 @@ export function BreedField({
   control: Control<AnimalFormValues, unknown, AnimalDraft>;
 }): ReactElement {
   const { t } = useTranslation('farm');
-  const { text, setValue } = useField(control, 'breed');
-  const suggestions = useBreedSuggestions(useWatch({ control, name: 'species' }), text);
+  const [species, breed] = useWatch({ control, name: ['species', 'breed'] });
+  const breeds = useBreeds(species);
 
   return (
-    <Column gap="xs">
-      <TextField
-        control={control}
-        name="breed"
-        label={t('fields.breed')}
-        autoCorrect={false}
-        isOptional
-      />
-      {suggestions.length > 0 && (
-        <ChipGroup isWrapping label={t('form.breedSuggestions')}>
-          {suggestions.map((breed) => (
-            <Chip key={breed} label={breed} onPress={() => setValue(breed)} />
-          ))}
-        </ChipGroup>
-      )}
-    </Column>
+    <SuggestionField
+      control={control}
+      name="breed"
+      label={t('fields.breed')}
+      listLabel={t('form.chooseBreed')}
+      options={breeds.map((label) => ({ value: label, label }))}
+      hasSelection={breeds.includes(breed)}
+      isOptional
+    />
   );
 }

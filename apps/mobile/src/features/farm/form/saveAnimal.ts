@@ -6,15 +6,11 @@ import type { AnimalDraft } from './animalForm';
 
 export async function saveNewAnimal(
   writer: Writer,
-  { weightKg, ...fields }: AnimalDraft,
+  draft: AnimalDraft,
   today: CalendarDate,
 ): Promise<void> {
-  const animalIds = await createAnimals(writer, [fields], today);
-  if (weightKg === null) return;
-  await recordWeights(
-    writer,
-    animalIds.map((animalId) => ({ animalId, weightKg, weighedOn: today })),
-  );
+  const weighedOn = draft.weightKg === null ? null : today;
+  await createAnimals(writer, [{ ...draft, weighedOn }], today);
 }
 
 export async function saveAnimalEdits(
