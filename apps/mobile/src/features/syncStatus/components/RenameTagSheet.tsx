@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, Sheet, Text, TextField, useToast, useZodForm } from '../../../components';
-import type { Animal } from '../../../database';
+import { type Animal, ANIMAL_LIMITS } from '../../../database';
 import { fieldSchemas, getErrorMessage } from '../../../i18n';
 import { useStore } from '../../../sync';
 import { updateAnimal } from '../../farm';
 
-const MAX_TAG_LENGTH = 40;
-
-const schema = z.object({ tag: fieldSchemas.text(MAX_TAG_LENGTH) });
+const schema = z.object({ tag: fieldSchemas.text(ANIMAL_LIMITS.tagLength) });
 
 interface RenameTagProps {
   animal: Animal;
