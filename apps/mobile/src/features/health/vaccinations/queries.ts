@@ -83,3 +83,12 @@ export async function getVaccination(db: Db, vaccinationId: string): Promise<Vac
     .where(and(eq(vaccinations.id, vaccinationId), eq(vaccinations.isDeleted, false)));
   return vaccination ?? null;
 }
+
+export async function hasAnyVaccination(db: Db): Promise<boolean> {
+  const rows = await db
+    .select({ id: vaccinations.id })
+    .from(vaccinations)
+    .where(eq(vaccinations.isDeleted, false))
+    .limit(1);
+  return rows.length > 0;
+}
