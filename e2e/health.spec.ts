@@ -120,7 +120,12 @@ test('two offline phones that complete a repeating vaccination schedule one next
   const api = await openApi(SUBJECT);
   const animalId = await createRow(api, 'animal', COW);
   const dueDate = getDateFromToday(0);
-  await createRow(api, 'vaccination', { animalId, vaccine: 'Oqsil', dueDate, repeatIntervalMonths: 6 });
+  await createRow(api, 'vaccination', {
+    animalId,
+    vaccine: 'Oqsil',
+    dueDate,
+    repeatIntervalMonths: 6,
+  });
   const phones = [
     await goOffline(await openDevice({ subject: SUBJECT }), 1),
     await goOffline(await openDevice({ subject: SUBJECT }), 1),

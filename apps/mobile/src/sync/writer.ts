@@ -101,14 +101,16 @@ export class Writer {
     return this.applyEdits(entityType, edits);
   }
 
+  /** Also queued for a row that is not deleted here, so it beats an earlier deletion elsewhere. */
   restore(entityType: EntityType, ids: readonly string[]): Promise<void> {
     const edits = ids.map((id) => ({ id, fields: { isDeleted: false } }));
-    return this.applyEdits(entityType, edits);
+    return this.applyEdits(entityType, edits, { queuesUnchangedFields: true });
   }
 
   private async applyEdits(
     entityType: EntityType,
     edits: readonly { id: string; fields: Fields }[],
+    { queuesUnchangedFields = false } = {},
   ): Promise<void> {
     const entity = getEntity(entityType);
     const ids = edits.map(({ id }) => id);
@@ -120,7 +122,9 @@ export class Writer {
       if (!storedRow) {
         throw new Error(`Cannot update ${entityType} with id ${edit.id}: the row does not exist.`);
       }
-      const fields = getChangedFields(entity, storedRow, edit.fields);
+      const fields = queuesUnchangedFields
+        ? edit.fields
+        : getChangedFields(entity, storedRow, edit.fields);
       if (Object.keys(fields).length > 0) {
         // An edit must beat the values that the user saw, even when this phone's clock is behind.
         const updatedAt = Math.max(this.nowMs, storedRow.updatedAt + 1);

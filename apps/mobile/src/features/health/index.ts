@@ -18,6 +18,7 @@ export {
 } from './components/animalSections';
 export { DueBatchRow } from './components/DueBatchRow';
 export { FarmWithdrawalNotice, PRODUCT_ICONS } from './components/FarmWithdrawalNotice';
+export { FirstVaccinationCard } from './components/FirstVaccinationCard';
 export { VaccinationReminderSwitch } from './components/reminderControls';
 export { SharedHistoryView } from './components/SharedHistoryView';
 export { WithdrawalNotice } from './components/WithdrawalNotice';

@@ -44,6 +44,7 @@ async function updateSuccessors(writer: Writer, ids: readonly string[]): Promise
     'vaccination',
     movedSuccessors.map(({ id, ...fields }) => ({ id, fields })),
   );
+  // Restoring a new row too outdates the deletion that another phone's Undo may have queued.
   await writer.restore('vaccination', [...createdIds, ...movedSuccessors.map(({ id }) => id)]);
   await writer.delete(
     'vaccination',

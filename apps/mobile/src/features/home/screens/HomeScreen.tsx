@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '../../../components';
 import { useSyncEngine } from '../../../sync';
-import { FarmWithdrawalNotice } from '../../health';
+import { FarmWithdrawalNotice, FirstVaccinationCard } from '../../health';
 import { SyncNotice } from '../../syncStatus';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
@@ -19,6 +19,7 @@ export function HomeScreen(): ReactNode {
       <SyncNotice />
       <FirstAnimalCard />
       <FarmWithdrawalNotice />
+      <FirstVaccinationCard />
       <UpcomingTasks />
       <QuickActions />
     </Screen>
