@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ConversationResponse } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, StatusStrip, Text, Touchable } from '../../../components';
+import { ConnectionStrip, useSocketStatus } from '../../../realtime';
+import { borderWidths, colors, sizes, spacing } from '../../../theme';
+import { getSubject } from '../../notifications';
+import { STATUS_APPEARANCES } from '../conversationStatus';
+
+/** The subject card, and under it the connection's or the consultation's status. */
+export function ChatBanner({ conversation }: { conversation: ConversationResponse }): ReactNode {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const isDisconnected = useSocketStatus() === 'disconnected';
+  const { subjectType, subjectId, subjectTitle, status, role } = conversation;
+  const subject = getSubject(subjectType);
+
+  return (
+    <>
+      <Touchable onPress={() => subject.open?.(navigation, subjectId)} style={styles.subject}>
+        <Icon name={subject.icon} color={subject.tone} />
+        <Column isFlexible gap="xxs">
+          <Text variant="badge" color="neutral">
+            {t(`subjects.${subjectType}`, { defaultValue: '' })}
+          </Text>
+          {subjectTitle ? (
+            <Text variant="label" numberOfLines={1}>
+              {subjectTitle}
+            </Text>
+          ) : null}
+        </Column>
+        <Icon name="chevron-right" />
+      </Touchable>
+      <ConnectionStrip />
+      {subjectType === 'consultation' && !isDisconnected && (
+        <StatusStrip {...STATUS_APPEARANCES[status]} message={t(`banner.${role}.${status}`)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,13 @@
+import { ChatPhotoScreen } from './screens/ChatPhotoScreen';
+import { ChatScreen } from './screens/ChatScreen';
+import { ConversationListScreen } from './screens/ConversationListScreen';
+
+export { ConversationRow } from './components/ConversationRow';
+export { MessagesButton } from './components/MessagesButton';
+export { useChatDelivery } from './useChatDelivery';
+
+export const chatScreens = {
+  Chat: ChatScreen,
+  ChatPhoto: ChatPhotoScreen,
+  ConversationList: ConversationListScreen,
+};

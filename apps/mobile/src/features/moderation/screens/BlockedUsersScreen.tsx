@@ -1,0 +1,58 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { listBlockedUsersInfiniteOptions } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPagedListProps, pagingOptions } from '../../../api';
+import {
+  Avatar,
+  Button,
+  CardList,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+} from '../../../components';
+import { useBlocking } from '../useBlocking';
+
+export function BlockedUsersScreen(): ReactNode {
+  const { t } = useTranslation('moderation');
+  const query = useInfiniteQuery({ ...listBlockedUsersInfiniteOptions(), ...pagingOptions });
+  const { unblock, isPending } = useBlocking();
+  const emptyState = (
+    <EmptyState
+      picture="done"
+      title={t('blockedUsers.emptyTitle')}
+      message={t('blockedUsers.emptyMessage')}
+    />
+  );
+
+  return (
+    <Screen title={t('blockedUsers.title')} isScrollable={false}>
+      <QueryView query={query} empty={emptyState}>
+        {(users) => (
+          <CardList
+            {...getPagedListProps(query)}
+            data={users}
+            keyExtractor={({ id }) => id}
+            renderItem={(user) => (
+              <ListRow leading={<Avatar name={user.name} tone="neutral" />} title={user.name}>
+                <Row>
+                  <Button
+                    isCompact
+                    variant="secondary"
+                    label={t('unblock.action')}
+                    accessibilityLabel={`${t('unblock.action')}: ${user.name}`}
+                    isDisabled={isPending}
+                    onPress={() => unblock(user)}
+                  />
+                </Row>
+              </ListRow>
+            )}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { SubjectType } from '@yaylov/api-client';
+
+import type { IconName } from '../../components';
+import type { Tone } from '../../theme';
+
+type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+interface Subject {
+  icon: IconName;
+  tone: Tone;
+  /** The OpenAPI tags of the queries that a notification about it makes stale. */
+  queryTags: string[];
+  open?: (navigation: Navigation, id: string) => void;
+}
+
+/** What a notification or a conversation can be about. */
+const SUBJECTS: Record<SubjectType, Subject> = {
+  animal: {
+    icon: 'cow',
+    tone: 'primary',
+    queryTags: [],
+    open: (navigation, animalId) => navigation.navigate('AnimalDetail', { animalId }),
+  },
+  conversation: {
+    icon: 'message-text-outline',
+    tone: 'info',
+    // The chat's own events refresh its queries.
+    queryTags: [],
+    open: (navigation, conversationId) => navigation.navigate('Chat', { conversationId }),
+  },
+
+  booking: { icon: 'calendar-clock-outline', tone: 'success', queryTags: ['bookings'] },
+  consultation: { icon: 'stethoscope', tone: 'info', queryTags: ['consultations'] },
+  vet_profile: { icon: 'check-decagram-outline', tone: 'info', queryTags: ['vets'] },
+
+  order: { icon: 'package-variant-closed', tone: 'primary', queryTags: ['orders', 'products'] },
+  product: { icon: 'storefront-outline', tone: 'primary', queryTags: ['products'] },
+  seller_profile: { icon: 'store-check-outline', tone: 'info', queryTags: ['sellers'] },
+
+  lot: { icon: 'gavel', tone: 'warning', queryTags: ['lots'] },
+};
+
+/** A newer server may name a subject type that this version of the app lacks. */
+export function getSubject(type: string): Subject {
+  const subjects: Partial<Record<string, Subject>> = SUBJECTS;
+  return subjects[type] ?? { icon: 'bell-outline', tone: 'neutral', queryTags: [] };
+}
