@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement, Fragment } from 'react';
-import { Platform } from 'react-native';
+import { DevSettings, Platform } from 'react-native';
 
 import { App } from '@yaylov/mobile/src/App';
 import type { Services } from '@yaylov/mobile/src/services';
@@ -9,17 +9,22 @@ import type * as DeviceModule from '@yaylov/mobile/src/services/device';
 
 import { AccountChooser, googleSignIn } from './AccountChooser';
 import type * as BrowserModule from './browser';
+import { createFakePushService } from './fakes/push';
 
+const push = createFakePushService();
 const apiPort = String(Constants.expoConfig?.extra?.apiPort);
 
 // Each side is loaded on demand: react-native-maps throws when a browser imports it.
 function createPlatformServices(): DeviceModule.DeviceServices {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = require('./browser') as typeof BrowserModule;
+    window.fakePush = push;
     return createBrowserServices(`http://${window.location.hostname}:${apiPort}`);
   }
   const { createDeviceServices } =
     require('@yaylov/mobile/src/services/device') as typeof DeviceModule;
+
+  DevSettings.addMenuItem('Emit a test push message', () => push.emitTestMessage());
   const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return createDeviceServices(`http://${metroHost}:${apiPort}`);
 }
@@ -27,6 +32,7 @@ function createPlatformServices(): DeviceModule.DeviceServices {
 const services: Services = {
   ...createPlatformServices(),
   googleSignIn,
+  push,
   crashReporter: { recordError: (error) => console.error(error) },
 };
 

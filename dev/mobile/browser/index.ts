@@ -25,6 +25,7 @@ export function createBrowserServices(defaultApiUrl: string): DeviceServices {
     ...device.services,
     apiUrl: options.apiUrl ?? defaultApiUrl,
     clock,
+    WebSocket,
     sqlDriver,
     fileStorage,
     documents,

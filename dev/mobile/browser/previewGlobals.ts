@@ -1,5 +1,6 @@
 import type { DeviceState } from '../fakes/deviceState';
 import type { FakeDevice } from '../fakes/fakeDevice';
+import type { FakePushService } from '../fakes/push';
 
 export interface PreviewOptions {
   apiUrl: string;
@@ -13,5 +14,6 @@ declare global {
   interface Window {
     /** Lets end-to-end tests drive and inspect the fakes. */
     fakeDevice: FakeDevice;
+    fakePush: FakePushService;
   }
 }

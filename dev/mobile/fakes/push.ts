@@ -1,8 +1,8 @@
 import { createPushService } from '@yaylov/mobile/src/services/push';
+import { createId } from '@yaylov/mobile/src/sync/ids';
 import type { PushMessage, PushService } from '@yaylov/mobile/src/services/types';
 
-const TEST_MESSAGE: PushMessage = {
-  id: '00000000-0000-4000-8000-0000000000aa',
+const TEST_MESSAGE: Omit<PushMessage, 'id'> = {
   kind: 'chat.messageReceived',
   category: 'messages',
   subjectType: 'conversation',
@@ -27,6 +27,7 @@ export function createFakePushService(): FakePushService {
   });
   return {
     ...service,
-    emitTestMessage: (overrides) => deliverMessage({ ...TEST_MESSAGE, ...overrides }),
+    emitTestMessage: (overrides) =>
+      deliverMessage({ ...TEST_MESSAGE, id: createId(), ...overrides }),
   };
 }

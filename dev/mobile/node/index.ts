@@ -6,14 +6,17 @@ import type { Services } from '@yaylov/mobile/src/services/types';
 
 import type { DeviceState } from '../fakes/deviceState';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
+import { createFakePushService, type FakePushService } from '../fakes/push';
 import { createFileStorage } from './fileStorage';
+import { createFakeSocketServer, type FakeSocketServer } from './socketServer';
 import { createSqlDriver } from './sqlDriver';
 
 /** Every service that draws nothing, so that this module loads without React Native. */
 export type HeadlessServices = Omit<Services, 'MapView' | 'DatePicker' | 'barcodeScanner'>;
 
 export interface NodeDevice extends FakeDevice {
-  services: HeadlessServices;
+  services: HeadlessServices & { push: FakePushService };
+  socketServer: FakeSocketServer;
   recordedErrors: unknown[];
   setTime(time: string | number): void;
   deleteFiles(): void;
@@ -33,10 +36,12 @@ export function createNodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
   const directory = mkdtempSync(join(tmpdir(), 'yaylov-device-'));
   const secrets = new Map<string, string>();
   const recordedErrors: unknown[] = [];
+  const socketServer = createFakeSocketServer();
   let fixedTime: number | undefined;
 
   return {
     ...device,
+    socketServer,
     recordedErrors,
     setTime(time) {
       fixedTime = new Date(time).getTime();
@@ -45,6 +50,8 @@ export function createNodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
     services: {
       ...device.services,
       apiUrl,
+      push: createFakePushService(),
+      WebSocket: socketServer.WebSocket,
       clock: { getTime: () => fixedTime ?? Date.now() },
       googleSignIn: { signIn: async () => `dev:${subject}`, signOut: async () => undefined },
       crashReporter: { recordError: (error) => void recordedErrors.push(error) },

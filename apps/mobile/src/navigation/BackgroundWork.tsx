@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { useChatDelivery } from '../features/chat';
 import { useVaccinationReminders } from '../features/health';
+import { usePushMessages } from '../features/notifications';
 import { useReferenceRefresh } from '../features/reference';
 
 /** Hosts what runs whichever screen is open. It is inside the navigator, so it can navigate. */
 export function BackgroundWork({ children }: { children: ReactNode }): ReactNode {
   useReferenceRefresh();
   useVaccinationReminders();
+  usePushMessages();
+  useChatDelivery();
   return children;
 }

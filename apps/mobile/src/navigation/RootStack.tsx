@@ -4,12 +4,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
 import { animalDetailScreens } from '../features/animalDetail';
+import { chatScreens } from '../features/chat';
 import { doseCalculatorScreens } from '../features/doseCalculator';
 import { farmScreens } from '../features/farm';
 import { feedingScreens } from '../features/feeding';
 import { groupsScreens } from '../features/groups';
 import { healthScreens } from '../features/health';
 import { herdImportScreens } from '../features/herdImport';
+import { moderationScreens } from '../features/moderation';
+import { notificationsScreens } from '../features/notifications';
 import { referenceScreens } from '../features/reference';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
@@ -24,12 +27,15 @@ export const RootStack = createNativeStackNavigator({
     Tabs,
     ...accountScreens,
     ...animalDetailScreens,
+    ...chatScreens,
     ...doseCalculatorScreens,
     ...farmScreens,
     ...feedingScreens,
     ...groupsScreens,
     ...healthScreens,
     ...herdImportScreens,
+    ...moderationScreens,
+    ...notificationsScreens,
     ...referenceScreens,
     ...settingsScreens,
     ...syncStatusScreens,

@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme, type InitialState } from '@react-
 import type { ReactNode } from 'react';
 
 import { SheetHost } from '../components';
+import { SocketProvider } from '../realtime';
 import { AccountProvider } from '../session';
 import { colors } from '../theme';
 import { RootStack } from './RootStack';
@@ -17,9 +18,11 @@ const NAVIGATION_THEME = {
 export function SignedInApp({ initialState }: { initialState?: InitialState }): ReactNode {
   return (
     <AccountProvider>
-      <SheetHost>
-        <Navigation theme={NAVIGATION_THEME} initialState={initialState} />
-      </SheetHost>
+      <SocketProvider>
+        <SheetHost>
+          <Navigation theme={NAVIGATION_THEME} initialState={initialState} />
+        </SheetHost>
+      </SocketProvider>
     </AccountProvider>
   );
 }

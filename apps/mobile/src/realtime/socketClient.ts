@@ -68,16 +68,20 @@ export class SocketClient {
     }
     this.setStatus('connecting');
     // A new instance each time: one that was closed during its backoff never connects again.
-    this.socket = new ReconnectingWebSocket(`${this.options.apiUrl.replace(/^http/, 'ws')}/ws`, [], {
-      WebSocket: this.options.WebSocket,
-      connectionTimeout: CONNECTION_TIMEOUT_MS,
-      // The random part spreads the reconnects after a server restart.
-      minReconnectionDelay: MIN_RECONNECTION_DELAY_MS * (1 + Math.random()),
-      maxReconnectionDelay: MAX_RECONNECTION_DELAY_MS,
-      reconnectionDelayGrowFactor: 2,
-      // A queued bid would be placed whenever the signal returns.
-      maxEnqueuedMessages: 0,
-    });
+    this.socket = new ReconnectingWebSocket(
+      `${this.options.apiUrl.replace(/^http/, 'ws')}/ws`,
+      [],
+      {
+        WebSocket: this.options.WebSocket,
+        connectionTimeout: CONNECTION_TIMEOUT_MS,
+        // The random part spreads the reconnects after a server restart.
+        minReconnectionDelay: MIN_RECONNECTION_DELAY_MS * (1 + Math.random()),
+        maxReconnectionDelay: MAX_RECONNECTION_DELAY_MS,
+        reconnectionDelayGrowFactor: 2,
+        // A queued bid would be placed whenever the signal returns.
+        maxEnqueuedMessages: 0,
+      },
+    );
     this.socket.onopen = () => void this.runOnConnection(() => this.openSession());
     this.socket.onmessage = ({ data }) => {
       this.handleEvent(JSON.parse(String(data)) as SocketServerEvent);

@@ -1,3 +1,4 @@
+import type { NotificationResponse } from '@yaylov/api-client';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -156,6 +157,25 @@ export interface LocalNotifications {
   onPress(listener: (data: Record<string, string>) => void): Unsubscribe;
 }
 
+export type PushMessage = NotificationResponse;
+
+type SubscribeToPushMessages = (listener: (message: PushMessage) => void) => Unsubscribe;
+
+export interface PushService {
+  /** Starts delivery to this phone. `liveFeed` subscribes to the open socket's notifications. */
+  register(liveFeed: SubscribeToPushMessages): Unsubscribe;
+  /** Reports the messages that arrive while the app is open. */
+  onMessage: SubscribeToPushMessages;
+}
+
+export interface BackgroundTask {
+  /** Asks the system to run the task periodically, also after a restart. Repeating it is safe. */
+  schedule(): void;
+}
+
+/** A class with the interface of the global `WebSocket`. */
+export type SocketConstructor = new (url: string) => unknown;
+
 export interface CalendarEvent {
   title: string;
   startsAt: Date;
@@ -207,6 +227,8 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   barcodeScanner: BarcodeScanner;
   localNotifications: LocalNotifications;
+  push: PushService;
+  WebSocket: SocketConstructor;
   calendar: DeviceCalendar;
   links: Links;
   network: NetworkStatus;

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { createQueryClient } from '../api';
 import { useServices } from '../services';
+import { shareSessionManager } from './backgroundSession';
 import { SessionManager } from './sessionManager';
 
 const SessionManagerContext = createContext<SessionManager | null>(null);
@@ -28,6 +29,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
         queryClient.clear();
       }),
   );
+
+  useEffect(() => shareSessionManager(manager), [manager]);
 
   useEffect(() => {
     void manager.restore();

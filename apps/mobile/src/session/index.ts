@@ -1,3 +1,4 @@
 export { AccountProvider } from './AccountProvider';
+export { getBackgroundSession } from './backgroundSession';
 export { type Session, useAccessToken, useProfile, useServerClock, useSession } from './hooks';
 export { SessionProvider } from './SessionProvider';

@@ -123,6 +123,15 @@ CREATE TABLE `sync_state` (
 	`last_synced_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `unsent_messages` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`conversation_id` text NOT NULL,
+	`text` text NOT NULL,
+	`photo_id` text,
+	`failure_reason` text
+);
+--> statement-breakpoint
 CREATE TABLE `vaccinations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_deleted` integer DEFAULT false NOT NULL,

@@ -8,5 +8,6 @@ export * from './photos';
 export * from './referenceItems';
 export * from './rejections';
 export * from './syncState';
+export * from './unsentMessages';
 export * from './vaccinations';
 export * from './withdrawalPeriods';

@@ -1,9 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import {
-  listMessagesInfiniteQueryKey,
-  type MessagePage,
-  type MessageResponse,
-} from '@yaylov/api-client';
+import type { MessagePage, MessageResponse } from '@yaylov/api-client';
+import { listMessagesInfiniteQueryKey } from '@yaylov/api-client/query';
 
 /**
  * Puts `message` into its conversation's cached history, whose sequence numbers stay gap-free: a

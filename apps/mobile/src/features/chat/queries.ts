@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { markConversationReadMutation } from '@yaylov/api-client';
+import { markConversationReadMutation } from '@yaylov/api-client/query';
 import { useEffect } from 'react';
 
 import { type UnsentMessage, unsentMessages } from '../../database';

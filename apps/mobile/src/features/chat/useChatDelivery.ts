@@ -44,7 +44,11 @@ function useMessageQueue(): void {
     const deliverMessages = (): void => {
       mutex
         .runExclusive(() =>
-          deliverQueuedMessages(store, (message) => deliverMessage(message, signal), () => signal.aborted),
+          deliverQueuedMessages(
+            store,
+            (message) => deliverMessage(message, signal),
+            () => signal.aborted,
+          ),
         )
         .catch((error: unknown) => crashReporter.recordError(error));
     };

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { countUnreadNotificationsOptions, markNotificationReadMutation } from '@yaylov/api-client';
+import {
+  countUnreadNotificationsOptions,
+  markNotificationReadMutation,
+} from '@yaylov/api-client/query';
 
 import { refetchApiQueries } from '../../realtime';
 import { getSubject } from './subjects';

@@ -17,8 +17,8 @@ import { createNetworkStatus } from './network';
 import { secureStorage } from './secureStorage';
 import { sqlDriver } from './sqlDriver';
 
-/** The services that need no vendor account. */
-export type DeviceServices = Omit<Services, 'googleSignIn' | 'crashReporter'>;
+/** The services that a development build shares with a release. */
+export type DeviceServices = Omit<Services, 'googleSignIn' | 'crashReporter' | 'push'>;
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
@@ -34,6 +34,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     DatePicker,
     barcodeScanner,
     localNotifications: createLocalNotifications(),
+    WebSocket,
     calendar,
     links,
     network: createNetworkStatus(apiUrl),

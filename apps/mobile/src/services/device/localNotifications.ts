@@ -57,7 +57,8 @@ export function createLocalNotifications(): LocalNotifications {
 
     onPress(listener) {
       const handleResponse = (response: Notifications.NotificationResponse): void => {
-        Notifications.clearLastNotificationResponse();
+        // Deferred, so that every listener added in this tick sees the launch response.
+        queueMicrotask(() => Notifications.clearLastNotificationResponse());
         listener(response.notification.request.content.data as Record<string, string>);
       };
       const launchResponse = Notifications.getLastNotificationResponse();

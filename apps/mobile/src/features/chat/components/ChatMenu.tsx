@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { closeConversationMutation, type ConversationResponse } from '@yaylov/api-client';
+import type { ConversationResponse } from '@yaylov/api-client';
+import { closeConversationMutation } from '@yaylov/api-client/query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,25 +1,12 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import {
-  type ConversationResponse,
-  listMessagesInfiniteOptions,
-  type MessageResponse,
-} from '@yaylov/api-client';
+import type { ConversationResponse, MessageResponse } from '@yaylov/api-client';
+import { listMessagesInfiniteOptions } from '@yaylov/api-client/query';
 import { isSameDay } from 'date-fns';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
-import { getPagedListProps, pagingOptions } from '../../../api';
-import {
-  Badge,
-  Button,
-  Column,
-  EmptyState,
-  Icon,
-  QueryView,
-  Row,
-  Text,
-} from '../../../components';
+import { usePagedQuery } from '../../../api';
+import { Badge, Button, Column, EmptyState, Icon, QueryView, Row, Text } from '../../../components';
 import type { UnsentMessage } from '../../../database';
 import { useFormat } from '../../../i18n';
 import { colors, spacing } from '../../../theme';
@@ -72,19 +59,19 @@ function SentMessage({ message, previousMessage, conversation }: SentMessageProp
 export function MessageList({ conversation }: { conversation: ConversationResponse }): ReactNode {
   const { t } = useTranslation('chat');
   const listRef = useRef<FlatList<ListItem>>(null);
-  const query = useInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path: { id: conversation.id } }),
-    ...pagingOptions,
-  });
-  const { onEndReached, isLoadingMore } = getPagedListProps(query);
+  const { query, listProps } = usePagedQuery(
+    listMessagesInfiniteOptions({ path: { id: conversation.id } }),
+  );
+  const { onEndReached, isLoadingMore } = listProps;
   const messages = query.data ?? [];
   // The event of a message can arrive before the response that removes it from the queue.
   const unsentMessages = (useUnsentMessages(conversation.id).data ?? [])
     .filter((unsent) => !messages.some(({ id }) => id === unsent.id))
     .reverse();
+  const latestPeerMessage = messages.find(({ senderId }) => senderId === conversation.peer.id);
   const latestUnsentId = unsentMessages[0]?.id;
 
-  useMarkRead(conversation.id, messages.find((m) => m.senderId === conversation.peer.id)?.sequence);
+  useMarkRead(conversation.id, latestPeerMessage?.sequence);
   useEffect(() => {
     if (latestUnsentId) {
       listRef.current?.scrollToOffset({ offset: 0 });

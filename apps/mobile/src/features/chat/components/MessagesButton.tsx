@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { countUnreadMessagesOptions } from '@yaylov/api-client';
+import { countUnreadMessagesOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

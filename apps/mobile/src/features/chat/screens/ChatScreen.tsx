@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { getConversationOptions } from '@yaylov/api-client';
+import { getConversationOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,16 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { listConversationsInfiniteOptions } from '@yaylov/api-client';
+import { listConversationsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPagedListProps, pagingOptions } from '../../../api';
+import { usePagedQuery } from '../../../api';
 import { CardList, EmptyState, QueryView, Screen } from '../../../components';
 import { ConnectionStrip } from '../../../realtime';
 import { ConversationRow } from '../components/ConversationRow';
 
 export function ConversationListScreen(): ReactNode {
   const { t } = useTranslation('chat');
-  const query = useInfiniteQuery({ ...listConversationsInfiniteOptions(), ...pagingOptions });
+  const { query, listProps } = usePagedQuery(listConversationsInfiniteOptions());
   return (
     <Screen title={t('title')} strip={query.data && <ConnectionStrip />} isScrollable={false}>
       <QueryView
@@ -19,7 +18,7 @@ export function ConversationListScreen(): ReactNode {
       >
         {(conversations) => (
           <CardList
-            {...getPagedListProps(query)}
+            {...listProps}
             data={conversations}
             keyExtractor={({ id }) => id}
             renderItem={(conversation) => <ConversationRow conversation={conversation} />}

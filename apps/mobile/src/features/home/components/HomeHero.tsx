@@ -7,6 +7,7 @@ import { Column, Hero, IconButton, Row, Text } from '../../../components';
 import { useClockValue, useFormat, useToday } from '../../../i18n';
 import { useProfile } from '../../../session';
 import { sizes, spacing } from '../../../theme';
+import { InboxButton } from '../../notifications';
 import { getDayPeriod } from '../dayPeriod';
 
 /** The screen's first card overlaps the hero's bottom edge. */
@@ -29,6 +30,7 @@ export function HomeHero(): ReactNode {
             {firstName}
           </Text>
         </Column>
+        <InboxButton />
         <IconButton
           variant="hero"
           icon="cog-outline"

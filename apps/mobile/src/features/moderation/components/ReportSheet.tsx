@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { createReportMutation, type ReportReason, type ReportTargetType } from '@yaylov/api-client';
+import type { ReportReason, ReportTargetType } from '@yaylov/api-client';
+import { createReportMutation } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

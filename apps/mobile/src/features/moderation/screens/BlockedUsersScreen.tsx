@@ -1,9 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { listBlockedUsersInfiniteOptions } from '@yaylov/api-client';
+import { listBlockedUsersInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPagedListProps, pagingOptions } from '../../../api';
+import { usePagedQuery } from '../../../api';
 import {
   Avatar,
   Button,
@@ -18,7 +17,7 @@ import { useBlocking } from '../useBlocking';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation('moderation');
-  const query = useInfiniteQuery({ ...listBlockedUsersInfiniteOptions(), ...pagingOptions });
+  const { query, listProps } = usePagedQuery(listBlockedUsersInfiniteOptions());
   const { unblock, isPending } = useBlocking();
   const emptyState = (
     <EmptyState
@@ -33,7 +32,7 @@ export function BlockedUsersScreen(): ReactNode {
       <QueryView query={query} empty={emptyState}>
         {(users) => (
           <CardList
-            {...getPagedListProps(query)}
+            {...listProps}
             data={users}
             keyExtractor={({ id }) => id}
             renderItem={(user) => (

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   listNotificationsInfiniteOptions,
   markAllNotificationsReadMutation,
-} from '@yaylov/api-client';
+} from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPagedListProps, pagingOptions } from '../../../api';
+import { usePagedQuery } from '../../../api';
 import { CardList, EmptyState, IconButton, QueryView, Screen, useToast } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { ConnectionStrip, refetchApiQueries } from '../../../realtime';
@@ -21,7 +21,7 @@ export function InboxScreen(): ReactNode {
   const format = useFormat();
   const toast = useToast();
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...pagingOptions });
+  const { query, listProps } = usePagedQuery(listNotificationsInfiniteOptions());
   const unreadCount = useUnreadNotificationCount();
   const openNotification = useOpenNotification();
   const markAllRead = useMutation({
@@ -61,7 +61,7 @@ export function InboxScreen(): ReactNode {
       >
         {(notifications) => (
           <CardList
-            {...getPagedListProps(query)}
+            {...listProps}
             data={notifications}
             keyExtractor={({ id }) => id}
             getSectionTitle={({ createdAt }) => format.relativeDate(createdAt)}

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { NotificationCategory } from '@yaylov/api-client';
 import {
   getNotificationSettingsOptions,
   getNotificationSettingsQueryKey,
-  type NotificationCategory,
   updateNotificationCategoryMutation,
-} from '@yaylov/api-client';
+} from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -5,6 +5,8 @@ import appConfig from '../../../../app.json';
 import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
 import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
 import { VaccinationReminderSwitch } from '../../health';
+import { BlockedUsersRow } from '../../moderation';
+import { NotificationSettingsRow } from '../../notifications';
 import { SyncStatusRow } from '../../syncStatus';
 
 export function SettingsScreen(): ReactNode {
@@ -16,7 +18,9 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel title={t('sections.app')} />
       <ListCard>
         <LanguageRow />
+        <NotificationSettingsRow />
         <VaccinationReminderSwitch />
+        <BlockedUsersRow />
         <SyncStatusRow />
       </ListCard>
 

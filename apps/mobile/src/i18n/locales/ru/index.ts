@@ -1,5 +1,6 @@
 import account from './account.json';
 import animalDetail from './animalDetail.json';
+import chat from './chat.json';
 import common from './common.json';
 import doseCalculator from './doseCalculator.json';
 import farm from './farm.json';
@@ -7,6 +8,8 @@ import feeding from './feeding.json';
 import health from './health.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
+import moderation from './moderation.json';
+import notifications from './notifications.json';
 import photos from './photos.json';
 import reference from './reference.json';
 import settings from './settings.json';
@@ -15,6 +18,7 @@ import syncStatus from './syncStatus.json';
 export const ru = {
   account,
   animalDetail,
+  chat,
   common,
   doseCalculator,
   farm,
@@ -22,6 +26,8 @@ export const ru = {
   health,
   herdImport,
   home,
+  moderation,
+  notifications,
   photos,
   reference,
   settings,
