@@ -17,6 +17,7 @@ describe('CSV layout', () => {
     ['a totals row', 'Tag;Weight\n0042;420,5\nИтого:;420,5'],
     ['a repeated header', 'Tag;Weight\n0042;420,5\nTag;Weight'],
     ['a merged weight header', 'Tag;Weight;\n;at birth;current\n0042;35;420,5'],
+    ['a birth weight under a merged cell', ';At birth;Now\nTag;Weight;Weight\n0042;35;420,5'],
   ])('reads a file with %s', async (_description, content) => {
     const result = await parseFile(content);
 

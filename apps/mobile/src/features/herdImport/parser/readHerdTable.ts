@@ -1,5 +1,5 @@
 import { getCellText, getCellValueText, type Cell, type Sheet } from './cells';
-import { matchColumns } from './columns';
+import { canFillField, matchColumns } from './columns';
 import { HerdFileError, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from './fileErrors';
 import { findBestHeader, MAX_COLUMN_COUNT } from './findHeader';
 import { readCsv } from './readCsv';
@@ -26,6 +26,7 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const TOTAL_ROW_PATTERN =
   /^(?:(?:grand |sub)?totals?|jami|hammasi|жами|ҳаммаси|итого?|всего)(?:$|[\s:])/i;
 const UNIT_PATTERN = /^[([]?(?:kg|кг)[)\]]?$/i;
+const MAX_MERGED_COLUMN_COUNT = 3;
 const MIN_HEADER_FIELD_COUNT = 2;
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
@@ -62,6 +63,22 @@ function mergeHeaders(headers: readonly string[], subheaders: readonly string[])
   });
 }
 
+/** Under a merged "Birth" cell, a column named only "Weight" holds birth weights. */
+function markBirthWeight(headers: readonly string[], upperTexts: readonly string[]): string[] {
+  return headers.map((header, index) => {
+    // The first cell of the row above is a title rather than a merged header.
+    const spanStart = Math.max(1, index - MAX_MERGED_COLUMN_COUNT + 1);
+    const parentHeader =
+      upperTexts
+        .slice(spanStart, index + 1)
+        .filter(Boolean)
+        .at(-1) ?? '';
+    const isBirthWeight =
+      !canFillField(parentHeader, 'weightKg') && matchColumns([header]).weightKg !== undefined;
+    return isBirthWeight ? `${parentHeader} ${header}` : header;
+  });
+}
+
 /** Leaves out empty rows, totals, and the header where a printout repeats it. */
 function isDataRow(cells: readonly Cell[], firstHeader: string | undefined): boolean {
   const firstText = getCellText(cells.find((cell) => getCellValueText(cell) !== ''));
@@ -75,7 +92,10 @@ export async function readHerdTable(bytes: Uint8Array): Promise<HerdTable> {
   if (!header) throw new HerdFileError('no_rows');
 
   const { sheet, rowIndex, matchedFieldCount } = header;
-  let headers = getRowTexts(sheet.rows[rowIndex]);
+  let headers = markBirthWeight(
+    getRowTexts(sheet.rows[rowIndex]),
+    getRowTexts(sheet.rows[rowIndex - 1]),
+  );
   let firstDataIndex = rowIndex + 1;
   const nextTexts = getRowTexts(sheet.rows[firstDataIndex]);
   if (matchedFieldCount === 0 && hasDigit(headers)) {
