@@ -66,6 +66,16 @@ def parse_column_value(value: object, column_type: sa.types.TypeEngine[Any]) -> 
     return TypeAdapter(column_type.python_type).validate_python(value)
 
 
+def order_after_cursor(
+    statement: Any, params: PageParams, *, order_by: Sequence[Any], is_descending: bool
+) -> Any:
+    """Return `statement` sorted, and restricted to the rows after `params.cursor`."""
+    if params.cursor is not None:
+        key, boundary = sa.tuple_(*order_by), sa.tuple_(*decode_cursor(params.cursor, order_by))
+        statement = statement.where(key < boundary if is_descending else key > boundary)
+    return statement.order_by(*(column.desc() if is_descending else column for column in order_by))
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Any,
@@ -80,12 +90,11 @@ async def fetch_page(
     `order_by` holds non-null columns and ends with a unique one. `get_key` returns their values
     for a row; it is needed only when they are not attributes of the row, as in a join.
     """
-    if params.cursor is not None:
-        key, boundary = sa.tuple_(*order_by), sa.tuple_(*decode_cursor(params.cursor, order_by))
-        statement = statement.where(key < boundary if is_descending else key > boundary)
-    ordering = [column.desc() if is_descending else column for column in order_by]
+    statement = order_after_cursor(
+        statement, params, order_by=order_by, is_descending=is_descending
+    )
     try:
-        rows = list(await session.exec(statement.order_by(*ordering).limit(params.limit + 1)))
+        rows = list(await session.exec(statement.limit(params.limit + 1)))
     except StatementError as error:
         is_invalid_value = isinstance(error, DataError) or isinstance(error.orig, ValueError)
         if params.cursor is not None and is_invalid_value:

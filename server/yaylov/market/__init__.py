@@ -1,0 +1,1 @@
+"""The goods market: sellers, products and orders."""
