@@ -6,6 +6,7 @@ from yaylov.chat import domain as chat
 from yaylov.consultations import domain as consultations
 from yaylov.farm import domain as farm
 from yaylov.health import domain as health
+from yaylov.market import domain as market
 from yaylov.moderation import domain as moderation
 from yaylov.notifications import domain as notifications
 from yaylov.photos import domain as photos
@@ -28,4 +29,5 @@ DOMAINS = (
     vets.DOMAIN,
     bookings.DOMAIN,
     consultations.DOMAIN,
+    market.DOMAIN,
 )

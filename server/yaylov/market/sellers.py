@@ -55,7 +55,7 @@ async def require_seller(session: AsyncSession, profile: Profile, now: datetime)
         raise SellerProfileRequiredError
     if seller := await lock_seller(session, profile.id):
         return seller
-    if not profile.is_complete:
+    if profile.name is None or profile.phone is None or profile.region is None:
         raise SellerProfileRequiredError
     default_seller = Seller(
         profile_id=profile.id,
