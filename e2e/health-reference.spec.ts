@@ -88,6 +88,19 @@ test('finds a medication by its Russian name and shows its dosage per species', 
   await expect(phone.getByText('Taqiqlangan', true)).toBeVisible();
 });
 
+test('opens a guide with its signs expanded and expands another section', async ({ phone }) => {
+  await openReferenceList(phone, 'guides');
+  await phone.pressButton('Dondan zaharlanish');
+  await expect(phone.getByText('Mol yemaydi, lanj boʻlib yotadi.')).toBeInViewport();
+
+  await phone.pressButton('Belgilari');
+  await phone.pressButton('Hozir nima qilish kerak');
+  await phone.pressButton('Oldini olish');
+
+  await expect(phone.getByText('Don omborini berk tuting.')).toBeInViewport();
+  await expect(phone.getByText('Mol yemaydi, lanj boʻlib yotadi.')).not.toBeInViewport();
+});
+
 test('finds a guide by a sign and says to isolate the animal', async ({ phone }) => {
   await openReferenceList(phone, 'guides');
 

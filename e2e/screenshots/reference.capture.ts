@@ -7,7 +7,7 @@ const SCROLL_TARGET_Y = 90;
 
 /** Scrolls `text` to just under the header first. */
 async function captureFromText(phone: Device, text: string, name: string): Promise<void> {
-  const bounds = await phone.getByText(text).last().boundingBox();
+  const bounds = await phone.getByText(text, true).last().boundingBox();
   await phone.page.mouse.move(SCROLL_TARGET_Y, SCROLL_TARGET_Y);
   await phone.page.mouse.wheel(0, (bounds?.y ?? 0) - SCROLL_TARGET_Y);
   await captureScreen(phone, name);
@@ -67,6 +67,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'reference-guides');
     await searchFor(phone, 'kuydirgi');
     await phone.pressButton(/Kuydirgi \(|Сибирская язва/);
+    await expect(phone.getByText(/^(Sogʻlom koʻringan|Здоровое на вид)/)).toBeInViewport();
     await captureScreen(phone, 'reference-guide-isolation');
     await phone.goBack();
     await searchFor(phone, 'mastit');

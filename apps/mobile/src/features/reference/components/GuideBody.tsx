@@ -29,6 +29,8 @@ interface CollapsibleSectionProps {
 
 function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  // Collapsible measures its content only when it opens; mounted open, it keeps a height of 0.
+  const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <Card isFlush>
       <Touchable
@@ -42,8 +44,12 @@ function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSection
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primary" />
       </Touchable>
-      <View aria-hidden={!isExpanded}>
-        <Collapsible collapsed={!isExpanded} duration={durationsMs.sheet}>
+      <View aria-hidden={!isExpanded} onLayout={() => setIsLaidOut(true)}>
+        <Collapsible
+          collapsed={!(isExpanded && isLaidOut)}
+          style={styles.fullWidth}
+          duration={durationsMs.sheet}
+        >
           <Column gap="sm" style={styles.content}>
             <Blocks blocks={section.blocks} />
           </Column>
@@ -78,6 +84,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // Collapsible positions its content absolutely while measuring it.
+  fullWidth: { width: '100%' },
   heading: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
