@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { useProfile } from '../../../session';
+import { useOwnVetProfile } from './hooks';
+
+function ConsoleRow(): ReactNode {
+  const { t } = useTranslation('vetConsole');
+  const navigation = useNavigation();
+  const { data: vet } = useOwnVetProfile();
+  return (
+    <ListRow
+      icon="stethoscope"
+      tone="info"
+      title={t('title')}
+      subtitle={vet && t(`status.${vet.status}`)}
+      onPress={() => navigation.navigate('VetConsole')}
+    />
+  );
+}
+
+/** Opens the console for a vet, and the application for anyone else. */
+export function VetSettingsRow(): ReactNode {
+  const { t } = useTranslation('vetConsole');
+  const navigation = useNavigation();
+  if (useProfile().role === 'vet') return <ConsoleRow />;
+  return (
+    <ListRow
+      icon="stethoscope"
+      tone="info"
+      title={t('settings.become')}
+      subtitle={t('settings.becomeHint')}
+      onPress={() => navigation.navigate('VetApplication')}
+    />
+  );
+}

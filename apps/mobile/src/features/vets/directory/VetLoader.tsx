@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, Screen } from '../../../components';
+import type { Vet } from '../../../database';
+import { useVet } from './hooks';
+
+interface VetLoaderProps {
+  vetId: string;
+  /** The screen's title while there is no vet to show. */
+  title: string;
+  children: (vet: Vet) => ReactNode;
+}
+
+/** Renders a whole screen about one vet, or that screen's loading, offline and missing states. */
+export function VetLoader({ vetId, title, children }: VetLoaderProps): ReactNode {
+  const { t } = useTranslation('vets');
+  const query = useVet(vetId);
+  if (query.data) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView
+        query={query}
+        empty={
+          <EmptyState
+            picture="stethoscope"
+            title={t('profile.missingTitle')}
+            message={t('profile.missingMessage')}
+          />
+        }
+      >
+        {children}
+      </QueryView>
+    </Screen>
+  );
+}

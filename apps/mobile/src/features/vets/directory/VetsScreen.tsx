@@ -1,0 +1,59 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { listVetsQueryKey } from '@yaylov/api-client/query';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, Screen } from '../../../components';
+import { MessagesButton } from '../../chat';
+import { OfflineStrip } from '../OfflineStrip';
+import { useVetList } from './hooks';
+import { usePosition } from './usePosition';
+import { VetList } from './VetList';
+
+export function VetsScreen(): ReactNode {
+  const { t } = useTranslation('vets');
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const position = usePosition();
+  const query = useVetList(position.coordinates);
+
+  // A tab stays mounted, so only its focus shows that the user has come back.
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: listVetsQueryKey(), stale: true };
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      strip={<OfflineStrip query={query} />}
+      actions={
+        <>
+          <IconButton
+            icon="calendar-check-outline"
+            label={t('bookings.title.farmer')}
+            onPress={() => navigation.navigate('BookingList', { party: 'farmer' })}
+          />
+          <MessagesButton />
+        </>
+      }
+    >
+      <VetList
+        query={query}
+        position={position}
+        header={
+          <Button
+            variant="danger"
+            icon="phone-alert"
+            label={t('emergency.button')}
+            onPress={() => navigation.navigate('Emergency')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

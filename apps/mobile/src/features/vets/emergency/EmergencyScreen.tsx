@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  ListSkeleton,
+  Screen,
+  SectionLabel,
+  Text,
+} from '../../../components';
+import { useFormat } from '../../../i18n';
+import { useDirectoryRefresh, useRankedVets } from '../directory/hooks';
+import type { RankedVet } from '../directory/ranking';
+import { useLastPosition } from '../directory/usePosition';
+import { useVetSummary } from '../directory/useVetSummary';
+import { useStoredValue } from '../storageHooks';
+import { useNow } from '../useNow';
+import { CallRow } from './CallRow';
+import { useOwnVetContact } from './ownVetContact';
+import { selectEmergencyVets } from './selection';
+
+function VetSection({ title, rankedVets }: { title: string; rankedVets: RankedVet[] }): ReactNode {
+  const getSummary = useVetSummary();
+  if (rankedVets.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title={title} />
+      <ListCard>
+        {rankedVets.map((rankedVet) => (
+          <CallRow
+            key={rankedVet.vet.id}
+            name={rankedVet.vet.name}
+            phone={rankedVet.vet.phone}
+            summary={getSummary(rankedVet)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function EmergencyContacts(): ReactNode {
+  const { t } = useTranslation(['vets', 'common']);
+  const navigation = useNavigation();
+  const format = useFormat();
+  const now = useNow();
+  const rankedVets = useRankedVets(useLastPosition());
+  const { contact, isLoaded } = useOwnVetContact();
+  const refreshedAt = useStoredValue('directoryState').value?.refreshedAt;
+  const editContact = () => navigation.navigate('OwnVetForm');
+
+  if (!rankedVets || !isLoaded) return <ListSkeleton />;
+  if (rankedVets.length === 0 && !contact) {
+    return (
+      <EmptyState
+        picture="stethoscope"
+        title={t('emergency.emptyTitle')}
+        message={t('emergency.emptyMessage')}
+        action={{ label: t('emergency.addOwnVet'), icon: 'phone-plus', onPress: editContact }}
+      />
+    );
+  }
+
+  // The directory has the current number of a vet who was saved from it.
+  const listedOwnVet = rankedVets.find(({ vet }) => vet.id === contact?.vetId);
+  const ownVet = listedOwnVet?.vet ?? contact;
+  const { onDuty, others } = selectEmergencyVets(rankedVets, now);
+  return (
+    <>
+      {ownVet && (
+        <>
+          <SectionLabel
+            title={t('emergency.ownVet')}
+            action={{ label: t('common:actions.edit'), onPress: editContact }}
+          />
+          <ListCard>
+            <CallRow name={ownVet.name ?? t('profile.title')} phone={ownVet.phone} />
+          </ListCard>
+        </>
+      )}
+      <VetSection title={t('emergency.onDuty')} rankedVets={onDuty} />
+      <VetSection
+        title={t('emergency.others')}
+        rankedVets={others.filter((rankedVet) => rankedVet !== listedOwnVet)}
+      />
+      {!ownVet && (
+        <Button
+          variant="outline"
+          icon="phone-plus"
+          label={t('emergency.saveOwnVet')}
+          onPress={editContact}
+        />
+      )}
+      {refreshedAt !== undefined && (
+        <Text variant="caption" align="center">
+          {t('emergency.lastSeen', { time: format.dateTime(new Date(refreshedAt)) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Reads only the phone's database and asks for no permission, so nothing can delay a call. */
+export function EmergencyScreen(): ReactNode {
+  const { t } = useTranslation('vets');
+  useDirectoryRefresh();
+  return (
+    <Screen title={t('emergency.button')} subtitle={t('emergency.hint')}>
+      <EmergencyContacts />
+    </Screen>
+  );
+}

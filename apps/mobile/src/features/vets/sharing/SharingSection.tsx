@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { Party, SharedAnimal } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormCard, ListCard, Notice, useToast } from '../../../components';
+import { SharedAnimalField } from './SharedAnimalField';
+import { SharedAnimalRow } from './SharedAnimalRow';
+import type { SharingSubject } from './SharedAnimalScreen';
+import { useSendAnimal } from './useSendAnimal';
+
+interface SharingSectionProps {
+  subject: SharingSubject;
+  party: Party;
+  isOpen: boolean;
+  animal: SharedAnimal | null;
+  /** Saves the farmer's choice and updates `animal`. */
+  saveAnimal: (animalId: string | null) => Promise<unknown>;
+}
+
+/** The attached animal: the farmer changes it and the vet reads it, while the subject is open. */
+export function SharingSection(props: SharingSectionProps): ReactNode {
+  const { subject, party, isOpen, animal, saveAnimal } = props;
+  const { t } = useTranslation('vets');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const sendAnimal = useSendAnimal();
+  const change = useMutation({
+    mutationFn: async (animalId: string | null) => {
+      await sendAnimal(animalId);
+      await saveAnimal(animalId);
+    },
+    onSuccess: (_, animalId) => toast.show(t(animalId ? 'sharing.attached' : 'sharing.detached')),
+    onError: toast.showError,
+  });
+
+  if (party === 'farmer' && isOpen) {
+    return (
+      <FormCard>
+        <SharedAnimalField
+          value={change.isPending ? change.variables : (animal?.id ?? null)}
+          onChange={change.mutate}
+        />
+      </FormCard>
+    );
+  }
+  if (!animal) {
+    return isOpen && <Notice tone="neutral" icon="paw-off" message={t('sharing.notShared')} />;
+  }
+  return (
+    <ListCard>
+      <SharedAnimalRow
+        animal={animal}
+        subtitle={t('sharing.history')}
+        onPress={() =>
+          party === 'vet'
+            ? navigation.navigate('SharedAnimal', subject)
+            : navigation.navigate('AnimalDetail', { animalId: animal.id })
+        }
+      />
+    </ListCard>
+  );
+}
