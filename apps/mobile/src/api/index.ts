@@ -3,4 +3,4 @@ export { createAuthorizedHttpClient, createHttpClient } from './httpClient';
 export { createQueryClient, useIsOnline } from './queryClient';
 export { ServerClock } from './serverClock';
 export { type ApiConnection } from './types';
-export { usePagedQuery } from './usePagedQuery';
+export { type PagedQuery, usePagedQuery } from './usePagedQuery';

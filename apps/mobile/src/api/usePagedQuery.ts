@@ -17,7 +17,7 @@ interface PagedQueryOptions<Item, Key extends QueryKey, PageParam> {
   queryFn?: QueryFunction<Page<Item>, Key, PageParam> | SkipToken;
 }
 
-interface PagedQuery<Item> {
+export interface PagedQuery<Item> {
   /** Its data is the items of all loaded pages. */
   query: UseInfiniteQueryResult<Item[]>;
   /** For a `CardList` or `SwipeList`. */

@@ -16,6 +16,8 @@ import { notificationsScreens } from '../features/notifications';
 import { referenceScreens } from '../features/reference';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
+import { vetConsoleScreens } from '../features/vetConsole';
+import { vetsScreens } from '../features/vets';
 import { BackgroundWork } from './BackgroundWork';
 import { Tabs } from './Tabs';
 
@@ -39,6 +41,8 @@ export const RootStack = createNativeStackNavigator({
     ...referenceScreens,
     ...settingsScreens,
     ...syncStatusScreens,
+    ...vetConsoleScreens,
+    ...vetsScreens,
   },
 });
 

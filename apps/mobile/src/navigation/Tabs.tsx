@@ -4,6 +4,7 @@ import { ErrorBoundary, TabBar } from '../components';
 import { FarmScreen } from '../features/farmTab';
 import { HealthScreen } from '../features/health';
 import { HomeScreen } from '../features/home';
+import { VetsScreen } from '../features/vets';
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
@@ -13,5 +14,6 @@ export const Tabs = createBottomTabNavigator({
     Home: HomeScreen,
     Farm: FarmScreen,
     Health: HealthScreen,
+    Vets: VetsScreen,
   },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ListSkeleton } from './Skeleton';
 import { ErrorState, NeedsInternet } from './states';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data, unknown>, 'data' | 'error' | 'isError' | 'fetchStatus'> & {
     refetch: () => Promise<unknown>;
   };

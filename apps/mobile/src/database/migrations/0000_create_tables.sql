@@ -149,4 +149,21 @@ CREATE TABLE `vaccinations` (
 );
 --> statement-breakpoint
 CREATE INDEX `vaccinations_animal_id` ON `vaccinations` (`animal_id`);--> statement-breakpoint
-CREATE INDEX `vaccinations_open` ON `vaccinations` (`done_date`,`is_deleted`,`due_date`);
+CREATE INDEX `vaccinations_open` ON `vaccinations` (`done_date`,`is_deleted`,`due_date`);--> statement-breakpoint
+CREATE TABLE `vet_storage` (
+	`key` text PRIMARY KEY NOT NULL,
+	`json` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `vets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`region` text NOT NULL,
+	`clinic` text NOT NULL,
+	`address` text,
+	`phone` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`emergency_until` text,
+	`search_text` text NOT NULL
+);

@@ -11,3 +11,4 @@ export * from './syncState';
 export * from './unsentMessages';
 export * from './vaccinations';
 export * from './withdrawalPeriods';
+export * from './vets';

@@ -1,8 +1,6 @@
 import type { Region } from '@yaylov/api-client';
 import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-
-
 /** A mirror of the server's list of verified vets, for sorting on the phone and offline calls. */
 export const vets = sqliteTable('vets', {
   id: text().primaryKey(),

@@ -4,6 +4,7 @@ import { ActionGrid } from '../../components';
 import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
 import { AnimalHealthTiles } from '../health';
+import { BookVetTile } from '../vets';
 
 /** The tiles of an animal that is on the farm. */
 export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
@@ -11,6 +12,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
     <ActionGrid>
       <AnimalHealthTiles animal={animal} />
       <DoseActionTile animal={animal} />
+      <BookVetTile animal={animal} />
     </ActionGrid>
   );
 }

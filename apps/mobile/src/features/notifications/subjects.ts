@@ -30,9 +30,25 @@ const SUBJECTS: Record<SubjectType, Subject> = {
     open: (navigation, conversationId) => navigation.navigate('Chat', { conversationId }),
   },
 
-  booking: { icon: 'calendar-clock-outline', tone: 'success', queryTags: ['bookings'] },
-  consultation: { icon: 'stethoscope', tone: 'info', queryTags: ['consultations'] },
-  vet_profile: { icon: 'check-decagram-outline', tone: 'info', queryTags: ['vets'] },
+  booking: {
+    icon: 'calendar-clock-outline',
+    tone: 'success',
+    queryTags: ['bookings', 'slots'],
+    open: (navigation, bookingId) => navigation.navigate('BookingDetail', { bookingId }),
+  },
+  consultation: {
+    icon: 'stethoscope',
+    tone: 'info',
+    queryTags: ['consultations'],
+    open: (navigation, consultationId) =>
+      navigation.navigate('ConsultationDetail', { consultationId }),
+  },
+  vet_profile: {
+    icon: 'check-decagram-outline',
+    tone: 'info',
+    queryTags: ['vetProfile'],
+    open: (navigation) => navigation.navigate('VetConsole'),
+  },
 
   order: { icon: 'package-variant-closed', tone: 'primary', queryTags: ['orders', 'products'] },
   product: { icon: 'storefront-outline', tone: 'primary', queryTags: ['products'] },

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Stat, StatRow } from '../../../components';
 import { useHeadCount } from '../../farm';
 import { useDueSummary } from '../../health';
+import { useUpcomingAppointments } from '../../vets';
 
 export function HomeStats(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const headCount = useHeadCount({});
   const { dueSoonCount } = useDueSummary();
+  const appointments = useUpcomingAppointments();
   return (
     <StatRow>
       <Stat
@@ -22,6 +24,11 @@ export function HomeStats(): ReactNode {
         label={t('stats.vaccinations')}
         value={dueSoonCount}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health' })}
+      />
+      <Stat
+        label={t('stats.appointments')}
+        value={appointments?.length}
+        onPress={() => navigation.navigate('BookingList', { party: 'farmer' })}
       />
     </StatRow>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionGrid, ActionTile, SectionLabel } from '../../../components';
 import { DoseActionTile } from '../../doseCalculator';
+import { EmergencyTile } from '../../vets';
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation('home');
@@ -25,6 +26,7 @@ export function QuickActions(): ReactNode {
           onPress={() => navigation.navigate('HealthRecordForm', { type: 'treatment' })}
         />
         <DoseActionTile />
+        <EmergencyTile />
       </ActionGrid>
     </>
   );

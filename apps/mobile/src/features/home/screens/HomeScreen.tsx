@@ -1,9 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../../components';
+import { refetchApiQueries } from '../../../realtime';
+import { useProfile } from '../../../session';
 import { useSyncEngine } from '../../../sync';
 import { FarmWithdrawalNotice, FirstVaccinationCard } from '../../health';
 import { SyncNotice } from '../../syncStatus';
+import { VetDay } from '../../vetConsole';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
@@ -13,9 +17,12 @@ import { UpcomingTasks } from '../components/UpcomingTasks';
 /** Each section belongs to its feature and renders nothing when it has nothing to show. */
 export function HomeScreen(): ReactNode {
   const { syncNow } = useSyncEngine();
+  const queryClient = useQueryClient();
+  const { role } = useProfile();
+  const refreshHome = () => Promise.all([syncNow(), refetchApiQueries(queryClient)]);
   return (
-    <Screen cover={<HomeHero />} onRefresh={syncNow}>
-      <HomeStats />
+    <Screen cover={<HomeHero />} onRefresh={refreshHome}>
+      {role === 'vet' ? <VetDay /> : <HomeStats />}
       <SyncNotice />
       <FirstAnimalCard />
       <FarmWithdrawalNotice />

@@ -8,12 +8,16 @@ import { VaccinationReminderSwitch } from '../../health';
 import { BlockedUsersRow } from '../../moderation';
 import { NotificationSettingsRow } from '../../notifications';
 import { SyncStatusRow } from '../../syncStatus';
+import { VetSettingsRow } from '../../vetConsole';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   return (
     <Screen title={t('title')}>
       <ProfileCard />
+      <ListCard>
+        <VetSettingsRow />
+      </ListCard>
 
       <SectionLabel title={t('sections.app')} />
       <ListCard>

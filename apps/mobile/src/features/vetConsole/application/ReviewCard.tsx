@@ -40,7 +40,8 @@ export function ReviewCard({ vet }: { vet: OwnVetProfile | null }): ReactNode {
         action={{
           label: t(`review.${status}.action`),
           variant: status === 'pending' ? 'secondary' : 'primary',
-          onPress: () => navigation.navigate(status === 'pending' ? 'VetSchedule' : 'VetApplication'),
+          onPress: () =>
+            navigation.navigate(status === 'pending' ? 'VetSchedule' : 'VetApplication'),
         }}
       />
     </Card>

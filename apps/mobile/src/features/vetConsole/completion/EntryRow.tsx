@@ -9,7 +9,13 @@ import { joinDetails } from '../../farm';
 /** The smallest doses are hundredths of a millilitre and must not be rounded for review. */
 const DOSE_FRACTION_DIGITS = 4;
 
-export function EntryRow({ entry, onRemove }: { entry: VetEntry; onRemove: () => void }): ReactNode {
+export function EntryRow({
+  entry,
+  onRemove,
+}: {
+  entry: VetEntry;
+  onRemove: () => void;
+}): ReactNode {
   const { t } = useTranslation('vetConsole');
   const format = useFormat();
   const { treatment, vaccination } = entry;
@@ -25,7 +31,9 @@ export function EntryRow({ entry, onRemove }: { entry: VetEntry; onRemove: () =>
         treatment?.doseMl != null && format.quantity(treatment.doseMl, 'ml', DOSE_FRACTION_DIGITS),
         date && format.relativeDate(date),
       ])}
-      action={<IconButton icon="close" label={t('completion.remove', { name })} onPress={onRemove} />}
+      action={
+        <IconButton icon="close" label={t('completion.remove', { name })} onPress={onRemove} />
+      }
     />
   );
 }

@@ -100,7 +100,10 @@ function VisitCompletion(props: { booking: BookingResponse; draft?: VisitDraft }
         </>
       }
     >
-      <UnsavedChangesGuard hasChanges={entries.length > 0} canLeave={() => isCompletedRef.current} />
+      <UnsavedChangesGuard
+        hasChanges={entries.length > 0}
+        canLeave={() => isCompletedRef.current}
+      />
       {getStartDate(booking) > today && (
         <Notice
           tone="warning"

@@ -12,7 +12,7 @@ export interface VisitDraft {
   entries: VetEntry[];
 }
 
-export function VisitEntryScreen({ route }: StaticScreenProps<VisitDraft>): ReactNode {
+export function VisitEntryScreen({ route }: StaticScreenProps<Readonly<VisitDraft>>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { animal, entries } = route.params;

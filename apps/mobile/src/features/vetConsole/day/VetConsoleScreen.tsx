@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, QueryView, Screen, SectionLabel, SwipeList } from '../../../components';
+import { refetchApiQueries } from '../../../realtime';
 import { type Closure, ClosureSheet, OfflineStrip, useConfirmBooking } from '../../vets';
 import { useOwnVetProfile } from '../application/hooks';
 import { ReviewCard } from '../application/ReviewCard';
@@ -77,7 +78,7 @@ function VetConsole({ vet }: { vet: OwnVetProfile }): ReactNode {
             onPress: () => confirm(booking.id),
           },
         ]}
-        onRefresh={() => queryClient.refetchQueries({ type: 'active', stale: true })}
+        onRefresh={() => refetchApiQueries(queryClient)}
         header={
           <>
             {isVerified && <NoScheduleNotice />}
@@ -87,7 +88,9 @@ function VetConsole({ vet }: { vet: OwnVetProfile }): ReactNode {
         }
         footer={
           <>
-            {(isVerified || Boolean(agenda.query.data?.length)) && <VisitSections agenda={agenda} />}
+            {(isVerified || Boolean(agenda.query.data?.length)) && (
+              <VisitSections agenda={agenda} />
+            )}
             <ConsultationSection />
             <ConsoleMenu vet={vet} />
           </>

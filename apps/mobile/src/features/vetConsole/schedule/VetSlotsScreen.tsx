@@ -101,7 +101,11 @@ export function VetSlotsScreen(): ReactNode {
   const date = dates.find((candidate) => candidate === chosenDate) ?? dates[0];
 
   return (
-    <Screen title={t('menu.slots')} strip={<OfflineStrip query={query} />} onRefresh={query.refetch}>
+    <Screen
+      title={t('menu.slots')}
+      strip={<OfflineStrip query={query} />}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {() =>
           date === undefined ? (

@@ -54,7 +54,11 @@ function createSchema(otherHours: WorkingHours[]) {
     .superRefine((hours, context) => {
       const overlap = findOverlap(hours, otherHours);
       if (countSlots(hours) === 0) {
-        context.addIssue({ code: 'custom', path: ['slotMinutes'], message: t('schedule.tooShort') });
+        context.addIssue({
+          code: 'custom',
+          path: ['slotMinutes'],
+          message: t('schedule.tooShort'),
+        });
       } else if (overlap) {
         const weekday = t(`weekdays.${overlap.weekday}`);
         const message = t('schedule.overlap', { weekday, time: formatTimeRange(overlap.other) });

@@ -79,7 +79,9 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactNode {
   );
 }
 
-export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingId: string }>): ReactNode {
+export function BookingDetailScreen({
+  route,
+}: StaticScreenProps<{ bookingId: string }>): ReactNode {
   const { t } = useTranslation('vets');
   const query = useBooking(route.params.bookingId);
   return (

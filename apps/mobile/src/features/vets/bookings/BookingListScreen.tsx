@@ -1,10 +1,10 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Party } from '@yaylov/api-client';
 import { listBookingsInfiniteOptions } from '@yaylov/api-client/query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type PagedQuery, usePagedQuery } from '../../../api';
 import { CardList, ChipRow, EmptyState, QueryView, Screen } from '../../../components';
 import { ConversationRow } from '../../chat';
 import { useConsultations } from '../consultations/useConsultations';
@@ -22,12 +22,11 @@ interface SectionListProps<Item> {
   section: Section;
   query: QueryState<Item[]>;
   renderItem: (item: Item) => ReactNode;
-  onEndReached?: () => void;
-  isLoadingMore?: boolean;
+  listProps?: PagedQuery<Item>['listProps'];
 }
 
 function SectionList<Item extends { id: string }>(props: SectionListProps<Item>): ReactNode {
-  const { party, section, query, ...listProps } = props;
+  const { party, section, query, renderItem, listProps } = props;
   const { t } = useTranslation('vets');
   const navigation = useNavigation();
   const findVet = {
@@ -47,7 +46,13 @@ function SectionList<Item extends { id: string }>(props: SectionListProps<Item>)
       }
     >
       {(items) => (
-        <CardList {...listProps} data={items} keyExtractor={({ id }) => id} onRefresh={query.refetch} />
+        <CardList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={renderItem}
+          onRefresh={query.refetch}
+          {...listProps}
+        />
       )}
     </QueryView>
   );
@@ -65,15 +70,11 @@ function UpcomingBookings({ party }: { party: Party }): ReactNode {
 }
 
 function PastBookings({ party }: { party: Party }): ReactNode {
-  const query = useInfiniteQuery({
-    ...listBookingsInfiniteOptions({ query: { party, isOpen: false } }),
-    ...PAGING,
-  });
   return (
     <SectionList
       party={party}
       section="past"
-      {...getPagedListProps(query)}
+      {...usePagedQuery(listBookingsInfiniteOptions({ query: { party, isOpen: false } }))}
       renderItem={(booking) => <BookingRow booking={booking} />}
     />
   );

@@ -1,8 +1,18 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { type BookingResponse, listBookings, type Party } from '@yaylov/api-client';
-import { getBookingOptions, getBookingQueryKey, listBookingsQueryKey } from '@yaylov/api-client/query';
+import {
+  getBookingOptions,
+  getBookingQueryKey,
+  listBookingsQueryKey,
+} from '@yaylov/api-client/query';
 
 import { useToday } from '../../../i18n';
+import { refetchApiQueries } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { type QueryState, replaceData, useStoredQuery, useStoredValue } from '../storageHooks';
 import { useNow } from '../useNow';
@@ -59,10 +69,6 @@ export function useBookingMutation<Variables>(
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
     onSuccess: (booking) =>
       queryClient.setQueryData(getBookingQueryKey({ path: { id: booking.id } }), booking),
-    onSettled: () => {
-      for (const tag of ['bookings', 'slots']) {
-        void queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] });
-      }
-    },
+    onSettled: () => void refetchApiQueries(queryClient, ['bookings', 'slots']),
   });
 }

@@ -26,7 +26,9 @@ export function getStartDate({ start }: { start: string }): CalendarDate {
 }
 
 /** `slots` are in time order, and so are the returned days. */
-export function groupSlotsByDate(slots: readonly SlotResponse[]): Map<CalendarDate, SlotResponse[]> {
+export function groupSlotsByDate(
+  slots: readonly SlotResponse[],
+): Map<CalendarDate, SlotResponse[]> {
   const slotsByDate = new Map<CalendarDate, SlotResponse[]>();
   for (const slot of slots) {
     const date = getStartDate(slot);

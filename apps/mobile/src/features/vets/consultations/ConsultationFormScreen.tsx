@@ -5,20 +5,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useIsOnline } from '../../../api';
 import {
   FormCard,
   FormScreen,
   ListCard,
   Notice,
   SectionLabel,
-  StatusStrip,
   TextField,
   useField,
   useZodForm,
 } from '../../../components';
 import type { Vet } from '../../../database';
 import { fieldSchemas } from '../../../i18n';
+import { ConnectionStrip, refetchApiQueries } from '../../../realtime';
 import { createId } from '../../../sync';
 import { ConversationRow } from '../../chat';
 import { VetLoader } from '../directory/VetLoader';
@@ -48,10 +47,9 @@ function OpenConsultations({ vetId }: { vetId: string }): ReactNode {
 }
 
 function ConsultationForm({ vet, animalId }: { vet: Vet; animalId?: string }): ReactNode {
-  const { t } = useTranslation(['vets', 'common']);
+  const { t } = useTranslation('vets');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const dial = useDial();
   const sendAnimal = useSendAnimal();
   const [id] = useState(createId);
@@ -61,7 +59,7 @@ function ConsultationForm({ vet, animalId }: { vet: Vet; animalId?: string }): R
   async function submitQuestion(values: z.output<typeof schema>) {
     await sendAnimal(values.animalId);
     await createConsultation({ body: { id, vetId: vet.id, ...values } });
-    void queryClient.invalidateQueries({ queryKey: [{ tags: ['conversations'] }] });
+    void refetchApiQueries(queryClient, ['conversations']);
     navigation.dispatch(StackActions.replace('Chat', { conversationId: id }));
   }
 
@@ -69,11 +67,7 @@ function ConsultationForm({ vet, animalId }: { vet: Vet; animalId?: string }): R
     <FormScreen
       title={t('consultation.title')}
       subtitle={vet.name}
-      strip={
-        !isOnline && (
-          <StatusStrip icon="cloud-off-outline" message={t('common:states.needsInternetTitle')} />
-        )
-      }
+      strip={<ConnectionStrip />}
       form={form}
       onSubmit={submitQuestion}
       submitLabel={t('consultation.submit')}

@@ -35,7 +35,11 @@ export function VetList({ query, position, animalId, header }: VetListProps): Re
   const openVet = (vetId: string) => navigation.navigate('VetProfile', { vetId, animalId });
 
   const noVets = (
-    <EmptyState picture="stethoscope" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+    <EmptyState
+      picture="stethoscope"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+    />
   );
   return (
     <CardList

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen } from '../../../components';
+import { EmptyState, LoadedScreen } from '../../../components';
 import type { Vet } from '../../../database';
 import { useVet } from './hooks';
 
@@ -15,22 +15,16 @@ interface VetLoaderProps {
 /** Renders a whole screen about one vet, or that screen's loading, offline and missing states. */
 export function VetLoader({ vetId, title, children }: VetLoaderProps): ReactNode {
   const { t } = useTranslation('vets');
-  const query = useVet(vetId);
-  if (query.data) return children(query.data);
+  const missingVet = (
+    <EmptyState
+      picture="stethoscope"
+      title={t('profile.missingTitle')}
+      message={t('profile.missingMessage')}
+    />
+  );
   return (
-    <Screen title={title}>
-      <QueryView
-        query={query}
-        empty={
-          <EmptyState
-            picture="stethoscope"
-            title={t('profile.missingTitle')}
-            message={t('profile.missingMessage')}
-          />
-        }
-      >
-        {children}
-      </QueryView>
-    </Screen>
+    <LoadedScreen title={title} query={useVet(vetId)} empty={missingVet}>
+      {children}
+    </LoadedScreen>
   );
 }

@@ -51,7 +51,8 @@ export function useVetList(position: Coordinates | null): QueryState<RankedVet[]
   const refresh = useDirectoryRefresh();
   const rankedVets = useRankedVets(position);
   const hasRefreshed = useStoredValue('directoryState').value !== undefined;
-  if (rankedVets === undefined) return { ...replaceData(refresh, undefined), fetchStatus: 'fetching' };
+  if (rankedVets === undefined)
+    return { ...replaceData(refresh, undefined), fetchStatus: 'fetching' };
   return replaceData(refresh, hasRefreshed || rankedVets.length > 0 ? rankedVets : undefined);
 }
 

@@ -45,7 +45,12 @@ function OwnVetForm({ contact }: { contact: OwnVetContact | null }): ReactNode {
   return (
     <FormScreen title={t('emergency.ownVet')} form={form} onSubmit={saveContact}>
       <FormCard>
-        <PhoneField control={control} name="phone" label={t('ownVet.phone')} hint={t('ownVet.hint')} />
+        <PhoneField
+          control={control}
+          name="phone"
+          label={t('ownVet.phone')}
+          hint={t('ownVet.hint')}
+        />
         <TextField
           isOptional
           control={control}

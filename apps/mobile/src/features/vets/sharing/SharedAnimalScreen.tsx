@@ -44,7 +44,9 @@ function AnimalProfile({ animal }: { animal: SharedAnimal }): ReactNode {
   );
 }
 
-export function SharedAnimalScreen({ route }: StaticScreenProps<SharingSubject>): ReactNode {
+export function SharedAnimalScreen({
+  route,
+}: StaticScreenProps<Readonly<SharingSubject>>): ReactNode {
   const { t } = useTranslation('vets');
   const { getQueryKey, fetchAnimal } = ENDPOINTS[route.params.type];
   const path = { id: route.params.id };

@@ -14,6 +14,8 @@ import photos from './photos.json';
 import reference from './reference.json';
 import settings from './settings.json';
 import syncStatus from './syncStatus.json';
+import vetConsole from './vetConsole.json';
+import vets from './vets.json';
 
 export const ru = {
   account,
@@ -32,4 +34,6 @@ export const ru = {
   reference,
   settings,
   syncStatus,
+  vetConsole,
+  vets,
 };
