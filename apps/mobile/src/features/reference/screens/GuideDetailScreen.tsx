@@ -93,7 +93,7 @@ export function GuideDetailScreen({ route }: StaticScreenProps<{ guideId: string
           label={t('guides.findVet')}
           icon="stethoscope"
           variant={isUrgent ? 'danger' : 'outline'}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Vets' }, { pop: true })}
         />
       }
     >

@@ -123,6 +123,14 @@ describe('guides', () => {
     expect(await screen.findByText('Ajrating va veterinar chaqiring')).toBeOnTheScreen();
   });
 
+  test('leads to the vets', async () => {
+    await openGuide();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Veterinar topish' }));
+
+    expect(await screen.findByRole('tab', { name: 'Shifokor', selected: true })).toBeOnTheScreen();
+  });
+
   test('opens a linked medication', async () => {
     const medication = buildMedication();
     await openGuide({ medicationIds: [medication.id] }, [medication]);
