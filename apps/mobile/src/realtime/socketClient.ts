@@ -9,6 +9,8 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const MIN_RECONNECTION_DELAY_MS = 1000;
 const MAX_RECONNECTION_DELAY_MS = 15_000;
+const RETRY_DELAY_MS = 5000;
+const TEMPORARY_REASONS = ['timeout', 'rate_limited', 'service_unavailable'];
 
 /** `connecting` lasts from `start` until the first success or failure. */
 export type SocketStatus = 'connecting' | 'connected' | 'disconnected';
@@ -118,7 +120,7 @@ export class SocketClient {
     const subscription = this.subscriptions.get(key) ?? { joinMessage, holderCount: 0 };
     this.subscriptions.set(key, subscription);
     if (++subscription.holderCount === 1 && this.status === 'connected') {
-      this.sendSubscriptionChange(joinMessage);
+      void this.joinTopic(key);
     }
     return () => {
       if (--subscription.holderCount > 0) {
@@ -126,7 +128,8 @@ export class SocketClient {
       }
       this.subscriptions.delete(key);
       if (this.status === 'connected') {
-        this.sendSubscriptionChange(leaveMessage);
+        // After a failure the topic's events still arrive, and no listener uses them.
+        this.send(leaveMessage).catch(() => undefined);
       }
     };
   }
@@ -137,21 +140,30 @@ export class SocketClient {
     return reply;
   }
 
-  /** A topic that no longer exists is refused for good; any other failure needs a new connection. */
-  private sendSubscriptionChange(message: SocketClientMessage): void {
-    void this.runOnConnection(() =>
-      this.send(message).catch((error: unknown) => {
-        if (!(error instanceof SocketRequestError && error.reason === 'not_found')) {
-          throw error;
-        }
-      }),
-    );
+  /** A join that fails temporarily is repeated while it is held and its connection lasts. */
+  private async joinTopic(key: string): Promise<void> {
+    const { connectionId } = this;
+    const subscription = this.subscriptions.get(key);
+    if (!subscription) {
+      return;
+    }
+    try {
+      await this.send(subscription.joinMessage);
+    } catch (error) {
+      if (error instanceof SocketRequestError && TEMPORARY_REASONS.includes(error.reason)) {
+        setTimeout(() => {
+          if (connectionId === this.connectionId) {
+            void this.joinTopic(key);
+          }
+        }, RETRY_DELAY_MS);
+      }
+    }
   }
 
   private async openSession(): Promise<void> {
     await this.sendHeartbeat();
-    for (const { joinMessage } of this.subscriptions.values()) {
-      this.sendSubscriptionChange(joinMessage);
+    for (const key of this.subscriptions.keys()) {
+      void this.joinTopic(key);
     }
     this.setStatus('connected');
   }
@@ -180,7 +192,7 @@ export class SocketClient {
     } catch {
       if (connectionId === this.connectionId) {
         this.endConnection();
-        this.heartbeatTimer = setTimeout(() => this.socket?.reconnect(), MIN_RECONNECTION_DELAY_MS);
+        this.heartbeatTimer = setTimeout(() => this.socket?.reconnect(), RETRY_DELAY_MS);
       }
     }
   }

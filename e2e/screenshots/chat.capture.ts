@@ -1,0 +1,134 @@
+import {
+  attachPhoto,
+  chooseMenuAction,
+  createConsultation,
+  openChat,
+  openConversationList,
+  openInbox,
+  postMessage,
+  sendText,
+} from '../support/chat';
+import { test } from '../support/fixtures';
+import { captureScreen, describeInEachLocale } from '../support/screenshots';
+
+const VET_NAME = 'Dilshod Yusupov';
+
+const DIALOGUES = {
+  uz: [
+    'Assalomu alaykum. Buzoq ikki kundan beri yoʻtalyapti, yem yemayapti.',
+    'Vaalaykum assalom. Haroratini oʻlchadingizmi?',
+    '40,2 chiqdi',
+    'Uni boshqalardan ajrating. Kechga yaqin borib koʻraman.',
+  ],
+  ru: [
+    'Здравствуйте. Телёнок второй день кашляет и плохо ест.',
+    'Здравствуйте. Температуру мерили?',
+    '40,2',
+    'Отделите его от остальных. Ближе к вечеру приеду и осмотрю.',
+  ],
+} as const;
+
+describeInEachLocale(() => {
+  test('chat', async ({ openDevice, openApi, appLocale }) => {
+    const [question, reply, answer, advice] = DIALOGUES[appLocale === 'ru' ? 'ru' : 'uz'];
+    const farmerApi = await openApi('chat-farmer');
+    const vetApi = await openApi('vet-1');
+    const otherVetApi = await openApi('vet-3');
+    const closedId = await createConsultation(farmerApi, otherVetApi, question);
+    await otherVetApi.post(`/conversations/${closedId}/close`);
+    const id = await createConsultation(farmerApi, vetApi, question);
+    await postMessage(vetApi, id, reply);
+    await postMessage(farmerApi, id, answer);
+    await postMessage(vetApi, id, advice);
+    const phone = await openDevice({ subject: 'chat-farmer' });
+
+    await phone
+      .getByRole('button', phone.t('notifications:openUnread', { unreadCount: 2 }))
+      .waitFor();
+    await captureScreen(phone, 'inbox-bell');
+    await openInbox(phone);
+    await phone.getByText(advice).waitFor();
+    await captureScreen(phone, 'inbox');
+    await phone.pressButton(phone.t('notifications:openConversations'));
+    await phone.getByText(phone.t('chat:status.answered')).waitFor();
+    await captureScreen(phone, 'chat-list');
+
+    phone.link.setStalled(true);
+    await phone.pressButton(VET_NAME);
+    await captureScreen(phone, 'chat-loading');
+    phone.link.setStalled(false);
+    await phone.getByText(reply).waitFor();
+    await captureScreen(phone, 'chat');
+
+    await attachPhoto(phone, 'apps/mobile/assets/icon.png');
+    await phone.fillField(phone.t('chat:composer.label'), question);
+    await captureScreen(phone, 'chat-draft');
+    await sendText(phone, answer);
+    await phone.getByRole('img', phone.t('chat:delivery.sent'), true).waitFor();
+    await captureScreen(phone, 'chat-photo-message');
+    await phone.pressButton(phone.t('chat:openPhoto'));
+    await captureScreen(phone, 'chat-photo');
+    await phone.goBack();
+
+    await phone.pressButton(phone.t('actions.more'));
+    await captureScreen(phone, 'chat-menu');
+    await phone.pressButton(phone.t('moderation:report.action'));
+    await phone.getByRole('radio', phone.t('moderation:reasons.spam')).click();
+    await captureScreen(phone, 'chat-report');
+    await phone.getByRole('button', phone.t('actions.send'), true).last().click();
+    await phone.getByText(phone.t('moderation:report.sent')).waitFor();
+
+    await chooseMenuAction(phone, 'moderation:block.action');
+    await captureScreen(phone, 'chat-block-confirmation');
+    await phone.getByRole('button', phone.t('moderation:block.action'), true).click();
+    await phone.getByText(phone.t('chat:peerBlocked')).waitFor();
+    await captureScreen(phone, 'chat-blocked');
+
+    await phone.restart();
+    await phone.pressButton(phone.t('home:openSettings'));
+    await phone.pressButton(phone.t('moderation:blockedUsers.title'));
+    await phone.getByText(VET_NAME).waitFor();
+    await captureScreen(phone, 'chat-blocked-users');
+    await phone.pressButton(phone.t('moderation:unblock.action'));
+    await phone.getByText(phone.t('moderation:blockedUsers.emptyTitle')).waitFor();
+    await captureScreen(phone, 'chat-blocked-users-empty');
+
+    await phone.restart();
+    await openChat(phone, VET_NAME);
+    await phone.getByText(reply).waitFor();
+    phone.link.setConnected(false);
+    await sendText(phone, answer);
+    await phone.getByText(phone.t('chat:delivery.failed')).waitFor();
+    await captureScreen(phone, 'chat-failed');
+    await phone.setOnline(false);
+    await phone.setOnline(true);
+    await phone.getByText(phone.t('chat:delivery.failed')).waitFor({ state: 'hidden' });
+    await chooseMenuAction(phone, 'chat:close.action');
+    await captureScreen(phone, 'chat-close-confirmation');
+    await phone.getByRole('button', phone.t('chat:close.confirm'), true).click();
+    await phone.getByText(phone.t('chat:errors.conversation_closed')).waitFor();
+    await captureScreen(phone, 'chat-closed');
+  });
+
+  test('empty inbox and notification settings', async ({ openDevice }) => {
+    const state = { deniedPermissions: ['notifications' as const] };
+    const phone = await openDevice({ subject: 'chat-newcomer', state });
+
+    await openConversationList(phone);
+    await phone.getByText(phone.t('chat:empty.title')).waitFor();
+    await captureScreen(phone, 'chat-list-empty');
+    await phone.goBack();
+    await captureScreen(phone, 'inbox-empty');
+    await phone.goBack();
+    await phone.pressButton(phone.t('home:openSettings'));
+    await phone.pressButton(phone.t('notifications:title'));
+    await phone.getByRole('switch', phone.t('notifications:categories.orders.title')).click();
+    await captureScreen(phone, 'inbox-settings');
+
+    await phone.setOnline(false);
+    await phone.restart();
+    await openInbox(phone);
+    await phone.getByText(phone.t('states.needsInternetTitle'), true).waitFor();
+    await captureScreen(phone, 'inbox-offline');
+  });
+});
