@@ -46,10 +46,11 @@ module.exports = {
     createPlatformProject(androidPreset),
     createPlatformProject(iosPreset),
     {
-      // Rules, queries and sync import nothing from React Native.
+      // Rules, queries and sync import nothing from React Native, nor does the shared package.
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      roots: ['<rootDir>/src', '<rootDir>/../../packages/common/src'],
+      testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.native\\.test\\.ts$'],
       transform: {
         '\\.[jt]sx?$': [

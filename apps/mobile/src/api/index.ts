@@ -1,5 +1,5 @@
-export { type ErrorReason, getErrorBody, getErrorReason, getErrorStatus } from './errors';
-export { createAuthorizedHttpClient, createHttpClient } from './httpClient';
+export * from '@yaylov/common/http';
+
 export { createQueryClient, useIsOnline } from './queryClient';
 export { ServerClock } from './serverClock';
 export { type ApiConnection } from './types';

@@ -1,4 +1,4 @@
-import { getErrorReason } from '../api/errors';
+import { getErrorReason } from '@yaylov/common/http';
 import { getLocale, i18n } from './instance';
 import { LOCALE_DEFINITIONS } from './locale';
 

@@ -9,15 +9,14 @@ import {
 import {
   type ApiConnection,
   createAuthorizedHttpClient,
-  getErrorBody,
-  getErrorStatus,
+  createSingleFlight,
+  isAuthRefusal,
 } from '../api';
 import type { Clock } from '../services/types';
 import type { StoredSession } from './storedSession';
 
 /** Access tokens last 15 minutes. */
 const FRESH_TOKEN_AGE_MS = 10 * 60 * 1000;
-const REFUSAL_STATUSES = [401, 403];
 
 interface ActiveSessionOptions {
   publicConnection: ApiConnection;
@@ -26,15 +25,9 @@ interface ActiveSessionOptions {
   onRefusal: () => Promise<void>;
 }
 
-/** A Wi-Fi login page or a proxy may also answer 401 or 403, but without the API's error body. */
-function isRefusal(error: unknown): boolean {
-  return REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0) && getErrorBody(error) !== null;
-}
-
 /** The tokens and profile of one sign-in. Its `connection` never carries another one's tokens. */
 export class ActiveSession {
   readonly connection: ApiConnection;
-  private pendingRefresh: Promise<string> | null = null;
 
   constructor(
     public data: StoredSession,
@@ -53,13 +46,7 @@ export class ActiveSession {
     return ageMs < FRESH_TOKEN_AGE_MS ? this.accessToken : this.refreshAccessToken();
   };
 
-  /** Concurrent callers share one request. */
-  readonly refreshAccessToken = (): Promise<string> => {
-    this.pendingRefresh ??= this.rotateTokens().finally(() => {
-      this.pendingRefresh = null;
-    });
-    return this.pendingRefresh;
-  };
+  readonly refreshAccessToken = createSingleFlight(() => this.rotateTokens());
 
   async updateProfile(patch: ProfileUpdate): Promise<ProfileResponse> {
     const { data: profile } = await updateProfile({ ...this.connection, body: patch });
@@ -101,7 +88,7 @@ export class ActiveSession {
       await this.save({ ...data, refreshedAt: clock.getTime() });
       return data.accessToken;
     } catch (error) {
-      if (isRefusal(error)) {
+      if (isAuthRefusal(error)) {
         await onRefusal();
       }
       throw error;

@@ -1,5 +1,1 @@
-export * from './calendarDate';
-export * from './numbers';
-export * from './phone';
-export * from './search';
-export { transliterateToCyrillic, transliterateToLatin } from './transliteration';
+export * from '@yaylov/common/text';

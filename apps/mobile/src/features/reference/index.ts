@@ -18,7 +18,7 @@ export {
   listSpecies,
   roundDoseMl,
   splitAcrossSites,
-} from './dose/calculateDose';
+} from '@yaylov/common/dose';
 export {
   useFeeds,
   useMedication,

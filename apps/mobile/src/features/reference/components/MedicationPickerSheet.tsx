@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { CardSegment, NoResults, QueryView, SearchField, Sheet, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { isSpeciesListed } from '../dose/calculateDose';
+import { isSpeciesListed } from '@yaylov/common/dose';
 import { useMedications } from '../queries';
 import { matchesMedication } from '../search';
 import { DownloadPrompt } from './DownloadPrompt';

@@ -22,7 +22,7 @@ import { FORM_ICONS } from '../components/MedicationRow';
 import { MedicationWarnings, RetiredMedicationNotice } from '../components/MedicationWarnings';
 import { MissingItem } from '../components/MissingItem';
 import { ReviewBadge, SourceSection } from '../components/SourceSection';
-import { getDosagesForSpecies, listSpecies } from '../dose/calculateDose';
+import { getDosagesForSpecies, listSpecies } from '@yaylov/common/dose';
 import { useMedication } from '../queries';
 import { useMedicationText } from '../useMedicationText';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, Text } from '../../../components';
 import { MedicationRow } from '../components/MedicationRow';
 import { ReferenceList } from '../components/ReferenceList';
-import { isSpeciesListed, listSpecies } from '../dose/calculateDose';
+import { isSpeciesListed, listSpecies } from '@yaylov/common/dose';
 import { useMedications } from '../queries';
 import { matchesMedication } from '../search';
 

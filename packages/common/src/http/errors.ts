@@ -2,6 +2,7 @@ import type { ErrorResponse } from '@yaylov/api-client';
 import { isAxiosError } from 'axios';
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+const REFUSAL_STATUSES = [401, 403];
 
 export type ErrorReason = ErrorResponse['reason'] | 'network' | 'timeout' | 'unknown';
 
@@ -25,4 +26,9 @@ export function getErrorReason(error: unknown): ErrorReason {
     return getErrorBody(error)?.reason ?? 'unknown';
   }
   return TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network';
+}
+
+/** A Wi-Fi login page or a proxy may also answer 401 or 403, but without the API's error body. */
+export function isAuthRefusal(error: unknown): boolean {
+  return REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0) && getErrorBody(error) !== null;
 }

@@ -1,4 +1,4 @@
-import { buildDosage, buildMedication } from '../../../testing/referenceFactories';
+import { buildDosage, buildMedication } from '../testing/referenceFactories';
 import {
   calculateDose,
   calculateFlockWaterDose,

@@ -1,6 +1,6 @@
 import type { Dosage, Medication, Species } from '@yaylov/api-client';
 
-import { roundHalfUp } from '../../../text';
+import { roundHalfUp } from '../text/numbers';
 
 const DOSE_FRACTION_DIGITS = 1;
 const SMALL_DOSE_SIGNIFICANT_DIGITS = 2;

@@ -1,0 +1,5 @@
+export * from './calendarDate';
+export * from './numbers';
+export * from './phone';
+export * from './search';
+export { transliterateToCyrillic, transliterateToLatin } from './transliteration';
