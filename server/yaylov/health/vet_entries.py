@@ -77,12 +77,10 @@ def add_months(start_date: date, month_count: int) -> date:
     return date(year, month, min(start_date.day, monthrange(year, month)[1]))
 
 
-def get_next_due_date(given: VetVaccination) -> date | None:
+def get_next_due_date(given: VetVaccination, month_count: int | None) -> date | None:
     if given.booster_after_days:
         return given.done_date + timedelta(days=given.booster_after_days)
-    if given.repeat_interval_months:
-        return add_months(given.done_date, given.repeat_interval_months)
-    return None
+    return add_months(given.done_date, month_count) if month_count else None
 
 
 def is_same_vaccine(dose: Vaccination, given: VetVaccination) -> bool:
@@ -94,22 +92,23 @@ def is_same_vaccine(dose: Vaccination, given: VetVaccination) -> bool:
 async def build_schedule_writes(
     session: AsyncSession, animal: Animal, given_id: UUID, given: VetVaccination
 ) -> list[ServerWrite]:
-    """Remove the earliest open dose of the given vaccine, and schedule the next dose."""
-    open_doses = [
+    """Replace the earliest open dose of the given vaccine with the next dose of its schedule."""
+    open_doses = (
         dose
         for dose in await list_vaccinations(session, animal)
         if dose.done_date is None and is_same_vaccine(dose, given)
-    ]
-    writes = [
-        ServerWrite(VACCINATION, animal.owner_id, dose.id, {"is_deleted": True})
-        for dose in open_doses[:1]
-    ]
-    if due_date := get_next_due_date(given):
+    )
+    writes = []
+    month_count = given.repeat_interval_months
+    if replaced := next(open_doses, None):
+        writes.append(ServerWrite(VACCINATION, animal.owner_id, replaced.id, {"is_deleted": True}))
+        month_count = month_count or replaced.repeat_interval_months
+    if due_date := get_next_due_date(given, month_count):
         fields = {
             "animal_id": animal.id,
             "vaccine": given.vaccine,
             "template_id": given.template_id,
-            "repeat_interval_months": given.repeat_interval_months,
+            "repeat_interval_months": month_count,
             "due_date": due_date,
         }
         # Phones derive the id of a next dose in the same way.

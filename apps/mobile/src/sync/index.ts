@@ -1,6 +1,7 @@
 export { type Account, type AccountServices, deleteAccountData, openAccount } from './account';
 export { AccountContext, useAccount, useStore, useSyncEngine } from './AccountContext';
 export { type EntityType, type NewRow, readRow, type RowFields } from './entityTypes';
+export { groupBy } from './fields';
 export { createId, deriveId } from './ids';
 export { invalidateLocalQueries, useLocalMutation, useLocalQuery } from './localQueries';
 export { hasUnsentChanges, isDirty } from './outbox';

@@ -10,7 +10,7 @@ import { SelectSheet } from '../overlays/SelectSheet';
 import { Input } from './Input';
 import { type FieldProps, useField } from './useField';
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 8;
 
 interface SuggestionFieldProps<Values extends FieldValues, Output, Item> extends FieldProps<
   Values,
@@ -24,11 +24,9 @@ interface SuggestionFieldProps<Values extends FieldValues, Output, Item> extends
   /** Labels the button that opens every option in a sheet. */
   listLabel: string;
   placeholder?: string;
-  /** Suggests the first options before anything is typed. */
-  suggestsWhenEmpty?: boolean;
 }
 
-/** Free text that can also be filled from a list. Holds the text. */
+/** Free text that can also be filled from a list. A short list is suggested before any typing. */
 export function SuggestionField<Values extends FieldValues, Output, Item>({
   control,
   name,
@@ -36,12 +34,12 @@ export function SuggestionField<Values extends FieldValues, Output, Item>({
   hasSelection,
   onSelect,
   listLabel,
-  suggestsWhenEmpty = false,
   ...inputProps
 }: SuggestionFieldProps<Values, Output, Item>): ReactNode {
   const { text, error, setValue, markTouched, registerInput } = useField(control, name);
   const [isListOpen, setIsListOpen] = useState(false);
-  const isSuggesting = !hasSelection && (suggestsWhenEmpty || text.trim() !== '');
+  const isSuggesting =
+    !hasSelection && (options.length <= MAX_SUGGESTION_COUNT || text.trim() !== '');
   const suggestions = isSuggesting
     ? options.filter(({ label }) => matchesSearch(label, text)).slice(0, MAX_SUGGESTION_COUNT)
     : [];

@@ -30,7 +30,7 @@ export interface HealthText {
   getHeadCount: (headCount: number) => string | null;
   /** `Ertaga` or `1 kun kechikdi`. */
   getDueText: (dueDate: CalendarDate) => string;
-  /** `Sut 18-yanvargacha · Goʻsht 8-fevralgacha` */
+  /** One line a product: `Sut 18-yanvargacha`. */
   getWithdrawalText: (withdrawal: Withdrawal) => string;
   /** `7 kun`, `taqiqlangan` or `nomaʼlum`. */
   getPeriodText: (period: WithdrawalPeriod) => string;
@@ -70,14 +70,14 @@ export function useHealthText(): HealthText {
         ? t('vaccination.overdueBy', { count: countDaysBetween(dueDate, today) })
         : format.relativeDate(dueDate),
     getWithdrawalText: (withdrawal) =>
-      joinDetails(
-        listRestrictions(withdrawal).map(([product, { status, endDate }]) =>
+      listRestrictions(withdrawal)
+        .map(([product, { status, endDate }]) =>
           t(`withdrawal.restriction.${status}`, {
             product: t(`product.${product}`),
             date: endDate ? format.date(endDate) : '',
           }),
-        ),
-      ),
+        )
+        .join('\n'),
     getPeriodText,
     getPeriodsText: (periods) =>
       joinDetails(

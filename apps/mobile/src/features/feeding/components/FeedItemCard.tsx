@@ -34,7 +34,6 @@ export function FeedItemCard({ form, index, onRemove }: FeedItemCardProps): Reac
   return (
     <FormCard title={t('form.itemTitle', { number })}>
       <SuggestionField
-        suggestsWhenEmpty
         control={control}
         name={`${path}.feed`}
         label={t('form.feed')}

@@ -118,14 +118,18 @@ export function PlanSummary(props: PlanProps & { isForGroup: boolean }): ReactNo
           <SectionLabel
             title={t('totals.forAll', { heads: t('common:counts.head', { count: headCount }) })}
           />
-          <ListCard>
-            <KeyValueRow label={t('totals.daily')} value={formatKg(totals.groupDailyKg)} />
-            <KeyValueRow label={t('totals.weekly')} value={formatKg(totals.groupWeeklyKg)} />
-            <KeyValueRow
-              label={t('totals.cost')}
-              value={formatSum(dailyCost, (value) => format.money(value * headCount))}
-            />
-          </ListCard>
+          <StatRow>
+            <Stat label={t('totals.daily')} value={formatKg(totals.groupDailyKg)} />
+            <Stat label={t('totals.weekly')} value={formatKg(totals.groupWeeklyKg)} />
+          </StatRow>
+          {dailyCost && (
+            <ListCard>
+              <KeyValueRow
+                label={t('totals.cost')}
+                value={formatSum(dailyCost, (value) => format.money(value * headCount))}
+              />
+            </ListCard>
+          )}
         </>
       )}
       <NutritionCard items={items} members={members} />

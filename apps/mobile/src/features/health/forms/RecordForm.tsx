@@ -28,6 +28,7 @@ import {
   type MedicineFields,
   type RecordOutput,
 } from './recordSchema';
+import { useRevalidation } from './useRevalidation';
 
 interface RecordFormProps {
   animal: Animal;
@@ -54,6 +55,7 @@ export function RecordForm({
   );
   const { control } = form;
   const type = useWatch({ control, name: 'type' }) ?? initialType;
+  useRevalidation(form);
 
   async function saveRecord(output: RecordOutput) {
     const { type, date, diagnosis, vetName, notes } = output;

@@ -55,7 +55,6 @@ export function VaccineField({ recipients, suggestsDate }: VaccineFieldProps): R
   return (
     <>
       <SuggestionField
-        suggestsWhenEmpty
         control={control}
         name="vaccine"
         label={t('vaccination.vaccine')}

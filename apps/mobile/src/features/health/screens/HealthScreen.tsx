@@ -82,8 +82,8 @@ function useChooseNewEntry() {
     const choice = await showActionSheet({
       title: t('tab.addTitle'),
       actions: [
-        { value: 'vaccination', label: t('vaccination.add'), icon: 'needle', tone: 'info' },
-        { value: 'treatment', label: t('tab.addTreatment'), icon: 'pill', tone: 'success' },
+        { value: 'vaccination', label: t('type.vaccination'), icon: 'needle', tone: 'info' },
+        { value: 'treatment', label: t('type.treatment'), icon: 'pill', tone: 'success' },
         { value: 'illness', label: t('tab.addIllness'), icon: 'thermometer', tone: 'danger' },
       ] as const,
     });
@@ -123,6 +123,7 @@ export function HealthScreen(): ReactNode {
         message={t('vaccination.emptyMessage')}
         action={{
           label: t('vaccination.addFirst'),
+          variant: 'secondary',
           onPress: () => navigation.navigate('VaccinationForm'),
         }}
       />

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { type Db, vaccinations } from '../../../database';
 import { useToday } from '../../../i18n';
-import { useLocalQuery } from '../../../sync';
+import { groupBy, useLocalQuery } from '../../../sync';
 import { type Animal, ANIMAL_TABLES, AnimalRow, listAnimals } from '../../farm';
 import { useHealthActions } from '../actions';
 import { useHealthText } from '../useHealthText';
@@ -27,12 +27,12 @@ interface Member {
 }
 
 async function listMembers(db: Db, batch: DueBatchKey): Promise<Member[]> {
-  const doseIdsByAnimalId = new Map<string, string[]>();
-  for (const { id, animalId } of await listBatchDoses(db, batch)) {
-    doseIdsByAnimalId.set(animalId, [...(doseIdsByAnimalId.get(animalId) ?? []), id]);
-  }
-  const animals = await listAnimals(db, { ids: [...doseIdsByAnimalId.keys()] });
-  return animals.map((animal) => ({ animal, doseIds: doseIdsByAnimalId.get(animal.id) ?? [] }));
+  const dosesByAnimalId = groupBy(await listBatchDoses(db, batch), (dose) => dose.animalId);
+  const animals = await listAnimals(db, { ids: [...dosesByAnimalId.keys()] });
+  return animals.map((animal) => ({
+    animal,
+    doseIds: dosesByAnimalId.get(animal.id)?.map(({ id }) => id) ?? [],
+  }));
 }
 
 /** Completes, moves or deletes one vaccination for some or all animals of a cohort. */

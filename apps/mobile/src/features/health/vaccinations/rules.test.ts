@@ -1,4 +1,4 @@
-import { getNextDueDate, getVaccinationStatus } from './rules';
+import { getDuePeriod, getNextDueDate, getVaccinationStatus, suggestDueDate } from './rules';
 
 const TODAY = '2027-01-11';
 
@@ -25,4 +25,20 @@ test('an interval that ends in a shorter month takes its last day', () => {
 
 test('a vaccination without repetition has no next date', () => {
   expect(getNextDueDate({ boosterAfterDays: null, repeatIntervalMonths: null }, TODAY)).toBeNull();
+});
+
+test.each([
+  ['2027-01-10', 'overdue'],
+  ['2027-01-18', 'soon'],
+  ['2027-01-19', 'later'],
+])('a vaccination due on %s is listed as %s', (dueDate, expectedPeriod) => {
+  expect(getDuePeriod(dueDate, TODAY)).toBe(expectedPeriod);
+});
+
+test('suggests the day on which a newborn reaches the first-dose age', () => {
+  expect(suggestDueDate(TODAY, 90, '2027-01-01')).toBe('2027-04-01');
+});
+
+test('suggests a week from today for an adult', () => {
+  expect(suggestDueDate(TODAY, 90, '2022-01-01')).toBe('2027-01-18');
 });

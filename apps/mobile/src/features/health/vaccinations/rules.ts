@@ -13,6 +13,11 @@ const DUE_SOON_DAY_COUNT = 7;
 /** A week leaves time for the reminder, and Home still lists the vaccination. */
 const DEFAULT_DUE_DAY_COUNT = DUE_SOON_DAY_COUNT;
 const MAX_YOUNG_AGE_MONTHS = 12;
+/** A dose that does not repeat stands in for an open one that is due within this time. */
+const SINGLE_DOSE_COVER_MONTHS = 12;
+
+type Vaccine = Pick<Vaccination, 'templateId' | 'vaccine'>;
+type Repetition = Pick<Vaccination, 'boosterAfterDays' | 'repeatIntervalMonths'>;
 
 export type VaccinationStatus = 'due' | 'overdue' | 'done';
 
@@ -34,7 +39,7 @@ export function getDuePeriod(
 
 /** Counts from the day the dose was given. Returns null for a vaccination that does not repeat. */
 export function getNextDueDate(
-  repetition: Pick<Vaccination, 'boosterAfterDays' | 'repeatIntervalMonths'>,
+  repetition: Repetition,
   doneDate: CalendarDate,
 ): CalendarDate | null {
   const { boosterAfterDays, repeatIntervalMonths } = repetition;
@@ -42,12 +47,41 @@ export function getNextDueDate(
   return repeatIntervalMonths === null ? null : addCalendarMonths(doneDate, repeatIntervalMonths);
 }
 
-/** Equal for two vaccinations with the same vaccine, in whichever language each was entered. */
-export function getVaccineKey({
-  templateId,
-  vaccine,
-}: Pick<Vaccination, 'templateId' | 'vaccine'>): string {
-  return templateId ?? normalizeSearchText(vaccine);
+/** A template's name differs between languages, so two templates are compared by id. */
+export function isSameVaccine(first: Vaccine, second: Vaccine): boolean {
+  if (first.templateId && second.templateId) return first.templateId === second.templateId;
+  return normalizeSearchText(first.vaccine) === normalizeSearchText(second.vaccine);
+}
+
+/**
+ * Fits a new dose among an animal's `doses` of that vaccine, which are ordered by due date.
+ *
+ * A planned dose replaces an open one on the same day. A given dose replaces the earliest open one
+ * and continues its schedule, unless it is past history that a later dose has already followed.
+ */
+export function mergeWithDoses(
+  newDose: Pick<Vaccination, 'dueDate'> & Partial<Repetition & Pick<Vaccination, 'doneDate'>>,
+  doses: readonly Vaccination[],
+): { replacedId?: string; repetition: Repetition } {
+  const { doneDate, boosterAfterDays = null, repeatIntervalMonths = null } = newDose;
+  const openDoses = doses.filter((dose) => dose.doneDate === null);
+  if (!doneDate) {
+    const replacedId = openDoses.find(({ dueDate }) => dueDate === newDose.dueDate)?.id;
+    return { replacedId, repetition: { boosterAfterDays, repeatIntervalMonths } };
+  }
+
+  const [openDose] = openDoses;
+  const monthCount = repeatIntervalMonths ?? openDose?.repeatIntervalMonths ?? null;
+  const coveredUntil = addCalendarMonths(doneDate, monthCount ?? SINGLE_DOSE_COVER_MONTHS);
+  const isHistory =
+    doses.some((dose) => dose.doneDate !== null && dose.doneDate > doneDate) ||
+    (openDose !== undefined && openDose.dueDate > coveredUntil);
+  return isHistory
+    ? { repetition: { boosterAfterDays: null, repeatIntervalMonths: null } }
+    : {
+        replacedId: openDose?.id,
+        repetition: { boosterAfterDays, repeatIntervalMonths: monthCount },
+      };
 }
 
 /** Returns a week from today, or the later day on which the animal reaches the first-dose age. */

@@ -1,9 +1,9 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { isOneOf, type Vaccination, vaccinations } from '../../../database';
-import { deriveId, type RowFields, type Writer } from '../../../sync';
+import { deriveId, groupBy, type RowFields, type Writer } from '../../../sync';
 import type { CalendarDate } from '../../../text';
-import { getNextDueDate, getVaccineKey } from './rules';
+import { getNextDueDate, isSameVaccine, mergeWithDoses } from './rules';
 
 /** Reverts one write, inside a later one. */
 export type Undo = (writer: Writer) => Promise<void>;
@@ -93,48 +93,40 @@ export async function moveVaccinations(
   return (undoWriter) => undoWriter.updateMany('vaccination', previousEdits);
 }
 
-/** Returns the open doses of the vaccine for `animalIds`, the earliest last. */
-async function listOpenDoses(
+/** Returns the animals' doses of the same vaccine by animal id, earliest first. */
+async function listSameVaccineDoses(
   writer: Writer,
   { vaccine, templateId = null }: NewVaccination,
   animalIds: readonly string[],
-): Promise<Vaccination[]> {
-  const vaccineKey = getVaccineKey({ vaccine, templateId });
+): Promise<Map<string, Vaccination[]>> {
   const rows = await writer.db
     .select()
     .from(vaccinations)
-    .where(
-      and(
-        isOneOf(vaccinations.animalId, animalIds),
-        isNull(vaccinations.doneDate),
-        eq(vaccinations.isDeleted, false),
-      ),
-    )
-    .orderBy(desc(vaccinations.dueDate));
-  return rows.filter((row) => getVaccineKey(row) === vaccineKey);
+    .where(and(isOneOf(vaccinations.animalId, animalIds), eq(vaccinations.isDeleted, false)))
+    .orderBy(vaccinations.dueDate);
+  const doses = rows.filter((row) => isSameVaccine(row, { vaccine, templateId }));
+  return groupBy(doses, (dose) => dose.animalId);
 }
 
-/**
- * Creates a vaccination for each animal. With a `doneDate` it is recorded as given, and it replaces
- * the animal's earliest open dose of that vaccine. Without one, it replaces an open dose of that
- * vaccine on the same day, so repeating the call adds nothing.
- */
+/** Creates a vaccination for each animal, as `mergeWithDoses` fits it into the animal's doses. */
 export async function scheduleVaccinations(
   writer: Writer,
   vaccination: NewVaccination,
   animalIds: readonly string[],
 ): Promise<Undo> {
-  const isGiven = Boolean(vaccination.doneDate);
-  const replacedDoses = (await listOpenDoses(writer, vaccination, animalIds)).filter(
-    (dose) => isGiven || dose.dueDate === vaccination.dueDate,
-  );
-  const replacedIds = [...new Map(replacedDoses.map((dose) => [dose.animalId, dose.id])).values()];
+  const dosesByAnimalId = await listSameVaccineDoses(writer, vaccination, animalIds);
+  const merges = animalIds.map((animalId) => ({
+    animalId,
+    ...mergeWithDoses(vaccination, dosesByAnimalId.get(animalId) ?? []),
+  }));
+  const replacedIds = merges.flatMap(({ replacedId }) => replacedId ?? []);
   await writer.delete('vaccination', replacedIds);
 
   const ids = await writer.createMany(
     'vaccination',
-    animalIds.map((animalId) => ({ ...vaccination, animalId })),
+    merges.map(({ animalId, repetition }) => ({ ...vaccination, ...repetition, animalId })),
   );
+  const isGiven = Boolean(vaccination.doneDate);
   if (isGiven) await updateSuccessors(writer, ids);
 
   return async (undoWriter) => {
