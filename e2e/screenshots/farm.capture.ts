@@ -16,6 +16,7 @@ const HERD_FILE = `Birka raqami;Turi;Laqabi;Tugʻilgan sanasi;Vazni, kg;Guruh
 0403;;;07/01/2025;;
 0401;sigir;;;;
 0404;ot;;;juda ogʻir;`;
+const LARGEST_HERD_FILE = `Birka;Turi\n${Array.from({ length: 50_000 }, (_, index) => `T${index};sigir`).join('\n')}`;
 const WINDOWS_1251_FILE = Uint8Array.of(0xc1, 0xe8, 0xf0, 0xea, 0xe0);
 
 describeInEachLocale(() => {
@@ -109,5 +110,13 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'import-preview');
     await confirmImport(phone);
     await captureScreen(phone, 'import-result');
+    await phone.goBack();
+
+    await phone.setOnline(false);
+    await openImport(phone);
+    await pickHerdFile(phone, LARGEST_HERD_FILE);
+    await phone.pressButton(phone.t('actions.continue'));
+    await phone.getByRole('button', phone.t('herdImport:preview.action'), true).click();
+    await captureScreen(phone, 'import-progress');
   });
 });

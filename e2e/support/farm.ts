@@ -25,7 +25,10 @@ export async function saveForm(phone: Device): Promise<void> {
 /** Goes from the Farm tab to the import's first screen. */
 export async function openImport(phone: Device): Promise<void> {
   await phone.pressButton(phone.t('actions.more'));
-  await phone.pressButton(phone.t('farm:importFromFile'));
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: phone.t('farm:importFromFile') })
+    .click();
 }
 
 export async function pickHerdFile(

@@ -7,8 +7,9 @@ import { findBestHeader, HEADER_SEARCH_ROW_COUNT } from './findHeader';
 const DELIMITERS = [';', ',', '\t', '|'];
 
 function decodeUtf8(bytes: Uint8Array): string {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return decoder.decode(bytes);
   } catch {
     throw new HerdFileError('not_utf8');
   }
