@@ -35,12 +35,15 @@ async function createMissingGroups(writer: Writer, plan: ImportPlan): Promise<Ma
   const values = [...plan.newAnimals, ...plan.updates.map(({ changes }) => changes)];
 
   const idsByName = new Map<string, string>();
+  const newGroups: { id: string; name: string }[] = [];
   for (const name of new Set(values.flatMap(({ groupName }) => groupName ?? []))) {
     const nameKey = normalizeSearchText(name);
-    const groupId = idsByNameKey.get(nameKey) ?? (await writer.create('group', { name }));
-    idsByNameKey.set(nameKey, groupId);
-    idsByName.set(name, groupId);
+    const id = idsByNameKey.get(nameKey) ?? createId();
+    if (!idsByNameKey.has(nameKey)) newGroups.push({ id, name });
+    idsByNameKey.set(nameKey, id);
+    idsByName.set(name, id);
   }
+  await writer.createMany('group', newGroups);
   return idsByName;
 }
 

@@ -63,7 +63,12 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
         />
       </FormCard>
       <FormCard title={t('form.detailsSection')}>
-        <PhotoField label={t('fields.photo')} value={photo.value} onChange={photo.onChange} />
+        <PhotoField
+          label={t('fields.photo')}
+          value={photo.value}
+          onChange={photo.onChange}
+          isOptional
+        />
         {!isFlock && (
           <TextField
             control={control}
