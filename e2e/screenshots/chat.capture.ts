@@ -110,6 +110,14 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'chat-closed');
   });
 
+  test('inbox of a lived-in farm', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+
+    await openInbox(phone);
+    await phone.getByRole('img', phone.t('notifications:unread'), true).first().waitFor();
+    await captureScreen(phone, 'inbox-farm');
+  });
+
   test('empty inbox and notification settings', async ({ openDevice }) => {
     const state = { deniedPermissions: ['notifications' as const] };
     const phone = await openDevice({ subject: 'chat-newcomer', state });

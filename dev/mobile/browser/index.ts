@@ -20,6 +20,8 @@ export function createBrowserServices(defaultApiUrl: string): DeviceServices {
   window.fakeDevice = device;
   window.addEventListener('online', () => device.setOnline(true));
   window.addEventListener('offline', () => device.setOnline(false));
+  // On a phone, a multiline input grows with its text.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
 
   return {
     ...device.services,

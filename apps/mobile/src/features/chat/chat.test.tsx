@@ -43,6 +43,11 @@ async function press(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
+async function openReportSheet() {
+  await press('Boshqa amallar');
+  await press(/Shikoyat qilish/);
+}
+
 async function sendText(text) {
   await fireEvent.changeText(screen.getByLabelText('Xabar'), text);
   await press('Yuborish');
@@ -156,8 +161,7 @@ test.each([
 
 test('reports the peer with the chosen reason', async () => {
   const { listBodies } = await renderChat({ api: { 'POST /reports': '' } });
-  await press('Boshqa amallar');
-  await press(/Shikoyat qilish/);
+  await openReportSheet();
 
   await press('Haqorat', 'radio');
   await press('Yuborish');
@@ -178,4 +182,15 @@ test('lists a conversation with its status and unread count', async () => {
 
   expect(await screen.findByText('Javob berilgan')).toBeOnTheScreen();
   expect(screen.getByLabelText('Oʻqilmagan: 2')).toBeOnTheScreen();
+});
+
+test("keeps a report's comment when its sheet is closed", async () => {
+  await renderChat();
+  await openReportSheet();
+  await fireEvent.changeText(await screen.findByLabelText('Nima boʻldi?'), 'Pul soʻradi');
+  await press('Yopish');
+
+  await openReportSheet();
+
+  expect(await screen.findByDisplayValue('Pul soʻradi')).toBeOnTheScreen();
 });

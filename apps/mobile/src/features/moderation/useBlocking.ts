@@ -20,9 +20,9 @@ export function useBlocking(): Blocking {
   const { mutate, isPending } = useMutation({
     mutationFn: ({ user, isBlocked }: { user: ChatUser; isBlocked: boolean }) =>
       (isBlocked ? blockUser : unblockUser)({ path: { id: user.id } }),
-    onSuccess: async (_response, { user, isBlocked }) => {
+    onSuccess: async (_response, { isBlocked }) => {
       await refetchApiQueries(queryClient, ['blockedUsers', 'conversations']);
-      toast.show(t(isBlocked ? 'block.done' : 'unblock.done', { name: user.name }));
+      toast.show(t(isBlocked ? 'block.done' : 'unblock.done'));
     },
     onError: toast.showError,
   });
@@ -31,8 +31,8 @@ export function useBlocking(): Blocking {
     isPending,
     async block(user) {
       const isConfirmed = await confirm({
-        title: t('block.title', { name: user.name }),
-        message: t('block.message'),
+        title: t('block.title'),
+        message: t('block.message', { name: user.name }),
         confirmLabel: t('block.action'),
         isDestructive: true,
       });

@@ -33,7 +33,8 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>): ReactNode {
+/** The form's state is outside the sheet, so that closing it by accident loses no text. */
+export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation(['moderation', 'common']);
   const toast = useToast();
   const form = useZodForm(reportSchema, { reason: null, comment: '' });
@@ -42,6 +43,7 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>): Reac
     ...createReportMutation(),
     onSuccess: () => {
       onClose();
+      form.reset();
       toast.show(t('report.sent'));
     },
   });
@@ -51,7 +53,7 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>): Reac
   });
 
   return (
-    <>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t(`report.title.${target.type}`)}>
       <ChoiceField
         control={form.control}
         name="reason"
@@ -72,15 +74,6 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>): Reac
         isLoading={report.isPending}
         onPress={() => void submitReport()}
       />
-    </>
-  );
-}
-
-export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): ReactNode {
-  const { t } = useTranslation('moderation');
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t(`report.title.${target.type}`)}>
-      <ReportForm target={target} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { listBlockedUsersInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePagedQuery } from '../../../api';
 import {
@@ -13,6 +14,7 @@ import {
   Row,
   Screen,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import { useBlocking } from '../useBlocking';
 
 export function BlockedUsersScreen(): ReactNode {
@@ -21,7 +23,7 @@ export function BlockedUsersScreen(): ReactNode {
   const { unblock, isPending } = useBlocking();
   const emptyState = (
     <EmptyState
-      picture="done"
+      picture="lock"
       title={t('blockedUsers.emptyTitle')}
       message={t('blockedUsers.emptyMessage')}
     />
@@ -37,7 +39,7 @@ export function BlockedUsersScreen(): ReactNode {
             keyExtractor={({ id }) => id}
             renderItem={(user) => (
               <ListRow leading={<Avatar name={user.name} tone="neutral" />} title={user.name}>
-                <Row>
+                <Row style={styles.action}>
                   <Button
                     isCompact
                     variant="secondary"
@@ -55,3 +57,5 @@ export function BlockedUsersScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { paddingTop: spacing.sm } });

@@ -2,7 +2,7 @@ import type { NotificationResponse } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Icon, ListRow, Text } from '../../../components';
+import { Icon, ListRow, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { getNotificationText } from '../notificationText';
 import { getSubject } from '../subjects';
@@ -24,18 +24,14 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       tone={isRead ? 'neutral' : tone}
       title={title}
       onPress={onPress}
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <Text variant="caption">{format.time(notification.createdAt)}</Text>
-          {!isRead && <Icon name="circle" size="xs" color="primary" label={t('unread')} />}
-        </Column>
-      }
+      trailing={!isRead && <Icon name="circle" size="xs" color="primary" label={t('unread')} />}
     >
       {body ? (
         <Text variant="bodySmall" color={isRead ? 'textMuted' : 'textSecondary'} numberOfLines={4}>
           {body}
         </Text>
       ) : null}
+      <Text variant="caption">{format.time(notification.createdAt)}</Text>
     </ListRow>
   );
 }
