@@ -1,5 +1,6 @@
 import type { Device } from './support/Device';
 import { expect, test as base } from './support/fixtures';
+import { openAnimal } from './support/health';
 import { openReferenceList, pickOption, searchFor } from './support/reference';
 
 const test = base.extend<{ phone: Device }>({
@@ -15,12 +16,6 @@ const test = base.extend<{ phone: Device }>({
     await provide(phone);
   },
 });
-
-async function openAnimal(phone: Device, tag: string): Promise<void> {
-  await phone.openTab('farm');
-  await searchFor(phone, tag);
-  await phone.pressButton(new RegExp(`^${tag}`));
-}
 
 async function openCalculator(phone: Device): Promise<void> {
   await phone.getByRole('button', 'Doza', true).last().click();

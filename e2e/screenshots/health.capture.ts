@@ -1,13 +1,28 @@
 import type { Device } from '../support/Device';
 import { fillCowForm, saveForm } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { fillFeedItem, openAnimal } from '../support/health';
+import { createRow, fillFeedItem, getDateFromToday, openAnimal } from '../support/health';
+import { SMALL_PHONE } from '../support/openDevice';
 import { searchFor } from '../support/reference';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
 
 const POINTER_POSITION = 300;
+const RECORDS = [
+  {
+    type: 'treatment',
+    diagnosis: 'Mastit',
+    medicationName: 'Mastisan',
+    doseMl: 5,
+    courseDayCount: 3,
+    meatWithdrawal: { status: 'period', days: 0 },
+    milkWithdrawal: { status: 'unknown' },
+  },
+  { type: 'illness', diagnosis: 'Yelini shishgan, suti kamaygan' },
+  { type: 'checkup' },
+];
 
 async function captureScrolled(phone: Device, distance: number, name: string): Promise<void> {
+  await phone.page.setViewportSize(SMALL_PHONE);
   await phone.page.mouse.move(POINTER_POSITION / 2, POINTER_POSITION);
   await phone.page.mouse.wheel(0, distance);
   await captureScreen(phone, name);
@@ -123,8 +138,30 @@ describeInEachLocale(() => {
     await phone.goBack();
     await phone.pressButton(t('feeding:add'));
     await captureScreen(phone, 'feeding-form-new');
-    await fillFeedItem(phone, '', '600');
+    await fillFeedItem(phone, 'be', '600');
     await saveForm(phone);
-    await captureScreen(phone, 'feeding-form-errors');
+    await captureScrolled(phone, 200, 'feeding-form-errors');
+  });
+
+  test('long history', async ({ openApi, openDevice }) => {
+    const api = await openApi('long-history');
+    const groupId = await createRow(api, 'group', { name: 'Sogʻin sigirlar' });
+    const cow = { tag: '0042', species: 'cattle', sex: 'female', groupId };
+    const animalId = await createRow(api, 'animal', cow);
+    for (let index = 0; index < 12; index += 1) {
+      const date = getDateFromToday(-12 * index);
+      await createRow(api, 'healthRecord', { animalId, date, ...RECORDS[index % RECORDS.length] });
+    }
+    const phone = await openDevice({ subject: 'long-history' });
+    await openAnimal(phone, '0042');
+    await phone.pressButton(phone.t('health:history.seeAll'));
+    await captureScreen(phone, 'health-history');
+    await phone.pressButton(/Mastisan/);
+    await captureScreen(phone, 'health-record-unknown');
+    await phone.restart();
+    await phone.openTab('farm');
+    await phone.pressButton(phone.t('farm:groups.title'));
+    await phone.pressButton(/^Sogʻin/);
+    await captureScreen(phone, 'health-group');
   });
 });

@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+import type { AxiosInstance } from 'axios';
+
 import { addCalendarDays } from '../../apps/mobile/src/text';
 import type { Device } from './Device';
 import { searchFor } from './reference';
@@ -8,6 +13,18 @@ const TASHKENT_OFFSET_MS = 5 * 60 * 60 * 1000;
 export function getDateFromToday(dayOffset: number): string {
   const today = new Date(Date.now() + TASHKENT_OFFSET_MS).toISOString().slice(0, 10);
   return addCalendarDays(today, dayOffset);
+}
+
+/** Creates a synced row on the server, and returns its id. */
+export async function createRow(
+  api: AxiosInstance,
+  entityType: string,
+  fields: object,
+): Promise<string> {
+  const change = { entityType, id: randomUUID(), updatedAt: new Date().toISOString(), fields };
+  const { data } = await api.post('/sync', { cursor: 0, changes: [change] });
+  expect(data.rejections).toEqual([]);
+  return change.id;
 }
 
 export async function openAnimal(phone: Device, tag: string): Promise<void> {

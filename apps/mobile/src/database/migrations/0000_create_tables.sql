@@ -75,9 +75,9 @@ CREATE TABLE `health_records` (
 );
 --> statement-breakpoint
 CREATE INDEX `health_records_animal_date` ON `health_records` (`animal_id`,`date`);--> statement-breakpoint
-CREATE INDEX `health_records_meat_withdrawal` ON `health_records` (`animal_id`,`meat_withdrawal_key`,`is_deleted`,`date`) WHERE "meat_withdrawal_key" is not null;--> statement-breakpoint
-CREATE INDEX `health_records_milk_withdrawal` ON `health_records` (`animal_id`,`milk_withdrawal_key`,`is_deleted`,`date`) WHERE "milk_withdrawal_key" is not null;--> statement-breakpoint
-CREATE INDEX `health_records_egg_withdrawal` ON `health_records` (`animal_id`,`egg_withdrawal_key`,`is_deleted`,`date`) WHERE "egg_withdrawal_key" is not null;--> statement-breakpoint
+CREATE INDEX `health_records_meat_withdrawal` ON `health_records` (`meat_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "meat_withdrawal_key" is not null;--> statement-breakpoint
+CREATE INDEX `health_records_milk_withdrawal` ON `health_records` (`milk_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "milk_withdrawal_key" is not null;--> statement-breakpoint
+CREATE INDEX `health_records_egg_withdrawal` ON `health_records` (`egg_withdrawal_key`,`is_deleted`,`date`,`animal_id`) WHERE "egg_withdrawal_key" is not null;--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`entity_type` text NOT NULL,

@@ -34,11 +34,11 @@ export const healthRecords = sqliteTable(
   },
   (table) => [
     index('health_records_animal_date').on(table.animalId, table.date),
-    // One covering index per product: the strictest key of an animal is a single index seek.
+    // One covering index per product: a farm-wide read visits only the running periods.
     ...(['meat', 'milk', 'egg'] as const).map((product) => {
       const key = table[`${product}WithdrawalKey`];
       return index(`health_records_${product}_withdrawal`)
-        .on(table.animalId, key, table.isDeleted, table.date)
+        .on(key, table.isDeleted, table.date, table.animalId)
         .where(sql`${sql.identifier(`${product}_withdrawal_key`)} is not null`);
     }),
   ],

@@ -1,4 +1,5 @@
-import { and, desc, eq, gte, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/sqlite-core';
 
 import {
   type Animal,
@@ -31,30 +32,58 @@ export type WithdrawalScope = { animalId: string } | { cohortKey: string };
 
 type WithdrawalKeys = Record<Product, string | null>;
 
-/** Matches the records that restrict `product` on `onDate`, for the row of `animals` in scope. */
+function getKeyColumn(product: Product) {
+  return healthRecords[`${product}WithdrawalKey`];
+}
+
+/** Matches the records that restrict `product` on `onDate`. It needs `animals` in scope. */
 function isRestricting(product: Product, onDate: CalendarDate): SQL | undefined {
   return and(
-    eq(healthRecords.animalId, animals.id),
-    gte(healthRecords[`${product}WithdrawalKey`], onDate),
+    gte(getKeyColumn(product), onDate),
     eq(healthRecords.isDeleted, false),
     lte(healthRecords.date, onDate),
     // The SQL form of `getApplicableProducts`; the species was applied when the record was saved.
-    product === 'meat' ? undefined : sql`${animals.sex} <> 'male'`,
+    product === 'meat' ? undefined : ne(animals.sex, 'male'),
   );
 }
 
-function selectStrictestKey(product: Product, onDate: CalendarDate): SQL<string | null> {
-  const keyColumn = healthRecords[`${product}WithdrawalKey`];
-  const condition = isRestricting(product, onDate);
-  return sql`(select max(${keyColumn}) from ${healthRecords} where ${condition})`;
-}
+/** A subquery with one row per restricted animal: its strictest key for each product. */
+function selectStrictestKeys(db: Db, onDate: CalendarDate, animalCondition: SQL | undefined) {
+  const selectRunningKeys = (product: Product) =>
+    db
+      .select({
+        animalId: healthRecords.animalId,
+        product: sql<Product>`${product}`.as('product'),
+        key: sql<string>`${getKeyColumn(product)}`.as('key'),
+      })
+      .from(healthRecords)
+      // A cross join keeps SQLite on the product's index, which holds few running periods.
+      .crossJoin(animals)
+      .where(
+        and(
+          eq(animals.id, healthRecords.animalId),
+          animalCondition,
+          isRestricting(product, onDate),
+        ),
+      );
+  const keys = unionAll(
+    selectRunningKeys('milk'),
+    selectRunningKeys('egg'),
+    selectRunningKeys('meat'),
+  ).as('running_keys');
+  const selectMax = (product: Product) =>
+    sql<string | null>`max(${keys.key}) filter (where ${keys.product} = ${product})`.as(product);
 
-function getKeyColumns(onDate: CalendarDate): Record<Product, SQL.Aliased<string | null>> {
-  return {
-    milk: selectStrictestKey('milk', onDate).as('milk_key'),
-    egg: selectStrictestKey('egg', onDate).as('egg_key'),
-    meat: selectStrictestKey('meat', onDate).as('meat_key'),
-  };
+  return db
+    .select({
+      animalId: keys.animalId,
+      milk: selectMax('milk'),
+      egg: selectMax('egg'),
+      meat: selectMax('meat'),
+    })
+    .from(keys)
+    .groupBy(keys.animalId)
+    .as('strictest_keys');
 }
 
 function toWithdrawal(keys: WithdrawalKeys): Withdrawal {
@@ -66,28 +95,18 @@ function toWithdrawal(keys: WithdrawalKeys): Withdrawal {
   return withdrawal;
 }
 
-function hasRestriction(keyColumns: ReturnType<typeof getKeyColumns>): SQL | undefined {
-  return or(...PRODUCTS.map((product) => isNotNull(keyColumns[product])));
-}
-
 /** Returns the withdrawal of each animal that has one on `onDate`, whatever the animal's status. */
 export async function listRunningWithdrawals(
   db: Db,
   onDate: CalendarDate,
   animalIds?: readonly string[],
 ): Promise<Map<string, Withdrawal>> {
-  const keyColumns = getKeyColumns(onDate);
-  const rows = await db
-    .select({ id: animals.id, ...keyColumns })
-    .from(animals)
-    .where(
-      and(
-        eq(animals.isDeleted, false),
-        animalIds && isOneOf(animals.id, animalIds),
-        hasRestriction(keyColumns),
-      ),
-    );
-  return new Map(rows.map((row) => [row.id, toWithdrawal(row)]));
+  const condition = and(
+    eq(animals.isDeleted, false),
+    animalIds && isOneOf(healthRecords.animalId, animalIds),
+  );
+  const rows = await db.select().from(selectStrictestKeys(db, onDate, condition));
+  return new Map(rows.map((row) => [row.animalId, toWithdrawal(row)]));
 }
 
 /** Lists the active animals under withdrawal, strictest first. `headCount` is the farm's column. */
@@ -96,13 +115,13 @@ export async function listWithdrawalBatches(
   headCount: SQL<number>,
   onDate: CalendarDate,
 ): Promise<WithdrawalBatch[]> {
-  const keyColumns = getKeyColumns(onDate);
-  const { milk, egg, meat } = keyColumns;
+  const keys = selectStrictestKeys(db, onDate, isOnFarm);
+  const { milk, egg, meat } = keys;
   const rows = await db
-    .select({ ...getCohortColumns(headCount), ...keyColumns })
-    .from(animals)
+    .select({ ...getCohortColumns(headCount), milk, egg, meat })
+    .from(keys)
+    .innerJoin(animals, eq(animals.id, keys.animalId))
     .leftJoin(groups, groupJoin)
-    .where(and(isOnFarm, hasRestriction(keyColumns)))
     .groupBy(cohortKey, sql`${milk}, ${egg}, ${meat}`)
     .orderBy(desc(milk), desc(egg), desc(meat));
   return rows.map((row) => ({ ...row, withdrawal: toWithdrawal(row) }));
@@ -139,7 +158,7 @@ export function listRestrictingTreatments(
       healthRecords.courseDayCount,
       healthRecords.confirmedByVetId,
       animals.species,
-      ...PRODUCTS.map((product) => healthRecords[`${product}WithdrawalKey`]),
+      ...PRODUCTS.map(getKeyColumn),
     )
     .orderBy(desc(healthRecords.date));
 }
