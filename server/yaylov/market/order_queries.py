@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
@@ -28,14 +28,11 @@ from yaylov.market.schemas import (
 
 IS_NEW = col(Order.status) == OrderStatus.PLACED
 # Nobody can confirm a shipped order whose buyer is erased, so it counts as closed.
-IS_IN_PROGRESS = col(Order.status).in_([OrderStatus.ACCEPTED, OrderStatus.SHIPPED]) & col(
-    Order.buyer_id
-).is_not(None)
-STAGE_CONDITIONS = {
-    OrderStage.NEW: IS_NEW,
-    OrderStage.IN_PROGRESS: IS_IN_PROGRESS,
-    OrderStage.CLOSED: ~(IS_NEW | IS_IN_PROGRESS),
-}
+IS_OPEN = and_(
+    col(Order.status).not_in([OrderStatus.RECEIVED, OrderStatus.CANCELLED]),
+    col(Order.buyer_id).is_not(None),
+)
+STAGE_CONDITIONS = {OrderStage.NEW: IS_NEW, OrderStage.OPEN: IS_OPEN, OrderStage.CLOSED: ~IS_OPEN}
 PARTY_COLUMNS = {OrderRole.BUYER: col(Order.buyer_id), OrderRole.SELLER: col(Order.seller_id)}
 
 

@@ -163,8 +163,10 @@ class OrderDecline(ApiModel):
 
 
 class OrderStage(StrEnum):
+    """Open orders include the new ones."""
+
     NEW = "new"
-    IN_PROGRESS = "in_progress"
+    OPEN = "open"
     CLOSED = "closed"
 
 

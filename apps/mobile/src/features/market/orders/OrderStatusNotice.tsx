@@ -1,0 +1,28 @@
+import type { OrderResponse } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components';
+import { useFormat } from '../../../i18n';
+import { STATUS_TONES } from './OrderRow';
+
+/** Says what happened last, and what this party does next. */
+export function OrderStatusNotice({ order }: { order: OrderResponse }): ReactNode {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const { lastAction, role, declineReason, responseDeadline } = order;
+  const event = lastAction === 'ship' && order.delivery === 'pickup' ? 'ready' : lastAction;
+  const deadline = responseDeadline && format.dateTime(responseDeadline);
+  return (
+    <Notice
+      tone={order.status === 'cancelled' ? 'danger' : STATUS_TONES[order.status]}
+      icon={responseDeadline ? 'clock-outline' : undefined}
+      title={t(`progress.${role}.${event}.title`)}
+      message={
+        declineReason
+          ? t('order.declineReason', { reason: declineReason })
+          : t(`progress.${role}.${event}.message`, { deadline })
+      }
+    />
+  );
+}

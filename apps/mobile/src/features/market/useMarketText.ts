@@ -1,0 +1,25 @@
+import type { OrderResponse, OrderStatus, ProductSummary, ProductUnit } from '@yaylov/api-client';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n';
+
+interface MarketText {
+  /** "4 тюка". */
+  formatQuantity: (count: number, unit: ProductUnit) => string;
+  /** "45 000 сум / тюк". */
+  formatUnitPrice: (product: Pick<ProductSummary, 'priceUzs' | 'unit'>) => string;
+  /** A shipped pickup order reads "ready for pickup". */
+  formatStatus: (status: OrderStatus, delivery: OrderResponse['delivery']) => string;
+}
+
+export function useMarketText(): MarketText {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  return {
+    formatQuantity: (count, unit) =>
+      t(`quantities.${unit}`, { count, amount: format.number(count) }),
+    formatUnitPrice: ({ priceUzs, unit }) => `${format.money(priceUzs)} / ${t(`units.${unit}`)}`,
+    formatStatus: (status, delivery) =>
+      t(`statuses.${status === 'shipped' && delivery === 'pickup' ? 'readyForPickup' : status}`),
+  };
+}

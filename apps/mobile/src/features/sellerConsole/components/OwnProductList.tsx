@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ProductResponse, SellerResponse } from '@yaylov/api-client';
+import { listOwnProductsInfiniteOptions } from '@yaylov/api-client/query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePagedQuery } from '../../../api';
+import { Badge, EmptyState, Icon, ListRow, QueryView, Row, SwipeList } from '../../../components';
+import { ProductTile, useMarketText } from '../../market';
+import { useProductActions } from '../useProductActions';
+import { LicenceNotice } from './LicenceNotice';
+
+function ProductRow({
+  product,
+  onPress,
+}: {
+  product: ProductResponse;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation('market');
+  const { formatQuantity, formatUnitPrice } = useMarketText();
+  const { status, stock, unit } = product;
+  return (
+    <ListRow
+      leading={<ProductTile product={product} />}
+      title={product.title}
+      subtitle={formatUnitPrice(product)}
+      trailing={<Icon name="dots-vertical" />}
+      onPress={onPress}
+    >
+      <Row isWrapping gap="xs">
+        {stock > 0 ? (
+          <Badge tone="neutral" label={formatQuantity(stock, unit)} />
+        ) : (
+          <Badge tone="danger" label={t('product.soldOut')} />
+        )}
+        {status !== 'listed' && (
+          <Badge
+            tone={status === 'hidden' ? 'danger' : 'warning'}
+            label={t(`listingStatuses.${status}.title`)}
+          />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+export function OwnProductList({ seller }: { seller: SellerResponse }): ReactNode {
+  const { t } = useTranslation('sellerConsole');
+  const navigation = useNavigation();
+  const { listSwipeActions, openMenu } = useProductActions();
+  const { query, listProps } = usePagedQuery(listOwnProductsInfiniteOptions());
+  const hasLicenceNews = seller.licenceStatus === 'pending' || seller.licenceStatus === 'rejected';
+  return (
+    <QueryView query={query}>
+      {(products) => (
+        <SwipeList
+          {...listProps}
+          data={products}
+          keyExtractor={(product) => product.id}
+          renderItem={(product) => (
+            <ProductRow product={product} onPress={() => void openMenu(product)} />
+          )}
+          getActions={listSwipeActions}
+          header={
+            hasLicenceNews && (
+              <LicenceNotice seller={seller} onPress={() => navigation.navigate('SellerForm')} />
+            )
+          }
+          empty={
+            <EmptyState
+              isCompact
+              picture="grain"
+              title={t('products.emptyTitle')}
+              message={t('products.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
