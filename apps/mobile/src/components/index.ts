@@ -34,6 +34,7 @@ export {
 export { StatusStrip } from './feedback/StatusStrip';
 export { ChoiceField, SelectField, SwitchField } from './forms/choiceFields';
 export { DateField, DateInput, TimeField } from './forms/dateFields';
+export { useDial } from './feedback/useDial';
 export { FieldFrame } from './forms/FieldFrame';
 export { FormCard } from './forms/FormCard';
 export { FormScreen } from './forms/FormScreen';

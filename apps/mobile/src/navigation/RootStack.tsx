@@ -11,9 +11,11 @@ import { feedingScreens } from '../features/feeding';
 import { groupsScreens } from '../features/groups';
 import { healthScreens } from '../features/health';
 import { herdImportScreens } from '../features/herdImport';
+import { marketScreens } from '../features/market';
 import { moderationScreens } from '../features/moderation';
 import { notificationsScreens } from '../features/notifications';
 import { referenceScreens } from '../features/reference';
+import { sellerConsoleScreens } from '../features/sellerConsole';
 import { settingsScreens } from '../features/settings';
 import { syncStatusScreens } from '../features/syncStatus';
 import { vetConsoleScreens } from '../features/vetConsole';
@@ -36,9 +38,11 @@ export const RootStack = createNativeStackNavigator({
     ...groupsScreens,
     ...healthScreens,
     ...herdImportScreens,
+    ...marketScreens,
     ...moderationScreens,
     ...notificationsScreens,
     ...referenceScreens,
+    ...sellerConsoleScreens,
     ...settingsScreens,
     ...syncStatusScreens,
     ...vetConsoleScreens,

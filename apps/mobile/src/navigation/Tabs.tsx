@@ -4,6 +4,7 @@ import { ErrorBoundary, TabBar } from '../components';
 import { FarmScreen } from '../features/farmTab';
 import { HealthScreen } from '../features/health';
 import { HomeScreen } from '../features/home';
+import { MarketScreen } from '../features/market';
 import { VetsScreen } from '../features/vets';
 
 export const Tabs = createBottomTabNavigator({
@@ -14,6 +15,7 @@ export const Tabs = createBottomTabNavigator({
     Home: HomeScreen,
     Farm: FarmScreen,
     Health: HealthScreen,
+    Market: MarketScreen,
     Vets: VetsScreen,
   },
 });

@@ -50,9 +50,24 @@ const SUBJECTS: Record<SubjectType, Subject> = {
     open: (navigation) => navigation.navigate('VetConsole'),
   },
 
-  order: { icon: 'package-variant-closed', tone: 'primary', queryTags: ['orders', 'products'] },
-  product: { icon: 'storefront-outline', tone: 'primary', queryTags: ['products'] },
-  seller_profile: { icon: 'store-check-outline', tone: 'info', queryTags: ['sellers'] },
+  order: {
+    icon: 'package-variant-closed',
+    tone: 'primary',
+    queryTags: ['orders', 'products'],
+    open: (navigation, orderId) => navigation.navigate('OrderDetail', { orderId }),
+  },
+  product: {
+    icon: 'storefront-outline',
+    tone: 'primary',
+    queryTags: ['products'],
+    open: (navigation, productId) => navigation.navigate('ProductDetail', { productId }),
+  },
+  seller_profile: {
+    icon: 'store-check-outline',
+    tone: 'info',
+    queryTags: ['seller', 'products'],
+    open: (navigation) => navigation.navigate('SellerConsole', { section: 'products' }),
+  },
 
   lot: { icon: 'gavel', tone: 'warning', queryTags: ['lots'] },
 };

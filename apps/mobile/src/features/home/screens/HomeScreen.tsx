@@ -6,6 +6,7 @@ import { refetchApiQueries } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { useSyncEngine } from '../../../sync';
 import { FarmWithdrawalNotice, FirstVaccinationCard } from '../../health';
+import { NewOrdersSection } from '../../sellerConsole';
 import { SyncNotice } from '../../syncStatus';
 import { VetDay } from '../../vetConsole';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
     <Screen cover={<HomeHero />} onRefresh={refreshHome}>
       {role === 'vet' ? <VetDay /> : <HomeStats />}
       <SyncNotice />
+      <NewOrdersSection />
       <FirstAnimalCard />
       <FarmWithdrawalNotice />
       <FirstVaccinationCard />

@@ -7,6 +7,7 @@ import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
 import { VaccinationReminderSwitch } from '../../health';
 import { BlockedUsersRow } from '../../moderation';
 import { NotificationSettingsRow } from '../../notifications';
+import { ShopRow } from '../../sellerConsole';
 import { SyncStatusRow } from '../../syncStatus';
 import { VetSettingsRow } from '../../vetConsole';
 
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('title')}>
       <ProfileCard />
       <ListCard>
+        <ShopRow />
         <VetSettingsRow />
       </ListCard>
 

@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, Card, Column, Row, Text, useToast } from '../../../components';
+import { Avatar, Button, Card, Column, Row, Text, useToast, useDial } from '../../../components';
 import { useFormat } from '../../../i18n';
-import { useDial } from '../useDial';
 import { useBookingText } from './useBookingText';
 
 /** The other party, with a call and a chat about this booking. */

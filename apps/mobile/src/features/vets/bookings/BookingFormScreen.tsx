@@ -20,6 +20,7 @@ import {
   useField,
   useToast,
   useZodForm,
+  useDial,
 } from '../../../components';
 import type { Vet } from '../../../database';
 import { useFormat } from '../../../i18n';
@@ -30,7 +31,6 @@ import { OfflineStrip } from '../OfflineStrip';
 import { SharedAnimalField } from '../sharing/SharedAnimalField';
 import { useSendAnimal } from '../sharing/useSendAnimal';
 import type { QueryState } from '../storageHooks';
-import { useDial } from '../useDial';
 import { bookingSchema, type BookingValues, VISIT_PLACES } from './bookingSchema';
 import { useBookingMutation } from './hooks';
 import { SlotPicker } from './SlotPicker';

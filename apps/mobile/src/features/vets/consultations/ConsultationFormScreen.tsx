@@ -14,6 +14,7 @@ import {
   TextField,
   useField,
   useZodForm,
+  useDial,
 } from '../../../components';
 import type { Vet } from '../../../database';
 import { fieldSchemas } from '../../../i18n';
@@ -23,7 +24,6 @@ import { ConversationRow } from '../../chat';
 import { VetLoader } from '../directory/VetLoader';
 import { SharedAnimalField } from '../sharing/SharedAnimalField';
 import { useSendAnimal } from '../sharing/useSendAnimal';
-import { useDial } from '../useDial';
 import { useConsultations } from './useConsultations';
 
 const schema = z.object({ text: fieldSchemas.text(2000), animalId: z.string().nullable() });

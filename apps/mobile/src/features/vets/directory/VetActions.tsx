@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, IconButton, Row } from '../../../components';
+import { Button, Column, IconButton, Row, useDial } from '../../../components';
 import type { Vet } from '../../../database';
-import { useDial } from '../useDial';
 
 /** Book, consult and call. `animalId` is preselected in the form that opens. */
 export function VetActions({ vet, animalId }: { vet: Vet; animalId?: string }): ReactNode {

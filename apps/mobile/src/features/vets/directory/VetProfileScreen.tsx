@@ -11,11 +11,11 @@ import {
   Screen,
   SwitchRow,
   useToast,
+  useDial,
 } from '../../../components';
 import type { Vet } from '../../../database';
 import { useFormat } from '../../../i18n';
 import { useOwnVetContact, useSaveOwnVetContact } from '../emergency/ownVetContact';
-import { useDial } from '../useDial';
 import { useNow } from '../useNow';
 import { MapFrame } from './MapFrame';
 import { getDistanceKm, isOnDuty } from './ranking';

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListRow, Text } from '../../../components';
+import { Icon, ListRow, Text, useDial } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { colors, radius, sizes } from '../../../theme';
-import { useDial } from '../useDial';
 
 interface CallRowProps {
   name: string;

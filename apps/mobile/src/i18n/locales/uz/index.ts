@@ -8,10 +8,12 @@ import feeding from './feeding.json';
 import health from './health.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
+import market from './market.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
 import reference from './reference.json';
+import sellerConsole from './sellerConsole.json';
 import settings from './settings.json';
 import syncStatus from './syncStatus.json';
 import vetConsole from './vetConsole.json';
@@ -28,10 +30,12 @@ export const uz = {
   health,
   herdImport,
   home,
+  market,
   moderation,
   notifications,
   photos,
   reference,
+  sellerConsole,
   settings,
   syncStatus,
   vetConsole,
