@@ -19,9 +19,10 @@ from yaylov.core.schemas import Region
 from yaylov.vets.models import Vet, VetStatus
 
 DUTY_DURATION = timedelta(hours=36)
-PENDING_SUBJECT = "vet-2"
+UNVERIFIED_STATUSES = {"vet-2": VetStatus.PENDING, "vet-11": VetStatus.REJECTED}
+REJECTION_REASON = "Litsenziya muddati tugagan"
 SUBJECTS_ON_DUTY = {"vet-1", "vet-5", "vet-7"}
-SUBJECTS_WITHOUT_SCHEDULE = {PENDING_SUBJECT, "vet-6"}
+SUBJECTS_WITHOUT_SCHEDULE = {*UNVERIFIED_STATUSES, "vet-6"}
 
 
 class SeedClinic(NamedTuple):
@@ -41,6 +42,7 @@ OTHER_VETS = [
     ("vet-8", "Feruza Qodirova", Region.KASHKADARYA),
     ("vet-9", "Otabek Mirzayev", Region.TASHKENT_CITY),
     ("vet-10", "Gulbahor Allamuratova", Region.KARAKALPAKSTAN),
+    ("vet-11", "Rustam Joʻrayev", Region.BUKHARA),
 ]
 
 CLINICS = {
@@ -54,6 +56,7 @@ CLINICS = {
     "vet-8": SeedClinic("Nasaf Vet", "Qarshi, Nasaf koʻchasi, 40", 38.8512, 65.7961),
     "vet-9": SeedClinic("Sergeli Vet", "Toshkent, Sergeli, 6-mavze", 41.2209, 69.2231),
     "vet-10": SeedClinic("Amudaryo Vet", "Nukus, Doʻstlik guzari, 11", 42.4619, 59.6166),
+    "vet-11": SeedClinic("Romitan Vet", "Romitan, Navroʻz koʻchasi, 7", 39.9312, 64.3803),
 }
 
 WEEKLY_PERIODS = [
@@ -65,7 +68,8 @@ WEEKLY_PERIODS = [
 
 def build_vet(subject: str, index: int, now: datetime) -> Vet:
     clinic = CLINICS[subject]
-    is_pending = subject == PENDING_SUBJECT
+    status = UNVERIFIED_STATUSES.get(subject, VetStatus.VERIFIED)
+    is_pending = status == VetStatus.PENDING
     submitted_at = now - timedelta(days=1 if is_pending else 200)
     duty_end = now.replace(minute=0, second=0, microsecond=0) + DUTY_DURATION
     return Vet(
@@ -76,7 +80,8 @@ def build_vet(subject: str, index: int, now: datetime) -> Vet:
         phone=f"+9989022200{index + 1:02}",
         lat=clinic.lat,
         lon=clinic.lon,
-        status=VetStatus.PENDING if is_pending else VetStatus.VERIFIED,
+        status=status,
+        status_reason=REJECTION_REASON if status == VetStatus.REJECTED else None,
         submitted_at=submitted_at,
         reviewed_at=None if is_pending else submitted_at + timedelta(days=1),
         emergency_until=duty_end if subject in SUBJECTS_ON_DUTY else None,

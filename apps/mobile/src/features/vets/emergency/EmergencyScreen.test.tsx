@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { upsertRows, vets } from '../../../database';
+import { renderApp } from '../../../testing/renderApp';
+import { buildVetRow } from '../../../testing/vetFactories';
+import { fillInput, pressControl } from '../../farm/testing/userActions';
+
+const CALL_LABEL = /^Qoʻngʻiroq qilish: /;
+
+function openEmergency(rows, options) {
+  const arrange = ({ db }) => upsertRows(db, vets, rows);
+  return renderApp({ arrange, route: { name: 'Emergency' }, ...options });
+}
+
+test('lists a vet on duty before a nearer one', async () => {
+  const onDuty = { id: 'far', name: 'Malika', lat: 40.5, emergencyUntil: '2027-01-12T00:00:00Z' };
+  await openEmergency([buildVetRow(), buildVetRow(onDuty)]);
+
+  const [firstRow] = await screen.findAllByRole('button', { name: CALL_LABEL });
+
+  expect(firstRow).toHaveAccessibleName(/Malika/);
+});
+
+test('does not show a duty that ended while the phone was offline', async () => {
+  await openEmergency([buildVetRow({ emergencyUntil: '2027-01-11T04:00:00Z' })]);
+
+  await screen.findByText('Yaqin veterinarlar');
+
+  expect(screen.queryByText('Hozir navbatchi')).toBeNull();
+});
+
+test('dials a number that was entered offline', async () => {
+  const { device } = await openEmergency([]);
+  await pressControl('button', 'Raqam kiritish');
+  await fillInput('Telefon raqami', '90 555-44-33');
+  await pressControl('button', 'Saqlash');
+
+  await pressControl('button', CALL_LABEL);
+
+  expect(device.state.dialedNumbers).toEqual(['+998905554433']);
+});
+
+test('shows the number when the device cannot dial', async () => {
+  const links = { dial: () => Promise.reject(new Error('No activity handles tel: links.')) };
+  await openEmergency([buildVetRow()], { services: { links } });
+
+  await pressControl('button', CALL_LABEL);
+
+  expect(await screen.findByText(/oʻzingiz tering: \+998 90 222 00 01/)).toBeOnTheScreen();
+});
