@@ -60,9 +60,9 @@ describe('Home', () => {
 
   test('switches emergency availability on for the chosen hours', async () => {
     const listBodies = await openAsVet({ 'PUT /vet-profile/emergency': buildOwnVetProfile() });
-    await pressControl('switch', /Shoshilinch chaqiruvlar/);
+    await pressControl('switch', /Tez yordam navbatchiligi/);
 
-    await pressControl('button', /^6 soat/);
+    await pressControl('button', /6 soat/);
 
     await waitFor(() =>
       expect(listBodies('PUT /vet-profile/emergency')).toEqual([

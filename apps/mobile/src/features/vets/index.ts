@@ -32,6 +32,7 @@ export { OfflineStrip } from './OfflineStrip';
 export { readOrNull } from './readOrNull';
 export { BookVetTile } from './sharing/BookVetTile';
 export { SharedAnimalRow } from './sharing/SharedAnimalRow';
+export { writeStoredValue } from './storage';
 export { type QueryState, useStoredQuery } from './storageHooks';
 export { useNow } from './useNow';
 

@@ -21,6 +21,11 @@ export function replaceData<Data>(
   return { data, error, isError, fetchStatus, refetch };
 }
 
+/** Hides an offline or failed `query` while the phone's own copy is still being read. */
+export function markLoading(query: QueryState<unknown>): QueryState<never> {
+  return { ...replaceData<never>(query, undefined), isError: false, fetchStatus: 'fetching' };
+}
+
 export function useStoredValue<Key extends StorageKey>(
   key: Key,
 ): { value: StoredValues[Key] | undefined; isLoaded: boolean } {
@@ -32,21 +37,21 @@ export function useStoredValue<Key extends StorageKey>(
   return { value: data?.value, isLoaded: data !== undefined };
 }
 
-/** An API query whose last result is stored on the phone and shown until a newer one arrives. */
+/** Reads the stored value of `key`, and keeps it current with an API query. */
 export function useStoredQuery<Key extends StorageKey>(
   key: Key,
   queryKey: QueryKey,
   fetchValue: (signal: AbortSignal) => Promise<StoredValues[Key]>,
 ): QueryState<StoredValues[Key]> {
   const store = useStore();
-  const stored = useStoredValue(key);
+  const { value, isLoaded } = useStoredValue(key);
   const query = useQuery({
     queryKey: [...queryKey, key],
     queryFn: async ({ signal }) => {
-      const value = await fetchValue(signal);
-      await store.write((writer) => writeStoredValue(writer.db, key, value));
-      return { value };
+      const fetchedValue = await fetchValue(signal);
+      await store.write(({ db }) => writeStoredValue(db, key, fetchedValue));
+      return null;
     },
   });
-  return replaceData(query, query.data ? query.data.value : stored.value);
+  return isLoaded ? replaceData(query, value) : markLoading(query);
 }

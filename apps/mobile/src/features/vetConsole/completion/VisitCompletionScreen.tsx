@@ -107,7 +107,7 @@ function VisitCompletion(props: { booking: BookingResponse; draft?: VisitDraft }
       {getStartDate(booking) > today && (
         <Notice
           tone="warning"
-          message={t('completion.early', { time: format.dateTime(booking.start) })}
+          message={t('completion.early', { time: format.dateTime(booking.start).toLowerCase() })}
         />
       )}
       {animal ? (

@@ -52,7 +52,9 @@ export function EmergencySwitch({ vet }: { vet: OwnVetProfile }): ReactNode {
         tone={dutyEnd ? 'success' : 'danger'}
         title={t('emergency.title')}
         subtitle={
-          dutyEnd ? t('emergency.on', { time: format.dateTime(dutyEnd) }) : t('emergency.off')
+          dutyEnd
+            ? t('emergency.on', { time: format.dateTime(dutyEnd).toLowerCase() })
+            : t('emergency.off')
         }
         isOn={dutyEnd !== null}
         isDisabled={save.isPending}

@@ -45,7 +45,9 @@ function NoVisitsCard({ nextVisit }: { nextVisit?: BookingResponse }): ReactNode
       <ListRow
         picture="calendar"
         title={t('day.noVisits')}
-        subtitle={nextVisit && t('day.nextVisit', { time: format.dateTime(nextVisit.start) })}
+        subtitle={
+          nextVisit && t('day.nextVisit', { time: format.dateTime(nextVisit.start).toLowerCase() })
+        }
         onPress={nextVisit && (() => navigation.navigate('BookingList', { party: 'vet' }))}
       />
     </ListCard>

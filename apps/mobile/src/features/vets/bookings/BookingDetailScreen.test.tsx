@@ -52,5 +52,5 @@ test('Home omits a stored request that has expired', async () => {
 
   await renderApp({ arrange: storeBooking(expiredRequest) });
 
-  expect(await screen.findByRole('button', { name: 'Qabul: 0' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Qabullar: 0' })).toBeOnTheScreen();
 });

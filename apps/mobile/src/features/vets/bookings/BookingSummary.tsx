@@ -19,9 +19,10 @@ export function StatusNotice({ booking, party }: StatusNoticeProps): ReactNode {
   const { status, expiresAt, cancellationCause, note } = booking;
 
   function getExplanation(): string | null {
+    if (cancellationCause === party) return t('cancellation.own');
     if (cancellationCause) return t(`cancellation.${cancellationCause}`);
     if (status === 'requested' && expiresAt) {
-      return t(`booking.requested.${party}`, { time: format.dateTime(expiresAt) });
+      return t(`booking.requested.${party}`, { time: format.dateTime(expiresAt).toLowerCase() });
     }
     const isExplained = party === 'farmer' && (status === 'declined' || status === 'completed');
     return isExplained ? t(`booking.${status}`) : null;

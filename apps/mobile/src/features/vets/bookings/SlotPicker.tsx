@@ -1,8 +1,9 @@
 import type { SlotResponse } from '@yaylov/api-client';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ChipRow, FieldFrame, FormCard, SectionLabel } from '../../../components';
+import { Chip, ChipGroup, FieldFrame, FormCard, SectionLabel } from '../../../components';
 import { useFormat } from '../../../i18n';
 import type { CalendarDate } from '../../../text';
 import { DayPicker } from './DayPicker';
@@ -38,15 +39,22 @@ export function SlotPicker({ freeSlots, value, error, onChange }: SlotPickerProp
       />
       <FormCard>
         <FieldFrame label={t('bookingForm.time')} error={error}>
-          <ChipRow
-            isWrapping
-            label={t('bookingForm.time')}
-            options={slots.map((slot) => ({ value: slot.id, label: format.time(slot.start) }))}
-            value={value}
-            onChange={onChange}
-          />
+          <ChipGroup isWrapping role="radiogroup" label={t('bookingForm.time')}>
+            {slots.map(({ id, start }) => (
+              <View key={id} style={styles.slot}>
+                <Chip
+                  role="radio"
+                  label={format.time(start)}
+                  isSelected={id === value}
+                  onPress={() => onChange(id)}
+                />
+              </View>
+            ))}
+          </ChipGroup>
         </FieldFrame>
       </FormCard>
     </>
   );
 }
+
+const styles = StyleSheet.create({ slot: { minWidth: '31%' } });

@@ -78,7 +78,7 @@ function VetProfile({ vet, animalId }: { vet: Vet; animalId?: string }): ReactNo
           tone="success"
           icon="phone-in-talk-outline"
           title={t('onDutyUntil')}
-          message={t('until', { time: format.dateTime(vet.emergencyUntil) })}
+          message={t('until', { time: format.dateTime(vet.emergencyUntil).toLowerCase() })}
         />
       )}
       <ListCard>

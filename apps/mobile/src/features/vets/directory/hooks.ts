@@ -8,7 +8,7 @@ import { type Vet, vets } from '../../../database';
 import type { Coordinates } from '../../../services';
 import { useProfile, useServerClock } from '../../../session';
 import { useLocalQuery, useStore } from '../../../sync';
-import { type QueryState, replaceData, useStoredValue } from '../storageHooks';
+import { markLoading, type QueryState, replaceData, useStoredValue } from '../storageHooks';
 import { type FetchVetPage, refreshDirectory } from './mirror';
 import { rankByDistance, rankByRegion, type RankedVet } from './ranking';
 
@@ -51,8 +51,7 @@ export function useVetList(position: Coordinates | null): QueryState<RankedVet[]
   const refresh = useDirectoryRefresh();
   const rankedVets = useRankedVets(position);
   const hasRefreshed = useStoredValue('directoryState').value !== undefined;
-  if (rankedVets === undefined)
-    return { ...replaceData(refresh, undefined), fetchStatus: 'fetching' };
+  if (rankedVets === undefined) return markLoading(refresh);
   return replaceData(refresh, hasRefreshed || rankedVets.length > 0 ? rankedVets : undefined);
 }
 
@@ -64,5 +63,6 @@ export function useVet(vetId: string): QueryState<Vet | null> {
     tables: [vets],
     queryFn: async (db) => (await db.select().from(vets).where(eq(vets.id, vetId)))[0] ?? null,
   });
+  if (data === undefined) return markLoading(refresh);
   return replaceData(refresh, data === null && !refresh.isSuccess ? undefined : data);
 }

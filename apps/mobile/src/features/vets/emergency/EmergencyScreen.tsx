@@ -12,8 +12,9 @@ import {
   Text,
 } from '../../../components';
 import { useFormat } from '../../../i18n';
+import { joinDetails } from '../../farm';
 import { useDirectoryRefresh, useRankedVets } from '../directory/hooks';
-import type { RankedVet } from '../directory/ranking';
+import { isOnDuty, type RankedVet } from '../directory/ranking';
 import { useLastPosition } from '../directory/usePosition';
 import { useVetSummary } from '../directory/useVetSummary';
 import { useStoredValue } from '../storageHooks';
@@ -47,6 +48,7 @@ function EmergencyContacts(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
+  const getSummary = useVetSummary();
   const rankedVets = useRankedVets(useLastPosition());
   const { contact, isLoaded } = useOwnVetContact();
   const refreshedAt = useStoredValue('directoryState').value?.refreshedAt;
@@ -67,7 +69,13 @@ function EmergencyContacts(): ReactNode {
   // The directory has the current number of a vet who was saved from it.
   const listedOwnVet = rankedVets.find(({ vet }) => vet.id === contact?.vetId);
   const ownVet = listedOwnVet?.vet ?? contact;
-  const { onDuty, others } = selectEmergencyVets(rankedVets, now);
+  const ownVetSummary =
+    listedOwnVet &&
+    joinDetails([isOnDuty(listedOwnVet.vet, now) && t('onDuty'), getSummary(listedOwnVet)]);
+  const { onDuty, others } = selectEmergencyVets(
+    rankedVets.filter((rankedVet) => rankedVet !== listedOwnVet),
+    now,
+  );
   return (
     <>
       {ownVet && (
@@ -77,15 +85,16 @@ function EmergencyContacts(): ReactNode {
             action={{ label: t('common:actions.edit'), onPress: editContact }}
           />
           <ListCard>
-            <CallRow name={ownVet.name ?? t('profile.title')} phone={ownVet.phone} />
+            <CallRow
+              name={ownVet.name ?? t('profile.title')}
+              phone={ownVet.phone}
+              summary={ownVetSummary}
+            />
           </ListCard>
         </>
       )}
       <VetSection title={t('emergency.onDuty')} rankedVets={onDuty} />
-      <VetSection
-        title={t('emergency.others')}
-        rankedVets={others.filter((rankedVet) => rankedVet !== listedOwnVet)}
-      />
+      <VetSection title={t('emergency.others')} rankedVets={others} />
       {!ownVet && (
         <Button
           variant="outline"
@@ -96,7 +105,7 @@ function EmergencyContacts(): ReactNode {
       )}
       {refreshedAt !== undefined && (
         <Text variant="caption" align="center">
-          {t('emergency.lastSeen', { time: format.dateTime(new Date(refreshedAt)) })}
+          {t('emergency.lastSeen', { time: format.dateTime(new Date(refreshedAt)).toLowerCase() })}
         </Text>
       )}
     </>
