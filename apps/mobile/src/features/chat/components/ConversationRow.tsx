@@ -33,6 +33,9 @@ export function ConversationRow({
   const { id, peer, subjectType, status, lastMessage, lastActivityAt, unreadCount } = conversation;
   const subject = getSubject(subjectType);
   const isToday = toCalendarDate(new Date(lastActivityAt)) === useToday();
+  // A consultation is titled after its first message, which the preview already shows.
+  const isTitleRepeated = subjectType === 'consultation' && lastMessage?.sequence === 1;
+  const subjectTitle = isTitleRepeated ? '' : conversation.subjectTitle;
 
   function getPreview(): string {
     if (!lastMessage) return t('noMessages.title');
@@ -50,7 +53,7 @@ export function ConversationRow({
       <Row gap="xs">
         <Icon name={subject.icon} size="xs" />
         <Text variant="caption" numberOfLines={1} style={styles.fill}>
-          {conversation.subjectTitle || t(`subjects.${subjectType}`, { defaultValue: '' })}
+          {subjectTitle || t(`subjects.${subjectType}`, { defaultValue: '' })}
         </Text>
         <Text variant="caption">
           {isToday ? format.time(lastActivityAt) : format.relativeDate(lastActivityAt)}

@@ -1,29 +1,26 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { listVetsQueryKey } from '@yaylov/api-client/query';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Screen } from '../../../components';
 import { MessagesButton } from '../../chat';
 import { OfflineStrip } from '../OfflineStrip';
-import { useVetList } from './hooks';
+import { useDirectoryRefresh, useVetList } from './hooks';
 import { usePosition } from './usePosition';
 import { VetList } from './VetList';
 
 export function VetsScreen(): ReactNode {
   const { t } = useTranslation('vets');
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const { refetch } = useDirectoryRefresh();
   const position = usePosition();
   const query = useVetList(position.coordinates);
 
   // A tab stays mounted, so only its focus shows that the user has come back.
   useFocusEffect(
     useCallback(() => {
-      const filters = { queryKey: listVetsQueryKey(), stale: true };
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
-    }, [queryClient]),
+      void refetch({ cancelRefetch: false });
+    }, [refetch]),
   );
 
   return (

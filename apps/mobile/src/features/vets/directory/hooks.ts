@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listVets } from '@yaylov/api-client';
-import { listVetsQueryKey } from '@yaylov/api-client/query';
 import { eq, ne } from 'drizzle-orm';
 import { useMemo } from 'react';
 
@@ -21,7 +20,8 @@ export function useDirectoryRefresh(): UseQueryResult<null> {
   const store = useStore();
   const clock = useServerClock();
   return useQuery({
-    queryKey: [...listVetsQueryKey(), 'mirror'],
+    // Not the generated key, whose queries restart at every reconnect of the socket.
+    queryKey: ['vetDirectory'],
     queryFn: async () => {
       await refreshDirectory(store, fetchVetPage, clock.getTime());
       return null;
