@@ -1,17 +1,29 @@
 """Structured logs. A request's entry holds no query string, header or body."""
 
 import logging
+import re
 import time
 from uuid import uuid4
 
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import EventDict, WrappedLogger
 
 from yaylov.core.error_handlers import create_error_response
 from yaylov.core.errors import InternalError
 
 logger = structlog.get_logger()
+
+# PostgreSQL and pydantic quote row and input values in their error messages.
+PERSONAL_DATA_PATTERN = re.compile(r"(?<=DETAIL: ).*|(?<=input_value=).*|\+\d{7,}|eyJ[\w.-]{20,}")
+
+
+def redact_traceback(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    """Remove quoted values, phone numbers and tokens from the formatted exception."""
+    if "exception" in event:
+        event["exception"] = PERSONAL_DATA_PATTERN.sub("[redacted]", event["exception"])
+    return event
 
 
 def configure_logging(min_level: int = logging.INFO) -> None:
@@ -22,6 +34,7 @@ def configure_logging(min_level: int = logging.INFO) -> None:
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.format_exc_info,
+            redact_traceback,
             structlog.processors.JSONRenderer(),
         ],
         wrapper_class=structlog.make_filtering_bound_logger(min_level),

@@ -1,0 +1,26 @@
+import asyncio
+import socket
+from pathlib import Path
+
+import httpx
+
+ROOT_DIRECTORY = Path(__file__).parents[3]
+INFRA_DIRECTORY = ROOT_DIRECTORY / "infra"
+START_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+async def wait_until_listening(client, process):
+    """Poll `client`'s base URL until `process` answers there."""
+    async with asyncio.timeout(START_TIMEOUT_SECONDS):
+        while process.returncode is None:
+            try:
+                return await client.get("/")
+            except httpx.TransportError:
+                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+    raise AssertionError(f"The process exited with status {process.returncode}.")
