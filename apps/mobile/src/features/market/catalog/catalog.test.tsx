@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { StubbedError } from '../../../testing/apiStub';
+import { fillInput, pressControl } from '../../../testing/interactions';
+import {
+  buildPage,
+  buildProduct,
+  listBodies,
+  respondInTurn,
+  SELLER,
+} from '../../../testing/marketFactories';
+import { renderApp } from '../../../testing/renderApp';
+
+async function openMarket(products) {
+  const app = await renderApp({ api: products && { 'GET /products': products } });
+  await pressControl('Bozor', 'tab');
+  return app;
+}
+
+function openProduct(product, options = {}) {
+  return renderApp({
+    route: { name: 'ProductDetail', params: { productId: 'hay' } },
+    ...options,
+    api: { 'GET /products/hay': product, ...options.api },
+  });
+}
+
+test('the market needs internet', async () => {
+  await openMarket();
+
+  expect(await screen.findByText('Internet kerak')).toBeOnTheScreen();
+});
+
+test('an empty market invites the first listing', async () => {
+  await openMarket(buildPage());
+
+  expect(await screen.findByText('Bozor hozircha boʻsh')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const failure = new StubbedError(400, { reason: 'invalid_request' });
+  await openMarket(respondInTurn(failure, buildPage(buildProduct())));
+
+  await pressControl('Qayta urinish');
+
+  expect(await screen.findByText('Beda pichani')).toBeOnTheScreen();
+});
+
+test('the search text, filters and sort reach the server together', async () => {
+  const { requests } = await openMarket(buildPage(buildProduct()));
+
+  await fillInput('Beda, arpa, dori…', ' beda ');
+  await pressControl('Ozuqa', 'radio');
+  await pressControl(/Filtrlar/);
+  await pressControl('Arzon', 'radio');
+  await pressControl('Jizzax', 'radio');
+
+  await waitFor(() =>
+    expect(requests.findLast(({ route }) => route === 'GET /products').query).toEqual({
+      search: 'beda',
+      category: 'feed',
+      region: 'UZ-JI',
+      sort: 'price_ascending',
+    }),
+  );
+});
+
+test('the call button dials the seller', async () => {
+  const { device } = await openProduct(buildProduct());
+
+  await pressControl('Qoʻngʻiroq');
+
+  expect(device.state.dialedNumbers).toEqual([SELLER.phone]);
+});
+
+test('a sold-out product cannot be ordered', async () => {
+  await openProduct(buildProduct({ stock: 0 }));
+
+  expect(await screen.findByRole('button', { name: 'Tugagan' })).toBeDisabled();
+});
+
+test('its own seller can edit a product but not order it', async () => {
+  await openProduct(buildProduct(), { profile: { id: SELLER.profileId } });
+
+  expect(await screen.findByRole('button', { name: 'Tahrirlash' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Buyurtma berish' })).toBeNull();
+});
+
+test('a removed product says so', async () => {
+  await openProduct(new StubbedError(404, { reason: 'not_found' }));
+
+  expect(await screen.findByText('Mahsulot sotuvdan olingan')).toBeOnTheScreen();
+});
+
+test('a listing can be reported', async () => {
+  const { requests } = await openProduct(buildProduct(), { api: { 'POST /reports': {} } });
+
+  await pressControl('Boshqa amallar');
+  await pressControl('Eʼlon ustidan shikoyat');
+  await pressControl('Firibgarlik', 'radio');
+  await pressControl('Yuborish');
+
+  await screen.findByText(/Shikoyat yuborildi/);
+  expect(listBodies(requests, 'POST /reports')).toMatchObject([
+    { targetType: 'product', targetId: 'hay' },
+  ]);
+});
+
+test('a seller can be blocked from their listing', async () => {
+  await openProduct(buildProduct(), { api: { [`PUT /blocked-users/${SELLER.profileId}`]: {} } });
+
+  await pressControl('Boshqa amallar');
+  await pressControl('Xabarlarini bloklash');
+  await pressControl('Bloklash');
+
+  expect(await screen.findByText('Baraka agro bloklandi')).toBeOnTheScreen();
+});

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { StubbedError } from '../../../testing/apiStub';
+import { fillInput, pressControl } from '../../../testing/interactions';
+import {
+  buildOrder,
+  buildProduct,
+  listBodies,
+  respondInTurn,
+} from '../../../testing/marketFactories';
+import { renderApp } from '../../../testing/renderApp';
+
+const SUBMIT_LABEL = 'Buyurtmani yuborish';
+
+async function openOrderForm({ response = buildOrder(), lastAddress = 'Urgut', locale } = {}) {
+  const app = await renderApp({
+    locale,
+    route: { name: 'OrderForm', params: { productId: 'hay' } },
+    api: {
+      'GET /products/hay': buildProduct(),
+      'GET /orders/overview': { newOrderCount: 0, lastAddress },
+      'POST /orders': response,
+    },
+  });
+  await screen.findByDisplayValue(lastAddress ?? '1');
+  return app;
+}
+
+function openOrder(order, api = {}) {
+  return renderApp({
+    route: { name: 'OrderDetail', params: { orderId: 'order' } },
+    api: { 'GET /orders/order': order, ...api },
+  });
+}
+
+test('the total follows the quantity before the order is sent', async () => {
+  await openOrderForm();
+
+  await pressControl('Koʻpaytirish');
+
+  expect(await screen.findByText('90 000 soʻm')).toBeOnTheScreen();
+});
+
+test('the order carries the shown price and the remembered address', async () => {
+  const { requests } = await openOrderForm();
+
+  await pressControl(SUBMIT_LABEL);
+
+  await screen.findByText('Buyurtma sotuvchiga yuborildi');
+  expect(listBodies(requests, 'POST /orders')).toMatchObject([
+    { productId: 'hay', qty: 1, expectedPriceUzs: 45_000, delivery: 'delivery', address: 'Urgut' },
+  ]);
+});
+
+test('delivery needs an address', async () => {
+  await openOrderForm({ lastAddress: null });
+
+  await pressControl(SUBMIT_LABEL);
+
+  expect(await screen.findByText('Yetkazib berish uchun manzilni yozing')).toBeOnTheScreen();
+});
+
+test('a stock refusal says how many are left, in the plural form of the unit', async () => {
+  const response = new StubbedError(409, { reason: 'out_of_stock', params: { stock: 3 } });
+  await openOrderForm({ response, locale: 'ru' });
+  await fillInput('Количество', '4');
+
+  await pressControl('Отправить заказ');
+
+  expect(await screen.findByText('В наличии только 3 тюка')).toBeOnTheScreen();
+});
+
+test('after a price refusal the same order is sent again at the new price', async () => {
+  const refusal = new StubbedError(409, { reason: 'price_changed', params: { priceUzs: 50_000 } });
+  const { requests } = await openOrderForm({ response: respondInTurn(refusal, buildOrder()) });
+  await pressControl(SUBMIT_LABEL);
+  await screen.findByText('Yangi narx: 50 000 soʻm / toy');
+
+  await pressControl(SUBMIT_LABEL);
+
+  await screen.findByText('Buyurtma sotuvchiga yuborildi');
+  const [firstBody, secondBody] = listBodies(requests, 'POST /orders');
+  expect(secondBody).toEqual({ ...firstBody, expectedPriceUzs: 50_000 });
+});
+
+test('a shipped pickup order reads as ready for pickup', async () => {
+  await openOrder(buildOrder({ status: 'shipped', lastAction: 'ship' }));
+
+  expect(await screen.findByText('Buyurtmani olib ketishingiz mumkin')).toBeOnTheScreen();
+});
+
+test('a cancel that lost to an accept shows the accepted order', async () => {
+  const orders = respondInTurn(
+    buildOrder({ availableActions: ['cancel'] }),
+    buildOrder({ status: 'accepted', lastAction: 'accept' }),
+  );
+  await openOrder(orders, {
+    'POST /orders/order/cancel': new StubbedError(409, { reason: 'invalid_order_transition' }),
+  });
+
+  await pressControl('Buyurtmani bekor qilish');
+  await pressControl('Ha, kerak emas');
+
+  expect(await screen.findByText('Buyurtmaning holati hozirgina oʻzgardi.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sotuvchi buyurtmani tayyorlayapti')).toBeOnTheScreen();
+});
+
+test('a decline needs a reason', async () => {
+  await openOrder(buildOrder({ role: 'seller', availableActions: ['accept', 'decline'] }));
+
+  await pressControl('Rad etish');
+  await pressControl('Buyurtmani rad etish');
+
+  expect(await screen.findByText('Bu joyni toʻldiring')).toBeOnTheScreen();
+});
+
+test('an order outlives the account of the other party', async () => {
+  await openOrder(buildOrder({ counterparty: null, productId: null }));
+
+  expect(await screen.findByText('Bu foydalanuvchi hisobini oʻchirgan.')).toBeOnTheScreen();
+});

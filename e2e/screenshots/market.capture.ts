@@ -1,0 +1,155 @@
+import { expect, test } from '../support/fixtures';
+import {
+  chooseOption,
+  confirmAction,
+  fillShopForm,
+  openProduct,
+  PAIL_TITLE,
+  searchMarket,
+  submitOrder,
+  swipeRow,
+} from '../support/market';
+import { captureScreen, describeInEachLocale } from '../support/screenshots';
+
+describeInEachLocale(() => {
+  test('market: catalog', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+    const { t } = phone;
+    phone.link.setStalled(true);
+    await phone.openTab('market');
+    await captureScreen(phone, 'market-loading');
+    phone.link.setStalled(false);
+    await expect(phone.getByText('Beda pichani')).toBeVisible();
+    await captureScreen(phone, 'market-grid');
+    await phone.pressButton(t('actions.filters'));
+    await chooseOption(phone, t('market:sorts.price_descending'));
+    await captureScreen(phone, 'market-filters');
+    await phone.pressButton(t('market:filters.show'));
+    await chooseOption(phone, t('market:categories.medicine'));
+    await expect(phone.getByText('Альбендазол')).toBeVisible();
+    await captureScreen(phone, 'market-grid-filtered');
+    await searchMarket(phone, 'traktor');
+    await expect(phone.getByText(t('states.noResultsTitle'))).toBeVisible();
+    await captureScreen(phone, 'market-no-results');
+    await phone.pressButton(t('states.noResultsAction'));
+    await phone.pressButton('Beda pichani');
+    await expect(phone.getByText('Baraka agro')).toBeVisible();
+    await captureScreen(phone, 'market-product');
+    await phone.getByText(t('market:delivery.pickup')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'market-product-seller');
+    await phone.pressButton(t('actions.more'));
+    await captureScreen(phone, 'market-product-menu');
+    await phone.pressButton(t('actions.close'));
+    await phone.goBack();
+    await phone.setOnline(false);
+    await expect(phone.getByText(t('states.staleData'))).toBeVisible();
+    await captureScreen(phone, 'market-offline-cached');
+    await chooseOption(phone, t('market:categories.equipment'));
+    await captureScreen(phone, 'market-offline');
+  });
+
+  test('market: orders', async ({ openDevice, openApi }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+    const { t } = phone;
+    await openProduct(phone, PAIL_TITLE);
+    await phone.pressButton(t('market:product.order'));
+    await submitOrder(phone, 4);
+    await expect(phone.getByText(t('form.hasErrors'))).toBeVisible();
+    await captureScreen(phone, 'market-order-out-of-stock');
+    await submitOrder(phone, 3);
+    await expect(phone.getByText(t('market:progress.buyer.place.title'))).toBeVisible();
+    await captureScreen(phone, 'market-order-placed');
+    await phone.goBack();
+    await captureScreen(phone, 'market-product-sold-out');
+    await phone.goBack();
+
+    await phone.pressButton('Beda pichani');
+    await phone.pressButton(t('market:product.order'));
+    await captureScreen(phone, 'market-order-form');
+    const seller = await openApi('seller-1');
+    const [hay] = (await seller.get('/products?search=beda')).data.items;
+    await seller.patch(`/products/${hay.id}`, { priceUzs: 48_000 });
+    await submitOrder(phone, 10);
+    await expect(phone.getByText(t('market:orderForm.confirmNewPrice'))).toBeVisible();
+    await captureScreen(phone, 'market-order-price-changed');
+    await seller.delete(`/products/${hay.id}`);
+    await phone.pressButton(t('market:orderForm.submit'));
+    await expect(phone.getByText(t('market:errors.product_unavailable'))).toBeVisible();
+    await captureScreen(phone, 'market-order-refused');
+    await phone.goBack();
+    await phone.pressButton(t('form.discard'));
+    await captureScreen(phone, 'market-product-gone');
+    await phone.goBack();
+
+    await phone.pressButton(t('market:myOrders.title'));
+    await expect(phone.getByText('Kunjara')).toBeVisible();
+    await captureScreen(phone, 'market-my-orders');
+    await phone.pressButton('Kunjara');
+    await captureScreen(phone, 'market-order-shipped');
+    await confirmAction(phone, 'receive');
+    await expect(phone.getByText(t('market:progress.buyer.receive.title'))).toBeVisible();
+    await phone.getByText('Jizzax don savdo').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'market-order-timeline');
+    await phone.goBack();
+    await phone.pressButton('Bugʻdoy somoni');
+    await captureScreen(phone, 'market-order-declined');
+  });
+
+  test('market: seller console', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'seller-1' });
+    const { t } = phone;
+    await expect(phone.getByText('Beda pichani')).toBeVisible();
+    await captureScreen(phone, 'seller-home');
+    await phone.pressButton('Beda pichani');
+    await captureScreen(phone, 'seller-order');
+    await phone.pressButton(t('market:actions.decline.label'));
+    await captureScreen(phone, 'seller-decline');
+    await phone.pressButton(t('actions.close'));
+    await phone.goBack();
+    await phone.openTab('market');
+    await phone.pressButton(t('market:catalog.openShop'));
+    await expect(phone.getByText('Gulnora Ergasheva')).toBeVisible();
+    await captureScreen(phone, 'seller-orders');
+    await swipeRow(phone, 'Ivermektin 1%');
+    await captureScreen(phone, 'seller-orders-swiped');
+    await chooseOption(phone, t('sellerConsole:sections.closed'));
+    await captureScreen(phone, 'seller-archive');
+    await chooseOption(phone, t('sellerConsole:sections.products'));
+    await phone.pressButton('Ivermektin 1%');
+    await captureScreen(phone, 'seller-product-menu');
+    await phone.pressButton(t('sellerConsole:products.pause'));
+    await expect(phone.getByText(t('market:listingStatuses.paused.title'), true)).toBeVisible();
+    await captureScreen(phone, 'seller-products');
+    await phone.pressButton('Ivermektin 1%');
+    await phone.pressButton(t('actions.edit'));
+    await phone.getByRole('textbox', t('sellerConsole:productForm.description')).focus();
+    await captureScreen(phone, 'seller-product-edit');
+  });
+
+  test('market: new seller', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'vet-2' });
+    const { t } = phone;
+    await phone.openTab('market');
+    await phone.pressButton(t('market:myOrders.title'));
+    await expect(phone.getByText(t('market:myOrders.emptyTitle'))).toBeVisible();
+    await captureScreen(phone, 'market-my-orders-empty');
+    await phone.goBack();
+    await phone.pressButton(t('market:catalog.sell'));
+    await captureScreen(phone, 'seller-intro');
+    await phone.pressButton(t('sellerConsole:intro.start'));
+    await captureScreen(phone, 'seller-form');
+    await fillShopForm(phone, 'Kitob chorva yemlari');
+    await phone.fillField(t('sellerConsole:shopForm.licenceNumber'), 'VF-2026-2040');
+    await captureScreen(phone, 'seller-form-licence');
+    await phone.pressButton(t('actions.save'));
+    await expect(phone.getByText(t('sellerConsole:products.emptyTitle'))).toBeVisible();
+    await captureScreen(phone, 'seller-products-empty');
+    await phone.pressButton(t('sellerConsole:products.add'));
+    await chooseOption(phone, t('market:categories.medicine'));
+    await captureScreen(phone, 'seller-product-form');
+    await phone.goBack();
+    await phone.pressButton(t('form.discard'));
+    await chooseOption(phone, t('sellerConsole:sections.open'));
+    await captureScreen(phone, 'seller-orders-empty');
+  });
+});
