@@ -23,9 +23,9 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Connects to the maintenance database, from which others are created and dropped. */
-export async function connectToPostgres(): Promise<Client> {
-  const url = new URL(getDatabaseUrl('postgres'));
+/** Connects by default to the maintenance database, from which others are created and dropped. */
+export async function connectToPostgres(databaseName = 'postgres'): Promise<Client> {
+  const url = new URL(getDatabaseUrl(databaseName));
   // libpq defaults to the operating system's user; node-postgres reads only $USER.
   url.username ||= process.env.PGUSER ?? userInfo().username;
   const client = new Client({ connectionString: url.href });

@@ -5,7 +5,7 @@ import pytest
 
 from yaylov.core.search_text import normalize_search_text
 
-VECTORS_PATH = Path(__file__).parents[3] / "apps/mobile/src/text/searchVectors.json"
+VECTORS_PATH = Path(__file__).parents[3] / "packages/common/src/text/searchVectors.json"
 
 
 @pytest.mark.parametrize(("text", "expected"), json.loads(VECTORS_PATH.read_bytes()).items())
