@@ -9,9 +9,9 @@ from yaylov.realtime.envelope import Audience, Envelope
 
 MAX_CONNECTIONS_PER_USER = 10
 
-# After a broadcast, a topic waits this long per subscriber before the next one. Writing to a
-# socket takes about a third of it, so a busy topic leaves most of the worker's time to requests.
-BROADCAST_INTERVAL_SECONDS_PER_SUBSCRIBER = 80e-6
+# After a broadcast is written, a topic waits this long per subscriber before the next one, so
+# that a busy topic leaves the worker time for requests.
+BROADCAST_DELAY_SECONDS_PER_SUBSCRIBER = 50e-6
 
 
 @dataclass(slots=True)
@@ -33,8 +33,12 @@ class Topic:
             return
         for connection in self.subscribers:
             connection.outbox.replace(self.name, payload)
-        interval_seconds = len(self.subscribers) * BROADCAST_INTERVAL_SECONDS_PER_SUBSCRIBER
-        asyncio.get_running_loop().call_later(interval_seconds, self._broadcast)
+        # Queued behind the writer tasks that were just woken, so the delay starts after them.
+        asyncio.get_running_loop().call_soon(self._schedule_broadcast)
+
+    def _schedule_broadcast(self) -> None:
+        delay_seconds = len(self.subscribers) * BROADCAST_DELAY_SECONDS_PER_SUBSCRIBER
+        asyncio.get_running_loop().call_later(delay_seconds, self._broadcast)
 
 
 class Hub:
