@@ -1,1 +1,1 @@
-"""Animals and groups."""
+"""Animals, groups and the events of an animal's life."""

@@ -68,6 +68,7 @@ class Animal(SyncedModel, table=True):
     sex: Sex = Field(sa_type=create_enum_type(Sex))
     birth_date: date | None = None
     is_birth_date_approximate: bool = False
+    # The weight at registration. `profiles.get_animal_profiles` gives the current one.
     weight_kg: float | None = None
     weighed_on: date | None = None
     is_weight_estimated: bool = False
@@ -87,5 +88,7 @@ class Animal(SyncedModel, table=True):
     mother_id: UUID | None = create_reference_field("animal", is_required=False)
     father_id: UUID | None = create_reference_field("animal", is_required=False)
     is_flock: bool = False
+    # A newborn whose tag number is assigned but not attached yet.
+    is_awaiting_tag: bool = False
     registered_on: date | None = None
     sold_lot_id: UUID | None = None

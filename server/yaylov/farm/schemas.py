@@ -1,9 +1,10 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from yaylov.core.schemas import CalendarDate, MoneyUzs, constrain_text
+from yaylov.core.schemas import ApiModel, CalendarDate, MoneyUzs, constrain_text
 from yaylov.farm.models import (
     MAX_WEIGHT_KG,
     MIN_WEIGHT_KG,
@@ -46,8 +47,27 @@ class AnimalFields(SyncFields):
     mother_id: UUID | None = None
     father_id: UUID | None = None
     is_flock: bool = False
+    is_awaiting_tag: bool = False
     registered_on: CalendarDate | None = None
 
 
 class AnimalRecordFields(AnimalFields):
     sold_lot_id: UUID | None = None
+
+
+class AnimalProfile(ApiModel):
+    """What another user sees of an animal, with its current weight: never the owner's notes."""
+
+    tag: str | None
+    name: str | None
+    species: Species
+    breed: str | None
+    sex: Sex
+    birth_date: date | None
+    is_birth_date_approximate: bool
+    weight_kg: float | None
+    weighed_on: date | None
+    is_weight_estimated: bool
+    is_flock: bool
+    head_count: int
+    photo_id: UUID | None

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 
 from yaylov.core.pagination import Page
 from yaylov.core.schemas import ApiModel, Instant, PhoneNumber, Region, constrain_text
-from yaylov.farm.models import Sex, Species
+from yaylov.farm.schemas import AnimalProfile
 from yaylov.health.schemas import AnimalHistory
 from yaylov.vets.models import VetStatus
 
@@ -82,21 +82,8 @@ class AnimalSharing(ApiModel):
     animal_id: UUID | None
 
 
-class SharedAnimal(ApiModel):
-    """What a vet sees of an animal: never the owner's notes."""
-
+class SharedAnimal(AnimalProfile):
     id: UUID
-    tag: str | None
-    name: str | None
-    species: Species
-    breed: str | None
-    sex: Sex
-    birth_date: date | None
-    is_birth_date_approximate: bool
-    weight_kg: float | None
-    weighed_on: date | None
-    is_weight_estimated: bool
-    photo_id: UUID | None
 
 
 class SharedAnimalDetail(ApiModel):

@@ -12,6 +12,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from yaylov.core.dates import get_local_date
 from yaylov.core.errors import NotFoundError
 from yaylov.farm.models import Animal
+from yaylov.farm.profiles import get_animal_profile
 from yaylov.health.history import get_animal_history
 from yaylov.photos.models import Photo
 from yaylov.vets.errors import AnimalNotShareableError
@@ -32,7 +33,8 @@ async def describe_shared_animal(
     if animal is None:
         raise NotFoundError("No animal is shared with the caller.")
     history = await get_animal_history(session, animal, get_local_date(now))
-    return SharedAnimalDetail(animal=SharedAnimal.model_validate(animal), history=history)
+    profile = await get_animal_profile(session, animal)
+    return SharedAnimalDetail(animal=SharedAnimal(id=animal.id, **dict(profile)), history=history)
 
 
 async def is_photo_of_animals(

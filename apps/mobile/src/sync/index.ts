@@ -9,4 +9,4 @@ export { discardRejectedRow, resumeRejectedRow } from './resolveRejections';
 export type { Store } from './store';
 export { readSyncCounts, type SyncStatus, useSyncStatus } from './syncStatus';
 export { getTagKey } from './tagKey';
-export type { RowEdit, Writer } from './writer';
+export type { RowEdit, Undo, Writer } from './writer';

@@ -1,10 +1,14 @@
 import {
   animals,
+  breedings,
+  dailyYields,
   feedingPlans,
+  flockChanges,
   getWithdrawalKey,
   groups,
   healthRecords,
   vaccinations,
+  weighings,
 } from '../database';
 import { normalizeSearchText } from '../text';
 import { defineEntity } from './entity';
@@ -28,6 +32,18 @@ export const registry = {
       searchText: ({ tag, name }) => normalizeSearchText(`${tag ?? ''} ${name ?? ''}`),
     },
   }),
+  weighing: defineEntity({ table: weighings, parentFields: ['animalId'] }),
+  flockChange: defineEntity({ table: flockChanges, parentFields: ['animalId'] }),
+  breeding: defineEntity({
+    table: breedings,
+    fieldGroups: [
+      ['bredOn', 'expectedBirthOn'],
+      ['sireId', 'sireName'],
+      ['outcome', 'endedOn'],
+    ],
+    parentFields: ['animalId', 'sireId'],
+  }),
+  dailyYield: defineEntity({ table: dailyYields, parentFields: ['targetId'] }),
   healthRecord: defineEntity({
     table: healthRecords,
     fieldGroups: [

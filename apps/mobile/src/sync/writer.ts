@@ -19,6 +19,9 @@ export interface RowEdit<Type extends EntityType> {
   fields: Partial<RowFields<Type>>;
 }
 
+/** Reverts an earlier write. */
+export type Undo = (writer: Writer) => Promise<void>;
+
 /** Writes synced rows together with their outbox changes, inside one transaction. */
 export class Writer {
   hasQueuedChanges = false;
@@ -26,7 +29,7 @@ export class Writer {
   constructor(
     /** The transaction's handle, for reads and for tables that are not synced. */
     readonly db: Db,
-    private readonly nowMs: number,
+    readonly nowMs: number,
   ) {}
 
   /** Creates a row and returns its id. */

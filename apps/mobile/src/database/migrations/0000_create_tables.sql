@@ -24,6 +24,7 @@ CREATE TABLE `animals` (
 	`mother_id` text,
 	`father_id` text,
 	`is_flock` integer DEFAULT false NOT NULL,
+	`is_awaiting_tag` integer DEFAULT false NOT NULL,
 	`registered_on` text,
 	`sold_lot_id` text,
 	`tag_key` text,
@@ -33,6 +34,36 @@ CREATE TABLE `animals` (
 CREATE INDEX `animals_tag_key` ON `animals` (`tag_key`);--> statement-breakpoint
 CREATE INDEX `animals_group_id` ON `animals` (`group_id`);--> statement-breakpoint
 CREATE INDEX `animals_mother_id` ON `animals` (`mother_id`);--> statement-breakpoint
+CREATE INDEX `animals_father_id` ON `animals` (`father_id`);--> statement-breakpoint
+CREATE TABLE `breedings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`animal_id` text NOT NULL,
+	`method` text NOT NULL,
+	`bred_on` text NOT NULL,
+	`sire_id` text,
+	`sire_name` text,
+	`expected_birth_on` text,
+	`confirmed_on` text,
+	`outcome` text,
+	`ended_on` text
+);
+--> statement-breakpoint
+CREATE INDEX `breedings_animal_id` ON `breedings` (`animal_id`,`bred_on`);--> statement-breakpoint
+CREATE TABLE `daily_yields` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text NOT NULL,
+	`product` text NOT NULL,
+	`date` text NOT NULL,
+	`quantity` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `daily_yields_target` ON `daily_yields` (`target_id`,`date`);--> statement-breakpoint
+CREATE INDEX `daily_yields_date` ON `daily_yields` (`date`);--> statement-breakpoint
 CREATE TABLE `feeding_plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_deleted` integer DEFAULT false NOT NULL,
@@ -44,6 +75,17 @@ CREATE TABLE `feeding_plans` (
 );
 --> statement-breakpoint
 CREATE INDEX `feeding_plans_target_id` ON `feeding_plans` (`target_id`);--> statement-breakpoint
+CREATE TABLE `flock_changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`animal_id` text NOT NULL,
+	`date` text NOT NULL,
+	`reason` text NOT NULL,
+	`head_count_change` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `flock_changes_animal_id` ON `flock_changes` (`animal_id`);--> statement-breakpoint
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_deleted` integer DEFAULT false NOT NULL,
@@ -167,3 +209,16 @@ CREATE TABLE `vets` (
 	`emergency_until` text,
 	`search_text` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `weighings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`updated_at` integer NOT NULL,
+	`animal_id` text NOT NULL,
+	`weight_kg` real NOT NULL,
+	`weighed_on` text NOT NULL,
+	`is_estimated` integer DEFAULT false NOT NULL,
+	`recorded_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `weighings_latest` ON `weighings` (`animal_id`,`weighed_on`,`recorded_at_ms`,`id`);

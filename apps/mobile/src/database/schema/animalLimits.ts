@@ -8,4 +8,8 @@ export const ANIMAL_LIMITS = {
   minWeightKg: 0.1,
   maxWeightKg: 2000,
   maxAgeYears: 50,
+  disposalCauseLength: 200,
+  sireNameLength: 60,
+  maxHeadCountChange: 1_000_000,
+  maxYieldQuantity: 1_000_000,
 } as const;

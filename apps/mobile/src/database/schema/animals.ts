@@ -14,6 +14,7 @@ export const animals = sqliteTable(
     sex: text({ enum: ['female', 'male', 'unknown'] }).notNull(),
     birthDate: text(),
     isBirthDateApproximate: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The weight at registration. The farm's `animalColumns` give the current one. */
     weightKg: real(),
     weighedOn: text(),
     isWeightEstimated: integer({ mode: 'boolean' }).notNull().default(false),
@@ -32,6 +33,8 @@ export const animals = sqliteTable(
     motherId: text(),
     fatherId: text(),
     isFlock: integer({ mode: 'boolean' }).notNull().default(false),
+    /** A newborn whose tag number is assigned but not attached yet. */
+    isAwaitingTag: integer({ mode: 'boolean' }).notNull().default(false),
     registeredOn: text(),
     soldLotId: text(),
     /** Derived locally: `getTagKey(tag)`. */
@@ -44,6 +47,7 @@ export const animals = sqliteTable(
     index('animals_tag_key').on(table.tagKey),
     index('animals_group_id').on(table.groupId),
     index('animals_mother_id').on(table.motherId),
+    index('animals_father_id').on(table.fatherId),
   ],
 );
 

@@ -1,6 +1,9 @@
 export * from './animalLimits';
 export * from './animals';
+export * from './breedings';
+export * from './dailyYields';
 export * from './feedingPlans';
+export * from './flockChanges';
 export * from './groups';
 export * from './healthRecords';
 export * from './outbox';
@@ -10,5 +13,6 @@ export * from './rejections';
 export * from './syncState';
 export * from './unsentMessages';
 export * from './vaccinations';
-export * from './withdrawalPeriods';
 export * from './vets';
+export * from './weighings';
+export * from './withdrawalPeriods';

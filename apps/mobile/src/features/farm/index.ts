@@ -19,7 +19,9 @@ export { GroupPickerField } from './components/GroupPickerField';
 export { GROUP_ICON, GroupRow } from './components/GroupRow';
 export { MissingAnimal } from './components/MissingAnimal';
 export { TargetPickerField } from './components/TargetPickerField';
+export { disposeAnimals, returnAnimals } from './disposal';
 export { FarmError } from './FarmError';
+export { isFlockAddition, listFlockChanges, recordFlockChange } from './flockChanges';
 export { listGroups } from './groupQueries';
 export {
   useAnimal,
@@ -34,6 +36,6 @@ export { findTakenTags, incrementTag, suggestTags } from './tags';
 export * from './types';
 export { useMoveAnimals } from './useMoveAnimals';
 export { useSpeciesOptions } from './useSpeciesOptions';
-export { listWeights, recordWeights } from './weights';
+export { type DatedWeight, deleteWeight, listWeights, recordWeights } from './weights';
 
 export const farmScreens = { AnimalForm: AnimalFormScreen };

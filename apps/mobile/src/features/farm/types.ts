@@ -14,9 +14,11 @@ export interface Animal extends Omit<
 
 export type Species = Animal['species'];
 export type AnimalStatus = Animal['status'];
+export type DisposalReason = NonNullable<Animal['disposalReason']>;
 
 export const SPECIES = animals.species.enumValues;
 export const SEXES = animals.sex.enumValues;
+export const DISPOSAL_REASONS = animals.disposalReason.enumValues;
 export const STATUSES = animals.status.enumValues;
 
 /** An omitted property does not filter, except `status`. */

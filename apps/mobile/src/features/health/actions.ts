@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { useToday } from '../../i18n';
-import { useStore, type Writer } from '../../sync';
+import { type Undo, useStore, type Writer } from '../../sync';
 import type { CalendarDate } from '../../text';
 import { type AnimalDose, recordTreatments, type Treatment } from './records/writes';
-import { completeVaccinations, moveVaccinations, type Undo } from './vaccinations/writes';
+import { completeVaccinations, moveVaccinations } from './vaccinations/writes';
 
 type UndoableWrite = (message: string, work: (writer: Writer) => Promise<Undo>) => Promise<void>;
 type ReadIds = (writer: Writer) => Promise<readonly string[]> | readonly string[];

@@ -34,7 +34,7 @@ export { HealthScreen } from './screens/HealthScreen';
 export { useDueSummary } from './useDueSummary';
 export { useHealthMarks } from './useHealthMarks';
 export { useHealthText } from './useHealthText';
-export { type NewVaccination, scheduleVaccinations, type Undo } from './vaccinations/writes';
+export { type NewVaccination, scheduleVaccinations } from './vaccinations/writes';
 export { listRunningWithdrawals } from './withdrawal/queries';
 export {
   getApplicableProducts,

@@ -85,7 +85,7 @@ export async function importHerd(
   let writtenCount = 0;
   async function writeInBatches<Item>(
     items: Item[],
-    writeBatch: (batch: Item[]) => Promise<void>,
+    writeBatch: (batch: Item[]) => Promise<unknown>,
   ): Promise<void> {
     for (let start = 0; start < items.length; start += ROWS_PER_BATCH) {
       const batch = items.slice(start, start + ROWS_PER_BATCH);

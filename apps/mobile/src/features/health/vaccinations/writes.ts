@@ -1,12 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
 import { isOneOf, type Vaccination, vaccinations } from '../../../database';
-import { deriveId, groupBy, type RowFields, type Writer } from '../../../sync';
+import { deriveId, groupBy, type RowFields, type Undo, type Writer } from '../../../sync';
 import type { CalendarDate } from '../../../text';
 import { getNextDueDate, isSameVaccine, mergeWithDoses } from './rules';
-
-/** Reverts one write, inside a later one. */
-export type Undo = (writer: Writer) => Promise<void>;
 
 export type VaccinationFields = Omit<RowFields<'vaccination'>, 'animalId'>;
 export type NewVaccination = Pick<VaccinationFields, 'vaccine' | 'dueDate'> &

@@ -1,0 +1,1 @@
+"""Dated events: weighings, flock changes, breedings and daily yields."""
