@@ -1,0 +1,39 @@
+from tests.support.admin import create_report
+from tests.support.market import save_seller
+from tests.support.vets import put_application, read_json
+
+
+async def test_queue_counts_hold_what_awaits_a_decision(admin, farmer, vet):
+    await put_application(farmer)
+    await save_seller(farmer, licenceNumber="L-1")
+    await create_report(farmer, "user", vet.profile_id)
+
+    counts = await read_json(admin, "/admin/queue-counts")
+
+    assert (counts["vets"], counts["licences"], counts["reports"]) == (1, 1, 1)
+
+
+async def test_new_accounts_are_counted_by_the_day_in_tashkent(admin, sign_in, clock):
+    clock.advance(hours=15)
+    await sign_in("after-midnight")
+    await sign_in("also-after-midnight")
+
+    days = (await read_json(admin, "/admin/overview"))["days"]
+
+    assert [(day["date"], day["accounts"]) for day in days[-3:]] == [
+        ("2027-01-10", 0),
+        ("2027-01-11", 1),
+        ("2027-01-12", 2),
+    ]
+
+
+async def test_regions_are_ordered_by_account_count(admin, sign_in):
+    await sign_in("first", region="UZ-XO")
+    await sign_in("second", region="UZ-XO")
+
+    regions = (await read_json(admin, "/admin/overview"))["regions"]
+
+    assert regions == [
+        {"region": "UZ-XO", "accountCount": 2},
+        {"region": "UZ-SA", "accountCount": 1},
+    ]

@@ -1,0 +1,84 @@
+"""Search, order and paging, as every list of the console takes them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated, Any, TypeVar
+
+import sqlalchemy as sa
+from fastapi import Depends, Query
+from pydantic import BaseModel
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from yaylov.accounts.models import Profile
+from yaylov.core.pagination import PageParams, PageParamsDep, fetch_page
+from yaylov.core.schemas import NO_NUL_PATTERN
+from yaylov.core.search_text import APOSTROPHE_PATTERN, normalize_search_text
+
+MAX_SEARCH_LENGTH = 100
+
+PageT = TypeVar("PageT", bound=BaseModel)
+
+
+@dataclass(frozen=True)
+class ListParams:
+    page: PageParams
+    search: str
+    is_descending: bool
+
+
+async def get_list_params(
+    page: PageParamsDep,
+    search: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH, pattern=NO_NUL_PATTERN)] = "",
+    is_descending: Annotated[bool, Query(alias="isDescending")] = False,
+) -> ListParams:
+    return ListParams(page, search, is_descending)
+
+
+ListParamsDep = Annotated[ListParams, Depends(get_list_params)]
+
+
+def build_account_object(profile: type[Profile] = Profile) -> sa.ColumnElement[Any]:
+    """Select `profile` as an `AccountSummary`, or null when an outer join found no row."""
+    fields = {
+        "id": profile.id,
+        "name": profile.name,
+        "email": profile.email,
+        "region": profile.region,
+        "isSuspended": col(profile.suspended_at).is_not(None),
+    }
+    arguments = [part for name, value in fields.items() for part in (sa.literal(name), value)]
+    json_object = sa.func.json_build_object(*arguments, type_=sa.JSON)
+    return sa.case((col(profile.id).is_not(None), json_object))
+
+
+def build_search_conditions(search: str, columns: Sequence[Any]) -> list[sa.ColumnElement[bool]]:
+    """Each word must occur as typed, or in Latin script with any apostrophes ignored."""
+    text = sa.func.concat_ws(" ", *columns, type_=sa.Text)
+    without_apostrophes = sa.func.regexp_replace(sa.func.lower(text), APOSTROPHE_PATTERN.pattern, "", "g")
+    normalized_text = sa.func.regexp_replace(without_apostrophes, "y[oe]", "e", "g", type_=sa.Text)
+    return [
+        text.icontains(word, autoescape=True)
+        | normalized_text.contains(normalize_search_text(word), autoescape=True)
+        for word in search.split()
+    ]
+
+
+async def fetch_list(
+    session: AsyncSession,
+    page_class: type[PageT],
+    statement: sa.Select[Any],
+    params: ListParams,
+    *,
+    search_columns: Sequence[Any],
+    order_by: Sequence[Any],
+) -> PageT:
+    """`statement` selects columns named after the fields of the page's items."""
+    rows, next_cursor = await fetch_page(
+        session,
+        statement.where(*build_search_conditions(params.search, search_columns)),
+        params.page,
+        order_by=order_by,
+        is_descending=params.is_descending,
+    )
+    return page_class.model_validate({"items": rows, "nextCursor": next_cursor})

@@ -1,0 +1,82 @@
+"""Counts for the overview. None is derived from farm records or chats."""
+
+from datetime import date, datetime, time, timedelta
+from typing import Any
+
+import sqlalchemy as sa
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from yaylov.accounts.models import Profile
+from yaylov.admin.schemas import (
+    DailyActivity,
+    Overview,
+    OverviewTotals,
+    QueueCounts,
+    RegionAccountCount,
+)
+from yaylov.bookings.models import Booking
+from yaylov.core.dates import TASHKENT, get_local_date
+from yaylov.market.models import LicenceStatus, Order, Product, Seller
+from yaylov.moderation.models import Report
+from yaylov.vets.models import Vet, VetStatus
+
+ACTIVITY_DAY_COUNT = 30
+
+
+async def count_rows(session: AsyncSession, condition: sa.ColumnExpressionArgument[bool]) -> int:
+    """Count the matching rows of the table whose column `condition` names."""
+    return (await session.exec(select(func.count()).where(condition))).one()
+
+
+async def get_queue_counts(session: AsyncSession) -> QueueCounts:
+    return QueueCounts(
+        vets=await count_rows(session, col(Vet.status) == VetStatus.PENDING),
+        licences=await count_rows(session, col(Seller.licence_status) == LicenceStatus.PENDING),
+        reports=await count_rows(session, col(Report.resolved_at).is_(None)),
+    )
+
+
+async def count_by_day(session: AsyncSession, column: Any, first_day: date) -> dict[date, int]:
+    day = sa.cast(func.timezone(TASHKENT.key, column), sa.Date).label("day")
+    start = datetime.combine(first_day, time.min, TASHKENT)
+    rows = await session.exec(select(day, func.count()).where(column >= start).group_by(day))
+    return dict(rows.all())
+
+
+async def list_daily_activity(session: AsyncSession, now: datetime) -> list[DailyActivity]:
+    first_day = get_local_date(now) - timedelta(days=ACTIVITY_DAY_COUNT - 1)
+    columns = {
+        "accounts": Profile.created_at,
+        "bookings": Booking.created_at,
+        "orders": Order.created_at,
+    }
+    series = {name: await count_by_day(session, columns[name], first_day) for name in columns}
+    days = [first_day + timedelta(days=offset) for offset in range(ACTIVITY_DAY_COUNT)]
+    return [
+        DailyActivity(date=day, **{name: counts.get(day, 0) for name, counts in series.items()})
+        for day in days
+    ]
+
+
+async def count_accounts_by_region(session: AsyncSession) -> list[RegionAccountCount]:
+    rows = await session.exec(
+        select(Profile.region, func.count().label("account_count"))
+        .where(col(Profile.region).is_not(None))
+        .group_by(col(Profile.region))
+        .order_by(func.count().desc(), col(Profile.region))
+    )
+    return [RegionAccountCount.model_validate(row) for row in rows]
+
+
+async def get_overview(session: AsyncSession, now: datetime) -> Overview:
+    totals = OverviewTotals(
+        accounts=await count_rows(session, col(Profile.id).is_not(None)),
+        verified_vets=await count_rows(session, col(Vet.status) == VetStatus.VERIFIED),
+        listed_products=await count_rows(session, col(Product.is_listed)),
+    )
+    return Overview(
+        totals=totals,
+        days=await list_daily_activity(session, now),
+        regions=await count_accounts_by_region(session),
+    )
