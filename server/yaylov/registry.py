@@ -1,6 +1,7 @@
 """The list of domains. Importing it also imports every table and error class."""
 
 from yaylov.accounts import domain as accounts
+from yaylov.admin import domain as admin
 from yaylov.bookings import domain as bookings
 from yaylov.chat import domain as chat
 from yaylov.consultations import domain as consultations
@@ -30,4 +31,5 @@ DOMAINS = (
     bookings.DOMAIN,
     consultations.DOMAIN,
     market.DOMAIN,
+    admin.DOMAIN,
 )

@@ -55,7 +55,9 @@ def build_account_object(profile: type[Profile] = Profile) -> sa.ColumnElement[A
 def build_search_conditions(search: str, columns: Sequence[Any]) -> list[sa.ColumnElement[bool]]:
     """Each word must occur as typed, or in Latin script with any apostrophes ignored."""
     text = sa.func.concat_ws(" ", *columns, type_=sa.Text)
-    without_apostrophes = sa.func.regexp_replace(sa.func.lower(text), APOSTROPHE_PATTERN.pattern, "", "g")
+    without_apostrophes = sa.func.regexp_replace(
+        sa.func.lower(text), APOSTROPHE_PATTERN.pattern, "", "g"
+    )
     normalized_text = sa.func.regexp_replace(without_apostrophes, "y[oe]", "e", "g", type_=sa.Text)
     return [
         text.icontains(word, autoescape=True)
