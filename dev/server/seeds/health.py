@@ -38,7 +38,7 @@ FEED_IDS = {
     "Arpa yormasi": UUID("6c99c63f-3fc7-50b7-8637-c1d1c0519ca3"),
 }
 # Feed, kg per day, meals per day and price per kg, by group.
-RATIONS = {
+RATIONS: dict[str, list[tuple[str, float, int, int]]] = {
     "dairy": [
         ("Beda pichani", 6, 2, 2200),
         ("Makkajoʻxori silosi", 15, 2, 600),
