@@ -88,7 +88,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'health-record-form-errors');
     await phone.pressButton(t('health:chooseFromList'));
     await searchFor(phone, 'LA 20');
-    await phone.page.getByRole('dialog').getByRole('radio').first().click();
+    await phone.getByRole('radio', 'LA 20%').click();
     await captureScrolled(phone, 400, 'health-record-form-medicine');
     await captureScrolled(phone, 450, 'health-record-form-withdrawal');
   });

@@ -8,7 +8,6 @@ import { type Animal, ANIMAL_TABLES } from '../farm';
 import { useRunningWithdrawals } from './hooks';
 import { useHealthText } from './useHealthText';
 import { listOverdueAnimalIds } from './vaccinations/queries';
-import { listRestrictions, type Withdrawal } from './withdrawal/rules';
 
 type HealthMarks = Pick<ListRowProps, 'badge' | 'children'>;
 
@@ -24,20 +23,13 @@ export function useHealthMarks(): (animal: Pick<Animal, 'id' | 'status'>) => Hea
     queryFn: (db) => listOverdueAnimalIds(db, today),
   }).data;
 
-  function getBadge(animalId: string, withdrawal: Withdrawal = {}): HealthMarks['badge'] {
-    if (overdueIds?.has(animalId)) return { label: t('type.vaccination'), tone: 'danger' };
-    // A prohibition outlasts its treatment, so only a dated period counts as being treated.
-    const isTreated = listRestrictions(withdrawal).some(([, { status }]) => status === 'period');
-    return isTreated ? { label: t('type.treatment'), tone: 'warning' } : null;
-  }
-
   return ({ id, status }) => {
     const withdrawal = status === 'active' ? withdrawals?.get(id) : undefined;
     return {
-      badge: getBadge(id, withdrawal),
+      badge: overdueIds?.has(id) ? { label: t('type.vaccination'), tone: 'danger' } : null,
       children: withdrawal && (
         <Text variant="caption" color="warning" weight="semibold">
-          {getWithdrawalText(withdrawal)}
+          {getWithdrawalText(withdrawal, { isStandalone: true })}
         </Text>
       ),
     };

@@ -30,8 +30,8 @@ export interface HealthText {
   getHeadCount: (headCount: number) => string | null;
   /** `Ertaga` or `1 kun kechikdi`. */
   getDueText: (dueDate: CalendarDate) => string;
-  /** One line a product: `Sut 18-yanvargacha`. */
-  getWithdrawalText: (withdrawal: Withdrawal) => string;
+  /** One line a product: `Sut 18-yanvargacha`. `isStandalone` is for text without a heading. */
+  getWithdrawalText: (withdrawal: Withdrawal, options?: { isStandalone?: boolean }) => string;
   /** `7 kun`, `taqiqlangan` or `nomaʼlum`. */
   getPeriodText: (period: WithdrawalPeriod) => string;
   /** `Sut: 7 kun · Goʻsht: 28 kun` */
@@ -69,14 +69,14 @@ export function useHealthText(): HealthText {
       dueDate < today
         ? t('vaccination.overdueBy', { count: countDaysBetween(dueDate, today) })
         : format.relativeDate(dueDate),
-    getWithdrawalText: (withdrawal) =>
+    getWithdrawalText: (withdrawal, { isStandalone = false } = {}) =>
       listRestrictions(withdrawal)
-        .map(([product, { status, endDate }]) =>
-          t(`withdrawal.restriction.${status}`, {
-            product: t(`product.${product}`),
-            date: endDate ? format.date(endDate) : '',
-          }),
-        )
+        .map(([product, { status, endDate }]) => {
+          const date = endDate ? format.date(endDate) : '';
+          return isStandalone && endDate
+            ? t(`withdrawal.ban.${product}`, { date })
+            : t(`withdrawal.restriction.${status}`, { product: t(`product.${product}`), date });
+        })
         .join('\n'),
     getPeriodText,
     getPeriodsText: (periods) =>

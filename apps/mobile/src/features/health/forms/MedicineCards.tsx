@@ -26,6 +26,10 @@ import type { RecordValues } from './recordSchema';
 import { WithdrawalFields } from './WithdrawalFields';
 import { getWithdrawalValues } from './withdrawalSchema';
 
+function getDosageValues(dosage: Dosage | undefined) {
+  return getWithdrawalValues(dosage && { ...dosage, courseDayCount: getCourseDayCount(dosage) });
+}
+
 /** The medicine, its dose and its withdrawal. Needs a `FormProvider` of `RecordValues`. */
 export function MedicineCards({ animal }: { animal: Pick<Animal, 'species' | 'sex'> }): ReactNode {
   const { t } = useTranslation(['health', 'common']);
@@ -46,9 +50,7 @@ export function MedicineCards({ animal }: { animal: Pick<Animal, 'species' | 'se
 
   /** Without a dosage the periods become unknown, so another medicine's figures never remain. */
   function applyDosage(dosage: Dosage | undefined) {
-    const values = getWithdrawalValues(
-      dosage && { ...dosage, courseDayCount: getCourseDayCount(dosage) },
-    );
+    const values = getDosageValues(dosage);
     for (const name of Object.keys(values) as (keyof typeof values)[]) {
       setValue(name, values[name], { shouldDirty: true });
     }
@@ -58,7 +60,9 @@ export function MedicineCards({ animal }: { animal: Pick<Animal, 'species' | 'se
     const candidates = selected ? getDosagesForSpecies(selected, animal.species) : [];
     setValue('medicationId', selected?.id ?? null, { shouldDirty: true });
     setDosageIndex(null);
-    applyDosage(candidates.length === 1 ? candidates[0] : undefined);
+    // The indication has to be chosen first only when the dosages differ in their periods.
+    const variants = new Set(candidates.map((dosage) => JSON.stringify(getDosageValues(dosage))));
+    applyDosage(variants.size === 1 ? candidates[0] : undefined);
   }
 
   function selectDosage(index: number) {

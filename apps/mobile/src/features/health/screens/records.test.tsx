@@ -37,8 +37,9 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function openFormWithMedication(dosageFields) {
-  const medication = buildMedication({ dosages: [buildDosage({ ...DOSAGE, ...dosageFields })] });
+async function openFormWithMedication(dosageFields = [{}]) {
+  const dosages = dosageFields.map((fields) => buildDosage({ ...DOSAGE, ...fields }));
+  const medication = buildMedication({ dosages });
   await openAnimal((writer) => writeReference(writer, { medications: [medication] }));
   await pressButton('Yozuv qoʻshish');
   await userEvent.paste(await screen.findByLabelText('Dori'), 'iver');
@@ -83,7 +84,7 @@ test("typing over a reference medicine drops that medicine's periods", async () 
 });
 
 test('warns of a medicine that does not list the species', async () => {
-  await openFormWithMedication({ species: 'sheep' });
+  await openFormWithMedication([{ species: 'sheep' }]);
 
   expect(await screen.findByText(/bunday hayvon yoʻq/)).toBeOnTheScreen();
 });
@@ -141,4 +142,28 @@ test('a past record shows its retired medication', async () => {
   });
 
   expect(await screen.findByText('Ivermektin · 0,04 ml')).toBeOnTheScreen();
+});
+
+test('the chosen indication decides the periods of a medicine with several dosages', async () => {
+  await openFormWithMedication([
+    {},
+    { indicationUz: 'Qoʻtir', milkWithdrawal: { status: 'prohibited' } },
+  ]);
+
+  await userEvent.press(await screen.findByRole('radio', { name: /Qoʻtir/ }));
+  await pressButton('Saqlash');
+
+  expect(await screen.findByText(/^Sut taqiqlangan/)).toBeOnTheScreen();
+});
+
+test('the farm list says until when milk and meat are unfit', async () => {
+  await renderApp({
+    arrange: async (writer) => addTreatment(writer, await writer.create('animal', COW)),
+  });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Ferma' }));
+
+  expect(
+    await screen.findByText('Sut 18-yanvargacha yaroqsiz 8-fevralgacha soʻymang'),
+  ).toBeOnTheScreen();
 });
