@@ -95,7 +95,7 @@ test('a seller declines with a swipe, and the buyer reads the reason', async ({ 
   const seller = await openDevice({ subject: 'seller-1' });
   const buyer = await openDevice({ subject: 'farmer-1' });
   await buyer.openTab('market');
-  await buyer.pressButton('Buyurtmalarim');
+  await buyer.pressButton('Buyurtmalar');
   await buyer.pressButton('Ivermektin 1%');
   await seller.openTab('market');
   await seller.pressButton('Doʻkonim');
@@ -113,7 +113,7 @@ test('a seller declines with a swipe, and the buyer reads the reason', async ({ 
 test('a buyer cancels a placed order, and the stock returns', async ({ openDevice, openApi }) => {
   const phone = await openDevice({ subject: 'farmer-1' });
   await phone.openTab('market');
-  await phone.pressButton('Buyurtmalarim');
+  await phone.pressButton('Buyurtmalar');
   await phone.pressButton('Ivermektin 1%');
 
   await confirmAction(phone, 'cancel');

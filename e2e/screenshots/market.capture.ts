@@ -58,6 +58,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'market-order-out-of-stock');
     await submitOrder(phone, 3);
     await expect(phone.getByText(t('market:progress.buyer.place.title'))).toBeVisible();
+    await expect(phone.getByText(t('market:orderForm.sent'))).toBeHidden();
     await captureScreen(phone, 'market-order-placed');
     await phone.goBack();
     await captureScreen(phone, 'market-product-sold-out');
@@ -81,13 +82,14 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'market-product-gone');
     await phone.goBack();
 
-    await phone.pressButton(t('market:myOrders.title'));
+    await phone.pressButton(t('market:myOrders.short'));
     await expect(phone.getByText('Kunjara')).toBeVisible();
     await captureScreen(phone, 'market-my-orders');
     await phone.pressButton('Kunjara');
     await captureScreen(phone, 'market-order-shipped');
     await confirmAction(phone, 'receive');
     await expect(phone.getByText(t('market:progress.buyer.receive.title'))).toBeVisible();
+    await expect(phone.getByText(t('market:actions.receive.done'))).toBeHidden();
     await phone.getByText('Jizzax don savdo').scrollIntoViewIfNeeded();
     await captureScreen(phone, 'market-order-timeline');
     await phone.goBack();
@@ -130,7 +132,7 @@ describeInEachLocale(() => {
     const phone = await openDevice({ subject: 'vet-2' });
     const { t } = phone;
     await phone.openTab('market');
-    await phone.pressButton(t('market:myOrders.title'));
+    await phone.pressButton(t('market:myOrders.short'));
     await expect(phone.getByText(t('market:myOrders.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'market-my-orders-empty');
     await phone.goBack();
@@ -140,9 +142,11 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'seller-form');
     await fillShopForm(phone, 'Kitob chorva yemlari');
     await phone.fillField(t('sellerConsole:shopForm.licenceNumber'), 'VF-2026-2040');
+    await phone.getByText(t('sellerConsole:shopForm.licenceHint')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'seller-form-licence');
     await phone.pressButton(t('actions.save'));
     await expect(phone.getByText(t('sellerConsole:products.emptyTitle'))).toBeVisible();
+    await expect(phone.getByText(t('sellerConsole:shopForm.opened'))).toBeHidden();
     await captureScreen(phone, 'seller-products-empty');
     await phone.pressButton(t('sellerConsole:products.add'));
     await chooseOption(phone, t('market:categories.medicine'));

@@ -24,7 +24,7 @@ export function ContactCard({ name, phone, subject, children }: ContactCardProps
     <Card>
       <Row gap="md">
         <Avatar name={name} />
-        <Column gap="xxs" align="flex-start" isFlexible>
+        <Column gap="xs" align="flex-start" isFlexible>
           <Text variant="bodyStrong">{name}</Text>
           {phone && <Text variant="caption">{format.phone(phone)}</Text>}
           {children}

@@ -80,16 +80,17 @@ test('a stock edit that met an order is confirmed against the current stock', as
 });
 
 test('a deleted product leaves the list', async () => {
+  const products = [buildProduct()];
   await renderSeller(
     { name: 'SellerConsole', params: { section: 'products' } },
     {
-      'GET /seller/products': respondInTurn(buildPage(buildProduct()), buildPage()),
-      'DELETE /products/hay': {},
+      'GET /seller/products': () => buildPage(...products),
+      'DELETE /products/hay': () => products.pop(),
     },
   );
 
   await pressControl(/Beda pichani/);
-  await pressControl('Oʻchirish');
+  await pressControl(/Oʻchirish/);
   await screen.findByText('«Beda pichani» oʻchirilsinmi?');
   await pressControl('Oʻchirish');
 

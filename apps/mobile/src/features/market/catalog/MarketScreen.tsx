@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../../api';
 import {
-  Button,
   CardList,
+  Chip,
   ChipRow,
   EmptyState,
   NoResults,
@@ -65,12 +65,10 @@ export function MarketScreen(): ReactNode {
       actions={
         <>
           <MessagesButton />
-          <Button
-            isCompact
-            variant="outline"
+          <Chip
             icon="package-variant-closed"
             label={t('myOrders.short')}
-            accessibilityLabel={t('myOrders.title')}
+
             onPress={() => navigation.navigate('MyOrders')}
           />
         </>

@@ -75,7 +75,7 @@ export function ProductGridSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.md },
   texts: { flexGrow: 1, gap: spacing.xxs, padding: spacing.md },
   title: { flexGrow: 1 },
   region: { flexShrink: 1 },

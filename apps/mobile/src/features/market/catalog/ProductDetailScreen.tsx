@@ -89,6 +89,7 @@ function PriceCard({ product }: ProductProps): ReactNode {
 
 function DeliveryCard({ product }: ProductProps): ReactNode {
   const { t } = useTranslation('market');
+  const { describeDelivery } = useMarketText();
   return (
     <ListCard>
       {product.hasDelivery ? (
@@ -96,7 +97,7 @@ function DeliveryCard({ product }: ProductProps): ReactNode {
           icon="truck-outline"
           tone="info"
           title={t('delivery.delivery')}
-          subtitle={product.deliveryTerms ?? t('delivery.termsByAgreement')}
+          subtitle={describeDelivery(product, 'delivery')}
         />
       ) : (
         <ListRow icon="truck-remove-outline" tone="neutral" title={t('delivery.unavailable')} />
@@ -104,7 +105,7 @@ function DeliveryCard({ product }: ProductProps): ReactNode {
       <ListRow
         icon="storefront-outline"
         title={t('delivery.pickup')}
-        subtitle={product.seller.pickupAddress ?? t('delivery.askForAddress')}
+        subtitle={describeDelivery(product, 'pickup')}
       />
     </ListCard>
   );

@@ -2,13 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { StubbedError } from '../../../testing/apiStub';
 import { fillInput, pressControl } from '../../../testing/interactions';
-import {
-  buildPage,
-  buildProduct,
-  listBodies,
-  respondInTurn,
-  SELLER,
-} from '../../../testing/marketFactories';
+import { buildPage, buildProduct, listBodies, SELLER } from '../../../testing/marketFactories';
 import { renderApp } from '../../../testing/renderApp';
 
 async function openMarket(products) {
@@ -38,8 +32,10 @@ test('an empty market invites the first listing', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  const failure = new StubbedError(400, { reason: 'invalid_request' });
-  await openMarket(respondInTurn(failure, buildPage(buildProduct())));
+  let response = new StubbedError(400, { reason: 'invalid_request' });
+  await openMarket(() => response);
+  await screen.findByText('Yuklab boʻlmadi');
+  response = buildPage(buildProduct());
 
   await pressControl('Qayta urinish');
 
@@ -96,7 +92,7 @@ test('a listing can be reported', async () => {
   const { requests } = await openProduct(buildProduct(), { api: { 'POST /reports': {} } });
 
   await pressControl('Boshqa amallar');
-  await pressControl('Eʼlon ustidan shikoyat');
+  await pressControl(/Eʼlon ustidan shikoyat/);
   await pressControl('Firibgarlik', 'radio');
   await pressControl('Yuborish');
 
@@ -110,7 +106,7 @@ test('a seller can be blocked from their listing', async () => {
   await openProduct(buildProduct(), { api: { [`PUT /blocked-users/${SELLER.profileId}`]: {} } });
 
   await pressControl('Boshqa amallar');
-  await pressControl('Xabarlarini bloklash');
+  await pressControl(/Xabarlarini bloklash/);
   await pressControl('Bloklash');
 
   expect(await screen.findByText('Baraka agro bloklandi')).toBeOnTheScreen();

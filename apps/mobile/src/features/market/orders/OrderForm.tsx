@@ -28,6 +28,8 @@ import { useMarketText } from '../useMarketText';
 import { orderFormSchema, quantitySchema } from './orderFormSchema';
 import { OrderTotal } from './OrderTotal';
 
+const DELIVERY_METHODS = ['delivery', 'pickup'] as const;
+
 interface OrderFormProps {
   product: ProductResponse;
   /** May arrive after the form has opened. */
@@ -40,7 +42,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
   const toast = useToast();
   const queryClient = useQueryClient();
   const refetchMarket = useRefetchMarket();
-  const { formatQuantity, formatUnitPrice } = useMarketText();
+  const { describeDelivery, formatQuantity, formatUnitPrice } = useMarketText();
   // One id for every attempt, so that a retry after a lost response makes no second order.
   const [orderId] = useState(createId);
   // The price changes only through a refusal, never silently through a refetch.
@@ -78,6 +80,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
   }
 
   async function submitOrder(values: z.output<typeof orderFormSchema>): Promise<void> {
+    setPrice({ ...price, hasChanged: false });
     try {
       const { data: order } = await placeOrder({
         body: { ...values, id: orderId, productId: product.id, expectedPriceUzs: price.priceUzs },
@@ -92,20 +95,8 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
     }
   }
 
-  const deliveryOptions = [
-    {
-      value: 'delivery',
-      icon: 'truck-outline',
-      label: t('delivery.delivery'),
-      description: product.deliveryTerms ?? t('delivery.termsByAgreement'),
-    },
-    {
-      value: 'pickup',
-      icon: 'storefront-outline',
-      label: t('delivery.pickup'),
-      description: product.seller.pickupAddress ?? t('delivery.askForAddress'),
-    },
-  ] as const;
+  const deliveryMethods = product.hasDelivery ? DELIVERY_METHODS : (['pickup'] as const);
+  const methodDetails = describeDelivery(product, delivery ?? 'pickup');
 
   return (
     <FormScreen
@@ -160,11 +151,11 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
       <FormCard title={t('delivery.title')}>
         <ChoiceField
           isLabelHidden
-          variant="cards"
+          hint={methodDetails}
           control={control}
           name="delivery"
           label={t('delivery.title')}
-          options={deliveryOptions.filter(({ value }) => value === 'pickup' || product.hasDelivery)}
+          options={deliveryMethods.map((value) => ({ value, label: t(`delivery.${value}`) }))}
         />
         {delivery === 'delivery' && (
           <TextField

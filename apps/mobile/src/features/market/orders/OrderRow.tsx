@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OrderResponse, OrderStatus } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, ListRow, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
-import type { Tone } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 import { ProductTile } from '../ProductImage';
 import { useMarketText } from '../useMarketText';
 
@@ -27,7 +28,7 @@ export function OrderRow({ order }: { order: OrderResponse }): ReactNode {
       subtitle={`${formatQuantity(order.qty, order.unit)} · ${format.money(order.totalUzs)}`}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <Row isWrapping>
+      <Row isWrapping style={styles.badges}>
         <Badge
           tone={STATUS_TONES[order.status]}
           label={formatStatus(order.status, order.delivery)}
@@ -37,3 +38,5 @@ export function OrderRow({ order }: { order: OrderResponse }): ReactNode {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ badges: { paddingTop: spacing.xs } });

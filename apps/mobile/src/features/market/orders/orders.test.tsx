@@ -90,12 +90,12 @@ test('a shipped pickup order reads as ready for pickup', async () => {
 });
 
 test('a cancel that lost to an accept shows the accepted order', async () => {
-  const orders = respondInTurn(
-    buildOrder({ availableActions: ['cancel'] }),
-    buildOrder({ status: 'accepted', lastAction: 'accept' }),
-  );
-  await openOrder(orders, {
-    'POST /orders/order/cancel': new StubbedError(409, { reason: 'invalid_order_transition' }),
+  let order = buildOrder({ availableActions: ['cancel'] });
+  await openOrder(() => order, {
+    'POST /orders/order/cancel': () => {
+      order = buildOrder({ status: 'accepted', lastAction: 'accept' });
+      return new StubbedError(409, { reason: 'invalid_order_transition' });
+    },
   });
 
   await pressControl('Buyurtmani bekor qilish');

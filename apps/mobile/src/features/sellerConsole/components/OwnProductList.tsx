@@ -3,9 +3,11 @@ import type { ProductResponse, SellerResponse } from '@yaylov/api-client';
 import { listOwnProductsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePagedQuery } from '../../../api';
 import { Badge, EmptyState, Icon, ListRow, QueryView, Row, SwipeList } from '../../../components';
+import { spacing } from '../../../theme';
 import { ProductTile, useMarketText } from '../../market';
 import { useProductActions } from '../useProductActions';
 import { LicenceNotice } from './LicenceNotice';
@@ -28,7 +30,7 @@ function ProductRow({
       trailing={<Icon name="dots-vertical" />}
       onPress={onPress}
     >
-      <Row isWrapping gap="xs">
+      <Row isWrapping gap="xs" style={styles.badges}>
         {stock > 0 ? (
           <Badge tone="neutral" label={formatQuantity(stock, unit)} />
         ) : (
@@ -80,3 +82,5 @@ export function OwnProductList({ seller }: { seller: SellerResponse }): ReactNod
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ badges: { paddingTop: spacing.xs } });

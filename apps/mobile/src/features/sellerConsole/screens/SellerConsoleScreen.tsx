@@ -29,7 +29,7 @@ function SellerIntro({ onStart }: { onStart: () => void }): ReactNode {
       title={t('intro.becomeSeller')}
       footer={<Button label={t('intro.start')} onPress={onStart} />}
     >
-      <EmptyState isCompact picture="money" title={t('intro.title')} />
+      <EmptyState isCompact picture="grain" title={t('intro.title')} />
       <ListCard>
         <ListRow
           icon="camera-outline"
