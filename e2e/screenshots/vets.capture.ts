@@ -111,7 +111,7 @@ describeInEachLocale(() => {
     await phone.pressButton(t('vets:booking.cancel'));
     await captureText(phone, 'booking-cancel', t('vets:booking.cancelTitle'));
     await phone.pressButton(t('vets:booking.cancel'));
-    await captureText(phone, 'booking-cancelled', t('vets:cancellation.farmer'));
+    await captureText(phone, 'booking-cancelled', t('vets:cancellation.own'));
     await phone.restart();
     await phone.pressButton(t('home:stats.appointments'));
     await captureText(phone, 'bookings', VET_NAME);
