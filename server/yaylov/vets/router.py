@@ -18,7 +18,7 @@ from yaylov.vets.schemas import (
     VetPage,
 )
 
-# A compressed page is about 25 KB, which a 2G connection loads within the app's timeout.
+# A compressed page is about 30 KB, which a 2G connection loads within the app's timeout.
 DIRECTORY_PAGE_SIZE = 500
 
 directory_router = APIRouter(prefix="/vets", tags=["vets"])

@@ -11,7 +11,7 @@ export const vets = sqliteTable('vets', {
   phone: text().notNull(),
   lat: real().notNull(),
   lon: real().notNull(),
-  /** An ISO 8601 instant. */
+  /** In the format of `Date.toISOString`, so that text order is time order. */
   emergencyUntil: text(),
   searchText: text().notNull(),
 });

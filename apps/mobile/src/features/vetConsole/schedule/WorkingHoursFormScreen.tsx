@@ -60,7 +60,7 @@ function createSchema(otherHours: WorkingHours[]) {
           message: t('schedule.tooShort'),
         });
       } else if (overlap) {
-        const weekday = t(`weekdays.${overlap.weekday}`);
+        const weekday = i18n.t(`vets:weekdays.${overlap.weekday}`);
         const message = t('schedule.overlap', { weekday, time: formatTimeRange(overlap.other) });
         context.addIssue({ code: 'custom', path: ['weekdays'], message });
       }

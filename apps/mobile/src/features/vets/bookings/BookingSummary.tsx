@@ -1,4 +1,5 @@
 import type { BookingResponse, Party } from '@yaylov/api-client';
+import { getISODay } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +45,7 @@ export function BookingSummary({ booking }: { booking: BookingResponse }): React
   const format = useFormat();
   const { getTimeRange } = useBookingText();
   const { start, place, address, clinic, clinicAddress, reason } = booking;
+  const weekday = getISODay(start) as 1 | 2 | 3 | 4 | 5 | 6 | 7;
   return (
     <Card>
       <Row gap="md">
@@ -51,7 +53,7 @@ export function BookingSummary({ booking }: { booking: BookingResponse }): React
         <Column isFlexible gap="xxs">
           <Text variant="title">{getTimeRange(booking)}</Text>
           <Text variant="caption">
-            {joinDetails([format.relativeDate(start), format.weekday(start)])}
+            {joinDetails([format.relativeDate(start), t(`weekdays.${weekday}`)])}
           </Text>
         </Column>
       </Row>

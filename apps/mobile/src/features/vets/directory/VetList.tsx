@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,27 +11,25 @@ import {
   SearchField,
   Touchable,
 } from '../../../components';
-import type { QueryState } from '../storageHooks';
+import type { VetListState } from './hooks';
 import { NearbyMap } from './NearbyMap';
-import type { RankedVet } from './ranking';
 import type { Position } from './usePosition';
-import { useVetSearch } from './useVetSearch';
 import { VetActions } from './VetActions';
 import { VetIdentity } from './VetIdentity';
 
 interface VetListProps {
-  query: QueryState<RankedVet[]>;
+  list: VetListState;
   position: Position;
   animalId?: string;
-  /** Shown first in every state of `query`. */
+  /** Shown first in every state of the list. */
   header?: ReactNode;
 }
 
-export function VetList({ query, position, animalId, header }: VetListProps): ReactNode {
+export function VetList({ list, position, animalId, header }: VetListProps): ReactNode {
   const { t } = useTranslation('vets');
   const navigation = useNavigation();
-  const [search, setSearch] = useState('');
-  const matches = useVetSearch(query.data, search);
+  const { query, search, setSearch, loadMore } = list;
+  const rankedVets = query.data ?? [];
   const openVet = (vetId: string) => navigation.navigate('VetProfile', { vetId, animalId });
 
   const noVets = (
@@ -44,25 +42,24 @@ export function VetList({ query, position, animalId, header }: VetListProps): Re
   return (
     <CardList
       variant="cards"
-      data={matches}
+      data={rankedVets}
+      onEndReached={loadMore}
       keyExtractor={({ vet }) => vet.id}
       onRefresh={() => Promise.all([query.refetch(), position.refresh()])}
       header={
         <>
           {header}
-          {query.data?.length ? (
-            <>
-              <SearchField value={search} onChangeText={setSearch} placeholder={t('list.search')} />
-              {search === '' && (
-                <NearbyMap position={position} rankedVets={query.data} onVetPress={openVet} />
-              )}
-            </>
-          ) : null}
+          {(rankedVets.length > 0 || search !== '') && (
+            <SearchField value={search} onChangeText={setSearch} placeholder={t('list.search')} />
+          )}
+          {rankedVets.length > 0 && search === '' && (
+            <NearbyMap position={position} rankedVets={rankedVets} onVetPress={openVet} />
+          )}
         </>
       }
       empty={
-        <QueryView query={query} empty={noVets}>
-          {() => <NoResults onReset={() => setSearch('')} />}
+        <QueryView query={query}>
+          {() => (search === '' ? noVets : <NoResults onReset={() => setSearch('')} />)}
         </QueryView>
       }
       renderItem={(rankedVet) => (

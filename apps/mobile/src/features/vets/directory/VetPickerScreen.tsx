@@ -14,15 +14,15 @@ export function VetPickerScreen({ route }: StaticScreenProps<{ animalId?: string
   const { animalId } = route.params;
   const { data: animal } = useAnimal(animalId ?? null);
   const position = usePosition();
-  const query = useVetList(position.coordinates);
+  const list = useVetList(position.coordinates);
   return (
     <Screen
       title={t('list.pickTitle')}
       subtitle={animal ? getAnimalTitle(animal) : undefined}
       isScrollable={false}
-      strip={<OfflineStrip query={query} />}
+      strip={<OfflineStrip query={list.query} />}
     >
-      <VetList query={query} position={position} animalId={animalId} />
+      <VetList list={list} position={position} animalId={animalId} />
     </Screen>
   );
 }

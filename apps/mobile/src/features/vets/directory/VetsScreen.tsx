@@ -14,7 +14,7 @@ export function VetsScreen(): ReactNode {
   const navigation = useNavigation();
   const { refetch } = useDirectoryRefresh();
   const position = usePosition();
-  const query = useVetList(position.coordinates);
+  const list = useVetList(position.coordinates);
 
   // A tab stays mounted, so only its focus shows that the user has come back.
   useFocusEffect(
@@ -27,7 +27,7 @@ export function VetsScreen(): ReactNode {
     <Screen
       title={t('title')}
       isScrollable={false}
-      strip={<OfflineStrip query={query} />}
+      strip={<OfflineStrip query={list.query} />}
       actions={
         <>
           <IconButton
@@ -40,7 +40,7 @@ export function VetsScreen(): ReactNode {
       }
     >
       <VetList
-        query={query}
+        list={list}
         position={position}
         header={
           <Button

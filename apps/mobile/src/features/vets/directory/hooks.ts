@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listVets } from '@yaylov/api-client';
-import { eq, ne } from 'drizzle-orm';
-import { useMemo } from 'react';
+import { eq } from 'drizzle-orm';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { type Vet, vets } from '../../../database';
 import type { Coordinates } from '../../../services';
@@ -9,9 +10,11 @@ import { useProfile, useServerClock } from '../../../session';
 import { useLocalQuery, useStore } from '../../../sync';
 import { markLoading, type QueryState, replaceData, useStoredValue } from '../storageHooks';
 import { type FetchVetPage, refreshDirectory } from './mirror';
-import { rankByDistance, rankByRegion, type RankedVet } from './ranking';
+import { listNearestVets, type Viewer } from './queries';
+import type { RankedVet } from './ranking';
 
 const DIRECTORY_STALE_TIME_MS = 60_000;
+const PAGE_SIZE = 40;
 
 const fetchVetPage: FetchVetPage = async (query) => (await listVets({ query })).data;
 
@@ -30,29 +33,44 @@ export function useDirectoryRefresh(): UseQueryResult<null> {
   });
 }
 
-/** The stored vets other than the user, nearest first; by region when `position` is null. */
-export function useRankedVets(position: Coordinates | null): RankedVet[] | undefined {
-  const { id: profileId, region } = useProfile();
-  const { data } = useLocalQuery({
-    queryKey: ['vets', 'all'],
-    tables: [vets],
-    queryFn: (db) => db.select().from(vets).where(ne(vets.id, profileId)),
-    // Comparing thousands of rows with the previous result costs more than sorting them again.
-    structuralSharing: false,
-  });
-  return useMemo(() => {
-    if (!data) return undefined;
-    return position ? rankByDistance(data, position) : rankByRegion(data, region ?? 'UZ-TK');
-  }, [data, position, region]);
+export function useViewer(position: Coordinates | null): Viewer {
+  const { id, region } = useProfile();
+  return { profileId: id, region: region ?? 'UZ-TK', position };
 }
 
-/** An empty list counts as data only once the server has confirmed it. */
-export function useVetList(position: Coordinates | null): QueryState<RankedVet[]> {
+export interface VetListState {
+  query: QueryState<RankedVet[]>;
+  search: string;
+  setSearch: (search: string) => void;
+  loadMore: () => void;
+}
+
+/** The nearest stored vets that match the search; more are read as the list scrolls. */
+export function useVetList(position: Coordinates | null): VetListState {
+  const { t } = useTranslation();
   const refresh = useDirectoryRefresh();
-  const rankedVets = useRankedVets(position);
+  const viewer = useViewer(position);
   const hasRefreshed = useStoredValue('directoryState').value !== undefined;
-  if (rankedVets === undefined) return markLoading(refresh);
-  return replaceData(refresh, hasRefreshed || rankedVets.length > 0 ? rankedVets : undefined);
+  const [{ text, limit }, setFilter] = useState({ text: '', limit: PAGE_SIZE });
+  const regionNames = t('regions', { returnObjects: true });
+  const options = { search: { text, regionNames }, limit };
+  const { data, isPlaceholderData } = useLocalQuery({
+    queryKey: ['vets', 'nearest', viewer, options],
+    tables: [vets],
+    queryFn: (db) => listNearestVets(db, viewer, options),
+    placeholderData: keepPreviousData,
+  });
+
+  // An empty directory counts as data only once the server has confirmed it.
+  const isKnown = hasRefreshed || text !== '' || data?.length !== 0;
+  return {
+    query: data ? replaceData(refresh, isKnown ? data : undefined) : markLoading(refresh),
+    search: text,
+    setSearch: (search) => setFilter({ text: search, limit: PAGE_SIZE }),
+    loadMore: () => {
+      if (!isPlaceholderData && data?.length === limit) setFilter({ text, limit: limit * 2 });
+    },
+  };
 }
 
 /** The data is null for a vet who is no longer listed. */

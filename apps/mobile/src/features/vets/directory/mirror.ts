@@ -12,7 +12,8 @@ const FULL_REFRESH_INTERVAL_MS = 7 * 24 * 3600_000;
 export type FetchVetPage = (query: { since?: string; cursor?: string }) => Promise<VetPage>;
 
 function createRow(vet: ListedVet): Vet {
-  const { profileId, name, region, clinic, address, phone, lat, lon, emergencyUntil } = vet;
+  const { profileId, name, region, clinic, address, phone, lat, lon } = vet;
+  const emergencyUntil = vet.emergencyUntil && new Date(vet.emergencyUntil).toISOString();
   const searchText = normalizeSearchText(`${name} ${clinic} ${address ?? ''}`);
   const details = { name, region, clinic, address, phone, lat, lon, emergencyUntil };
   return { id: profileId, searchText, ...details };

@@ -15,7 +15,7 @@ export interface RankedVet {
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
   const longitudeTerm = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const cosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const cosines = getLongitudeScale(from) * getLongitudeScale(to);
   const haversine = Math.min(1, latitudeTerm + cosines * longitudeTerm);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
@@ -25,23 +25,9 @@ export function getRegionCenter(region: RegionCode): Coordinates {
   return { lat: latitude, lon: longitude };
 }
 
-export function rankByDistance(vets: readonly Vet[], position: Coordinates): RankedVet[] {
-  return vets
-    .map((vet) => ({ vet, distanceKm: getDistanceKm(position, vet) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-}
-
-/** Orders regions by their distance from `region`, and each region's vets by the same measure. */
-export function rankByRegion(vets: readonly Vet[], region: RegionCode): RankedVet[] {
-  const center = getRegionCenter(region);
-  return vets
-    .map((vet) => ({
-      vet,
-      regionKm: getDistanceKm(center, getRegionCenter(vet.region)),
-      vetKm: getDistanceKm(center, vet),
-    }))
-    .sort((first, second) => first.regionKm - second.regionKm || first.vetKm - second.vetKm)
-    .map(({ vet }) => ({ vet, distanceKm: null }));
+/** The length of a degree of longitude at `position`, relative to a degree of latitude. */
+export function getLongitudeScale({ lat }: Coordinates): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 export function isOnDuty({ emergencyUntil }: Pick<Vet, 'emergencyUntil'>, now: number): boolean {

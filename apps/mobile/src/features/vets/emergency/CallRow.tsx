@@ -9,7 +9,7 @@ import { colors, radius, sizes } from '../../../theme';
 interface CallRowProps {
   name: string;
   phone: string;
-  summary?: string;
+  summary?: string | null;
 }
 
 /** The whole row opens the dialer, so a hurried tap cannot miss. */

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +13,12 @@ import {
   SectionLabel,
   Text,
 } from '../../../components';
+import { vets } from '../../../database';
 import { useFormat } from '../../../i18n';
+import { useLocalQuery } from '../../../sync';
 import { joinDetails } from '../../farm';
-import { useDirectoryRefresh, useRankedVets } from '../directory/hooks';
+import { useDirectoryRefresh, useViewer } from '../directory/hooks';
+import { listEmergencyVets } from '../directory/queries';
 import { isOnDuty, type RankedVet } from '../directory/ranking';
 import { useLastPosition } from '../directory/usePosition';
 import { useVetSummary } from '../directory/useVetSummary';
@@ -21,7 +26,6 @@ import { useStoredValue } from '../storageHooks';
 import { useNow } from '../useNow';
 import { CallRow } from './CallRow';
 import { useOwnVetContact } from './ownVetContact';
-import { selectEmergencyVets } from './selection';
 
 function VetSection({ title, rankedVets }: { title: string; rankedVets: RankedVet[] }): ReactNode {
   const getSummary = useVetSummary();
@@ -49,13 +53,21 @@ function EmergencyContacts(): ReactNode {
   const format = useFormat();
   const now = useNow();
   const getSummary = useVetSummary();
-  const rankedVets = useRankedVets(useLastPosition());
   const { contact, isLoaded } = useOwnVetContact();
+  const viewer = useViewer(useLastPosition());
+  const ownVetId = contact?.vetId ?? null;
+  const { data } = useLocalQuery({
+    queryKey: ['vets', 'emergency', viewer, ownVetId, Math.floor(now / millisecondsInMinute)],
+    tables: [vets],
+    queryFn: (db) => listEmergencyVets(db, viewer, ownVetId, new Date(now)),
+    placeholderData: keepPreviousData,
+  });
   const refreshedAt = useStoredValue('directoryState').value?.refreshedAt;
   const editContact = () => navigation.navigate('OwnVetForm');
 
-  if (!rankedVets || !isLoaded) return <ListSkeleton />;
-  if (rankedVets.length === 0 && !contact) {
+  if (!data || !isLoaded) return <ListSkeleton />;
+  const { ownVet: listedOwnVet, onDuty, others } = data;
+  if (onDuty.length === 0 && others.length === 0 && !contact) {
     return (
       <EmptyState
         picture="stethoscope"
@@ -67,15 +79,10 @@ function EmergencyContacts(): ReactNode {
   }
 
   // The directory has the current number of a vet who was saved from it.
-  const listedOwnVet = rankedVets.find(({ vet }) => vet.id === contact?.vetId);
   const ownVet = listedOwnVet?.vet ?? contact;
   const ownVetSummary =
     listedOwnVet &&
     joinDetails([isOnDuty(listedOwnVet.vet, now) && t('onDuty'), getSummary(listedOwnVet)]);
-  const { onDuty, others } = selectEmergencyVets(
-    rankedVets.filter((rankedVet) => rankedVet !== listedOwnVet),
-    now,
-  );
   return (
     <>
       {ownVet && (
