@@ -7,7 +7,7 @@ import type { RankedVet } from './ranking';
 import type { Position } from './usePosition';
 
 /** Native markers are slow on a cheap phone, so only the nearest vets get one. */
-const MAX_MARKER_COUNT = 40;
+const MAX_MARKER_COUNT = 20;
 const INITIALLY_VISIBLE_COUNT = 3;
 const MIN_SPAN_DEGREES = 0.04;
 const KM_PER_DEGREE = 111;

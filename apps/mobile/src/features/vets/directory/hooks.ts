@@ -50,6 +50,7 @@ export function useVetList(position: Coordinates | null): VetListState {
   const { t } = useTranslation();
   const refresh = useDirectoryRefresh();
   const viewer = useViewer(position);
+  const isPositionLoaded = useStoredValue('lastPosition').isLoaded;
   const hasRefreshed = useStoredValue('directoryState').value !== undefined;
   const [{ text, limit }, setFilter] = useState({ text: '', limit: PAGE_SIZE });
   const regionNames = t('regions', { returnObjects: true });
@@ -58,6 +59,8 @@ export function useVetList(position: Coordinates | null): VetListState {
     queryKey: ['vets', 'nearest', viewer, options],
     tables: [vets],
     queryFn: (db) => listNearestVets(db, viewer, options),
+    // Until then the order would be by region, and change a moment later.
+    enabled: isPositionLoaded,
     placeholderData: keepPreviousData,
   });
 

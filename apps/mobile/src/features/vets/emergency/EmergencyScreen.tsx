@@ -20,7 +20,6 @@ import { joinDetails } from '../../farm';
 import { useDirectoryRefresh, useViewer } from '../directory/hooks';
 import { listEmergencyVets } from '../directory/queries';
 import { isOnDuty, type RankedVet } from '../directory/ranking';
-import { useLastPosition } from '../directory/usePosition';
 import { useVetSummary } from '../directory/useVetSummary';
 import { useStoredValue } from '../storageHooks';
 import { useNow } from '../useNow';
@@ -54,18 +53,21 @@ function EmergencyContacts(): ReactNode {
   const now = useNow();
   const getSummary = useVetSummary();
   const { contact, isLoaded } = useOwnVetContact();
-  const viewer = useViewer(useLastPosition());
+  const lastPosition = useStoredValue('lastPosition');
+  const viewer = useViewer(lastPosition.value ?? null);
   const ownVetId = contact?.vetId ?? null;
   const { data } = useLocalQuery({
     queryKey: ['vets', 'emergency', viewer, ownVetId, Math.floor(now / millisecondsInMinute)],
     tables: [vets],
     queryFn: (db) => listEmergencyVets(db, viewer, ownVetId, new Date(now)),
+    // Until then the rows would change their order under the user's finger.
+    enabled: isLoaded && lastPosition.isLoaded,
     placeholderData: keepPreviousData,
   });
   const refreshedAt = useStoredValue('directoryState').value?.refreshedAt;
   const editContact = () => navigation.navigate('OwnVetForm');
 
-  if (!data || !isLoaded) return <ListSkeleton />;
+  if (!data) return <ListSkeleton />;
   const { ownVet: listedOwnVet, onDuty, others } = data;
   if (onDuty.length === 0 && others.length === 0 && !contact) {
     return (
