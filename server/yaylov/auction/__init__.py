@@ -1,0 +1,1 @@
+"""Lots, bids and the deals that follow them."""
