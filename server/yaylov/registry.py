@@ -2,6 +2,7 @@
 
 from yaylov.accounts import domain as accounts
 from yaylov.admin import domain as admin
+from yaylov.auction import domain as auction
 from yaylov.bookings import domain as bookings
 from yaylov.chat import domain as chat
 from yaylov.consultations import domain as consultations
@@ -32,4 +33,5 @@ DOMAINS = (
     consultations.DOMAIN,
     market.DOMAIN,
     admin.DOMAIN,
+    auction.DOMAIN,
 )

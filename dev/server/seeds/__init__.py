@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.seeds import accounts, chat, farm, health, market, reference, vets
+from dev.server.seeds import accounts, auction, chat, farm, health, market, reference, vets
 from yaylov.core.context import AppContext
 
 SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
@@ -17,6 +17,7 @@ SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
     vets.seed_vet_requests,
     chat.seed_chat,
     market.seed_market,
+    auction.seed_auction,
 ]
 
 # The record of applied seeds has its own schema, which Alembic does not inspect.

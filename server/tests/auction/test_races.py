@@ -48,7 +48,10 @@ async def test_socket_and_http_bids_form_one_ascending_history(open_socket, bidd
     amounts = [START_PRICE_UZS + index * STEP_UZS for index in range(8)]
 
     replies = await asyncio.gather(
-        *(s.request("bid", lotId=lot_id, amountUzs=a) for s, a in zip(sockets, amounts[1::2], strict=True)),
+        *(
+            s.request("bid", lotId=lot_id, amountUzs=a)
+            for s, a in zip(sockets, amounts[1::2], strict=True)
+        ),
         *(post_bid(b, lot_id, a) for b, a in zip(bidders[::2], amounts[::2], strict=True)),
     )
 

@@ -66,7 +66,11 @@ async def test_buyer_gets_no_notes_or_prices(seller, buyer, sell_animal):
 
 @pytest.mark.parametrize(
     ("tag", "used_tags", "expected_tag"),
-    [("A7", ["a7"], "A7-2"), ("A7", ["A7", "A7-2"], "A7-3"), ("7" * 40, ["7" * 40], "7" * 38 + "-2")],
+    [
+        ("A7", ["a7"], "A7-2"),
+        ("A7", ["A7", "A7-2"], "A7-3"),
+        ("7" * 40, ["7" * 40], "7" * 38 + "-2"),
+    ],
 )
 async def test_tag_that_the_buyer_uses_gets_a_suffix(
     seller, buyer, sell_animal, tag, used_tags, expected_tag

@@ -47,7 +47,9 @@ async def test_hidden_lot_is_missing_for_everyone_else(call_service, rival, lot_
     assert await list_lot_ids(rival) == []
 
 
-async def test_settling_a_seller_closes_their_deal_with_notice(call_service, seller, buyer, deal_id):
+async def test_settling_a_seller_closes_their_deal_with_notice(
+    call_service, seller, buyer, deal_id
+):
     await call_service(settle_auctions, seller.profile_id)
 
     assert (await get_lot(buyer, deal_id))["unsoldCause"] == "account_closed"

@@ -37,7 +37,9 @@ class BidQueue:
         self._pending_bids: dict[UUID, list[PendingBid]] = {}
         self._tasks: set[asyncio.Task[None]] = set()
 
-    async def submit_bid(self, context: AppContext, lot_id: UUID, request: BidRequest) -> LotUpdatedEvent:
+    async def submit_bid(
+        self, context: AppContext, lot_id: UUID, request: BidRequest
+    ) -> LotUpdatedEvent:
         """Return the lot's state once the bid is committed, or raise its rejection."""
         if lot_id not in self._pending_bids:
             self._pending_bids[lot_id] = []

@@ -55,9 +55,10 @@ class Lot(TableModel, table=True):
         ),
         sa.CheckConstraint("leader_id <> seller_id", name="distinct_parties"),
         sa.CheckConstraint(
-            f"NOT {IS_OPEN_SQL} OR (seller_id IS NOT NULL AND animal_id IS NOT NULL"
-            " AND (leader_id IS NULL) = (bid_count = 0))",
-            name="open_parties",
+            f"NOT {IS_OPEN_SQL} OR num_nulls(seller_id, animal_id) = 0", name="open_seller"
+        ),
+        sa.CheckConstraint(
+            f"NOT {IS_OPEN_SQL} OR (leader_id IS NULL) = (bid_count = 0)", name="open_leader"
         ),
         sa.CheckConstraint(f"({IS_OPEN_SQL}) = (animal_snapshot IS NULL)", name="closed_snapshot"),
         sa.CheckConstraint("(status = 'unsold') = (unsold_cause IS NOT NULL)", name="unsold_cause"),
@@ -136,7 +137,10 @@ class Bid(TableModel, table=True):
     """Append-only."""
 
     __tablename__ = "bid"
-    __table_args__ = (sa.UniqueConstraint("lot_id", "number"), sa.Index(None, "bidder_id", "lot_id"))
+    __table_args__ = (
+        sa.UniqueConstraint("lot_id", "number"),
+        sa.Index(None, "bidder_id", "lot_id"),
+    )
 
     id: UUID = Field(primary_key=True)
     lot_id: UUID = Field(foreign_key="lot.id", ondelete="CASCADE")

@@ -35,7 +35,13 @@ async def list_lots(
     animal_id: Annotated[UUID | None, Query(alias="animalId")] = None,
 ) -> LotPage:
     return await queries.list_lots(
-        session, profile.id, params, scope=scope, species=species, region=region, animal_id=animal_id
+        session,
+        profile.id,
+        params,
+        scope=scope,
+        species=species,
+        region=region,
+        animal_id=animal_id,
     )
 
 

@@ -49,6 +49,7 @@ class Settings(DatabaseSettings):
     rate_limit_per_address: RateLimit = "30000/minute"
     rate_limit_chat_messages: RateLimit = "120/minute"
     rate_limit_reports: RateLimit = "30/hour"
+    rate_limit_bids: RateLimit = "120/minute"
 
     is_scheduler_enabled: bool = True
 

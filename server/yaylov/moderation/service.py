@@ -20,7 +20,7 @@ class ReportTarget:
 
     type: ReportTargetType
     id_column: Mapped[UUID]
-    owner_id_column: Mapped[UUID]
+    owner_id_column: Mapped[UUID] | Mapped[UUID | None]
 
 
 async def get_target_owner_id(

@@ -1,0 +1,61 @@
+import { type QueryClient, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { LotState, LotSummary } from '@yaylov/api-client';
+import { listLotsOptions } from '@yaylov/api-client/query';
+import { useSyncExternalStore } from 'react';
+
+import { refetchApiQueries, useSocketEvent, useSocketSubscription } from '../../realtime';
+import { useServerClock } from '../../session';
+import { applyNewerState, isLotOpen } from './lotState';
+
+const TICK_INTERVAL_MS = 250;
+
+function getStateKey(lotId: string): string[] {
+  return ['lotState', lotId];
+}
+
+export function readLotState(queryClient: QueryClient, lotId: string): LotState | undefined {
+  return queryClient.getQueryData(getStateKey(lotId));
+}
+
+export function storeLotState(queryClient: QueryClient, lotId: string, state: LotState): void {
+  queryClient.setQueryData<LotState>(getStateKey(lotId), (storedState) =>
+    applyNewerState(storedState ?? state, state),
+  );
+}
+
+/** Subscribes to the lot, and returns the newest state that any screen has received. */
+export function useLotState(lotId: string): LotState | undefined {
+  const queryClient = useQueryClient();
+  useSocketSubscription({ type: 'join', lotId }, { type: 'leave', lotId });
+  useSocketEvent('lot.updated', (event) => {
+    if (event.lotId === lotId) storeLotState(queryClient, lotId, event);
+  });
+  return useQuery<LotState>({ queryKey: getStateKey(lotId), queryFn: skipToken }).data;
+}
+
+export function useRefetchLots(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => refetchApiQueries(queryClient, ['lots']);
+}
+
+/** The user's open lot of the animal; undefined too while offline. */
+export function useOpenLot(animalId: string | null): LotSummary | undefined {
+  const { data } = useQuery({
+    ...listLotsOptions({ query: { scope: 'myLots', animalId, limit: 1 } }),
+    enabled: animalId !== null,
+  });
+  return data?.items.find(isLotOpen);
+}
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const intervalId = setInterval(onTick, TICK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** Counts down to `deadline` on the server's clock. */
+export function useRemainingSeconds(deadline: string): number {
+  const clock = useServerClock();
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.ceil((Date.parse(deadline) - clock.getTime()) / 1000)),
+  );
+}

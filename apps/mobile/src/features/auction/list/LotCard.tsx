@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LotSummary } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Column, Divider, Icon, Row, Text } from '../../../components';
+import { useFormat } from '../../../i18n';
+import { useProfile } from '../../../session';
+import { AnimalPicture } from '../../farm';
+import { Countdown } from '../Countdown';
+import { useLotState } from '../hooks';
+import { applyNewerState, getStanding } from '../lotState';
+import { STANDING_STYLES } from '../standings';
+import { useLotText } from '../useLotText';
+
+interface LotCardProps extends Pick<LotSummary, 'animal' | 'region' | 'bidCount'> {
+  priceUzs: number | null;
+  /** The time left, or whatever replaces it. */
+  timing: ReactNode;
+  badge?: ReactNode;
+  onPress?: () => void;
+}
+
+export function LotCard(props: LotCardProps): ReactNode {
+  const { animal, region, bidCount, priceUzs, timing, badge, onPress } = props;
+  const { t } = useTranslation('auction');
+  const format = useFormat();
+  const { getTitle, getDetails } = useLotText();
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md">
+        <AnimalPicture animal={animal} size="lg" />
+        <Column gap="xxs" isFlexible>
+          <Text variant="bodyStrong">{getTitle(animal)}</Text>
+          <Text variant="caption">{getDetails(animal, region)}</Text>
+          {priceUzs !== null && (
+            <Text variant="heading" weight="extrabold">
+              {format.money(priceUzs)}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <Divider />
+      <Row justify="space-between" isWrapping>
+        {badge ?? (
+          <Text variant="caption">
+            {bidCount > 0 ? t('bidCount', { count: bidCount }) : t('noBids')}
+          </Text>
+        )}
+        <Row gap="xs">
+          <Icon name="clock-outline" size="sm" />
+          {timing}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+/** Follows the lot's price and status while it is on screen. */
+export function LiveLotCard({ lot: fetchedLot }: { lot: LotSummary }): ReactNode {
+  const { t } = useTranslation('auction');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const lot = applyNewerState(fetchedLot, useLotState(fetchedLot.id));
+  const standing = getStanding(lot, useProfile().id);
+  const isAwaitingConfirmation = standing === 'won' || standing === 'buyerFound';
+  const deadline = lot.status === 'live' ? lot.endsAt : isAwaitingConfirmation && lot.confirmBy;
+  return (
+    <LotCard
+      animal={lot.animal}
+      region={lot.region}
+      bidCount={lot.bidCount}
+      priceUzs={lot.currentPriceUzs}
+      badge={
+        standing === 'watching' ? null : (
+          <Badge {...STANDING_STYLES[standing]} label={t(`standings.${standing}`)} />
+        )
+      }
+      timing={
+        deadline ? (
+          <Countdown deadline={deadline} variant="label" />
+        ) : (
+          <Text variant="caption">{format.relativeDate(lot.endsAt)}</Text>
+        )
+      }
+      onPress={() => navigation.navigate('Lot', { lotId: lot.id })}
+    />
+  );
+}
