@@ -8,25 +8,28 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
 from yaylov.auction.models import OPEN_STATUSES, Lot, build_status_condition
-from yaylov.auction.schemas import LotAnimal
 from yaylov.farm.models import Animal
+from yaylov.farm.profiles import get_animal_profiles
+from yaylov.farm.schemas import AnimalProfile
 from yaylov.photos.models import Photo
 
 
-async def describe_animals(session: AsyncSession, lots: Sequence[Lot]) -> dict[UUID, LotAnimal]:
+async def describe_animals(session: AsyncSession, lots: Sequence[Lot]) -> dict[UUID, AnimalProfile]:
     """Return each lot's animal by lot id: current while the lot is open, then as it was."""
     descriptions = {
-        lot.id: LotAnimal.model_validate(lot.animal_snapshot) for lot in lots if lot.animal_snapshot
+        lot.id: AnimalProfile.model_validate(lot.animal_snapshot)
+        for lot in lots
+        if lot.animal_snapshot
     }
     lot_ids = {lot.animal_id: lot.id for lot in lots if lot.id not in descriptions}
     if lot_ids:
         statement = select(Animal).where(col(Animal.id).in_(lot_ids))
-        for animal in await session.exec(statement):
-            descriptions[lot_ids[animal.id]] = LotAnimal.model_validate(animal)
+        profiles = await get_animal_profiles(session, (await session.exec(statement)).all())
+        descriptions |= {lot_ids[animal_id]: profile for animal_id, profile in profiles.items()}
     return descriptions
 
 
-async def describe_animal(session: AsyncSession, lot: Lot) -> LotAnimal:
+async def describe_animal(session: AsyncSession, lot: Lot) -> AnimalProfile:
     return (await describe_animals(session, [lot]))[lot.id]
 
 

@@ -70,7 +70,7 @@ class Lot(TableModel, table=True):
     id: UUID = Field(primary_key=True)
     seller_id: UUID | None = Field(foreign_key="profile.id", ondelete="SET NULL")
     animal_id: UUID | None = Field(foreign_key="animal.id", ondelete="SET NULL", index=True)
-    # The `LotAnimal` at closing, so that the seller's later edits stay private.
+    # The `AnimalProfile` at closing, so that the seller's later edits stay private.
     animal_snapshot: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
     region: Region | None = Field(sa_type=create_enum_type(Region))
     description: str | None

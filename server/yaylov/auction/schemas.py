@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID, uuid4
@@ -8,7 +8,7 @@ from pydantic import Field, model_validator
 from yaylov.auction.models import LotStatus, UnsoldCause
 from yaylov.core.pagination import Page
 from yaylov.core.schemas import ApiModel, Instant, PositiveMoneyUzs, Region, constrain_text
-from yaylov.farm.models import Sex, Species
+from yaylov.farm.schemas import AnimalProfile
 from yaylov.health.schemas import AnimalHistory
 from yaylov.realtime.schemas import ClientMessage, ServerEvent
 
@@ -58,24 +58,6 @@ class LotState(ApiModel):
     buyer_confirmed: bool
 
 
-class LotAnimal(ApiModel):
-    """What bidders see of an animal: never the owner's notes."""
-
-    tag: str | None
-    name: str | None
-    species: Species
-    breed: str | None
-    sex: Sex
-    birth_date: date | None
-    is_birth_date_approximate: bool
-    weight_kg: float | None
-    weighed_on: date | None
-    is_weight_estimated: bool
-    is_flock: bool
-    head_count: int = 1
-    photo_id: UUID | None
-
-
 class LotTerms(LotState):
     id: UUID
     seller_id: UUID | None
@@ -88,7 +70,7 @@ class LotTerms(LotState):
 
 
 class LotSummary(LotTerms):
-    animal: LotAnimal
+    animal: AnimalProfile
     has_my_bid: bool
 
 

@@ -8,11 +8,11 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.auction.models import Lot
-from yaylov.auction.schemas import LotAnimal
 from yaylov.core.dates import get_local_date
 from yaylov.farm.entities import ANIMAL
 from yaylov.farm.models import Animal, AnimalStatus, DisposalReason
-from yaylov.farm.schemas import MAX_TAG_LENGTH
+from yaylov.farm.schemas import MAX_TAG_LENGTH, AnimalProfile
+from yaylov.farm.transfer import copy_measurements
 from yaylov.health.transfer import copy_animal_history
 from yaylov.photos.service import copy_photo
 from yaylov.realtime.publisher import request_sync
@@ -37,7 +37,7 @@ async def transfer_animal(
 ) -> None:
     """The buyer gets what the sold `lot` showed. The caller holds both owners' sync locks."""
     animal = await session.get_one(Animal, lot.animal_id)
-    listing = LotAnimal.model_validate(lot.animal_snapshot)
+    listing = AnimalProfile.model_validate(lot.animal_snapshot)
     today = get_local_date(now)
     copy_id = uuid4()
     tag = listing.tag and await find_free_tag(session, buyer_id, listing.tag)
@@ -68,6 +68,9 @@ async def transfer_animal(
         ServerWrite(ANIMAL, buyer_id, copy_id, buyer_fields),
     ]
     await write_records(session, writes, now)
+    await copy_measurements(
+        session, animal, listing, target_animal_id=copy_id, target_owner_id=buyer_id, now=now
+    )
     await copy_animal_history(
         session, animal, target_animal_id=copy_id, target_owner_id=buyer_id, now=now
     )
