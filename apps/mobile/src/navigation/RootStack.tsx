@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
 import { animalDetailScreens } from '../features/animalDetail';
+import { auctionScreens } from '../features/auction';
 import { chatScreens } from '../features/chat';
 import { doseCalculatorScreens } from '../features/doseCalculator';
 import { farmScreens } from '../features/farm';
@@ -31,6 +32,7 @@ export const RootStack = createNativeStackNavigator({
     Tabs,
     ...accountScreens,
     ...animalDetailScreens,
+    ...auctionScreens,
     ...chatScreens,
     ...doseCalculatorScreens,
     ...farmScreens,

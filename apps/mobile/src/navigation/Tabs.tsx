@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ErrorBoundary, TabBar } from '../components';
+import { AuctionScreen } from '../features/auction';
 import { FarmScreen } from '../features/farmTab';
 import { HealthScreen } from '../features/health';
 import { HomeScreen } from '../features/home';
@@ -16,6 +17,7 @@ export const Tabs = createBottomTabNavigator({
     Farm: FarmScreen,
     Health: HealthScreen,
     Market: MarketScreen,
+    Auction: AuctionScreen,
     Vets: VetsScreen,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionGrid } from '../../components';
+import { AuctionTile } from '../auction';
 import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
 import { AnimalHealthTiles } from '../health';
@@ -13,6 +14,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
       <AnimalHealthTiles animal={animal} />
       <DoseActionTile animal={animal} />
       <BookVetTile animal={animal} />
+      <AuctionTile animalId={animal.id} />
     </ActionGrid>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen } from '../../components';
+import { OpenLotNotice } from '../auction';
 import { type Animal, getAnimalTitle, MissingAnimal, useAnimal } from '../farm';
 import { AnimalWithdrawalNotice } from '../health';
 import { AnimalActions } from './AnimalActions';
@@ -15,6 +16,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
     <>
       <ProfileCard animal={animal} />
       <AnimalWithdrawalNotice animal={animal} />
+      <OpenLotNotice animalId={animal.id} />
       {animal.status === 'active' && <AnimalActions animal={animal} />}
       <AnimalSections animal={animal} />
     </>

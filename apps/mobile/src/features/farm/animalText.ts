@@ -23,10 +23,12 @@ export function getAnimalTitle({
 
 export interface AnimalText {
   /** `Sigir`, or `Parranda · 120 bosh` for a flock. */
-  getKind: (animal: Animal) => string;
+  getKind: (animal: Pick<Animal, 'species' | 'sex' | 'isFlock' | 'headCount'>) => string;
   /** The age today, or on the day that the animal left the farm. */
-  getAge: (animal: Animal) => string | null;
-  getWeight: (animal: Animal) => string | null;
+  getAge: (
+    animal: Pick<Animal, 'birthDate' | 'isBirthDateApproximate'> & { disposedOn?: string | null },
+  ) => string | null;
+  getWeight: (animal: Pick<Animal, 'weightKg' | 'isWeightEstimated'>) => string | null;
   getStatus: (animal: Animal) => string;
 }
 

@@ -35,6 +35,7 @@ export {
 export { findTakenTags, incrementTag, suggestTags } from './tags';
 export * from './types';
 export { useMoveAnimals } from './useMoveAnimals';
+export { useSendAnimal } from './useSendAnimal';
 export { useSpeciesOptions } from './useSpeciesOptions';
 export { type DatedWeight, deleteWeight, listWeights, recordWeights } from './weights';
 

@@ -69,7 +69,12 @@ const SUBJECTS: Record<SubjectType, Subject> = {
     open: (navigation) => navigation.navigate('SellerConsole', { section: 'products' }),
   },
 
-  lot: { icon: 'gavel', tone: 'warning', queryTags: ['lots'] },
+  lot: {
+    icon: 'gavel',
+    tone: 'warning',
+    queryTags: ['lots'],
+    open: (navigation, lotId) => navigation.navigate('Lot', { lotId }),
+  },
 };
 
 /** A newer server may name a subject type that this version of the app lacks. */

@@ -38,13 +38,13 @@ import {
 const DEFAULT_STEP_UZS = 100_000;
 const STEP_PRESETS_UZS = [50_000, DEFAULT_STEP_UZS, 500_000];
 
-interface LotFormParams {
+type LotFormProps = StaticScreenProps<{
   animalId?: string;
   /** The terms of an unsold lot that is listed again. */
   terms?: Pick<LotResponse, 'startPriceUzs' | 'stepUzs' | 'description'>;
-}
+}>;
 
-export function LotFormScreen({ route }: StaticScreenProps<LotFormParams>): ReactNode {
+export function LotFormScreen({ route }: LotFormProps): ReactNode {
   const { t } = useTranslation(['auction', 'common']);
   const { animalId, terms } = route.params;
   const navigation = useNavigation();

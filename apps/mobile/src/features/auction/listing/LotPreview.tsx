@@ -33,7 +33,11 @@ export function LotPreview({ animal, priceUzs, endsAt }: LotPreviewProps): React
         }
       />
       <AnimalWithdrawalNotice animal={animal} />
-      <Notice icon="eye-outline" title={t('form.shared.title')} message={t('form.shared.message')} />
+      <Notice
+        icon="eye-outline"
+        title={t('form.shared.title')}
+        message={t('form.shared.message')}
+      />
     </>
   );
 }

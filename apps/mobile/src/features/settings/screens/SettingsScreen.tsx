@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import appConfig from '../../../../app.json';
 import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
 import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
+import { DealCountsRow } from '../../auction';
 import { VaccinationReminderSwitch } from '../../health';
 import { BlockedUsersRow } from '../../moderation';
 import { NotificationSettingsRow } from '../../notifications';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('title')}>
       <ProfileCard />
       <ListCard>
+        <DealCountsRow />
         <ShopRow />
         <VetSettingsRow />
       </ListCard>

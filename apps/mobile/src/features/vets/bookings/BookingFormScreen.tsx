@@ -25,11 +25,10 @@ import {
 import type { Vet } from '../../../database';
 import { useFormat } from '../../../i18n';
 import { createId } from '../../../sync';
-import { joinDetails } from '../../farm';
+import { joinDetails, useSendAnimal } from '../../farm';
 import { VetLoader } from '../directory/VetLoader';
 import { OfflineStrip } from '../OfflineStrip';
 import { SharedAnimalField } from '../sharing/SharedAnimalField';
-import { useSendAnimal } from '../sharing/useSendAnimal';
 import type { QueryState } from '../storageHooks';
 import { bookingSchema, type BookingValues, VISIT_PLACES } from './bookingSchema';
 import { useBookingMutation } from './hooks';

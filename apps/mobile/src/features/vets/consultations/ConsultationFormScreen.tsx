@@ -21,9 +21,9 @@ import { fieldSchemas } from '../../../i18n';
 import { ConnectionStrip, refetchApiQueries } from '../../../realtime';
 import { createId } from '../../../sync';
 import { ConversationRow } from '../../chat';
+import { useSendAnimal } from '../../farm';
 import { VetLoader } from '../directory/VetLoader';
 import { SharedAnimalField } from '../sharing/SharedAnimalField';
-import { useSendAnimal } from '../sharing/useSendAnimal';
 import { useConsultations } from './useConsultations';
 
 const schema = z.object({ text: fieldSchemas.text(2000), animalId: z.string().nullable() });

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormCard, ListCard, Notice, useToast } from '../../../components';
+import { useSendAnimal } from '../../farm';
 import { SharedAnimalField } from './SharedAnimalField';
 import { SharedAnimalRow } from './SharedAnimalRow';
 import type { SharingSubject } from './SharedAnimalScreen';
-import { useSendAnimal } from './useSendAnimal';
 
 interface SharingSectionProps {
   subject: SharingSubject;

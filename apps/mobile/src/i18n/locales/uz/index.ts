@@ -1,5 +1,6 @@
 import account from './account.json';
 import animalDetail from './animalDetail.json';
+import auction from './auction.json';
 import chat from './chat.json';
 import common from './common.json';
 import doseCalculator from './doseCalculator.json';
@@ -22,6 +23,7 @@ import vets from './vets.json';
 export const uz = {
   account,
   animalDetail,
+  auction,
   chat,
   common,
   doseCalculator,

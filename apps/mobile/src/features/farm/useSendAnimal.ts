@@ -1,6 +1,6 @@
-import { hasUnsentChanges, useStore, useSyncEngine, useSyncStatus } from '../../../sync';
+import { hasUnsentChanges, useStore, useSyncEngine, useSyncStatus } from '../../sync';
 
-/** Returns a function that syncs first when the vet would otherwise see an outdated animal. */
+/** Returns a function that syncs first when another user would otherwise see an outdated animal. */
 export function useSendAnimal(): (animalId: string | null) => Promise<void> {
   const store = useStore();
   const { syncNow } = useSyncEngine();
