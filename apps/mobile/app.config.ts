@@ -6,10 +6,11 @@ import { readReleaseSettings } from './src/releaseSettings.ts';
 export default function createReleaseConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   // Fails the build, instead of the installed app, on a missing or unsafe setting.
   readReleaseSettings();
+  const firebaseDirectory = process.env.FIREBASE_CONFIG_DIRECTORY ?? '.';
   return {
     ...config,
-    ios: { ...config.ios, googleServicesFile: './GoogleService-Info.plist' },
-    android: { ...config.android, googleServicesFile: './google-services.json' },
+    ios: { ...config.ios, googleServicesFile: `${firebaseDirectory}/GoogleService-Info.plist` },
+    android: { ...config.android, googleServicesFile: `${firebaseDirectory}/google-services.json` },
     plugins: [
       ...(config.plugins ?? []),
       '@react-native-firebase/app',
