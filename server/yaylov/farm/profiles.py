@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,7 +18,7 @@ async def find_latest_weighings(
     statement = (
         select(Weighing)
         .where(col(Weighing.animal_id).in_(animal_ids), ~col(Weighing.is_deleted))
-        .distinct(col(Weighing.animal_id))
+        .ext(distinct_on(col(Weighing.animal_id)))
         .order_by(
             col(Weighing.animal_id),
             col(Weighing.weighed_on).desc(),

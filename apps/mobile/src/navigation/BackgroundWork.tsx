@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useBirthReminders } from '../features/breeding';
 import { useChatDelivery } from '../features/chat';
 import { useVaccinationReminders } from '../features/health';
 import { usePushMessages } from '../features/notifications';
@@ -9,6 +10,7 @@ import { useReferenceRefresh } from '../features/reference';
 export function BackgroundWork({ children }: { children: ReactNode }): ReactNode {
   useReferenceRefresh();
   useVaccinationReminders();
+  useBirthReminders();
   usePushMessages();
   useChatDelivery();
   return children;

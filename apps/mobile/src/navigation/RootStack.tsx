@@ -23,6 +23,11 @@ import { vetConsoleScreens } from '../features/vetConsole';
 import { vetsScreens } from '../features/vets';
 import { BackgroundWork } from './BackgroundWork';
 import { Tabs } from './Tabs';
+import { breedingScreens } from '../features/breeding';
+import { disposalScreens } from '../features/disposal';
+import { flocksScreens } from '../features/flocks';
+import { weightsScreens } from '../features/weights';
+import { yieldsScreens } from '../features/yields';
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -33,10 +38,13 @@ export const RootStack = createNativeStackNavigator({
     ...accountScreens,
     ...animalDetailScreens,
     ...auctionScreens,
+    ...breedingScreens,
     ...chatScreens,
+    ...disposalScreens,
     ...doseCalculatorScreens,
     ...farmScreens,
     ...feedingScreens,
+    ...flocksScreens,
     ...groupsScreens,
     ...healthScreens,
     ...herdImportScreens,
@@ -49,6 +57,8 @@ export const RootStack = createNativeStackNavigator({
     ...syncStatusScreens,
     ...vetConsoleScreens,
     ...vetsScreens,
+    ...weightsScreens,
+    ...yieldsScreens,
   },
 });
 

@@ -56,3 +56,12 @@ export function formatNumber(value: number, maxFractionDigits = 2): string {
 export function toInputText(value: number | null | undefined): string {
   return value === null || value === undefined ? '' : formatNumber(value, 6);
 }
+
+/** `+18 kg` or `−3 kg`; `formatMagnitude` formats the absolute value. Zero has no sign. */
+export function formatSigned(
+  value: number,
+  formatMagnitude: (magnitude: number) => string,
+): string {
+  if (value === 0) return formatMagnitude(0);
+  return (value > 0 ? '+' : '−') + formatMagnitude(Math.abs(value));
+}

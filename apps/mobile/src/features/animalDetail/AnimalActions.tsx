@@ -6,6 +6,7 @@ import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
 import { AnimalHealthTiles } from '../health';
 import { BookVetTile } from '../vets';
+import { YieldTiles } from '../yields';
 
 /** The tiles of an animal that is on the farm. */
 export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
@@ -15,6 +16,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
       <DoseActionTile animal={animal} />
       <BookVetTile animal={animal} />
       <AuctionTile animalId={animal.id} />
+      <YieldTiles targetType="animal" targetId={animal.id} />
     </ActionGrid>
   );
 }

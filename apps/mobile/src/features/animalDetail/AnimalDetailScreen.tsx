@@ -10,12 +10,19 @@ import { AnimalActions } from './AnimalActions';
 import { AnimalMenu } from './AnimalMenu';
 import { AnimalSections } from './AnimalSections';
 import { ProfileCard } from './ProfileCard';
+import { PregnancyCard, TaggingNotice } from '../breeding';
+import { DisposalCard } from '../disposal';
+import { FlockCountCard } from '../flocks';
 
 function AnimalDetail({ animal }: { animal: Animal }) {
   return (
     <>
       <ProfileCard animal={animal} />
+      <DisposalCard animal={animal} />
       <AnimalWithdrawalNotice animal={animal} />
+      <TaggingNotice animal={animal} />
+      <PregnancyCard animal={animal} />
+      {animal.isFlock && animal.status === 'active' && <FlockCountCard animal={animal} />}
       <OpenLotNotice animalId={animal.id} />
       {animal.status === 'active' && <AnimalActions animal={animal} />}
       <AnimalSections animal={animal} />

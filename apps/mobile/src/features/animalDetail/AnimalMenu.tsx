@@ -5,16 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, useActionSheet, useToast } from '../../components';
 import { useLocalMutation, useStore } from '../../sync';
 import { type Animal, getAnimalTitle, restoreAnimal } from '../farm';
+import { useToday } from '../../i18n';
+import { canBreed } from '../breeding';
 
 export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation(['animalDetail', 'common']);
+  const { t } = useTranslation(['animalDetail', 'breeding', 'disposal', 'weights', 'common']);
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
   const store = useStore();
   const toast = useToast();
+  const isActive = animal.status === 'active';
+  const isBreedingFemale = canBreed(animal, useToday());
+  const params = { animalId: animal.id };
   const title = getAnimalTitle(animal);
 
-  const editAnimal = () => navigation.navigate('AnimalForm', { animalId: animal.id });
+  const editAnimal = () => navigation.navigate('AnimalForm', params);
   const deleteAnimal = useLocalMutation((writer) => writer.delete('animal', [animal.id]), {
     onError: toast.showError,
     onSuccess: () => {
@@ -25,11 +30,39 @@ export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
     },
   });
 
+  const eventActions = [
+    {
+      label: t('weights:add'),
+      icon: 'scale',
+      value: () => navigation.navigate('WeighingForm', params),
+      isShown: isActive,
+    },
+    {
+      label: t('breeding:form.title'),
+      icon: 'heart-multiple-outline',
+      value: () => navigation.navigate('BreedingForm', params),
+      isShown: isBreedingFemale,
+    },
+    {
+      label: t('breeding:birth.add'),
+      icon: 'plus-circle-outline',
+      value: () => navigation.navigate('BirthForm', params),
+      isShown: isBreedingFemale,
+    },
+    {
+      label: t('disposal:title'),
+      description: t('disposal:menuHint'),
+      icon: 'exit-to-app',
+      value: () => navigation.navigate('DisposalForm', { animalIds: [animal.id] }),
+      isShown: isActive,
+    },
+  ] as const;
+
   async function openMenu() {
     const runAction = await showActionSheet<() => void>({
       title,
       actions: [
-        { label: t('common:actions.edit'), icon: 'pencil-outline', value: editAnimal },
+        ...eventActions.filter(({ isShown }) => isShown),
         {
           label: t('delete'),
           description: t('deleteHint'),

@@ -6,6 +6,8 @@ import type { Animal } from '../farm';
 import { AnimalFeedingSection } from '../feeding';
 import { AnimalHistorySection, AnimalVaccinationsSection } from '../health';
 import { AboutSection } from './AboutSection';
+import { BreedingSection, useHasBreedingSection } from '../breeding';
+import { FlockChangesSection } from '../flocks';
 
 interface Section {
   value: string;
@@ -16,12 +18,25 @@ interface Section {
 
 /** The section chips, and the content of the chosen one. The first section opens by default. */
 export function AnimalSections({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation('animalDetail');
+  const { t } = useTranslation(['animalDetail', 'breeding', 'flocks']);
   const [chosenValue, setChosenValue] = useState<string | null>(null);
+  const hasBreedingSection = useHasBreedingSection(animal);
 
   const sections: Section[] = [
     { value: 'history', label: t('history'), Content: AnimalHistorySection },
+    {
+      value: 'flock',
+      label: t('flocks:section'),
+      Content: FlockChangesSection,
+      isHidden: !animal.isFlock,
+    },
     { value: 'vaccinations', label: t('vaccinations'), Content: AnimalVaccinationsSection },
+    {
+      value: 'breeding',
+      label: t('breeding:section'),
+      Content: BreedingSection,
+      isHidden: !hasBreedingSection,
+    },
     {
       value: 'feeding',
       label: t('feeding'),

@@ -2,28 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Column, Row, Text } from '../../components';
-import { useFormat } from '../../i18n';
 import { type Animal, joinDetails, useAnimalText } from '../farm';
+import { WeightSummary } from '../weights';
 import { ProfilePicture } from './ProfilePicture';
-
-function WeightSummary({ animal }: { animal: Animal }) {
-  const { t } = useTranslation('animalDetail');
-  const format = useFormat();
-  const weight = useAnimalText().getWeight(animal);
-  if (weight === null) return <Text variant="caption">{t('noWeight')}</Text>;
-  return (
-    <Column gap="xxs">
-      <Text variant="title">{weight}</Text>
-      {animal.weighedOn ? (
-        <Text variant="caption">
-          {t(animal.isWeightEstimated ? 'estimatedOn' : 'weighedOn', {
-            date: format.date(animal.weighedOn),
-          })}
-        </Text>
-      ) : null}
-    </Column>
-  );
-}
 
 export function ProfileCard({ animal }: { animal: Animal }): ReactElement {
   const { t } = useTranslation('farm');

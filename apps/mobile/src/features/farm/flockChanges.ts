@@ -2,15 +2,17 @@ import { and, desc, eq } from 'drizzle-orm';
 
 import { type Db, type FlockChange, flockChanges } from '../../database';
 import type { Undo, Writer } from '../../sync';
+import type { CalendarDate } from '../../text';
+import type { Animal } from './types';
 
-export type FlockChangeReason = FlockChange['reason'];
+type FlockChangeReason = FlockChange['reason'];
 
 interface NewFlockChange extends Pick<FlockChange, 'animalId' | 'date' | 'reason'> {
   /** Positive; `reason` gives the sign. */
   headCount: number;
 }
 
-export function isFlockAddition(reason: FlockChangeReason): boolean {
+function isFlockAddition(reason: FlockChangeReason): boolean {
   return reason === 'initial' || reason === 'born' || reason === 'bought';
 }
 
@@ -30,4 +32,26 @@ export async function recordFlockChange(
   const headCountChange = isFlockAddition(fields.reason) ? headCount : -headCount;
   const id = await writer.create('flockChange', { ...fields, headCountChange });
   return (undoWriter) => undoWriter.delete('flockChange', [id]);
+}
+
+interface NewFlock extends Pick<Animal, 'name' | 'species' | 'weightKg'> {
+  headCount: number;
+  countedOn: CalendarDate;
+}
+
+/** Registers an untagged flock and returns its id. `weightKg` is the average of one head. */
+export async function createFlock(
+  writer: Writer,
+  { headCount, countedOn, ...fields }: NewFlock,
+  today: CalendarDate,
+): Promise<string> {
+  const animalId = await writer.create('animal', {
+    ...fields,
+    isFlock: true,
+    sex: 'unknown',
+    weighedOn: fields.weightKg === null ? null : today,
+    registeredOn: today,
+  });
+  await recordFlockChange(writer, { animalId, date: countedOn, reason: 'initial', headCount });
+  return animalId;
 }

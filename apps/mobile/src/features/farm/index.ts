@@ -1,6 +1,7 @@
 import { AnimalFormScreen } from './form/AnimalFormScreen';
 
 export { ANIMAL_TABLES, animalColumns } from './animalColumns';
+export { getExactBirthDate, hasReachedAge } from './animalDates';
 export {
   countHeads,
   getAnimal,
@@ -17,11 +18,12 @@ export { AnimalRow } from './components/AnimalRow';
 export { GroupNameSheet } from './components/GroupNameSheet';
 export { GroupPickerField } from './components/GroupPickerField';
 export { GROUP_ICON, GroupRow } from './components/GroupRow';
+export { LoadedAnimal } from './components/LoadedAnimal';
 export { MissingAnimal } from './components/MissingAnimal';
 export { TargetPickerField } from './components/TargetPickerField';
 export { disposeAnimals, returnAnimals } from './disposal';
 export { FarmError } from './FarmError';
-export { isFlockAddition, listFlockChanges, recordFlockChange } from './flockChanges';
+export { createFlock, listFlockChanges, recordFlockChange } from './flockChanges';
 export { listGroups } from './groupQueries';
 export {
   useAnimal,

@@ -6,7 +6,7 @@ import { Button, IconButton, useActionSheet } from '../../components';
 import { GROUP_ICON } from '../farm';
 
 export function FarmHeaderActions(): ReactElement {
-  const { t } = useTranslation(['farm', 'common']);
+  const { t } = useTranslation(['farm', 'flocks', 'common']);
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
 
@@ -14,6 +14,12 @@ export function FarmHeaderActions(): ReactElement {
     const runAction = await showActionSheet<() => void>({
       title: t('common:tabs.farm'),
       actions: [
+        {
+          label: t('flocks:title'),
+          description: t('flocks:menuHint'),
+          icon: 'bird',
+          value: () => navigation.navigate('FlockForm'),
+        },
         {
           label: t('importFromFile'),
           description: t('importHint'),

@@ -8,7 +8,7 @@ import { WithdrawalDetailScreen } from './screens/WithdrawalDetailScreen';
 import { WithdrawalFormScreen } from './screens/WithdrawalFormScreen';
 
 export { getWithdrawalEndDate, type WithdrawalPeriod } from '../../database';
-export { useRecordTreatments, useUndoableWrite } from './actions';
+export { useDeleteRows, useQuickWrite, useRecordTreatments, useUndoableWrite } from './actions';
 export {
   AnimalHealthTiles,
   AnimalHistorySection,
@@ -26,14 +26,15 @@ export { HealthEntryForm } from './forms/HealthEntryForm';
 export { useAnimalWithdrawal } from './hooks';
 export { listTimeline } from './records/queries';
 export { type AnimalDose, recordTreatments, type Treatment } from './records/writes';
-export {
-  useCancelRemindersOnSignOut,
-  useVaccinationReminders,
-} from './reminders/useVaccinationReminders';
+export { BIRTH_REMINDERS } from './reminders/schedule';
+export { useCancelRemindersOnSignOut, useReminders } from './reminders/useReminders';
+export { useReminderSetting } from './reminders/useReminderSetting';
+export { useVaccinationReminders } from './reminders/useVaccinationReminders';
 export { HealthScreen } from './screens/HealthScreen';
 export { useDueSummary } from './useDueSummary';
 export { useHealthMarks } from './useHealthMarks';
 export { useHealthText } from './useHealthText';
+export { useRestrictedAnimals } from './useRestrictedAnimals';
 export { type NewVaccination, scheduleVaccinations } from './vaccinations/writes';
 export { listRunningWithdrawals } from './withdrawal/queries';
 export {

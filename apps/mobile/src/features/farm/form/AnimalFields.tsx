@@ -57,7 +57,7 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
         <NumberField
           control={control}
           name="weightKg"
-          label={t('fields.weightKg')}
+          label={t(isFlock ? 'fields.flockWeightKg' : 'fields.weightKg')}
           unit={t('common:units.kg')}
           isOptional
         />

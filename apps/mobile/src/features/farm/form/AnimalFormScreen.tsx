@@ -1,9 +1,9 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, LoadedScreen, useToast, useZodForm } from '../../../components';
+import { Button, FormScreen, LoadedScreen, useToast, useZodForm } from '../../../components';
 import { getErrorMessage, useToday } from '../../../i18n';
 import { useLocalQuery, useStore, type Writer } from '../../../sync';
 import { getAnimalTitle } from '../animalText';
@@ -69,6 +69,14 @@ function NewAnimalForm({ initialValues, isTagSuggested, onAddAnother }: NewAnima
   return (
     <FormScreen
       title={t('form.newTitle')}
+      actions={
+        <Button
+          isCompact
+          variant="text"
+          label={t('form.withoutTag')}
+          onPress={() => navigation.dispatch(StackActions.replace('FlockForm'))}
+        />
+      }
       form={form}
       onSubmit={createSubmitHandler(() => navigation.goBack())}
       secondarySubmit={{ label: t('form.saveAndAdd'), onSubmit: createSubmitHandler(onAddAnother) }}

@@ -35,7 +35,7 @@ import { VaccineField } from './VaccineField';
 
 const ENTRY_TYPES = ['treatment', 'vaccination'] as const;
 
-interface HealthEntryFormProps extends Pick<Animal, 'species' | 'sex'> {
+interface HealthEntryFormProps extends Pick<Animal, 'species' | 'sex' | 'isFlock'> {
   subtitle?: string;
   submitLabel?: string;
   /** Sends the entry and navigates. A rejection is shown, and a retry has the same `id`. */
@@ -44,7 +44,7 @@ interface HealthEntryFormProps extends Pick<Animal, 'species' | 'sex'> {
 
 /** A vet's screen for what they did to another person's animal. */
 export function HealthEntryForm(props: HealthEntryFormProps): ReactNode {
-  const { species, sex, subtitle, submitLabel, onSubmit } = props;
+  const { species, sex, isFlock, subtitle, submitLabel, onSubmit } = props;
   const { t } = useTranslation(['health', 'common']);
   const today = useToday();
   const [id] = useState(createId);
@@ -126,7 +126,7 @@ export function HealthEntryForm(props: HealthEntryFormProps): ReactNode {
           <TextField control={control} name="diagnosis" label={t('record.diagnosis.treatment')} />
           <DateField control={control} name="date" label={t('record.date')} maxDate={today} />
         </FormCard>
-        <MedicineCards animal={{ species, sex }} />
+        <MedicineCards animal={{ species, sex, isFlock }} />
         <NotesCard isForVet />
       </FormScreen>
     </FormProvider>

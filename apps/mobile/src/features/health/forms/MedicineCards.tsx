@@ -31,7 +31,11 @@ function getDosageValues(dosage: Dosage | undefined) {
 }
 
 /** The medicine, its dose and its withdrawal. Needs a `FormProvider` of `RecordValues`. */
-export function MedicineCards({ animal }: { animal: Pick<Animal, 'species' | 'sex'> }): ReactNode {
+export function MedicineCards({
+  animal,
+}: {
+  animal: Pick<Animal, 'species' | 'sex' | 'isFlock'>;
+}): ReactNode {
   const { t } = useTranslation(['health', 'common']);
   const format = useFormat();
   const medicationText = useMedicationText();
@@ -111,7 +115,7 @@ export function MedicineCards({ animal }: { animal: Pick<Animal, 'species' | 'se
           isOptional
           control={control}
           name="doseMl"
-          label={t('record.dose')}
+          label={t(animal.isFlock ? 'record.dosePerHead' : 'record.dose')}
           unit={t('common:units.ml')}
           hint={onlyDosage && t('record.labelDose', { dose: getDosageText(onlyDosage) })}
         />

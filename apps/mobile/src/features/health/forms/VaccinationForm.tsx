@@ -7,7 +7,7 @@ import { ChoiceField, DateField, FormCard, FormScreen, useZodForm } from '../../
 import type { Vaccination } from '../../../database';
 import { useFormat, useToday } from '../../../i18n';
 import { useServices } from '../../../services';
-import { getReminderTime } from '../reminders/schedule';
+import { getReminderTime, VACCINATION_REMINDERS } from '../reminders/schedule';
 import { useReminderSetting } from '../reminders/useReminderSetting';
 import { suggestDueDate } from '../vaccinations/rules';
 import type { VaccinationFields } from '../vaccinations/writes';
@@ -49,7 +49,7 @@ export function VaccinationForm(props: VaccinationFormProps): ReactNode {
 
   function getReminderHint() {
     if (dueDate === null || reminderSetting.status === 'off') return undefined;
-    const reminderTime = getReminderTime(dueDate);
+    const reminderTime = getReminderTime(VACCINATION_REMINDERS, dueDate);
     if (reminderTime.getTime() <= clock.getTime()) return undefined;
     return t('reminder.hint', { time: format.dateTime(reminderTime) });
   }

@@ -1,22 +1,32 @@
 import { addCalendarDays } from '../../../text';
-import { listReminderDays, MAX_REMINDER_COUNT } from './schedule';
+import { listReminderDays, VACCINATION_REMINDERS } from './schedule';
 
 const NOW = new Date(2027, 0, 11, 12);
 
 test('a reminder fires at 09:00 on the day before', () => {
-  const [day] = listReminderDays([{ dueDate: '2027-02-01' }], NOW);
+  const [day] = listReminderDays(VACCINATION_REMINDERS, [{ dueDate: '2027-02-01' }], NOW);
 
   expect(day?.fireAt).toEqual(new Date(2027, 0, 31, 9));
 });
 
 test('vaccinations of one day share one reminder', () => {
-  const days = listReminderDays([{ dueDate: '2027-01-20' }, { dueDate: '2027-01-20' }], NOW);
+  const days = listReminderDays(
+    VACCINATION_REMINDERS,
+    [{ dueDate: '2027-01-20' }, { dueDate: '2027-01-20' }],
+    NOW,
+  );
 
   expect(days.map(({ batches }) => batches.length)).toEqual([2]);
 });
 
 test('a reminder whose time has passed is not scheduled', () => {
-  expect(listReminderDays([{ dueDate: '2027-01-05' }, { dueDate: '2027-01-12' }], NOW)).toEqual([]);
+  expect(
+    listReminderDays(
+      VACCINATION_REMINDERS,
+      [{ dueDate: '2027-01-05' }, { dueDate: '2027-01-12' }],
+      NOW,
+    ),
+  ).toEqual([]);
 });
 
 test('only the nearest reminders are scheduled', () => {
@@ -24,7 +34,11 @@ test('only the nearest reminders are scheduled', () => {
     dueDate: addCalendarDays('2027-01-13', index),
   }));
 
-  const dueDates = listReminderDays(batches, NOW).map(({ dueDate }) => dueDate);
+  const dueDates = listReminderDays(VACCINATION_REMINDERS, batches, NOW).map(
+    ({ dueDate }) => dueDate,
+  );
 
-  expect(dueDates).toEqual(batches.slice(0, MAX_REMINDER_COUNT).map(({ dueDate }) => dueDate));
+  expect(dueDates).toEqual(
+    batches.slice(0, VACCINATION_REMINDERS.maxCount).map(({ dueDate }) => dueDate),
+  );
 });

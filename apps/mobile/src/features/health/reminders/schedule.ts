@@ -3,13 +3,35 @@ import { set } from 'date-fns';
 import type { LocalNotification, LocalNotifications } from '../../../services/types';
 import { addCalendarDays, type CalendarDate, toLocalDate } from '../../../text';
 
-/** iOS keeps 64 scheduled notifications per app, and birth reminders share them. */
-export const MAX_REMINDER_COUNT = 45;
-/** Early enough in the day before to buy the vaccine or call the vet. */
 const REMINDER_HOUR = 9;
-const REMINDER_ID_PREFIX = 'vaccination-';
 
-export const REMINDER_DATA = { type: 'vaccinationReminder' };
+export interface ReminderKind {
+  idPrefix: string;
+  data: { type: string };
+  /** The tab that a press opens. */
+  tab: 'Home' | 'Health';
+  leadDayCount: number;
+  /** iOS keeps 64 scheduled notifications per app, so the kinds' counts add up to less. */
+  maxCount: number;
+}
+
+/** The morning before leaves time to buy the vaccine or call the vet. */
+export const VACCINATION_REMINDERS: ReminderKind = {
+  idPrefix: 'vaccination-',
+  data: { type: 'vaccinationReminder' },
+  tab: 'Health',
+  leadDayCount: 1,
+  maxCount: 45,
+};
+
+/** A week ahead, because a birth can come several days early. */
+export const BIRTH_REMINDERS: ReminderKind = {
+  idPrefix: 'birth-',
+  data: { type: 'birthReminder' },
+  tab: 'Home',
+  leadDayCount: 7,
+  maxCount: 15,
+};
 
 export interface ReminderDay<Batch> {
   dueDate: CalendarDate;
@@ -21,12 +43,13 @@ export interface Reminder extends Pick<LocalNotification, 'title' | 'body'> {
   dueDate: CalendarDate;
 }
 
-export function getReminderTime(dueDate: CalendarDate): Date {
-  return set(toLocalDate(addCalendarDays(dueDate, -1)), { hours: REMINDER_HOUR });
+export function getReminderTime(kind: ReminderKind, dueDate: CalendarDate): Date {
+  return set(toLocalDate(addCalendarDays(dueDate, -kind.leadDayCount)), { hours: REMINDER_HOUR });
 }
 
 /** Returns the next days that need a reminder. `batches` are ordered by `dueDate`. */
 export function listReminderDays<Batch extends { dueDate: CalendarDate }>(
+  kind: ReminderKind,
   batches: readonly Batch[],
   now: Date,
 ): ReminderDay<Batch>[] {
@@ -37,36 +60,38 @@ export function listReminderDays<Batch extends { dueDate: CalendarDate }>(
     if (lastDay?.dueDate === dueDate) {
       lastDay.batches.push(batch);
     } else {
-      days.push({ dueDate, fireAt: getReminderTime(dueDate), batches: [batch] });
+      days.push({ dueDate, fireAt: getReminderTime(kind, dueDate), batches: [batch] });
     }
   }
-  return days.filter(({ fireAt }) => fireAt > now).slice(0, MAX_REMINDER_COUNT);
+  return days.filter(({ fireAt }) => fireAt > now).slice(0, kind.maxCount);
 }
 
 async function writeReminders(
   notifications: LocalNotifications,
+  kind: ReminderKind,
   reminders: readonly Reminder[],
 ): Promise<void> {
-  const getId = (reminder: Reminder) => REMINDER_ID_PREFIX + reminder.dueDate;
+  const getId = (reminder: Reminder) => kind.idPrefix + reminder.dueDate;
   const expectedIds = new Set(reminders.map(getId));
   for (const id of await notifications.getScheduledIds()) {
-    if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
+    if (id.startsWith(kind.idPrefix) && !expectedIds.has(id)) await notifications.cancel(id);
   }
   for (const reminder of reminders) {
     const { title, body, dueDate } = reminder;
-    const fireAt = getReminderTime(dueDate);
-    await notifications.schedule({ id: getId(reminder), title, body, data: REMINDER_DATA }, fireAt);
+    const fireAt = getReminderTime(kind, dueDate);
+    await notifications.schedule({ id: getId(reminder), title, body, data: kind.data }, fireAt);
   }
 }
 
 let lastReplacement: Promise<unknown> = Promise.resolve();
 
-/** Makes the phone's scheduled vaccination reminders equal `reminders`. Calls run in order. */
+/** Makes the phone's scheduled reminders of `kind` equal `reminders`. Calls run in order. */
 export function replaceReminders(
   notifications: LocalNotifications,
+  kind: ReminderKind,
   reminders: readonly Reminder[],
 ): Promise<void> {
-  const replacement = lastReplacement.then(() => writeReminders(notifications, reminders));
+  const replacement = lastReplacement.then(() => writeReminders(notifications, kind, reminders));
   lastReplacement = replacement.catch(() => undefined);
   return replacement;
 }

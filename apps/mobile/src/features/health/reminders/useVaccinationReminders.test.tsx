@@ -3,7 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { changeLocale } from '../../../i18n';
 import { renderApp } from '../../../testing/renderApp';
-import { REMINDER_DATA } from './schedule';
+import { VACCINATION_REMINDERS } from './schedule';
 
 beforeEach(() => AsyncStorage.clear());
 
@@ -81,7 +81,7 @@ test('keeps the reminders when the app closes', async () => {
 test('a pressed reminder opens the Health tab', async () => {
   const device = await openWithReminder();
 
-  await act(() => device.pressNotification(REMINDER_DATA));
+  await act(() => device.pressNotification(VACCINATION_REMINDERS.data));
 
   expect(await screen.findByText('Yaqin 7 kunda')).toBeOnTheScreen();
 });

@@ -14,6 +14,8 @@ import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
 import { QuickActions } from '../components/QuickActions';
 import { UpcomingTasks } from '../components/UpcomingTasks';
+import { BreedingTasks } from '../../breeding';
+import { DailyYieldPrompts } from '../../yields';
 
 /** Each section belongs to its feature and renders nothing when it has nothing to show. */
 export function HomeScreen(): ReactNode {
@@ -30,6 +32,8 @@ export function HomeScreen(): ReactNode {
       <FarmWithdrawalNotice />
       <FirstVaccinationCard />
       <UpcomingTasks />
+      <BreedingTasks />
+      <DailyYieldPrompts />
       <QuickActions />
     </Screen>
   );

@@ -26,6 +26,7 @@ export function VisitEntryScreen({ route }: StaticScreenProps<Readonly<VisitDraf
     <HealthEntryForm
       species={animal.species}
       sex={animal.sex}
+      isFlock={animal.isFlock}
       subtitle={getAnimalTitle(animal)}
       submitLabel={t('actions.add')}
       onSubmit={addEntry}

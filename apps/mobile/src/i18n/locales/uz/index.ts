@@ -1,11 +1,14 @@
 import account from './account.json';
 import animalDetail from './animalDetail.json';
 import auction from './auction.json';
+import breeding from './breeding.json';
 import chat from './chat.json';
 import common from './common.json';
+import disposal from './disposal.json';
 import doseCalculator from './doseCalculator.json';
 import farm from './farm.json';
 import feeding from './feeding.json';
+import flocks from './flocks.json';
 import health from './health.json';
 import herdImport from './herdImport.json';
 import home from './home.json';
@@ -19,16 +22,21 @@ import settings from './settings.json';
 import syncStatus from './syncStatus.json';
 import vetConsole from './vetConsole.json';
 import vets from './vets.json';
+import weights from './weights.json';
+import yields from './yields.json';
 
 export const uz = {
   account,
   animalDetail,
   auction,
+  breeding,
   chat,
   common,
+  disposal,
   doseCalculator,
   farm,
   feeding,
+  flocks,
   health,
   herdImport,
   home,
@@ -42,4 +50,6 @@ export const uz = {
   syncStatus,
   vetConsole,
   vets,
+  weights,
+  yields,
 };

@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionGrid,
+  ActionTile,
+  Button,
+  IconButton,
+  ListCard,
+  ListRow,
+  SectionLabel,
+} from '../../../components';
+import type { Breeding } from '../../../database';
+import { useFormat, useToday } from '../../../i18n';
+import {
+  type Animal,
+  AnimalRow,
+  getAnimalTitle,
+  joinDetails,
+  useAnimal,
+  useAnimals,
+} from '../../farm';
+import { useDeleteRows } from '../../health';
+import { useBreedings, useOffspringIds } from '../hooks';
+import { canBreed } from '../rules';
+
+const PAGE_SIZE = 10;
+
+function RelativeRow({ relative, role }: { relative: Animal; role?: string }) {
+  const navigation = useNavigation();
+  return (
+    <AnimalRow
+      animal={relative}
+      badge={role ? { label: role } : undefined}
+      onPress={() => navigation.navigate('AnimalDetail', { animalId: relative.id })}
+    />
+  );
+}
+
+function Parents({ animal }: { animal: Animal }) {
+  const { t } = useTranslation('breeding');
+  const mother = useAnimal(animal.motherId).data;
+  const father = useAnimal(animal.fatherId).data;
+  if (!mother && !father) return null;
+  return (
+    <>
+      <SectionLabel title={t('family.parents')} />
+      <ListCard>
+        {mother && <RelativeRow relative={mother} role={t('family.mother')} />}
+        {father && <RelativeRow relative={father} role={t('family.father')} />}
+      </ListCard>
+    </>
+  );
+}
+
+function Offspring({ animal }: { animal: Animal }) {
+  const { t } = useTranslation(['breeding', 'farm']);
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const allIds = useOffspringIds(animal.id).data ?? [];
+  const ids = allIds.slice(0, shownCount);
+  const young = useAnimals({ ids, status: 'all' }).data ?? [];
+  if (allIds.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title={t('family.offspring', { number: allIds.length })} />
+      <ListCard>
+        {ids
+          .flatMap((id) => young.find((relative) => relative.id === id) ?? [])
+          .map((relative) => (
+            <RelativeRow key={relative.id} relative={relative} />
+          ))}
+      </ListCard>
+      {allIds.length > shownCount && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('farm:showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+function BreedingRow({ breeding, isLatest }: { breeding: Breeding; isLatest: boolean }) {
+  const { t } = useTranslation(['breeding', 'common']);
+  const format = useFormat();
+  const deleteRows = useDeleteRows();
+  const sire = useAnimal(breeding.sireId).data;
+  const { id, method, bredOn, sireName, confirmedOn, outcome, endedOn } = breeding;
+  const openStatus = confirmedOn ? 'confirmed' : 'unchecked';
+  const status = outcome ?? (isLatest ? openStatus : 'repeated');
+  const statusDate = endedOn ?? (isLatest ? confirmedOn : null);
+  const title = joinDetails([t(`method.${method}`), format.date(bredOn)]);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinDetails([
+        t(`status.${status}`),
+        statusDate && format.date(statusDate),
+        sire ? getAnimalTitle(sire) : sireName,
+      ])}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label={`${t('common:actions.delete')}: ${title}`}
+          onPress={() => void deleteRows('breeding', [id])}
+        />
+      }
+    />
+  );
+}
+
+/** False for an animal that cannot breed and has no relative on record. */
+export function useHasBreedingSection(animal: Animal): boolean {
+  const today = useToday();
+  const offspringCount = useOffspringIds(animal.id).data?.length ?? 0;
+  const breedingCount = useBreedings(animal.id).data?.length ?? 0;
+  const hasParent = animal.motherId !== null || animal.fatherId !== null;
+  return canBreed(animal, today) || hasParent || offspringCount + breedingCount > 0;
+}
+
+export function BreedingSection({ animal }: { animal: Animal }): ReactNode {
+  const { t } = useTranslation('breeding');
+  const navigation = useNavigation();
+  const today = useToday();
+  const breedings = useBreedings(animal.id).data ?? [];
+  const params = { animalId: animal.id };
+  return (
+    <>
+      {canBreed(animal, today) && (
+        <ActionGrid>
+          <ActionTile
+            icon="heart-multiple-outline"
+            label={t('form.title')}
+            onPress={() => navigation.navigate('BreedingForm', params)}
+          />
+          <ActionTile
+            icon="plus-circle-outline"
+            tone="success"
+            label={t('birth.add')}
+            onPress={() => navigation.navigate('BirthForm', params)}
+          />
+        </ActionGrid>
+      )}
+      <Parents animal={animal} />
+      <Offspring animal={animal} />
+      {breedings.length > 0 && (
+        <>
+          <SectionLabel title={t('history')} />
+          <ListCard>
+            {breedings.map((breeding, index) => (
+              <BreedingRow key={breeding.id} breeding={breeding} isLatest={index === 0} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}

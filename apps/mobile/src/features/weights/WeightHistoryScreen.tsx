@@ -1,0 +1,125 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  CardList,
+  EmptyState,
+  IconButton,
+  ListRow,
+  QueryView,
+  Screen,
+  SectionLabel,
+  Stat,
+  StatRow,
+} from '../../components';
+import { useFormat } from '../../i18n';
+import {
+  type DatedWeight,
+  deleteWeight,
+  getAnimalTitle,
+  joinDetails,
+  useAnimal,
+  useAnimalText,
+} from '../farm';
+import { useQuickWrite } from '../health';
+import { useWeightChangeText, useWeights } from './hooks';
+import { getDailyWeights, getRecentChange, getWeightChange } from './rules';
+import { WeightChart } from './WeightChart';
+
+function WeightTrend({ dailyWeights }: { dailyWeights: DatedWeight[] }) {
+  const { t } = useTranslation('weights');
+  const { getAmount, getPeriod, getDailyGain } = useWeightChangeText();
+  const change = getRecentChange(dailyWeights);
+  if (!change) return <EmptyState isCompact picture="chart" title={t('needsSecondWeight')} />;
+
+  const color = change.changeKg < 0 ? 'danger' : 'success';
+  return (
+    <>
+      <StatRow>
+        <Stat value={getAmount(change)} label={t('overPeriod', { period: getPeriod(change) })} />
+        <Stat value={getDailyGain(change)} label={t('dailyGain')} color={color} />
+      </StatRow>
+      <Card>
+        <WeightChart weights={dailyWeights} />
+      </Card>
+    </>
+  );
+}
+
+function WeightRow({ weight, previous }: { weight: DatedWeight; previous?: DatedWeight }) {
+  const { t } = useTranslation(['weights', 'common']);
+  const format = useFormat();
+  const write = useQuickWrite();
+  const { getDailyGain } = useWeightChangeText();
+  const { weightKg, weighedOn, isEstimated } = weight;
+  const title = useAnimalText().getWeight({ weightKg, isWeightEstimated: isEstimated }) ?? '';
+  const change = getWeightChange(previous, weight);
+  const removeWeight = () => write(t('common:deleted'), (writer) => deleteWeight(writer, weight));
+
+  return (
+    <ListRow
+      icon={isEstimated ? 'tape-measure' : 'scale'}
+      tone={isEstimated ? 'warning' : 'primary'}
+      title={joinDetails([title, isEstimated && t('estimate')])}
+      subtitle={joinDetails([
+        format.date(weighedOn),
+        change && t('gainPerDay', { amount: getDailyGain(change) }),
+      ])}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('deleteLabel', { weight: title, date: format.date(weighedOn) })}
+          onPress={() => void removeWeight()}
+        />
+      }
+    />
+  );
+}
+
+function WeightList({ weights }: { weights: DatedWeight[] }) {
+  const { t } = useTranslation('weights');
+  const dailyWeights = getDailyWeights(weights);
+  return (
+    <CardList
+      data={[...weights].reverse()}
+      keyExtractor={({ weighingId, animalId }) => weighingId ?? animalId}
+      header={
+        <>
+          <WeightTrend dailyWeights={dailyWeights} />
+          <SectionLabel title={t('entries')} />
+        </>
+      }
+      renderItem={(weight) => (
+        <WeightRow weight={weight} previous={dailyWeights[dailyWeights.indexOf(weight) - 1]} />
+      )}
+    />
+  );
+}
+
+export function WeightHistoryScreen({ route }: StaticScreenProps<{ animalId: string }>): ReactNode {
+  const { t } = useTranslation('weights');
+  const navigation = useNavigation();
+  const { animalId } = route.params;
+  const animal = useAnimal(animalId).data;
+  const addAction = {
+    label: t('add'),
+    onPress: () => navigation.navigate('WeighingForm', { animalId }),
+  };
+  return (
+    <Screen
+      title={t('history')}
+      subtitle={animal ? getAnimalTitle(animal) : undefined}
+      isScrollable={false}
+      floatingAction={animal?.status === 'active' ? addAction : undefined}
+    >
+      <QueryView
+        query={useWeights(animalId)}
+        empty={<EmptyState picture="chart" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      >
+        {(weights) => <WeightList weights={weights} />}
+      </QueryView>
+    </Screen>
+  );
+}
