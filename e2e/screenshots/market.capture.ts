@@ -41,6 +41,18 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'market-product-menu');
     await phone.pressButton(t('actions.close'));
     await phone.goBack();
+    await phone.page.route('**/products?*', (route) =>
+      route.fulfill({
+        status: 500,
+        json: { reason: 'internal_error' },
+        headers: { 'access-control-allow-origin': '*' },
+      }),
+    );
+    await chooseOption(phone, t('market:categories.feed'));
+    await expect(phone.getByText(t('states.errorTitle'))).toBeVisible({ timeout: 30_000 });
+    await captureScreen(phone, 'market-error');
+    await phone.page.unrouteAll();
+    await chooseOption(phone, t('all'));
     await phone.setOnline(false);
     await expect(phone.getByText(t('states.staleData'))).toBeVisible();
     await captureScreen(phone, 'market-offline-cached');
