@@ -5,6 +5,8 @@ import { fieldSchemas } from '../../i18n';
 import { formatNumber, toInputText } from '../../text';
 import { CATEGORIES, MAX_STOCK, UNITS } from '../market';
 
+export const MAX_DELIVERY_TERMS_LENGTH = 300;
+
 export const productFormSchema = z.object({
   category: fieldSchemas.choice(CATEGORIES),
   title: fieldSchemas.text(80),
@@ -14,7 +16,7 @@ export const productFormSchema = z.object({
   stock: fieldSchemas.integer({ min: 0, max: MAX_STOCK }),
   description: fieldSchemas.optionalText(2000),
   hasDelivery: z.boolean(),
-  deliveryTerms: fieldSchemas.optionalText(300),
+  deliveryTerms: fieldSchemas.optionalText(MAX_DELIVERY_TERMS_LENGTH),
 });
 
 export function getDefaultValues(product?: ProductResponse): z.input<typeof productFormSchema> {

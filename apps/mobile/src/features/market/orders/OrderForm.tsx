@@ -20,8 +20,9 @@ import {
   useToast,
   useZodForm,
 } from '../../../components';
-import { createId } from '../../../sync';
 import { ConnectionStrip } from '../../../realtime';
+import { createId } from '../../../sync';
+import { MAX_ADDRESS_LENGTH } from '../constants';
 import { ProductTile } from '../ProductImage';
 import { getErrorNumber, useRefetchMarket } from '../requests';
 import { useMarketText } from '../useMarketText';
@@ -162,6 +163,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
             multiline
             control={control}
             name="address"
+            maxLength={MAX_ADDRESS_LENGTH}
             label={t('fields.address')}
             placeholder={t('fields.addressPlaceholder')}
             autoComplete="street-address"

@@ -27,7 +27,11 @@ import {
 } from '../../market';
 import { PhotoField } from '../../photos';
 import type { ProductValues } from '../productChanges';
-import { getDefaultValues, productFormSchema } from '../productFormSchema';
+import {
+  getDefaultValues,
+  MAX_DELIVERY_TERMS_LENGTH,
+  productFormSchema,
+} from '../productFormSchema';
 import { useSaveProduct } from '../useSaveProduct';
 import { LicenceNotice } from './LicenceNotice';
 
@@ -136,6 +140,7 @@ export function ProductForm({ product }: { product?: ProductResponse }): ReactNo
             multiline
             control={control}
             name="deliveryTerms"
+            maxLength={MAX_DELIVERY_TERMS_LENGTH}
             label={t('productForm.deliveryTerms')}
             placeholder={t('productForm.deliveryTermsPlaceholder')}
           />
