@@ -9,7 +9,7 @@ import pytest
 from yaylov.openapi import build_openapi_document
 from yaylov.registry import DOMAINS
 
-PUBLIC_OPERATION_IDS = {"checkHealth", "signInWithGoogle", "refreshSession", "signOut"}
+PUBLIC_OPERATION_IDS = {"checkHealth", "signInWithGoogle", "refreshSession", "signOut", "checkAccountErasure"}
 
 DOCUMENT = build_openapi_document()
 OPERATIONS = [

@@ -4,14 +4,14 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from yaylov.accounts.models import Profile
-from yaylov.accounts.service import authenticate_access_token
+from yaylov.accounts.service import authenticate_access_token, refuse_pending_deletion
 from yaylov.core.dependencies import ContextDep, NowDep, SessionDep
 from yaylov.core.errors import ForbiddenError, UnauthorizedError
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-async def get_current_profile(
+async def get_signed_in_profile(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     session: SessionDep,
     context: ContextDep,
@@ -25,6 +25,15 @@ async def get_current_profile(
     )
     profile = authentication.profile
     context.rate_limiter.record_hit(settings.rate_limit_per_account, "account", str(profile.id))
+    return profile
+
+
+# Also admits an account that awaits deletion.
+SignedInProfile = Annotated[Profile, Depends(get_signed_in_profile)]
+
+
+async def get_current_profile(profile: SignedInProfile) -> Profile:
+    refuse_pending_deletion(profile)
     return profile
 
 

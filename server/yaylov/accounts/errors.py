@@ -11,3 +11,9 @@ class AccountSuspendedError(ForbiddenError):
     """The account is suspended."""
 
     reason = "account_suspended"
+
+
+class DeletionPendingError(ForbiddenError):
+    """The account awaits deletion; DELETE /account/deletion restores it."""
+
+    reason = "deletion_pending"

@@ -27,6 +27,9 @@ class Profile(TableModel, table=True):
     is_seller: bool = False
     is_admin: bool = False
     suspended_at: datetime | None = None
+    # Both are set while the account awaits erasure.
+    deletion_requested_at: datetime | None = None
+    deletion_due_at: datetime | None = Field(default=None, index=True)
     created_at: datetime
     modified_at: datetime | None = create_modification_time_field()
 
@@ -34,6 +37,14 @@ class Profile(TableModel, table=True):
     def is_complete(self) -> bool:
         """Whether the first-run form has been submitted."""
         return None not in (self.name, self.phone, self.region)
+
+
+class RetiredProfileId(TableModel, table=True):
+    """All that remains of an erased account; see `profile_ids`."""
+
+    __tablename__ = "retired_profile_id"
+
+    id_hash: str = Field(primary_key=True)
 
 
 class AuthSession(TableModel, table=True):

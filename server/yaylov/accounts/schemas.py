@@ -39,6 +39,8 @@ class ProfileResponse(ApiModel):
     is_admin: bool
     is_complete: bool
     created_at: datetime
+    # Set while the account awaits erasure.
+    deletion_due_at: datetime | None = None
 
 
 class AuthResponse(ApiModel):

@@ -8,8 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from yaylov.accounts.errors import AccountSuspendedError
+from yaylov.accounts.errors import AccountSuspendedError, DeletionPendingError
 from yaylov.accounts.models import AuthSession, Profile, RefreshToken
+from yaylov.accounts.profile_ids import derive_profile_id
 from yaylov.accounts.schemas import AuthResponse, ProfileResponse, ProfileUpdate
 from yaylov.accounts.tokens import TokenType, decode_token, encode_token, hash_token
 from yaylov.core.errors import UnauthorizedError
@@ -27,17 +28,22 @@ class Authentication:
     expires_at: datetime
 
 
+async def get_or_create_profile(session: AsyncSession, auth_sub: str, now: datetime) -> Profile:
+    # The lock waits for a running erasure, so that the id which it retires is not derived again.
+    statement = select(Profile).where(Profile.auth_sub == auth_sub).with_for_update(key_share=True)
+    if profile := (await session.exec(statement)).first():
+        return profile
+    profile_id = await derive_profile_id(session, auth_sub)
+    new_profile = Profile(id=profile_id, auth_sub=auth_sub, created_at=now)
+    await session.exec(insert(Profile).values(new_profile.model_dump()).on_conflict_do_nothing())
+    return (await session.exec(statement)).one()
+
+
 async def sign_in(
     session: AsyncSession, identity: GoogleIdentity, settings: Settings, now: datetime
 ) -> AuthResponse:
-    new_profile = Profile(auth_sub=identity.subject, email=identity.verified_email, created_at=now)
-    result = await session.exec(
-        insert(Profile)
-        .values(new_profile.model_dump())
-        .on_conflict_do_update(index_elements=["auth_sub"], set_={"email": new_profile.email})
-        .returning(Profile)
-    )
-    profile: Profile = result.scalar_one()
+    profile = await get_or_create_profile(session, identity.subject, now)
+    profile.email = identity.verified_email
     if profile.suspended_at is not None:
         raise AccountSuspendedError
     auth_session = AuthSession(profile_id=profile.id, expires_at=now)
@@ -119,6 +125,11 @@ async def authenticate_access_token(
     if profile is None:
         raise UnauthorizedError("The token is revoked.")
     return Authentication(profile, claims.auth_session_id, claims.expires_at)
+
+
+def refuse_pending_deletion(profile: Profile) -> None:
+    if profile.deletion_due_at is not None:
+        raise DeletionPendingError
 
 
 async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

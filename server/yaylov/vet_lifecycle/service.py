@@ -5,6 +5,9 @@ import sqlalchemy as sa
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from yaylov.accounts.models import Profile
+from yaylov.mail.service import queue_mail
+from yaylov.vet_lifecycle.mail_templates import REVIEW_TEMPLATES
 from yaylov.bookings.models import Booking
 from yaylov.bookings.queries import has_party
 from yaylov.bookings.service import cancel_open_bookings
@@ -55,6 +58,8 @@ async def record_review(
         parameters={"reason": reason} if reason else {},
         now=now,
     )
+    profile = await session.get_one(Profile, vet_id)
+    queue_mail(session, profile, REVIEW_TEMPLATES[decision], now, reason=reason or "")
     return vet
 
 

@@ -23,6 +23,7 @@ IS_LISTED = sa.and_(
     col(Vet.status) == VetStatus.VERIFIED,
     col(Profile.role) == Role.VET,
     col(Profile.suspended_at).is_(None),
+    col(Profile.deletion_due_at).is_(None),
 )
 
 

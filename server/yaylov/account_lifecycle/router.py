@@ -1,0 +1,32 @@
+from fastapi import APIRouter
+
+from yaylov.account_lifecycle import service
+from yaylov.account_lifecycle.schemas import ErasureCheckRequest, ErasureCheckResponse
+from yaylov.accounts.dependencies import SignedInProfile
+from yaylov.accounts.profile_ids import list_retired_ids
+from yaylov.accounts.schemas import ProfileResponse
+from yaylov.core.dependencies import NowDep, SessionDep
+
+router = APIRouter(prefix="/account", tags=["account"])
+
+
+@router.post("/deletion")
+async def request_account_deletion(
+    profile: SignedInProfile, session: SessionDep, now: NowDep
+) -> ProfileResponse:
+    """Signs the account out everywhere and schedules its erasure for `deletionDueAt`."""
+    return ProfileResponse.model_validate(await service.request_deletion(session, profile.id, now))
+
+
+@router.delete("/deletion")
+async def cancel_account_deletion(profile: SignedInProfile, session: SessionDep) -> ProfileResponse:
+    return ProfileResponse.model_validate(await service.cancel_deletion(session, profile.id))
+
+
+@router.post("/erasure-check")
+async def check_account_erasure(
+    body: ErasureCheckRequest, session: SessionDep
+) -> ErasureCheckResponse:
+    """Tells a phone which of its databases to delete. An erased account has no token to send."""
+    erased_ids = await list_retired_ids(session, body.profile_ids)
+    return ErasureCheckResponse(erased_profile_ids=erased_ids)
