@@ -1,24 +1,10 @@
-import asyncio
-import email
-import email.policy
-
 import pytest
-from aiosmtpd.smtp import SMTP
 
+from tests.support.smtp import RecordingHandler, serve_smtp
 from yaylov.core.services import Mail, MailDeliveryError
 from yaylov.integrations.mail import SmtpMailSender
 
 MAIL = Mail("aziz@example.com", "Hisob oʻchirildi", "Аккаунт удалён")
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-        self.reply = "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
-        return self.reply
 
 
 @pytest.fixture
@@ -28,17 +14,8 @@ def handler():
 
 @pytest.fixture
 async def sender(handler, settings):
-    loop = asyncio.get_running_loop()
-    async with await loop.create_server(
-        lambda: SMTP(handler, hostname="test"), "127.0.0.1"
-    ) as smtp:
-        mail_settings = {
-            "mail_server": "127.0.0.1",
-            "mail_port": smtp.sockets[0].getsockname()[1],
-            "mail_from": "yaylov@example.com",
-            "mail_starttls": False,
-        }
-        yield SmtpMailSender(settings.model_copy(update=mail_settings))
+    async with serve_smtp(handler, settings) as sender:
+        yield sender
 
 
 async def test_mail_reaches_an_smtp_server_with_its_text_intact(sender, handler):
