@@ -23,6 +23,8 @@ export const documents: Documents = {
     };
   },
   shareFile: downloadFile,
+  // A download leaves no copy in the page.
+  deleteSharedFiles: () => Promise.resolve(),
   sharePdf: (name, html) =>
     downloadFile({ name: `${name}.html`, mimeType: 'text/html', content: html }),
 };

@@ -66,6 +66,7 @@ export function createNodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
       documents: {
         pickDocument: async () => null,
         shareFile: async (file) => void device.state.sharedFiles.push(file),
+        deleteSharedFiles: async () => void device.state.sharedFiles.splice(0),
         sharePdf: async (name, content) =>
           void device.state.sharedFiles.push({ name, mimeType: 'application/pdf', content }),
       },

@@ -69,6 +69,8 @@ export interface Documents {
   shareFile(file: SharedFile): Promise<void>;
   /** Renders `html` as an A4 PDF called `name` and opens the share sheet. */
   sharePdf(name: string, html: string): Promise<void>;
+  /** Deletes the app's own copies of the files that it has shared. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export type ImageSource = 'camera' | 'gallery';

@@ -1,4 +1,5 @@
 import {
+  cancelAccountDeletion,
   getProfile,
   type ProfileResponse,
   type ProfileUpdate,
@@ -56,6 +57,11 @@ export class ActiveSession {
       unsentLanguage: unsentLanguage === profile.language ? null : unsentLanguage,
     });
     return profile;
+  }
+
+  async cancelDeletion(): Promise<void> {
+    const { data: profile } = await cancelAccountDeletion(this.connection);
+    await this.save({ profile });
   }
 
   /** Sends an unsent language, if any, and caches the server's current profile. */

@@ -14,8 +14,9 @@ interface SessionActions extends Pick<SessionManager, 'signIn' | 'signOut'> {
   refreshProfile: () => Promise<void>;
   /** Works offline: the language reaches the profile later. Does nothing while signed out. */
   saveLanguage: (language: ProfileResponse['language']) => Promise<void>;
-  /** Signs out and deletes the account's database and photos from this phone. */
-  eraseAccount: () => Promise<void>;
+  /** Schedules the deletion on the server, signs out, and erases the account from this phone. */
+  requestDeletion: () => Promise<void>;
+  cancelDeletion: () => Promise<void>;
 }
 
 export type Session = SessionState & SessionActions;
@@ -31,8 +32,9 @@ function createActions(manager: SessionManager): SessionActions {
         await manager.getSession().saveLanguage(language);
       }
     },
-    async eraseAccount() {
-      await manager.eraseAccount();
+    cancelDeletion: async () => manager.getSession().cancelDeletion(),
+    async requestDeletion() {
+      await manager.requestDeletion();
       await Image.clearDiskCache();
     },
   };

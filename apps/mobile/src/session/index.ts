@@ -2,3 +2,4 @@ export { AccountProvider } from './AccountProvider';
 export { getBackgroundSession } from './backgroundSession';
 export { type Session, useAccessToken, useProfile, useServerClock, useSession } from './hooks';
 export { SessionProvider } from './SessionProvider';
+export { useDeletedAccountCleanup } from './useDeletedAccountCleanup';

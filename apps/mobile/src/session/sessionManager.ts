@@ -1,27 +1,31 @@
-import { type ProfileResponse, signInWithGoogle, signOut } from '@yaylov/api-client';
+import { checkAccountErasure, type ProfileResponse, requestAccountDeletion, signInWithGoogle, signOut } from '@yaylov/api-client';
 import { Mutex } from 'async-mutex';
 
 import { type ApiConnection, createHttpClient } from '../api';
 import type { Services, Unsubscribe } from '../services/types';
 import { type Account, type AccountServices, deleteAccountData, openAccount } from '../sync';
 import { ActiveSession } from './activeSession';
+import { addLocalAccountId, listLocalAccountIds, removeLocalAccountId } from './localAccounts';
 import { readStoredSession, type StoredSession, writeStoredSession } from './storedSession';
 
 export type SessionServices = AccountServices &
-  Pick<Services, 'apiUrl' | 'googleSignIn' | 'secureStorage'>;
+  Pick<Services, 'apiUrl' | 'documents' | 'googleSignIn' | 'secureStorage'>;
+
+/** Why the session ended, unless the user simply signed out. */
+export type SignOutCause =
+  | { type: 'expired' }
+  | { type: 'deletionRequested'; dueAt: string }
+  | { type: 'accountErased' };
 
 export type SessionState =
-  | { status: 'restoring'; profile: null; hasExpired: false }
-  /** `hasExpired`: the server ended the session, not the user. */
-  | { status: 'signedOut'; profile: null; hasExpired: boolean }
-  | { status: 'signedIn'; profile: ProfileResponse; hasExpired: false };
+  | { status: 'restoring'; profile: null; signOutCause: null }
+  | { status: 'signedOut'; profile: null; signOutCause: SignOutCause | null }
+  | { status: 'signedIn'; profile: ProfileResponse; signOutCause: null };
 
 /** Signs in and out, keeps the session in secure storage, and opens its account's data. */
 export class SessionManager {
-  private state: SessionState = { status: 'restoring', profile: null, hasExpired: false };
+  private state: SessionState = { status: 'restoring', profile: null, signOutCause: null };
   private session: ActiveSession | null = null;
-  /** Outlives the session, because a deletion request ends the session on the server. */
-  private lastAccountId: string | null = null;
   private account: Account | null = null;
   private readonly publicConnection: ApiConnection;
   private readonly listeners = new Set<() => void>();
@@ -79,27 +83,34 @@ export class SessionManager {
   };
 
   /** Works offline. Unsent changes stay in the account's database for its next sign-in. */
-  readonly signOut = async (): Promise<void> => {
-    const refreshToken = this.session?.data.refreshToken;
-    this.setSession(null);
-    await this.persist(null);
-    if (refreshToken) {
-      // Neither failure can be acted on: the phone has already forgotten the tokens.
-      void Promise.allSettled([
-        signOut({ ...this.publicConnection, body: { refreshToken } }),
-        this.services.googleSignIn.signOut(),
-      ]);
-    }
-  };
+  readonly signOut = (): Promise<void> => this.endSession(null);
 
-  /** Signs out and deletes the account's database and photos from this phone. */
-  async eraseAccount(): Promise<void> {
-    const accountId = this.lastAccountId;
-    await this.signOut();
-    await this.closeAccount();
-    if (accountId) {
-      await this.accountMutex.runExclusive(() => deleteAccountData(this.services, accountId));
+  /** Asks the server to delete the account, signs out, and erases the account from this phone. */
+  async requestDeletion(): Promise<void> {
+    const { data: profile } = await requestAccountDeletion(this.getSession().connection);
+    const dueAt = profile.deletionDueAt;
+    await this.endSession(dueAt ? { type: 'deletionRequested', dueAt } : null);
+    await this.eraseLocalData(profile.id);
+  }
+
+  /**
+   * Erases from this phone the signed-out accounts that the server has erased, and returns their
+   * number. An account that only awaits deletion stays, because its owner may still cancel.
+   */
+  async eraseDeletedAccounts(): Promise<number> {
+    const localIds = await listLocalAccountIds(this.services.secureStorage);
+    const profileIds = localIds.filter((id) => id !== this.state.profile?.id);
+    if (profileIds.length === 0) {
+      return 0;
     }
+    const { data } = await checkAccountErasure({ ...this.publicConnection, body: { profileIds } });
+    for (const accountId of data.erasedProfileIds) {
+      await this.eraseLocalData(accountId);
+    }
+    if (data.erasedProfileIds.length > 0 && this.state.status === 'signedOut') {
+      this.setState({ ...this.state, signOutCause: { type: 'accountErased' } });
+    }
+    return data.erasedProfileIds.length;
   }
 
   /** Opens the signed-in account's data. One account is open at a time. */
@@ -107,6 +118,7 @@ export class SessionManager {
     const { data, connection } = this.getSession();
     return this.accountMutex.runExclusive(async () => {
       await this.releaseAccount();
+      await addLocalAccountId(this.services.secureStorage, data.profile.id);
       this.account = await openAccount(this.services, data.profile.id, connection);
       return this.account;
     });
@@ -114,6 +126,32 @@ export class SessionManager {
 
   closeAccount(): Promise<void> {
     return this.accountMutex.runExclusive(() => this.releaseAccount());
+  }
+
+  private async endSession(cause: SignOutCause | null): Promise<void> {
+    const refreshToken = this.session?.data.refreshToken;
+    this.setSession(null, cause);
+    await this.persist(null);
+    // Neither failure can be acted on: the phone has already forgotten the tokens.
+    void Promise.allSettled([
+      refreshToken && signOut({ ...this.publicConnection, body: { refreshToken } }),
+      this.services.googleSignIn.signOut(),
+    ]);
+  }
+
+  private eraseLocalData(accountId: string): Promise<void> {
+    const { documents, secureStorage } = this.services;
+    return this.accountMutex.runExclusive(async () => {
+      if (this.account?.id === accountId) {
+        await this.releaseAccount();
+      }
+      // Two checks can overlap, and expo-sqlite refuses to delete a missing database.
+      if ((await listLocalAccountIds(secureStorage)).includes(accountId)) {
+        await deleteAccountData(this.services, accountId);
+        await documents.deleteSharedFiles();
+        await removeLocalAccountId(secureStorage, accountId);
+      }
+    });
   }
 
   private async releaseAccount(): Promise<void> {
@@ -129,13 +167,13 @@ export class SessionManager {
       clock: this.services.clock,
       onChange: async () => {
         if (this.session === session) {
-          this.setState({ status: 'signedIn', profile: session.data.profile, hasExpired: false });
+          this.setState({ status: 'signedIn', profile: session.data.profile, signOutCause: null });
           await this.persist(session.data);
         }
       },
       onRefusal: async () => {
         if (this.session === session) {
-          this.setSession(null, { hasExpired: true });
+          this.setSession(null, { type: 'expired' });
           await this.persist(null);
         }
       },
@@ -143,14 +181,13 @@ export class SessionManager {
     return session;
   }
 
-  private setSession(session: ActiveSession | null, { hasExpired = false } = {}): void {
+  private setSession(session: ActiveSession | null, signOutCause: SignOutCause | null = null): void {
     this.session = session;
-    this.lastAccountId = session?.data.profile.id ?? this.lastAccountId;
     this.onConnectionChange?.(session?.connection ?? this.publicConnection);
     this.setState(
       session
-        ? { status: 'signedIn', profile: session.data.profile, hasExpired: false }
-        : { status: 'signedOut', profile: null, hasExpired },
+        ? { status: 'signedIn', profile: session.data.profile, signOutCause: null }
+        : { status: 'signedOut', profile: null, signOutCause },
     );
   }
 

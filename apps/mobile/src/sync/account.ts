@@ -14,6 +14,7 @@ export type AccountServices = Pick<
 
 /** One account's local data and the machinery that syncs it. */
 export interface Account {
+  id: string;
   store: Store;
   engine: SyncEngine;
   photoQueue: PhotoQueue;
@@ -52,6 +53,7 @@ export async function openAccount(
   });
 
   return {
+    id: accountId,
     store: createStore(database, clock, engine.requestSync),
     engine,
     photoQueue,

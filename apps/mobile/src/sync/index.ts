@@ -7,6 +7,6 @@ export { invalidateLocalQueries, useLocalMutation, useLocalQuery } from './local
 export { hasUnsentChanges, isDirty } from './outbox';
 export { discardRejectedRow, resumeRejectedRow } from './resolveRejections';
 export type { Store } from './store';
-export { readSyncCounts, type SyncStatus, useSyncStatus } from './syncStatus';
+export { countUnsentItems, readSyncCounts, type SyncStatus, useSyncStatus } from './syncStatus';
 export { getTagKey } from './tagKey';
 export type { RowEdit, Undo, Writer } from './writer';

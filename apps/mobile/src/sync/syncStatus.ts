@@ -47,6 +47,12 @@ export async function readSyncCounts(db: Db): Promise<SyncCounts> {
   };
 }
 
+/** The records and photos that exist only on this phone. */
+export function countUnsentItems(counts: SyncCounts): number {
+  const { pendingCount, rejectedCount, pendingPhotoCount, rejectedPhotoCount } = counts;
+  return pendingCount + rejectedCount + pendingPhotoCount + rejectedPhotoCount;
+}
+
 export function useSyncStatus(): SyncStatus {
   const { engine } = useAccount();
   const activity = useSyncExternalStore(engine.subscribe, engine.getActivity);

@@ -1,5 +1,5 @@
 import type { ReferenceChanges } from '@yaylov/api-client';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { type Db, referenceItems, referenceState, upsertRows } from '../../database';
 import type { Store } from '../../sync';
@@ -45,17 +45,27 @@ async function readNextSince(db: Db): Promise<string | undefined> {
   return state?.nextSince;
 }
 
+/** A full download also replaces the items that a restored server no longer has. */
+async function retireAllItems(db: Db): Promise<void> {
+  const content = sql`json_set(${referenceItems.content}, '$.isRetired', json('true'))`;
+  await db.update(referenceItems).set({ isRetired: true, content });
+}
+
 /** Stores the items that changed since the last call, together with the next cursor. */
 export async function refreshReference(
   store: Store,
   fetchChanges: (since: string | undefined) => Promise<ReferenceChanges>,
 ): Promise<void> {
-  const changes = await fetchChanges(await readNextSince(store.db));
+  const since = await readNextSince(store.db);
+  const changes = await fetchChanges(since);
   const rows = referenceItems.kind.enumValues.flatMap((kind) =>
     changes[kind].map((item) => ({ id: item.id, kind, isRetired: item.isRetired, content: item })),
   );
   if (rows.length === 0) return;
   await store.write(async ({ db }) => {
+    // A resync cleared the cursor during the request.
+    if ((await readNextSince(db)) !== since) return;
+    if (since === undefined) await retireAllItems(db);
     await upsertRows(db, referenceItems, rows);
     await upsertRows(db, referenceState, [{ id: STATE_ROW_ID, nextSince: changes.nextSince }]);
   });

@@ -1,11 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { Documents } from '../types';
 
 const A4_POINTS = { width: 595, height: 842 };
+
+function getShareDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'shared');
+  directory.create({ idempotent: true });
+  return directory;
+}
 
 export const documents: Documents = {
   async pickDocument() {
@@ -20,7 +26,7 @@ export const documents: Documents = {
   },
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
+    const file = new File(getShareDirectory(), name);
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
@@ -28,8 +34,13 @@ export const documents: Documents = {
 
   async sharePdf(name, html) {
     const { uri } = await printToFileAsync({ html, ...A4_POINTS });
-    const file = new File(Paths.cache, name);
+    const file = new File(getShareDirectory(), name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  deleteSharedFiles() {
+    getShareDirectory().delete();
+    return Promise.resolve();
   },
 };

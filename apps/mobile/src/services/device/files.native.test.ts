@@ -57,6 +57,14 @@ test('shares the latest content under a repeated file name', async () => {
   expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('latest');
 });
 
+test('deletes its copy of a shared file', async () => {
+  await documents.shareFile({ name: 'herd.csv', mimeType: 'text/csv', content: 'tag' });
+
+  await documents.deleteSharedFiles();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
 test('shares a printed PDF under the given name', async () => {
   printToFileAsync.mockResolvedValue({ uri: await createTemporaryFile('pdf') });
 

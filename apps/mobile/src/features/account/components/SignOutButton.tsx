@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, useConfirm, useToast } from '../../../components';
 import { useSession } from '../../../session';
-import { useSyncStatus } from '../../../sync';
+import { countUnsentItems, useSyncStatus } from '../../../sync';
 
 /** Asks first, and says how many records exist only on this phone. */
 export function SignOutButton(): ReactNode {
@@ -11,8 +11,7 @@ export function SignOutButton(): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const { signOut } = useSession();
-  const { pendingCount, rejectedCount, pendingPhotoCount } = useSyncStatus();
-  const unsentCount = pendingCount + rejectedCount + pendingPhotoCount;
+  const unsentCount = countUnsentItems(useSyncStatus());
 
   async function confirmSignOut() {
     const question =

@@ -7,16 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../../api';
 import { Button, Column, Notice, Text } from '../../../components';
-import { getErrorMessage, getLanguage, useLocale } from '../../../i18n';
+import { getErrorMessage, getLanguage, useFormat, useLocale } from '../../../i18n';
 import { useSession } from '../../../session';
 import { colors, radius, spacing } from '../../../theme';
+import { PrivacyLink } from '../../privacy';
 import { BrandHero } from '../components/BrandHero';
 import { LanguageOptions } from '../components/LanguageOptions';
 
 function SignInNotice({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation('account');
   const isOnline = useIsOnline();
-  const { hasExpired } = useSession();
+  const { signOutCause } = useSession();
+  const format = useFormat();
 
   if (!isOnline) {
     return <Notice tone="warning" icon="cloud-off-outline" message={t('signIn.offline')} />;
@@ -26,9 +28,18 @@ function SignInNotice({ error }: { error: Error | null }): ReactNode {
       <Notice isAlert tone="danger" title={t('signIn.failed')} message={getErrorMessage(error)} />
     );
   }
-  return (
-    hasExpired && <Notice title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />
-  );
+  switch (signOutCause?.type) {
+    case 'expired':
+      return <Notice title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />;
+    case 'deletionRequested': {
+      const date = format.date(new Date(signOutCause.dueAt));
+      return <Notice title={t('signIn.deletionTitle', { date })} message={t('signIn.deletionMessage')} />;
+    }
+    case 'accountErased':
+      return <Notice title={t('signIn.erasedTitle')} message={t('signIn.erasedMessage')} />;
+    case undefined:
+      return null;
+  }
 }
 
 export function SignInScreen(): ReactNode {
@@ -51,7 +62,7 @@ export function SignInScreen(): ReactNode {
           <LanguageOptions />
         </Column>
       </ScrollView>
-      <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + spacing.xs }]}>
         <SignInNotice error={signIn.error} />
         <Button
           variant="outline"
@@ -60,6 +71,7 @@ export function SignInScreen(): ReactNode {
           isLoading={signIn.isPending}
           onPress={() => signIn.mutate()}
         />
+        <PrivacyLink />
       </Column>
     </View>
   );

@@ -55,6 +55,6 @@ export const findStatus = createPhraseLookup<'sold' | 'dead'>([
   ['sold', 'sotilgan, sotildi, продан, продана, продано, sold'],
   [
     'dead',
-    'oʻlgan, oʻldi, nobud, nobud boʻlgan, пал, пала, пало, падёж, погиб, погибла, dead, died',
+    'oʻlgan, oʻldi, soʻyilgan, yoʻqolgan, забито, потеряно, slaughtered, lost, nobud, nobud boʻlgan, пал, пала, пало, падёж, погиб, погибла, dead, died',
   ],
 ]);

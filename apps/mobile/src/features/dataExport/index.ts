@@ -1,0 +1,5 @@
+import { DataExportScreen } from './DataExportScreen';
+
+export { DataExportRow } from './DataExportRow';
+
+export const dataExportScreens = { DataExport: DataExportScreen };
