@@ -56,7 +56,7 @@ describe('when the refresh token expires with 20 unsent changes', () => {
   });
 
   test('signs the user out', () => {
-    expect(phone.manager.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
+    expect(phone.manager.getState()).toMatchObject({ status: 'signedOut', signOutCause: { type: 'expired' } });
   });
 
   test('uploads them after the same account signs in again', async () => {
