@@ -29,7 +29,7 @@ export function PendingDeletionScreen({ dueAt }: { dueAt: string }): ReactNode {
 
   return (
     <Screen title={t('screenTitle')} subtitle={profile?.email ?? undefined} footer={footer}>
-      <EmptyState picture="calendar" title={t('pending.title', { date: format.date(new Date(dueAt)) })} message={t('pending.message')} />
+      <EmptyState picture="calendar" title={t('pending.title', { date: format.date(dueAt) })} message={t('pending.message')} />
     </Screen>
   );
 }

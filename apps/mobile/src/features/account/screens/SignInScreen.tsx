@@ -32,7 +32,7 @@ function SignInNotice({ error }: { error: Error | null }): ReactNode {
     case 'expired':
       return <Notice title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />;
     case 'deletionRequested': {
-      const date = format.date(new Date(signOutCause.dueAt));
+      const date = format.date(signOutCause.dueAt);
       return <Notice title={t('signIn.deletionTitle', { date })} message={t('signIn.deletionMessage')} />;
     }
     case 'accountErased':

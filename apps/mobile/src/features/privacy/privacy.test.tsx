@@ -1,0 +1,14 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '../../testing/renderApp';
+
+test.each([
+  ['the sign-in screen', { profile: null }],
+  ['Settings', { route: { name: 'Settings' } }],
+])('opens from %s while offline', async (_, options) => {
+  await renderApp(options);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Maxfiylik siyosati' }));
+
+  expect(await screen.findByRole('heading', { name: 'Ferma yozuvlari' })).toBeVisible();
+});
