@@ -1,3 +1,4 @@
+import { referenceState } from '../../database';
 import { buildMedication, buildReferenceChanges } from '../../testing/referenceFactories';
 import { openFarm } from '../farm/testing/openFarm';
 import { getReferenceItem, listReferenceItems, refreshReference } from './cache';
@@ -38,4 +39,15 @@ test('finds a retired medication by id but not in the list', async () => {
 
   expect(await listReferenceItems(store.db, 'medications')).toEqual([]);
   expect(await getReferenceItem(store.db, 'medications', medication.id)).toEqual(medication);
+});
+
+test('retires an item that a full download after a restore lacks', async () => {
+  const [kept, lost] = [buildMedication({ id: 'kept' }), buildMedication({ id: 'lost' })];
+  await receiveChanges({ medications: [kept, lost] });
+  await store.db.delete(referenceState);
+
+  await receiveChanges({ medications: [kept] });
+
+  expect(await listReferenceItems(store.db, 'medications')).toEqual([kept]);
+  expect(await getReferenceItem(store.db, 'medications', 'lost')).toEqual({ ...lost, isRetired: true });
 });
