@@ -9,7 +9,13 @@ import pytest
 from yaylov.openapi import build_openapi_document
 from yaylov.registry import DOMAINS
 
-PUBLIC_OPERATION_IDS = {"checkHealth", "signInWithGoogle", "refreshSession", "signOut", "checkAccountErasure"}
+PUBLIC_OPERATION_IDS = {
+    "checkHealth",
+    "signInWithGoogle",
+    "refreshSession",
+    "signOut",
+    "checkAccountErasure",
+}
 
 DOCUMENT = build_openapi_document()
 OPERATIONS = [

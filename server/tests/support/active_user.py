@@ -10,6 +10,8 @@ from sqlmodel import SQLModel
 from tests.support import auction, chat, health, market, vets
 from tests.support.factories import create_animal, create_photo, save_record
 from tests.support.health import TODAY
+from yaylov.admin.audit import AdminContext
+from yaylov.admin.models import AuditAction
 
 # Is part of every personal text that the user enters.
 MARKER = "zulfiya"
@@ -108,6 +110,14 @@ async def communicate(user, peer, context):
     (await user.put("/notification-settings/orders", json={"isEnabled": False})).raise_for_status()
 
 
+async def record_admin_action(user, context):
+    """The user is both the acting admin and the account that the action concerns."""
+    async with context.begin_session() as session:
+        await AdminContext(session, user.profile_id, user.clock.now()).record_action(
+            AuditAction.APPROVE_LICENCE, account_id=user.profile_id, title=MARKER
+        )
+
+
 async def create_active_user(sign_in, context, run_jobs):
     user = await sign_in(MARKER, phone=PHONE)
     peer = await sign_in("peer")
@@ -121,6 +131,7 @@ async def create_active_user(sign_in, context, run_jobs):
     )
     await vets.create_consultation(user, vet, animalId=animal_id, text=MARKER)
     await communicate(user, peer, context)
+    await record_admin_action(user, context)
     return ActiveUser(user, peer, sold_order, sold_lot_id, treated_animal_id)
 
 

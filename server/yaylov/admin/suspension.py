@@ -4,6 +4,7 @@ import sqlalchemy as sa
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from yaylov.account_lifecycle.settlement import resume_listings, settle_open_business
 from yaylov.accounts import service as accounts
 from yaylov.accounts.models import Profile
 from yaylov.admin.audit import AdminContext
@@ -12,8 +13,6 @@ from yaylov.admin.listing import ListParams, build_account_object, fetch_list
 from yaylov.admin.models import AuditAction
 from yaylov.admin.schemas import SuspensionPage
 from yaylov.core.errors import NotFoundError
-from yaylov.market.administration import resume_market_activity, suspend_market_activity
-from yaylov.vet_lifecycle.service import settle_vet_care
 
 
 async def lock_profile(session: AsyncSession, profile_id: UUID) -> Profile:
@@ -31,8 +30,7 @@ async def suspend_account(context: AdminContext, profile_id: UUID, reason: str |
         raise AdminSuspensionError
     if profile.suspended_at is None:
         await accounts.suspend_account(context.session, profile, context.now)
-        await settle_vet_care(context.session, profile_id, context.now)
-        await suspend_market_activity(context.session, profile_id, context.now)
+        await settle_open_business(context.session, profile_id, context.now)
     await context.record_action(AuditAction.SUSPEND_ACCOUNT, account_id=profile_id, reason=reason)
 
 
@@ -40,7 +38,7 @@ async def reinstate_account(context: AdminContext, profile_id: UUID) -> None:
     profile = await lock_profile(context.session, profile_id)
     if profile.suspended_at is not None:
         profile.suspended_at = None
-        await resume_market_activity(context.session, profile_id)
+        await resume_listings(context.session, profile)
         await context.record_action(AuditAction.REINSTATE_ACCOUNT, account_id=profile_id)
 
 

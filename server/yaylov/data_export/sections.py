@@ -8,6 +8,7 @@ import sqlalchemy as sa
 from sqlmodel import col, select
 
 from yaylov.accounts.models import AuthSession, Profile
+from yaylov.admin.models import AuditDetail, AuditEntry
 from yaylov.auction.models import Bid, DealDecision, Lot
 from yaylov.bookings.models import Booking, Slot, WorkingPeriod
 from yaylov.bookings.queries import has_party
@@ -45,7 +46,9 @@ class Section:
 
 def list_farm_sections(profile_id: UUID) -> list[Section]:
     return [
-        Section(f"{model.get_table().name}s", model, col(model.owner_id) == profile_id, MERGE_COLUMNS)
+        Section(
+            f"{model.get_table().name}s", model, col(model.owner_id) == profile_id, MERGE_COLUMNS
+        )
         for model in SyncedModel.__subclasses__()
     ]
 
@@ -59,13 +62,21 @@ def list_account_sections(profile_id: UUID) -> list[Section]:
         Section("muted_categories", MutedCategory, col(MutedCategory.profile_id) == profile_id),
         Section("unsent_mail", QueuedMail, col(QueuedMail.profile_id) == profile_id),
         Section("blocked_users", UserBlock, col(UserBlock.blocker_id) == profile_id),
+    ]
+
+
+def list_moderation_sections(profile_id: UUID) -> list[Section]:
+    is_reported = col(Report.target_owner_id) == profile_id
+    is_audit_subject = col(AuditDetail.account_id) == profile_id
+    is_audit_party = sa.or_(
+        col(AuditEntry.actor_id) == profile_id,
+        col(AuditEntry.id).in_(select(AuditDetail.entry_id).where(is_audit_subject)),
+    )
+    return [
         Section("reports_filed", Report, col(Report.reporter_id) == profile_id),
-        Section(
-            "reports_received",
-            Report,
-            col(Report.target_owner_id) == profile_id,
-            ["reporter_id", "comment"],
-        ),
+        Section("reports_received", Report, is_reported, ["reporter_id", "comment"]),
+        Section("admin_actions", AuditEntry, is_audit_party, ["actor_id"]),
+        Section("admin_action_details", AuditDetail, is_audit_subject),
     ]
 
 
@@ -113,4 +124,5 @@ def list_sections(profile_id: UUID) -> list[Section]:
         *list_chat_sections(profile_id),
         *list_vet_sections(profile_id),
         *list_trade_sections(profile_id),
+        *list_moderation_sections(profile_id),
     ]

@@ -6,16 +6,16 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
-from yaylov.mail.service import queue_mail
-from yaylov.vet_lifecycle.mail_templates import REVIEW_TEMPLATES
 from yaylov.bookings.models import Booking
 from yaylov.bookings.queries import has_party
 from yaylov.bookings.service import cancel_open_bookings
 from yaylov.chat.models import Conversation
 from yaylov.consultations.service import close_open_consultations
 from yaylov.core.errors import NotFoundError
+from yaylov.mail.service import queue_mail
 from yaylov.notifications.kinds import NotificationCategory, NotificationKind, SubjectType
 from yaylov.notifications.service import create_notification
+from yaylov.vet_lifecycle.mail_templates import REVIEW_TEMPLATES
 from yaylov.vets.errors import VetStatusChangedError
 from yaylov.vets.models import Vet, VetStatus
 from yaylov.vets.service import lock_vet
