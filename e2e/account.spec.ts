@@ -1,4 +1,9 @@
-import { advanceServerDays, confirmDeletion, openSettingsRow, receiveSharedFile } from './support/account';
+import {
+  advanceServerDays,
+  confirmDeletion,
+  openSettingsRow,
+  receiveSharedFile,
+} from './support/account';
 import type { Device } from './support/Device';
 import { confirmImport, fillCowForm, openImport, pickHerdFile, saveForm } from './support/farm';
 import { expect, test } from './support/fixtures';
@@ -58,7 +63,9 @@ test('the deletion screen warns of a record that is not sent', async ({ openDevi
 
   await openSettingsRow(phone, phone.t('accountDeletion:title'));
 
-  await expect(phone.getByText(phone.t('accountDeletion:unsent.title', { count: 1 }))).toBeVisible();
+  await expect(
+    phone.getByText(phone.t('accountDeletion:unsent.title', { count: 1 })),
+  ).toBeVisible();
 });
 
 test('signing in before the due date offers to cancel the deletion', async ({ openDevice }) => {
@@ -71,7 +78,10 @@ test('signing in before the due date offers to cancel the deletion', async ({ op
   await waitForFarm(phone);
 });
 
-test('a deletion signs out a second phone at once and erases it later', async ({ openDevice, server }) => {
+test('a deletion signs out a second phone at once and erases it later', async ({
+  openDevice,
+  server,
+}) => {
   const phone = await openDevice({ subject: 'farmer-1' });
   const secondPhone = await openDevice({ subject: 'farmer-1' });
   await waitForFarm(secondPhone);
@@ -84,7 +94,11 @@ test('a deletion signs out a second phone at once and erases it later', async ({
   await expect(secondPhone.getByText(secondPhone.t('account:signIn.erasedMessage'))).toBeVisible();
 });
 
-test('after the deletion the user has two mails and starts anew', async ({ openDevice, server, request }) => {
+test('after the deletion the user has two mails and starts anew', async ({
+  openDevice,
+  server,
+  request,
+}) => {
   const phone = await openDevice({ subject: 'farmer-1', locale: 'ru' });
   await deleteAccount(phone);
 
@@ -93,7 +107,9 @@ test('after the deletion the user has two mails and starts anew', async ({ openD
   await phone.signIn('farmer-1');
 
   await expect(phone.getByText(phone.t('account:profile.setupTitle'))).toBeVisible();
-  const mail = (await (await request.get(`${server.url}/dev/mail`)).json()) as { recipient: string }[];
+  const mail = (await (await request.get(`${server.url}/dev/mail`)).json()) as {
+    recipient: string;
+  }[];
   expect(mail.filter(({ recipient }) => recipient === 'farmer-1@example.com')).toMatchObject([
     { subject: 'Ваш аккаунт Yaylov будет удалён' },
     { subject: 'Ваш аккаунт Yaylov удалён' },

@@ -14,7 +14,10 @@ export async function openSettingsRow(phone: Device, name: string): Promise<void
 
 /** Presses `buttonName` and returns the file that the app shares. */
 export async function receiveSharedFile(phone: Device, buttonName: string): Promise<Buffer> {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.pressButton(buttonName)]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.pressButton(buttonName),
+  ]);
   return readFile(await download.path());
 }
 

@@ -4,11 +4,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppProviders } from './AppProviders';
 import { useAppFonts } from './components';
 import { ProfileSetupScreen, SignInScreen } from './features/account';
+import { PendingDeletionScreen } from './features/accountDeletion';
 import { useCancelRemindersOnSignOut } from './features/health';
 import { restoreLocale } from './i18n';
 import { SignedInApp } from './navigation/SignedInApp';
 import type { Services } from './services';
-import { useSession } from './session';
+import { useDeletedAccountCleanup, useSession } from './session';
 
 void preventAutoHideAsync();
 
@@ -26,6 +27,7 @@ function CurrentFlow(): ReactNode {
   const areFontsReady = useAppFonts();
   const isLocaleRestored = useIsLocaleRestored();
   useCancelRemindersOnSignOut();
+  useDeletedAccountCleanup();
   const isReady = areFontsReady && isLocaleRestored && status !== 'restoring';
 
   useEffect(() => {
@@ -39,6 +41,9 @@ function CurrentFlow(): ReactNode {
   }
   if (!profile) {
     return <SignInScreen />;
+  }
+  if (profile.deletionDueAt) {
+    return <PendingDeletionScreen dueAt={profile.deletionDueAt} />;
   }
   return profile.isComplete ? <SignedInApp key={profile.id} /> : <ProfileSetupScreen />;
 }

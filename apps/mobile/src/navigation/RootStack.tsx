@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
+import { accountDeletionScreens } from '../features/accountDeletion';
 import { animalDetailScreens } from '../features/animalDetail';
 import { auctionScreens } from '../features/auction';
 import { chatScreens } from '../features/chat';
+import { dataExportScreens } from '../features/dataExport';
 import { doseCalculatorScreens } from '../features/doseCalculator';
 import { farmScreens } from '../features/farm';
 import { feedingScreens } from '../features/feeding';
@@ -15,6 +17,7 @@ import { herdImportScreens } from '../features/herdImport';
 import { marketScreens } from '../features/market';
 import { moderationScreens } from '../features/moderation';
 import { notificationsScreens } from '../features/notifications';
+import { privacyScreens } from '../features/privacy';
 import { referenceScreens } from '../features/reference';
 import { sellerConsoleScreens } from '../features/sellerConsole';
 import { settingsScreens } from '../features/settings';
@@ -36,11 +39,13 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     ...accountScreens,
+    ...accountDeletionScreens,
     ...animalDetailScreens,
     ...auctionScreens,
     ...breedingScreens,
     ...chatScreens,
     ...disposalScreens,
+    ...dataExportScreens,
     ...doseCalculatorScreens,
     ...farmScreens,
     ...feedingScreens,
@@ -51,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
     ...marketScreens,
     ...moderationScreens,
     ...notificationsScreens,
+    ...privacyScreens,
     ...referenceScreens,
     ...sellerConsoleScreens,
     ...settingsScreens,

@@ -1,4 +1,10 @@
-import { checkAccountErasure, type ProfileResponse, requestAccountDeletion, signInWithGoogle, signOut } from '@yaylov/api-client';
+import {
+  checkAccountErasure,
+  type ProfileResponse,
+  requestAccountDeletion,
+  signInWithGoogle,
+  signOut,
+} from '@yaylov/api-client';
 import { Mutex } from 'async-mutex';
 
 import { type ApiConnection, createHttpClient } from '../api';
@@ -13,9 +19,7 @@ export type SessionServices = AccountServices &
 
 /** Why the session ended, unless the user simply signed out. */
 export type SignOutCause =
-  | { type: 'expired' }
-  | { type: 'deletionRequested'; dueAt: string }
-  | { type: 'accountErased' };
+  { type: 'expired' } | { type: 'deletionRequested'; dueAt: string } | { type: 'accountErased' };
 
 export type SessionState =
   | { status: 'restoring'; profile: null; signOutCause: null }
@@ -181,7 +185,10 @@ export class SessionManager {
     return session;
   }
 
-  private setSession(session: ActiveSession | null, signOutCause: SignOutCause | null = null): void {
+  private setSession(
+    session: ActiveSession | null,
+    signOutCause: SignOutCause | null = null,
+  ): void {
     this.session = session;
     this.onConnectionChange?.(session?.connection ?? this.publicConnection);
     this.setState(

@@ -7,5 +7,12 @@ import { ListRow } from '../../components';
 export function AccountDeletionRow(): ReactNode {
   const { t } = useTranslation('accountDeletion');
   const navigation = useNavigation();
-  return <ListRow icon="account-remove-outline" tone="danger" title={t('title')} onPress={() => navigation.navigate('AccountDeletion')} />;
+  return (
+    <ListRow
+      icon="account-remove-outline"
+      tone="danger"
+      title={t('title')}
+      onPress={() => navigation.navigate('AccountDeletion')}
+    />
+  );
 }

@@ -1,7 +1,15 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListCard, ListRow, Notice, Screen, SectionLabel, StatusStrip } from '../../components';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  Notice,
+  Screen,
+  SectionLabel,
+  StatusStrip,
+} from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { countUnsentItems, useSyncEngine, useSyncStatus } from '../../sync';
 import { DataExportRow } from '../dataExport';
@@ -26,7 +34,12 @@ export function AccountDeletionScreen(): ReactNode {
   const footer = (
     <>
       {deletion.isError && (
-        <Notice isAlert tone="danger" title={t('failed')} message={getErrorMessage(deletion.error)} />
+        <Notice
+          isAlert
+          tone="danger"
+          title={t('failed')}
+          message={getErrorMessage(deletion.error)}
+        />
       )}
       <Button
         variant="danger"
@@ -41,11 +54,20 @@ export function AccountDeletionScreen(): ReactNode {
   return (
     <Screen
       title={t('screenTitle')}
-      strip={!status.isOnline && <StatusStrip tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      strip={
+        !status.isOnline && (
+          <StatusStrip tone="warning" icon="cloud-off-outline" message={t('offline')} />
+        )
+      }
       footer={footer}
     >
       {unsentCount > 0 && (
-        <Notice tone="warning" icon="cloud-alert-outline" title={t('unsent.title', { count: unsentCount })} message={t('unsent.message')} />
+        <Notice
+          tone="warning"
+          icon="cloud-alert-outline"
+          title={t('unsent.title', { count: unsentCount })}
+          message={t('unsent.message')}
+        />
       )}
       <ListCard>
         <DataExportRow title={t('exportFirst.title')} subtitle={t('exportFirst.hint')} />
@@ -53,7 +75,13 @@ export function AccountDeletionScreen(): ReactNode {
       <SectionLabel title={t('consequences.title')} />
       <ListCard>
         {CONSEQUENCES.map(({ key, icon, tone }) => (
-          <ListRow key={key} icon={icon} tone={tone} title={t(`consequences.${key}.title`)} subtitle={t(`consequences.${key}.message`)} />
+          <ListRow
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`consequences.${key}.title`)}
+            subtitle={t(`consequences.${key}.message`)}
+          />
         ))}
       </ListCard>
     </Screen>

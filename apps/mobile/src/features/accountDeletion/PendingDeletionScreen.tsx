@@ -20,16 +20,33 @@ export function PendingDeletionScreen({ dueAt }: { dueAt: string }): ReactNode {
   const footer = (
     <>
       {cancellation.isError && (
-        <Notice isAlert tone="danger" title={t('pending.failed')} message={getErrorMessage(cancellation.error)} />
+        <Notice
+          isAlert
+          tone="danger"
+          title={t('pending.failed')}
+          message={getErrorMessage(cancellation.error)}
+        />
       )}
-      <Button label={t('pending.cancel')} isLoading={cancellation.isPending} onPress={() => cancellation.mutate()} />
-      <Button variant="outline" label={t('pending.signOut')} onPress={() => void signOut().catch(toast.showError)} />
+      <Button
+        label={t('pending.cancel')}
+        isLoading={cancellation.isPending}
+        onPress={() => cancellation.mutate()}
+      />
+      <Button
+        variant="outline"
+        label={t('pending.signOut')}
+        onPress={() => void signOut().catch(toast.showError)}
+      />
     </>
   );
 
   return (
     <Screen title={t('screenTitle')} subtitle={profile?.email ?? undefined} footer={footer}>
-      <EmptyState picture="calendar" title={t('pending.title', { date: format.date(dueAt) })} message={t('pending.message')} />
+      <EmptyState
+        picture="calendar"
+        title={t('pending.title', { date: format.date(dueAt) })}
+        message={t('pending.message')}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,10 @@ export function useDeletionRequest(): UseMutationResult<void, Error, void> {
       const unsentCount = countUnsentItems(await readSyncCounts(db));
       const isConfirmed = await confirm({
         title: t('confirm.title'),
-        message: unsentCount > 0 ? t('confirm.unsentMessage', { count: unsentCount }) : t('confirm.message'),
+        message:
+          unsentCount > 0
+            ? t('confirm.unsentMessage', { count: unsentCount })
+            : t('confirm.message'),
         confirmLabel: t('confirm.action'),
         isDestructive: true,
       });

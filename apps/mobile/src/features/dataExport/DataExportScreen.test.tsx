@@ -4,7 +4,15 @@ import { StubbedError } from '../../testing/apiStub';
 import { renderApp } from '../../testing/renderApp';
 
 const route = { name: 'DataExport' };
-const SYNC_RESPONSE = { rejections: [], records: [], cursor: 0, hasMore: false, epoch: 'epoch', isResyncRequired: false, serverTime: '2027-01-11T05:00:00Z' };
+const SYNC_RESPONSE = {
+  rejections: [],
+  records: [],
+  cursor: 0,
+  hasMore: false,
+  epoch: 'epoch',
+  isResyncRequired: false,
+  serverTime: '2027-01-11T05:00:00Z',
+};
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -15,7 +23,9 @@ test('shares the spreadsheet while offline', async () => {
 
   await pressButton('Jadvalni olish');
 
-  await waitFor(() => expect(device.state.sharedFiles).toMatchObject([{ name: 'yaylov-2027-01-11.xlsx' }]));
+  await waitFor(() =>
+    expect(device.state.sharedFiles).toMatchObject([{ name: 'yaylov-2027-01-11.xlsx' }]),
+  );
 });
 
 test('warns that a farm which was never synced may be incomplete', async () => {

@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps, Card, Column, type IconName, IconTile, Notice, Row, Text } from '../../components';
+import {
+  Button,
+  type ButtonProps,
+  Card,
+  Column,
+  type IconName,
+  IconTile,
+  Notice,
+  Row,
+  Text,
+} from '../../components';
 import { getErrorMessage } from '../../i18n';
 import type { Tone } from '../../theme';
 import type { ExportMutation } from './useExports';
@@ -17,7 +27,15 @@ interface ExportCardProps {
   warning: string | null;
 }
 
-export function ExportCard({ kind, icon, tone, buttonVariant, mutation, isDisabled, warning }: ExportCardProps): ReactNode {
+export function ExportCard({
+  kind,
+  icon,
+  tone,
+  buttonVariant,
+  mutation,
+  isDisabled,
+  warning,
+}: ExportCardProps): ReactNode {
   const { t } = useTranslation('dataExport');
   return (
     <Card>
@@ -36,7 +54,12 @@ export function ExportCard({ kind, icon, tone, buttonVariant, mutation, isDisabl
         </Text>
         {warning && <Notice tone="warning" message={warning} />}
         {mutation.isError && !isDisabled && (
-          <Notice isAlert tone="danger" title={t('failed')} message={getErrorMessage(mutation.error)} />
+          <Notice
+            isAlert
+            tone="danger"
+            title={t('failed')}
+            message={getErrorMessage(mutation.error)}
+          />
         )}
         <Button
           icon="tray-arrow-down"

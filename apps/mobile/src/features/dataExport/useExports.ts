@@ -19,7 +19,11 @@ export function useWorkbookExport(): ExportMutation {
   return useMutation({
     mutationFn: async () => {
       const content = await writeFarmWorkbook(db);
-      await documents.shareFile({ name: `yaylov-${today}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
+      await documents.shareFile({
+        name: `yaylov-${today}.xlsx`,
+        mimeType: XLSX_MIME_TYPE,
+        content,
+      });
     },
   });
 }

@@ -21,7 +21,12 @@ export function PrivacyNotice({ onBack }: { onBack?: () => void }): ReactNode {
   const { t } = useTranslation('privacy');
   return (
     <Screen title={t('title')} onBack={onBack}>
-      <Notice tone="success" icon="shield-check-outline" title={t('summary.title')} message={t('summary.message')} />
+      <Notice
+        tone="success"
+        icon="shield-check-outline"
+        title={t('summary.title')}
+        message={t('summary.message')}
+      />
       {SECTIONS.map(({ key, icon, tone }) => (
         <Card key={key}>
           <Column gap="md">

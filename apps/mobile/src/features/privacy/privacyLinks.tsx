@@ -9,7 +9,14 @@ import { PrivacyNotice } from './PrivacyNotice';
 export function PrivacyRow(): ReactNode {
   const { t } = useTranslation('privacy');
   const navigation = useNavigation();
-  return <ListRow icon="shield-lock-outline" tone="info" title={t('title')} onPress={() => navigation.navigate('Privacy')} />;
+  return (
+    <ListRow
+      icon="shield-lock-outline"
+      tone="info"
+      title={t('title')}
+      onPress={() => navigation.navigate('Privacy')}
+    />
+  );
 }
 
 /** For screens outside the navigator. Android's back button closes the modal. */
@@ -20,7 +27,13 @@ export function PrivacyLink(): ReactNode {
   return (
     <>
       <Button isCompact variant="text" label={t('title')} onPress={() => setIsOpen(true)} />
-      <Modal visible={isOpen} animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={closeNotice}>
+      <Modal
+        visible={isOpen}
+        animationType="slide"
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={closeNotice}
+      >
         <PrivacyNotice onBack={closeNotice} />
       </Modal>
     </>

@@ -49,5 +49,8 @@ test('retires an item that a full download after a restore lacks', async () => {
   await receiveChanges({ medications: [kept] });
 
   expect(await listReferenceItems(store.db, 'medications')).toEqual([kept]);
-  expect(await getReferenceItem(store.db, 'medications', 'lost')).toEqual({ ...lost, isRetired: true });
+  expect(await getReferenceItem(store.db, 'medications', 'lost')).toEqual({
+    ...lost,
+    isRetired: true,
+  });
 });

@@ -56,7 +56,10 @@ describe('when the refresh token expires with 20 unsent changes', () => {
   });
 
   test('signs the user out', () => {
-    expect(phone.manager.getState()).toMatchObject({ status: 'signedOut', signOutCause: { type: 'expired' } });
+    expect(phone.manager.getState()).toMatchObject({
+      status: 'signedOut',
+      signOutCause: { type: 'expired' },
+    });
   });
 
   test('uploads them after the same account signs in again', async () => {

@@ -33,7 +33,9 @@ function SignInNotice({ error }: { error: Error | null }): ReactNode {
       return <Notice title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />;
     case 'deletionRequested': {
       const date = format.date(signOutCause.dueAt);
-      return <Notice title={t('signIn.deletionTitle', { date })} message={t('signIn.deletionMessage')} />;
+      return (
+        <Notice title={t('signIn.deletionTitle', { date })} message={t('signIn.deletionMessage')} />
+      );
     }
     case 'accountErased':
       return <Notice title={t('signIn.erasedTitle')} message={t('signIn.erasedMessage')} />;

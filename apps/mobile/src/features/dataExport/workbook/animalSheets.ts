@@ -1,7 +1,14 @@
 import { i18n } from '../../../i18n';
 import { type Animal, listGroups } from '../../farm';
 import { toDateCell, toTextCell } from './cells';
-import { buildSheet, type Column, type FarmData, toFlagCell, toTitleCell, type WorkbookSheet } from './sheet';
+import {
+  buildSheet,
+  type Column,
+  type FarmData,
+  toFlagCell,
+  toTitleCell,
+  type WorkbookSheet,
+} from './sheet';
 
 const t = i18n.getFixedT(null, ['dataExport', 'common', 'farm']);
 

@@ -1,10 +1,25 @@
 import { eq } from 'drizzle-orm';
 import type { Cell } from 'write-excel-file/universal-single-thread';
 
-import { feedingPlans, type HealthRecord, healthRecords, type Vaccination, vaccinations, type WithdrawalPeriod } from '../../../database';
+import {
+  feedingPlans,
+  type HealthRecord,
+  healthRecords,
+  type Vaccination,
+  vaccinations,
+  type WithdrawalPeriod,
+} from '../../../database';
 import { i18n } from '../../../i18n';
 import { toDateCell, toTextCell } from './cells';
-import { buildAnimalRecordSheet, buildSheet, type Column, type FarmData, toFlagCell, toTitleCell, type WorkbookSheet } from './sheet';
+import {
+  buildAnimalRecordSheet,
+  buildSheet,
+  type Column,
+  type FarmData,
+  toFlagCell,
+  toTitleCell,
+  type WorkbookSheet,
+} from './sheet';
 
 const t = i18n.getFixedT(null, ['dataExport', 'farm', 'feeding', 'health']);
 
@@ -24,7 +39,11 @@ function listVetColumns(): Column<HealthRecord | Vaccination>[] {
 }
 
 export async function buildHealthRecordSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const rows = await farm.db.select().from(healthRecords).where(eq(healthRecords.isDeleted, false)).orderBy(healthRecords.date);
+  const rows = await farm.db
+    .select()
+    .from(healthRecords)
+    .where(eq(healthRecords.isDeleted, false))
+    .orderBy(healthRecords.date);
   return [
     buildAnimalRecordSheet(farm, t('health:history.title'), rows, [
       [t('columns.date'), (row) => toDateCell(row.date)],
@@ -42,7 +61,11 @@ export async function buildHealthRecordSheets(farm: FarmData): Promise<WorkbookS
 }
 
 export async function buildVaccinationSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const rows = await farm.db.select().from(vaccinations).where(eq(vaccinations.isDeleted, false)).orderBy(vaccinations.dueDate);
+  const rows = await farm.db
+    .select()
+    .from(vaccinations)
+    .where(eq(vaccinations.isDeleted, false))
+    .orderBy(vaccinations.dueDate);
   return [
     buildAnimalRecordSheet(farm, t('sheets.vaccinations'), rows, [
       [t('health:type.vaccination'), (row) => toTextCell(row.vaccine)],
@@ -56,7 +79,11 @@ export async function buildVaccinationSheets(farm: FarmData): Promise<WorkbookSh
 }
 
 export async function buildFeedingPlanSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const plans = await farm.db.select().from(feedingPlans).where(eq(feedingPlans.isDeleted, false)).orderBy(feedingPlans.name);
+  const plans = await farm.db
+    .select()
+    .from(feedingPlans)
+    .where(eq(feedingPlans.isDeleted, false))
+    .orderBy(feedingPlans.name);
   const rows = plans
     .filter(({ targetId }) => farm.titles.has(targetId))
     .flatMap((plan) => plan.items.map((item) => ({ plan, ...item })));

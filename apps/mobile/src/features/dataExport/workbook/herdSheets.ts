@@ -4,7 +4,14 @@ import { breedings, dailyYields, flockChanges } from '../../../database';
 import { i18n } from '../../../i18n';
 import { listWeights } from '../../farm';
 import { toDateCell, toTextCell } from './cells';
-import { buildAnimalRecordSheet, buildSheet, type FarmData, toFlagCell, toTitleCell, type WorkbookSheet } from './sheet';
+import {
+  buildAnimalRecordSheet,
+  buildSheet,
+  type FarmData,
+  toFlagCell,
+  toTitleCell,
+  type WorkbookSheet,
+} from './sheet';
 
 const t = i18n.getFixedT(null, ['dataExport', 'farm', 'feeding']);
 
@@ -19,7 +26,11 @@ export async function buildWeighingSheets(farm: FarmData): Promise<WorkbookSheet
 }
 
 export async function buildFlockChangeSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const rows = await farm.db.select().from(flockChanges).where(eq(flockChanges.isDeleted, false)).orderBy(flockChanges.date);
+  const rows = await farm.db
+    .select()
+    .from(flockChanges)
+    .where(eq(flockChanges.isDeleted, false))
+    .orderBy(flockChanges.date);
   return [
     buildAnimalRecordSheet(farm, t('sheets.flockChanges'), rows, [
       [t('columns.date'), (row) => toDateCell(row.date)],
@@ -30,7 +41,11 @@ export async function buildFlockChangeSheets(farm: FarmData): Promise<WorkbookSh
 }
 
 export async function buildBreedingSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const rows = await farm.db.select().from(breedings).where(eq(breedings.isDeleted, false)).orderBy(breedings.bredOn);
+  const rows = await farm.db
+    .select()
+    .from(breedings)
+    .where(eq(breedings.isDeleted, false))
+    .orderBy(breedings.bredOn);
   return [
     buildAnimalRecordSheet(farm, t('sheets.breedings'), rows, [
       [t('columns.date'), (row) => toDateCell(row.bredOn)],
@@ -38,16 +53,25 @@ export async function buildBreedingSheets(farm: FarmData): Promise<WorkbookSheet
       [t('columns.father'), (row) => toTitleCell(farm, row.sireId) ?? toTextCell(row.sireName)],
       [t('columns.confirmedOn'), (row) => toDateCell(row.confirmedOn)],
       [t('columns.expectedBirthOn'), (row) => toDateCell(row.expectedBirthOn)],
-      [t('columns.outcome'), (row) => toTextCell(row.outcome && t(`breedingOutcomes.${row.outcome}`))],
+      [
+        t('columns.outcome'),
+        (row) => toTextCell(row.outcome && t(`breedingOutcomes.${row.outcome}`)),
+      ],
       [t('columns.endedOn'), (row) => toDateCell(row.endedOn)],
     ]),
   ];
 }
 
 export async function buildYieldSheets(farm: FarmData): Promise<WorkbookSheet[]> {
-  const rows = await farm.db.select().from(dailyYields).where(eq(dailyYields.isDeleted, false)).orderBy(dailyYields.date, dailyYields.updatedAt, dailyYields.id);
+  const rows = await farm.db
+    .select()
+    .from(dailyYields)
+    .where(eq(dailyYields.isDeleted, false))
+    .orderBy(dailyYields.date, dailyYields.updatedAt, dailyYields.id);
   // Of two phones' rows for one day, the later counts.
-  const latestRows = new Map(rows.map((row) => [`${row.targetId} ${row.product} ${row.date}`, row]));
+  const latestRows = new Map(
+    rows.map((row) => [`${row.targetId} ${row.product} ${row.date}`, row]),
+  );
   const visibleRows = [...latestRows.values()].filter(({ targetId }) => farm.titles.has(targetId));
   return [
     buildSheet(t('sheets.yields'), visibleRows, [

@@ -1,4 +1,4 @@
-import type { Cell, Sheet } from 'write-excel-file/universal-single-thread';
+import type { Cell, SheetOptions } from 'write-excel-file/universal-single-thread';
 
 import type { Db } from '../../../database';
 import { i18n } from '../../../i18n';
@@ -11,7 +11,7 @@ const MIN_COLUMN_WIDTH = 14;
 const MAX_COLUMN_WIDTH = 45;
 const COLUMN_PADDING = 3;
 
-export type WorkbookSheet = Sheet<never>;
+export type WorkbookSheet = SheetOptions<never> & { data: Cell[][] };
 export type Column<Row> = [header: string, getCell: (row: Row) => Cell];
 
 export interface FarmData {
@@ -36,14 +36,12 @@ function getColumnWidth(rows: Cell[][], columnIndex: number): number {
 }
 
 export function buildSheet<Row>(name: string, rows: Row[], columns: Column<Row>[]): WorkbookSheet {
-  const headerRow = columns.map(
-    ([value]): Cell => ({
-      value,
-      fontWeight: 'bold',
-      textColor: colors.onPrimary,
-      backgroundColor: colors.primary,
-    }),
-  );
+  const headerRow = columns.map(([value]): Cell => ({
+    value,
+    fontWeight: 'bold',
+    textColor: colors.onPrimary,
+    backgroundColor: colors.primary,
+  }));
   const data = [headerRow, ...rows.map((row) => columns.map(([, getCell]) => getCell(row)))];
   return {
     sheet: name,

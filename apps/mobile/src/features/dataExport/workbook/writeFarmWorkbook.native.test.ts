@@ -10,15 +10,64 @@ import { writeFarmWorkbook } from './writeFarmWorkbook';
 
 const COW = { species: 'cattle', sex: 'female' };
 const ANIMALS = [
-  { ...COW, tag: '0042', name: 'Targʻil', breed: 'Qora-ola', birthDate: '2022-03-05', weightKg: 420.5, weighedOn: '2026-12-01', notes: 'Line 1\n<Line> & "2"' },
+  {
+    ...COW,
+    tag: '0042',
+    name: 'Targʻil',
+    breed: 'Qora-ola',
+    birthDate: '2022-03-05',
+    weightKg: 420.5,
+    weighedOn: '2026-12-01',
+    notes: 'Line 1\n<Line> & "2"',
+  },
   { tag: '=1+1', name: '=SUM(A1:A9)', species: 'sheep', sex: 'male', notes: '@home' },
   { tag: '+7', name: '-Oqtosh', species: 'goat', sex: 'unknown', notes: '+998901234567' },
-  { tag: '-3', species: 'horse', sex: 'male', status: 'sold', disposalReason: 'sold', disposedOn: TODAY },
-  { tag: '@9', species: 'other', sex: 'unknown', status: 'dead', disposalReason: 'slaughtered', disposedOn: TODAY },
-  { tag: '860000000000000042', species: 'poultry', sex: 'unknown', status: 'dead', disposalReason: 'lost', disposedOn: TODAY },
-  { ...COW, tag: '42', birthDate: '2024-01-11', isBirthDateApproximate: true, weightKg: 1.25, weighedOn: '2024-01-12' },
+  {
+    tag: '-3',
+    species: 'horse',
+    sex: 'male',
+    status: 'sold',
+    disposalReason: 'sold',
+    disposedOn: TODAY,
+  },
+  {
+    tag: '@9',
+    species: 'other',
+    sex: 'unknown',
+    status: 'dead',
+    disposalReason: 'slaughtered',
+    disposedOn: TODAY,
+  },
+  {
+    tag: '860000000000000042',
+    species: 'poultry',
+    sex: 'unknown',
+    status: 'dead',
+    disposalReason: 'lost',
+    disposedOn: TODAY,
+  },
+  {
+    ...COW,
+    tag: '42',
+    birthDate: '2024-01-11',
+    isBirthDateApproximate: true,
+    weightKg: 1.25,
+    weighedOn: '2024-01-12',
+  },
 ];
-const IMPORTED_FIELDS = ['tag', 'name', 'species', 'sex', 'breed', 'birthDate', 'weightKg', 'weighedOn', 'groupName', 'status', 'notes'];
+const IMPORTED_FIELDS = [
+  'tag',
+  'name',
+  'species',
+  'sex',
+  'breed',
+  'birthDate',
+  'weightKg',
+  'weighedOn',
+  'groupName',
+  'status',
+  'notes',
+];
 
 let farm;
 let emptyFarm;
@@ -32,17 +81,39 @@ afterEach(() => Promise.all([farm.close(), emptyFarm.close()]));
 
 async function addEveryKindOfRecord(writer) {
   const groupId = await writer.create('group', { name: '=Sogʻin' });
-  const [animalId] = await writer.createMany('animal', ANIMALS.map((animal) => ({ ...animal, groupId })));
+  const [animalId] = await writer.createMany(
+    'animal',
+    ANIMALS.map((animal) => ({ ...animal, groupId })),
+  );
   const target = { targetType: 'animal', targetId: animalId };
-  const flockId = await writer.create('animal', { name: 'Tovuqlar', isFlock: true, species: 'poultry', sex: 'unknown' });
-  await writer.create('flockChange', { animalId: flockId, date: TODAY, reason: 'initial', headCountChange: 30 });
+  const flockId = await writer.create('animal', {
+    name: 'Tovuqlar',
+    isFlock: true,
+    species: 'poultry',
+    sex: 'unknown',
+  });
+  await writer.create('flockChange', {
+    animalId: flockId,
+    date: TODAY,
+    reason: 'initial',
+    headCountChange: 30,
+  });
   await recordWeights(writer, [{ animalId, weightKg: 431, weighedOn: TODAY }]);
   await writer.create('healthRecord', {
-    animalId, type: 'treatment', date: TODAY, medicationName: 'Ivermektin', doseMl: 8.4,
-    meatWithdrawal: { status: 'period', days: 49 }, milkWithdrawal: { status: 'unknown' },
+    animalId,
+    type: 'treatment',
+    date: TODAY,
+    medicationName: 'Ivermektin',
+    doseMl: 8.4,
+    meatWithdrawal: { status: 'period', days: 49 },
+    milkWithdrawal: { status: 'unknown' },
   });
   await writer.create('vaccination', { animalId, vaccine: 'Kuydirgi', dueDate: TODAY });
-  await writer.create('feedingPlan', { ...target, name: 'Qish', items: [{ feed: 'Beda', kgPerDay: 6, mealsPerDay: 2 }] });
+  await writer.create('feedingPlan', {
+    ...target,
+    name: 'Qish',
+    items: [{ feed: 'Beda', kgPerDay: 6, mealsPerDay: 2 }],
+  });
   await writer.create('breeding', { animalId, method: 'mating', bredOn: TODAY });
   await writer.create('dailyYield', { ...target, product: 'milk', date: TODAY, quantity: 14.5 });
   return animalId;
@@ -89,7 +160,16 @@ test('writes a sheet for every kind of record', async () => {
   await farm.write(addEveryKindOfRecord);
 
   expect(Object.keys(await readRowsBySheet())).toEqual([
-    'Животные', 'Стада без бирок', 'Группы', 'История здоровья', 'Прививки', 'Рационы', 'Взвешивания', 'Случки', 'Молоко и яйца', 'Изменения поголовья',
+    'Животные',
+    'Стада без бирок',
+    'Группы',
+    'История здоровья',
+    'Прививки',
+    'Рационы',
+    'Взвешивания',
+    'Случки',
+    'Молоко и яйца',
+    'Изменения поголовья',
   ]);
 });
 
@@ -98,7 +178,11 @@ test('writes no formula', async () => {
 
   const entries = unzipSync(await writeFarmWorkbook(farm.db));
 
-  expect(Object.values(entries).map((entry) => strFromU8(entry)).join('')).not.toMatch(/<f[\s>]/);
+  expect(
+    Object.values(entries)
+      .map((entry) => strFromU8(entry))
+      .join(''),
+  ).not.toMatch(/<f[\s>]/);
 });
 
 test('tells an unknown withdrawal period from one that does not apply', async () => {

@@ -5,8 +5,17 @@ import type { Db } from '../../../database';
 import type { EntityType } from '../../../sync';
 import { getAnimalTitle, listAnimals, listGroups } from '../../farm';
 import { buildAnimalSheets, buildGroupSheets } from './animalSheets';
-import { buildFeedingPlanSheets, buildHealthRecordSheets, buildVaccinationSheets } from './healthSheets';
-import { buildBreedingSheets, buildFlockChangeSheets, buildWeighingSheets, buildYieldSheets } from './herdSheets';
+import {
+  buildFeedingPlanSheets,
+  buildHealthRecordSheets,
+  buildVaccinationSheets,
+} from './healthSheets';
+import {
+  buildBreedingSheets,
+  buildFlockChangeSheets,
+  buildWeighingSheets,
+  buildYieldSheets,
+} from './herdSheets';
 import type { BuildSheets, FarmData, WorkbookSheet } from './sheet';
 
 /** In sheet order. A new synced entity type does not compile until it has an entry. */

@@ -5,9 +5,12 @@ import appConfig from '../../../../app.json';
 import { Column, ListCard, Screen, SectionLabel, Text } from '../../../components';
 import { LanguageRow, ProfileCard, SignOutButton } from '../../account';
 import { DealCountsRow } from '../../auction';
+import { AccountDeletionRow } from '../../accountDeletion';
+import { DataExportRow } from '../../dataExport';
 import { VaccinationReminderSwitch } from '../../health';
 import { BlockedUsersRow } from '../../moderation';
 import { NotificationSettingsRow } from '../../notifications';
+import { PrivacyRow } from '../../privacy';
 import { ShopRow } from '../../sellerConsole';
 import { SyncStatusRow } from '../../syncStatus';
 import { VetSettingsRow } from '../../vetConsole';
@@ -29,7 +32,14 @@ export function SettingsScreen(): ReactNode {
         <NotificationSettingsRow />
         <VaccinationReminderSwitch />
         <BlockedUsersRow />
+      </ListCard>
+
+      <SectionLabel title={t('sections.data')} />
+      <ListCard>
         <SyncStatusRow />
+        <DataExportRow />
+        <PrivacyRow />
+        <AccountDeletionRow />
       </ListCard>
 
       <SignOutButton />

@@ -1,10 +1,12 @@
 import account from './account.json';
+import accountDeletion from './accountDeletion.json';
 import animalDetail from './animalDetail.json';
 import auction from './auction.json';
 import breeding from './breeding.json';
 import chat from './chat.json';
 import common from './common.json';
 import disposal from './disposal.json';
+import dataExport from './dataExport.json';
 import doseCalculator from './doseCalculator.json';
 import farm from './farm.json';
 import feeding from './feeding.json';
@@ -16,6 +18,7 @@ import market from './market.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
+import privacy from './privacy.json';
 import reference from './reference.json';
 import sellerConsole from './sellerConsole.json';
 import settings from './settings.json';
@@ -27,12 +30,14 @@ import yields from './yields.json';
 
 export const uz = {
   account,
+  accountDeletion,
   animalDetail,
   auction,
   breeding,
   chat,
   common,
   disposal,
+  dataExport,
   doseCalculator,
   farm,
   feeding,
@@ -44,6 +49,7 @@ export const uz = {
   moderation,
   notifications,
   photos,
+  privacy,
   reference,
   sellerConsole,
   settings,
