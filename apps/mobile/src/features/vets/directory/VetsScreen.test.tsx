@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { upsertRows, vets } from '../../../database';
 import { renderApp } from '../../../testing/renderApp';
@@ -45,8 +45,8 @@ test('finds a vet by a region typed in Cyrillic', async () => {
 
   await fillInput('Ism, klinika yoki viloyat', 'жиззах');
 
-  expect(await screen.findByText('Malika Rahimova')).toBeOnTheScreen();
-  expect(screen.queryByText('Dilshod Yusupov')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Dilshod Yusupov')).toBeNull());
+  expect(screen.getByText('Malika Rahimova')).toBeOnTheScreen();
 });
 
 test('needs internet when the phone has never seen the list', async () => {
