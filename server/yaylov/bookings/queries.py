@@ -20,7 +20,7 @@ from yaylov.farm.models import Animal
 from yaylov.photos.models import Photo
 from yaylov.vets.models import Vet, VetStatus
 from yaylov.vets.schemas import Party, SharedAnimal
-from yaylov.vets.sharing import is_photo_of_animals
+from yaylov.vets.sharing import get_shared_animals, is_photo_of_animals
 
 VetProfile = aliased(Profile, name="vet_profile")
 FarmerProfile = aliased(Profile, name="farmer_profile")
@@ -38,7 +38,7 @@ class BookingView:
     # None unless the viewer may see the attached animal.
     animal: Animal | None
 
-    def to_response(self) -> BookingResponse:
+    def to_response(self, shared_animals: dict[UUID, SharedAnimal]) -> BookingResponse:
         is_phone_shared = self.booking.status in SLOT_HOLDING_STATUSES
         return BookingResponse(
             **self.booking.model_dump(exclude={"animal_id", "entry_ids", "created_at"}),
@@ -49,7 +49,7 @@ class BookingView:
             farmer_name=self.farmer_profile.name,
             farmer_phone=self.farmer_profile.phone if is_phone_shared else None,
             animal_id=self.animal.id if self.animal else None,
-            animal=SharedAnimal.model_validate(self.animal) if self.animal else None,
+            animal=shared_animals[self.animal.id] if self.animal else None,
         )
 
 
@@ -84,6 +84,11 @@ async def get_booking_view(
     return BookingView(*row)
 
 
+async def describe_views(session: AsyncSession, views: list[BookingView]) -> list[BookingResponse]:
+    animals = await get_shared_animals(session, [view.animal for view in views if view.animal])
+    return [view.to_response(animals) for view in views]
+
+
 async def list_bookings(
     session: AsyncSession,
     viewer_id: UUID,
@@ -109,7 +114,7 @@ async def list_bookings(
         is_descending=not is_open,
         get_key=lambda row: [row.Booking.start, row.Booking.id],
     )
-    items = [BookingView(*row).to_response() for row in rows]
+    items = await describe_views(session, [BookingView(*row) for row in rows])
     return BookingPage(items=items, next_cursor=next_cursor)
 
 

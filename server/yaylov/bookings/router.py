@@ -41,7 +41,9 @@ async def list_bookings(
 async def get_booking(
     id: UUID, profile: CurrentProfile, session: SessionDep, now: NowDep
 ) -> BookingResponse:
-    return (await queries.get_booking_view(session, id, profile.id, now)).to_response()
+    view = await queries.get_booking_view(session, id, profile.id, now)
+    [response] = await queries.describe_views(session, [view])
+    return response
 
 
 @router.post("", status_code=201)

@@ -21,9 +21,8 @@ from yaylov.notifications.kinds import SubjectType
 from yaylov.photos.models import Photo
 from yaylov.vets.errors import TooManyRequestsToVetError
 from yaylov.vets.models import Vet, VetStatus
-from yaylov.vets.schemas import SharedAnimal
 from yaylov.vets.service import lock_vet, require_available_vet, shorten_title
-from yaylov.vets.sharing import is_photo_of_animals, require_own_animal
+from yaylov.vets.sharing import get_shared_animals, is_photo_of_animals, require_own_animal
 
 MAX_OPEN_CONSULTATIONS_PER_VET = 5
 
@@ -122,7 +121,7 @@ async def describe_consultation(
         farmer_id=farmer.id,
         farmer_name=farmer.name,
         animal_id=animal.id if animal else None,
-        animal=SharedAnimal.model_validate(animal) if animal else None,
+        animal=(await get_shared_animals(session, [animal]))[animal.id] if animal else None,
     )
 
 

@@ -1,5 +1,6 @@
 """The animal that a farmer attaches to a booking or consultation."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -12,7 +13,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from yaylov.core.dates import get_local_date
 from yaylov.core.errors import NotFoundError
 from yaylov.farm.models import Animal
-from yaylov.farm.profiles import get_animal_profile
+from yaylov.farm.profiles import get_animal_profiles
 from yaylov.health.history import get_animal_history
 from yaylov.photos.models import Photo
 from yaylov.vets.errors import AnimalNotShareableError
@@ -27,14 +28,22 @@ async def require_own_animal(session: AsyncSession, animal_id: UUID | None, owne
         raise AnimalNotShareableError
 
 
+async def get_shared_animals(
+    session: AsyncSession, animals: Sequence[Animal]
+) -> dict[UUID, SharedAnimal]:
+    """Return the profile of each animal by its id. The caller checks access."""
+    profiles = await get_animal_profiles(session, animals) if animals else {}
+    return {id: SharedAnimal(id=id, **dict(profile)) for id, profile in profiles.items()}
+
+
 async def describe_shared_animal(
     session: AsyncSession, animal: Animal | None, now: datetime
 ) -> SharedAnimalDetail:
     if animal is None:
         raise NotFoundError("No animal is shared with the caller.")
     history = await get_animal_history(session, animal, get_local_date(now))
-    profile = await get_animal_profile(session, animal)
-    return SharedAnimalDetail(animal=SharedAnimal(id=animal.id, **dict(profile)), history=history)
+    shared_animals = await get_shared_animals(session, [animal])
+    return SharedAnimalDetail(animal=shared_animals[animal.id], history=history)
 
 
 async def is_photo_of_animals(

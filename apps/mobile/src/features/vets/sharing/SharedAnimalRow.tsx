@@ -1,9 +1,8 @@
 import type { SharedAnimal } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSpeciesPicture, getTileStyle, ListRow, PictureTile } from '../../../components';
-import { getAnimalTitle, joinDetails } from '../../farm';
+import { getAnimalTitle, joinDetails, useAnimalText } from '../../farm';
 import { Photo } from '../../photos';
 
 interface SharedAnimalRowProps {
@@ -13,9 +12,8 @@ interface SharedAnimalRowProps {
 }
 
 export function SharedAnimalRow({ animal, subtitle, onPress }: SharedAnimalRowProps): ReactNode {
-  const { t } = useTranslation();
   const { species, sex, breed, photoId } = animal;
-  const kind = t(`animalKind.${species}.${sex}`);
+  const kind = useAnimalText().getKind(animal);
   return (
     <ListRow
       title={getAnimalTitle(animal) || kind}
