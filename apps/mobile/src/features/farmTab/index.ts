@@ -1,1 +1,5 @@
+import { AnimalSelectionScreen } from './AnimalSelectionScreen';
+
 export { FarmScreen } from './FarmScreen';
+
+export const farmTabScreens = { AnimalSelection: AnimalSelectionScreen };

@@ -1,0 +1,3 @@
+import { WeighingModeScreen } from './WeighingModeScreen';
+
+export const weighingModeScreens = { WeighingMode: WeighingModeScreen };
