@@ -27,8 +27,13 @@ import { vetsScreens } from '../features/vets';
 import { BackgroundWork } from './BackgroundWork';
 import { Tabs } from './Tabs';
 import { breedingScreens } from '../features/breeding';
+import { bulkActionsScreens } from '../features/bulkActions';
 import { disposalScreens } from '../features/disposal';
+import { farmTabScreens } from '../features/farmTab';
 import { flocksScreens } from '../features/flocks';
+import { reportsScreens } from '../features/reports';
+import { scannerScreens } from '../features/scanner';
+import { weighingModeScreens } from '../features/weighingMode';
 import { weightsScreens } from '../features/weights';
 import { yieldsScreens } from '../features/yields';
 
@@ -43,11 +48,13 @@ export const RootStack = createNativeStackNavigator({
     ...animalDetailScreens,
     ...auctionScreens,
     ...breedingScreens,
+    ...bulkActionsScreens,
     ...chatScreens,
     ...disposalScreens,
     ...dataExportScreens,
     ...doseCalculatorScreens,
     ...farmScreens,
+    ...farmTabScreens,
     ...feedingScreens,
     ...flocksScreens,
     ...groupsScreens,
@@ -58,11 +65,14 @@ export const RootStack = createNativeStackNavigator({
     ...notificationsScreens,
     ...privacyScreens,
     ...referenceScreens,
+    ...reportsScreens,
+    ...scannerScreens,
     ...sellerConsoleScreens,
     ...settingsScreens,
     ...syncStatusScreens,
     ...vetConsoleScreens,
     ...vetsScreens,
+    ...weighingModeScreens,
     ...weightsScreens,
     ...yieldsScreens,
   },

@@ -7,13 +7,22 @@ import { useLocalMutation, useStore } from '../../sync';
 import { type Animal, getAnimalTitle, restoreAnimal } from '../farm';
 import { useToday } from '../../i18n';
 import { canBreed } from '../breeding';
+import { useDocumentSharing } from '../reports';
 
 export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation(['animalDetail', 'breeding', 'disposal', 'weights', 'common']);
+  const { t } = useTranslation([
+    'animalDetail',
+    'breeding',
+    'disposal',
+    'reports',
+    'weights',
+    'common',
+  ]);
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
   const store = useStore();
   const toast = useToast();
+  const { shareHealthRecord } = useDocumentSharing();
   const isActive = animal.status === 'active';
   const isBreedingFemale = canBreed(animal, useToday());
   const params = { animalId: animal.id };
@@ -63,6 +72,12 @@ export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
       title,
       actions: [
         ...eventActions.filter(({ isShown }) => isShown),
+        {
+          label: t('reports:healthRecord.title'),
+          description: t('reports:healthRecord.menuHint'),
+          icon: 'file-pdf-box',
+          value: () => shareHealthRecord(animal),
+        },
         {
           label: t('delete'),
           description: t('deleteHint'),

@@ -31,7 +31,7 @@ export function FarmScreen(): ReactElement {
     <Screen
       title={t('tabs.farm')}
       subtitle={headCount ? t('counts.head', { count: headCount }) : undefined}
-      actions={<FarmHeaderActions />}
+      actions={<FarmHeaderActions filter={filter} />}
       strip={<SyncStrip />}
       isScrollable={isFarmEmpty}
       floatingAction={isFarmEmpty ? undefined : addAction}
@@ -52,6 +52,9 @@ export function FarmScreen(): ReactElement {
                   animal={animal}
                   {...getHealthMarks(animal)}
                   onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+                  onLongPress={() =>
+                    navigation.navigate('AnimalSelection', { filter, selectedIds: [animal.id] })
+                  }
                 />
               )}
             />

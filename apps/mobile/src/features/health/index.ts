@@ -23,6 +23,7 @@ export { VaccinationReminderSwitch } from './components/reminderControls';
 export { SharedHistoryView } from './components/SharedHistoryView';
 export { WithdrawalNotice } from './components/WithdrawalNotice';
 export { HealthEntryForm } from './forms/HealthEntryForm';
+export { MAX_NAME_LENGTH } from './forms/recordSchema';
 export { useAnimalWithdrawal } from './hooks';
 export { listTimeline } from './records/queries';
 export { type AnimalDose, recordTreatments, type Treatment } from './records/writes';

@@ -1,4 +1,9 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate, countDaysBetween } from '../../text';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  countDaysBetween,
+} from '../../text';
 
 /** Both dates are included. */
 export interface Period {
@@ -42,7 +47,11 @@ export function getIntervalUnit({ startDate, endDate }: Period): IntervalUnit {
 export function splitPeriod(period: Period): Period[] {
   const getNextStart = NEXT_INTERVAL_STARTS[getIntervalUnit(period)];
   const intervals: Period[] = [];
-  for (let startDate = period.startDate; startDate <= period.endDate; startDate = getNextStart(startDate)) {
+  for (
+    let startDate = period.startDate;
+    startDate <= period.endDate;
+    startDate = getNextStart(startDate)
+  ) {
     const endDate = addCalendarDays(getNextStart(startDate), -1);
     intervals.push({ startDate, endDate: endDate < period.endDate ? endDate : period.endDate });
   }

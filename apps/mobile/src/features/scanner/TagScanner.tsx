@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   },
   frame: {
     flex: 1,
-    borderWidth: borderWidths.thick,
+    borderWidth: borderWidths.control,
     borderColor: colors.onPrimary,
     borderRadius: radius.card,
     pointerEvents: 'none',

@@ -10,7 +10,6 @@ import {
   FormScreen,
   Notice,
   NumberField,
-  useConfirm,
   useZodForm,
 } from '../../components';
 import { useFormat, useToday } from '../../i18n';
@@ -23,7 +22,8 @@ import {
 } from '../farm';
 import { useUndoableWrite } from '../health';
 import { MeasurementDrawing } from './MeasurementDrawing';
-import { canEstimateWeight, isSuspiciousWeight } from './rules';
+import { canEstimateWeight } from './rules';
+import { useConfirmWeight } from './useConfirmWeight';
 import { createWeighingSchema, type WeighingDraft, type WeighingValues } from './weighingSchema';
 
 function TapeFields({ control }: { control: Control<WeighingValues, unknown, WeighingDraft> }) {
@@ -50,7 +50,7 @@ function WeighingForm({ animal }: { animal: Animal }) {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const confirm = useConfirm();
+  const confirmWeight = useConfirmWeight();
   const write = useUndoableWrite();
   const schema = createWeighingSchema(animal, today);
   const form = useZodForm(schema, {
@@ -77,14 +77,7 @@ function WeighingForm({ animal }: { animal: Animal }) {
 
   async function submitForm(weight: WeighingDraft) {
     const weightText = formatWeight(weight.weightKg);
-    if (current && isSuspiciousWeight(current, weight)) {
-      const isConfirmed = await confirm({
-        title: t('form.suspiciousTitle', { weight: weightText }),
-        message: `${currentText}. ${t('form.suspiciousMessage')}`,
-        confirmLabel: t('form.suspiciousConfirm'),
-      });
-      if (!isConfirmed) return;
-    }
+    if (!(await confirmWeight(animal, weight))) return;
     await write(t('form.saved', { weight: weightText }), (writer) =>
       recordWeights(writer, [{ ...weight, animalId: animal.id }]),
     );

@@ -1,6 +1,7 @@
 import { WeighingFormScreen } from './WeighingFormScreen';
 import { WeightHistoryScreen } from './WeightHistoryScreen';
 
+export { useConfirmWeight } from './useConfirmWeight';
 export { WeightSummary } from './WeightSummary';
 
 export const weightsScreens = {

@@ -9,7 +9,13 @@ import { useShortList } from '../useShortList';
 import { expandTagRange } from './expandTagRange';
 
 /** Says how many animals the range adds, and names the tags that it skips. */
-export function RangePreview({ firstTag, lastTag }: { firstTag: string; lastTag: string }): ReactNode {
+export function RangePreview({
+  firstTag,
+  lastTag,
+}: {
+  firstTag: string;
+  lastTag: string;
+}): ReactNode {
   const { t } = useTranslation(['bulkActions', 'common']);
   const joinShortList = useShortList();
   const range = expandTagRange(firstTag, lastTag);

@@ -3,8 +3,7 @@ export const MAX_RANGE_SIZE = 5000;
 const NUMBERED_TAG_PATTERN = /^(.*?)(\d+)(\D*)$/;
 
 export type TagRange =
-  | { tags: string[] }
-  | { error: 'firstHasNoNumber' | 'differentSeries' | 'reversed' | 'tooLarge' };
+  { tags: string[] } | { error: 'firstHasNoNumber' | 'differentSeries' | 'reversed' | 'tooLarge' };
 
 /**
  * Lists the tags from `firstTag` to `lastTag`, inclusive, with the letters and zero padding of
@@ -17,7 +16,8 @@ export function expandTagRange(firstTag: string, lastTag: string): TagRange {
 
   const [, lastPrefix = '', lastDigits, lastSuffix = ''] =
     NUMBERED_TAG_PATTERN.exec(lastTag.trim()) ?? [];
-  const isSameSeries = `${lastPrefix}0${lastSuffix}`.toLowerCase() === `${prefix}0${suffix}`.toLowerCase();
+  const isSameSeries =
+    `${lastPrefix}0${lastSuffix}`.toLowerCase() === `${prefix}0${suffix}`.toLowerCase();
   const isNumberAlone = lastPrefix === '' && lastSuffix === '';
   if (lastDigits === undefined || !(isSameSeries || isNumberAlone)) {
     return { error: 'differentSeries' };

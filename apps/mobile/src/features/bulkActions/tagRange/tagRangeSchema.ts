@@ -6,7 +6,10 @@ import { type CalendarDate, formatNumber } from '../../../text';
 import { type Animal, SEXES, SPECIES } from '../../farm';
 import { expandTagRange, MAX_RANGE_SIZE } from './expandTagRange';
 
-type SharedFields = Pick<Animal, 'species' | 'sex' | 'breed' | 'groupId' | 'birthDate' | 'acquiredOn'>;
+type SharedFields = Pick<
+  Animal,
+  'species' | 'sex' | 'breed' | 'groupId' | 'birthDate' | 'acquiredOn'
+>;
 
 export interface TagRangeValues extends Pick<Animal, 'groupId' | 'birthDate' | 'acquiredOn'> {
   firstTag: string;
@@ -21,7 +24,9 @@ export interface TagRangeDraft {
   fields: SharedFields;
 }
 
-export function createTagRangeSchema(today: CalendarDate): z.ZodType<TagRangeDraft, TagRangeValues> {
+export function createTagRangeSchema(
+  today: CalendarDate,
+): z.ZodType<TagRangeDraft, TagRangeValues> {
   const { text, optionalText, choice, optionalDate } = fieldSchemas;
   return z
     .object({

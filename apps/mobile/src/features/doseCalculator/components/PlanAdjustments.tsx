@@ -59,7 +59,11 @@ function FlockWaterCard({ plan, weightKg }: PlanAdjustmentsProps): ReactNode {
   );
 }
 
-function CourseCard({ plan }: { plan: TreatmentPlan }): ReactNode {
+interface CourseCardProps {
+  plan: Pick<TreatmentPlan, 'dosage' | 'courseDayCount' | 'adjust'>;
+}
+
+export function CourseCard({ plan }: CourseCardProps): ReactNode {
   const { t } = useTranslation(['doseCalculator', 'common']);
   const { dosage } = plan;
   const schedule = [

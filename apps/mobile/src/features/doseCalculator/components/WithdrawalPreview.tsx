@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type IconName, Notice } from '../../../components';
 import { useFormat, useToday } from '../../../i18n';
+import type { CalendarDate } from '../../../text';
 import { getApplicableProducts, getWithdrawalEndDate, type Product } from '../../health';
 import type { TreatmentPlan } from '../useTreatmentPlan';
 
@@ -13,7 +14,12 @@ const ICONS: Record<Product, IconName> = {
   meat: 'food-drumstick-off-outline',
 };
 
-function ProductNotice({ plan, product }: { plan: TreatmentPlan; product: Product }): ReactNode {
+interface Course extends Pick<TreatmentPlan, 'dosage' | 'courseDayCount'> {
+  /** The day of the first dose. Defaults to today. */
+  date?: CalendarDate;
+}
+
+function ProductNotice({ plan, product }: { plan: Course; product: Product }): ReactNode {
   const { t } = useTranslation(['doseCalculator', 'reference', 'common']);
   const format = useFormat();
   const today = useToday();
@@ -40,7 +46,7 @@ function ProductNotice({ plan, product }: { plan: TreatmentPlan; product: Produc
       />
     );
   }
-  const endDate = getWithdrawalEndDate({ date: today, courseDayCount: plan.courseDayCount }, days);
+  const endDate = getWithdrawalEndDate({ date: today, ...plan }, days);
   if (endDate === null) {
     return <Notice tone="success" title={t('withdrawal.noneTitle', { name })} />;
   }
@@ -56,7 +62,7 @@ function ProductNotice({ plan, product }: { plan: TreatmentPlan; product: Produc
 }
 
 interface WithdrawalProps {
-  plan: TreatmentPlan;
+  plan: Course;
   sex?: Sex;
 }
 
@@ -72,7 +78,7 @@ export function ProhibitionNotices(props: WithdrawalProps): ReactNode {
   return renderNotices(props, true);
 }
 
-/** The waiting periods that recording `plan` today would start. */
+/** The waiting periods that recording `plan` would start. */
 export function WithdrawalPreview(props: WithdrawalProps): ReactNode {
   return renderNotices(props, false);
 }

@@ -1,4 +1,14 @@
-import { and, between, eq, getTableColumns, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import {
   animals,
@@ -55,7 +65,10 @@ export function listAnimalEntries(db: Db, animalId: string): Promise<HealthEntri
 }
 
 /** The medicines and vaccines given in `period`, also to animals that have since left. Oldest first. */
-export function listRegisterEntries(db: Db, { startDate, endDate }: Period): Promise<HealthEntries> {
+export function listRegisterEntries(
+  db: Db,
+  { startDate, endDate }: Period,
+): Promise<HealthEntries> {
   const isTreatment = or(
     inArray(healthRecords.type, ['treatment', 'vaccination']),
     isNotNull(healthRecords.medicationName),

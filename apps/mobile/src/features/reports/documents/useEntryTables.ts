@@ -28,7 +28,10 @@ function buildTable<Entry>(entries: Entry[], columns: Column<Entry>[]) {
  * Returns a function that lays out health entries as a table of records and one of vaccinations.
  * The `farm` scope names each entry's animal. Private notes are never printed.
  */
-export function useEntryTables(): (entries: HealthEntries, scope: 'animal' | 'farm') => DocumentTable[] {
+export function useEntryTables(): (
+  entries: HealthEntries,
+  scope: 'animal' | 'farm',
+) => DocumentTable[] {
   const { t } = useTranslation(['reports', 'health', 'common']);
   const format = useFormat();
   const text = useHealthText();
@@ -59,7 +62,11 @@ export function useEntryTables(): (entries: HealthEntries, scope: 'animal' | 'fa
   return ({ records, vaccinations }, scope) => {
     const isFarm = scope === 'farm';
     const recordTable = buildTable<RecordEntry>(records, [
-      { title: t('columns.date'), widthPercent: 11, getText: ({ date }) => format.numericDate(date) },
+      {
+        title: t('columns.date'),
+        widthPercent: 11,
+        getText: ({ date }) => format.numericDate(date),
+      },
       {
         title: t(isFarm ? 'columns.animal' : 'columns.type'),
         widthPercent: 15,

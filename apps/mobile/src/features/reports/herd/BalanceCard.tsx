@@ -28,7 +28,12 @@ function formatChange(change: number): string {
 function CountLine({ label, date, count }: { label: string; date: CalendarDate; count: number }) {
   const format = useFormat();
   return (
-    <View accessible role="group" aria-label={`${label}: ${format.number(count)}`} style={styles.line}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${format.number(count)}`}
+      style={styles.line}
+    >
       <Column isFlexible gap="xxs">
         <Text variant="bodyStrong">{label}</Text>
         <Text variant="caption">{format.date(date, { hasYear: true })}</Text>
@@ -42,7 +47,12 @@ function ChangeLine({ label, icon, change }: { label: string; icon: IconName; ch
   const signColor = change > 0 ? 'success' : 'danger';
   const color = change === 0 ? 'textMuted' : signColor;
   return (
-    <View accessible role="group" aria-label={`${label}: ${formatChange(change)}`} style={styles.line}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${formatChange(change)}`}
+      style={styles.line}
+    >
       <Icon name={icon} color={color} />
       <Text color="textSecondary" style={styles.label}>
         {label}

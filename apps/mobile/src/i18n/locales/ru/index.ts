@@ -3,6 +3,7 @@ import accountDeletion from './accountDeletion.json';
 import animalDetail from './animalDetail.json';
 import auction from './auction.json';
 import breeding from './breeding.json';
+import bulkActions from './bulkActions.json';
 import chat from './chat.json';
 import common from './common.json';
 import disposal from './disposal.json';
@@ -20,11 +21,14 @@ import notifications from './notifications.json';
 import photos from './photos.json';
 import privacy from './privacy.json';
 import reference from './reference.json';
+import reports from './reports.json';
+import scanner from './scanner.json';
 import sellerConsole from './sellerConsole.json';
 import settings from './settings.json';
 import syncStatus from './syncStatus.json';
 import vetConsole from './vetConsole.json';
 import vets from './vets.json';
+import weighingMode from './weighingMode.json';
 import weights from './weights.json';
 import yields from './yields.json';
 
@@ -34,6 +38,7 @@ export const ru = {
   animalDetail,
   auction,
   breeding,
+  bulkActions,
   chat,
   common,
   disposal,
@@ -51,11 +56,14 @@ export const ru = {
   photos,
   privacy,
   reference,
+  reports,
+  scanner,
   sellerConsole,
   settings,
   syncStatus,
   vetConsole,
   vets,
+  weighingMode,
   weights,
   yields,
 };
