@@ -7,6 +7,7 @@ from tests.support.factories import (
     create_photo,
     list_rejection_reasons,
     pull_records,
+    save_record,
 )
 from tests.support.health import build_period, create_treatment, create_vaccination, read_history
 
@@ -51,6 +52,31 @@ async def test_buyer_gets_history_and_running_withdrawal(context, seller, sell_a
 
     assert (len(history["records"]), len(history["vaccinations"])) == (1, 1)
     assert history["withdrawal"]["meat"]["endDate"] == "2027-02-08"
+
+
+async def test_lot_and_buyers_copy_have_the_latest_weight(seller, buyer, sell_animal):
+    animal_id = await create_animal(seller, weightKg=400, weighedOn="2026-12-01")
+    weighing = {"weightKg": 431, "weighedOn": "2027-01-10", "recordedAtMs": 1}
+    await save_record(seller, "weighing", animalId=animal_id, **weighing)
+
+    deal = await sell_animal(animal_id)
+
+    [lot] = (await buyer.get("/lots", params={"scope": "myBids"})).json()["items"]
+    copy = (await pull_records(buyer, "animal"))[deal["buyerAnimalId"]]
+    assert (lot["animal"]["weightKg"], copy["weightKg"]) == (431, 431)
+
+
+async def test_lot_and_buyers_copy_have_a_flocks_head_count(seller, buyer, sell_animal):
+    flock_id = await create_animal(seller, tag=None, species="poultry", isFlock=True)
+    for reason, change in [("initial", 30), ("died", -2)]:
+        fields = {"date": "2027-01-10", "reason": reason, "headCountChange": change}
+        await save_record(seller, "flockChange", animalId=flock_id, **fields)
+
+    await sell_animal(flock_id)
+
+    [lot] = (await buyer.get("/lots", params={"scope": "myBids"})).json()["items"]
+    [purchase] = (await pull_records(buyer, "flockChange")).values()
+    assert (lot["animal"]["headCount"], purchase["headCountChange"]) == (28, 28)
 
 
 async def test_buyer_gets_no_notes_or_prices(seller, buyer, sell_animal):

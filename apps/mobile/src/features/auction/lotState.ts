@@ -38,3 +38,9 @@ export function getStanding(lot: LotSummary, profileId: string): Standing {
   if (status === 'live') return lot.hasMyBid ? 'outbid' : 'watching';
   return lot.hasMyBid ? 'lost' : 'ended';
 }
+
+/** The time that the user counts down to: the end of bidding, then their own confirmation. */
+export function getDeadline(lot: LotSummary, standing: Standing): string | null {
+  if (lot.status === 'live') return lot.endsAt;
+  return standing === 'won' || standing === 'buyerFound' ? lot.confirmBy : null;
+}

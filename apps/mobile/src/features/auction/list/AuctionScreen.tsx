@@ -8,7 +8,7 @@ import { usePagedQuery } from '../../../api';
 import { CardList, ChipRow, EmptyState, NoResults, QueryView, Screen } from '../../../components';
 import { ConnectionStrip } from '../../../realtime';
 import { MessagesButton } from '../../chat';
-import { LiveLotCard } from './LotCard';
+import { LiveLotCard, LotListSkeleton } from './LotCard';
 import { LotFilters, type LotFilterValues } from './LotFilters';
 
 const SCOPES = ['live', 'myBids', 'myLots'] as const;
@@ -54,7 +54,7 @@ export function AuctionScreen(): ReactNode {
         onChange={setScope}
       />
       {scope === 'live' && <LotFilters filters={filters} onChange={setFilters} />}
-      <QueryView query={query} empty={emptyState}>
+      <QueryView query={query} skeleton={<LotListSkeleton />} empty={emptyState}>
         {(lots) => (
           <CardList
             key={JSON.stringify(parameters)}

@@ -3,13 +3,24 @@ import type { LotSummary } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Column, Divider, Icon, Row, Text } from '../../../components';
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../../components';
 import { useFormat } from '../../../i18n';
 import { useProfile } from '../../../session';
+import { tileSizes } from '../../../theme';
 import { AnimalPicture } from '../../farm';
 import { Countdown } from '../Countdown';
 import { useLotState } from '../hooks';
-import { applyNewerState, getStanding } from '../lotState';
+import { applyNewerState, getDeadline, getStanding } from '../lotState';
 import { STANDING_STYLES } from '../standings';
 import { useLotText } from '../useLotText';
 
@@ -56,6 +67,29 @@ export function LotCard(props: LotCardProps): ReactNode {
   );
 }
 
+export function LotListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Column>
+        {[0, 1, 2].map((index) => (
+          <Card key={index}>
+            <Row gap="md">
+              <SkeletonBlock width={tileSizes.lg} height={tileSizes.lg} />
+              <Column isFlexible>
+                <SkeletonBlock width="70%" />
+                <SkeletonBlock width="90%" />
+                <SkeletonBlock width="50%" />
+              </Column>
+            </Row>
+            <Divider />
+            <SkeletonBlock width="30%" />
+          </Card>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
 /** Follows the lot's price and status while it is on screen. */
 export function LiveLotCard({ lot: fetchedLot }: { lot: LotSummary }): ReactNode {
   const { t } = useTranslation('auction');
@@ -63,8 +97,7 @@ export function LiveLotCard({ lot: fetchedLot }: { lot: LotSummary }): ReactNode
   const navigation = useNavigation();
   const lot = applyNewerState(fetchedLot, useLotState(fetchedLot.id));
   const standing = getStanding(lot, useProfile().id);
-  const isAwaitingConfirmation = standing === 'won' || standing === 'buyerFound';
-  const deadline = lot.status === 'live' ? lot.endsAt : isAwaitingConfirmation && lot.confirmBy;
+  const deadline = getDeadline(lot, standing);
   return (
     <LotCard
       animal={lot.animal}

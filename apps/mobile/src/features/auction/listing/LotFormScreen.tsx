@@ -36,7 +36,7 @@ import {
 } from './lotSchema';
 
 const DEFAULT_STEP_UZS = 100_000;
-const STEP_PRESETS_UZS = [50_000, DEFAULT_STEP_UZS, 500_000];
+const STEP_PRESETS_UZS = [50_000, DEFAULT_STEP_UZS, 200_000, 500_000];
 
 type LotFormProps = StaticScreenProps<{
   animalId?: string;

@@ -6,17 +6,25 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryView, Screen } from '../../../components';
 import { SharedHistoryView } from '../../health';
+import { useLotText } from '../useLotText';
 
 export function LotHealthScreen({ route }: StaticScreenProps<{ lotId: string }>): ReactNode {
   const { t } = useTranslation('auction');
-  const query = useQuery({
-    ...getLotOptions({ path: { id: route.params.lotId } }),
-    select: (lot) => lot.history,
-  });
+  const { getTitle } = useLotText();
+  const query = useQuery(getLotOptions({ path: { id: route.params.lotId } }));
   return (
-    <Screen title={t('health.title')} onRefresh={query.refetch}>
-      <QueryView query={query} empty={<EmptyState picture="lock" title={t('health.closed')} />}>
-        {(history) => <SharedHistoryView history={history} />}
+    <Screen
+      title={query.data ? getTitle(query.data.animal) : t('lot.title')}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {({ history }) =>
+          history ? (
+            <SharedHistoryView history={history} />
+          ) : (
+            <EmptyState picture="lock" title={t('health.closed')} />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -94,7 +94,7 @@ function LotView({ lot, onRefresh }: LotViewProps): ReactNode {
       footer={renderLotFooter({ lot, standing, isSeller, onOpenMaximum })}
       onRefresh={onRefresh}
     >
-      <PriceCard lot={lot} />
+      <PriceCard lot={lot} standing={standing} />
       <StandingNotices lot={lot} standing={standing} />
       {lot.history && <WithdrawalNotice withdrawal={lot.history.withdrawal} />}
       {counterparty && <DealCard lot={lot} counterparty={counterparty} />}

@@ -6,16 +6,17 @@ import { Card, Column, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { NO_BREAK_SPACE } from '../../../text';
 import { Countdown } from '../Countdown';
+import { getDeadline, type Standing } from '../lotState';
 
 function getPriceLabelKey({ status, bidCount }: LotResponse) {
   if (bidCount === 0) return 'lot.startPrice';
   return status === 'live' ? 'lot.currentPrice' : 'lot.finalPrice';
 }
 
-export function PriceCard({ lot }: { lot: LotResponse }): ReactNode {
+export function PriceCard({ lot, standing }: { lot: LotResponse; standing: Standing }): ReactNode {
   const { t } = useTranslation(['auction', 'common']);
   const format = useFormat();
-  const deadline = lot.status === 'live' ? lot.endsAt : lot.status === 'ended' && lot.confirmBy;
+  const deadline = getDeadline(lot, standing);
   return (
     <Card>
       <Column gap="xxs">

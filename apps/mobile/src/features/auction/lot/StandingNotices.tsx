@@ -39,11 +39,11 @@ function useStandingMessage({ lot, standing }: StandingNoticesProps): string | n
     case 'unsold':
       return lot.unsoldCause && t(`unsoldCauses.${lot.unsoldCause}`);
     case 'won':
-    case 'buyerFound':
-      return (
-        lot.confirmBy &&
-        t(`standingMessages.${standing}`, { deadline: format.dateTime(lot.confirmBy) })
-      );
+    case 'buyerFound': {
+      const hasConfirmed = standing === 'won' ? lot.buyerConfirmed : lot.sellerConfirmed;
+      const key = `standingMessages.${hasConfirmed ? 'confirmed' : standing}` as const;
+      return lot.confirmBy && t(key, { deadline: format.dateTime(lot.confirmBy) });
+    }
     default:
       return t(`standingMessages.${standing}`, { minimum: format.money(lot.minimumBidUzs) });
   }
