@@ -103,7 +103,7 @@ test('a new farmer gets a reminder in 3 taps from the first animal', async ({ op
 });
 
 test('a flock is one row, which one tap completes and Undo brings back', async ({ openDevice }) => {
-  const phone = await goOffline(await openDevice({ subject: 'farmer-1' }), 24);
+  const phone = await goOffline(await openDevice({ subject: 'farmer-1' }), 54);
   const flockRow = phone.getByRole('button', /Oqsil · Qoʻylar.*Ertaga · 16 bosh/);
   await expect(flockRow).toBeVisible();
 

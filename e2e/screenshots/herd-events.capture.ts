@@ -1,0 +1,115 @@
+import { saveForm } from '../support/farm';
+import { test } from '../support/fixtures';
+import { chooseMenuAction, chooseOption, openAnimal } from '../support/lifeEvents';
+import { captureScreen, describeInEachLocale } from '../support/screenshots';
+
+describeInEachLocale(() => {
+  test('weights, milk and disposal', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+    const { t } = phone;
+    await openAnimal(phone, '0042');
+    await captureScreen(phone, 'events-animal');
+    await phone.pressButton(t('weights:history'));
+    await captureScreen(phone, 'events-weights');
+    await phone.pressButton(t('weights:add'));
+    await phone.fillField(t('farm:fields.weightKg'), '42');
+    await captureScreen(phone, 'events-weight-form');
+    await saveForm(phone);
+    await captureScreen(phone, 'events-weight-suspicious');
+    await phone.pressButton(t('actions.cancel'));
+    await chooseOption(phone, t('weights:form.tape'));
+    await captureScreen(phone, 'events-weight-tape');
+    await phone.fillField(t('weights:form.girthCm.label'), '178');
+    await phone.fillField(t('weights:form.lengthCm.label'), '146');
+    await captureScreen(phone, 'events-weight-estimate');
+    await saveForm(phone);
+    await phone.getByText(t('weights:entries')).waitFor();
+    await phone.goBack();
+
+    await phone.pressButton(new RegExp(`^${t('yields:milk.title')}$`));
+    await phone.fillField(t('yields:milk.quantity'), '8,5');
+    await captureScreen(phone, 'events-milk');
+    await saveForm(phone);
+    await phone.getByText(t('yields:underWithdrawal')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'events-milk-history');
+    await phone.goBack();
+
+    await phone.pressButton(t('actions.more'));
+    await captureScreen(phone, 'events-menu');
+    await phone.pressButton(t('disposal:title'));
+    await phone.fillField(t('disposal:price'), '14500000');
+    await captureScreen(phone, 'events-disposal');
+    await saveForm(phone);
+    await captureScreen(phone, 'events-disposal-warning');
+    await phone.pressButton(t('disposal:withdrawal.confirm'));
+    await captureScreen(phone, 'events-disposed');
+  });
+
+  test('breeding', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+    const { t } = phone;
+    await openAnimal(phone, '0051');
+    await captureScreen(phone, 'events-pregnancy');
+    await phone.pressButton(t('breeding:check.title'));
+    await captureScreen(phone, 'events-pregnancy-check');
+    await phone.pressButton(t('breeding:status.confirmed'));
+    await phone.pressButton(t('breeding:birth.short'));
+    await phone.pressButton(t('actions.increase'));
+    await captureScreen(phone, 'events-birth');
+    await phone.fillField(t('farm:fields.tag'), '0042');
+    await saveForm(phone);
+    await captureScreen(phone, 'events-birth-error');
+    await phone.fillField(t('farm:fields.tag'), '0064');
+    await saveForm(phone);
+    await chooseOption(phone, t('breeding:section'));
+    await phone.getByText(t('breeding:status.birth')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'events-offspring');
+    await phone.pressButton(/^0064/);
+    await chooseOption(phone, t('breeding:section'));
+    await captureScreen(phone, 'events-newborn');
+    await phone.goBack();
+    await phone.goBack();
+
+    await openAnimal(phone, '0058');
+    await chooseMenuAction(phone, t('breeding:form.title'));
+    await captureScreen(phone, 'events-breeding-form');
+    await saveForm(phone);
+    await phone.pressButton(new RegExp(`^${t('yields:milk.title')}$`));
+    await captureScreen(phone, 'events-milk-empty');
+    await phone.goBack();
+    await phone.pressButton(t('weights:history'));
+    await captureScreen(phone, 'events-weights-single');
+    await phone.goBack();
+    await phone.goBack();
+    await phone.openTab('home');
+    await phone.getByText(t('yields:milk.prompt')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'events-home');
+    await phone.pressButton(t('actions.seeAll'));
+    await captureScreen(phone, 'events-tasks');
+  });
+
+  test('flocks', async ({ openDevice }) => {
+    const phone = await openDevice({ subject: 'farmer-1' });
+    const { t } = phone;
+    await openAnimal(phone, 'Tovuqlar');
+    await captureScreen(phone, 'events-flock');
+    await phone.pressButton(t('flocks:loss.title'));
+    await phone.fillField(t('flocks:headCount'), '31');
+    await saveForm(phone);
+    await captureScreen(phone, 'events-flock-loss-errors');
+    await chooseOption(phone, t('flocks:reasons.died'));
+    await phone.fillField(t('flocks:headCount'), '1');
+    await saveForm(phone);
+    await chooseOption(phone, t('flocks:section'));
+    await phone.getByText(t('flocks:reasons.initial')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'events-flock-changes');
+    await phone.pressButton(new RegExp(`^${t('yields:egg.title')}$`));
+    await captureScreen(phone, 'events-eggs');
+    await phone.goBack();
+    await phone.goBack();
+    await phone.pressButton(t('farm:addAnimal'));
+    await captureScreen(phone, 'events-animal-form');
+    await phone.pressButton(t('farm:form.withoutTag'));
+    await captureScreen(phone, 'events-flock-form');
+  });
+});
