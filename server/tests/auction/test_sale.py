@@ -9,6 +9,7 @@ from tests.support.factories import (
     pull_records,
     save_record,
 )
+from tests.support.farm import create_flock, create_weighing
 from tests.support.health import build_period, create_treatment, create_vaccination, read_history
 
 
@@ -132,3 +133,22 @@ async def test_failed_transfer_leaves_the_deal_open(monkeypatch, seller, buyer, 
     assert response.status_code == 500
     assert (await get_lot(buyer, deal_id))["status"] == "ended"
     assert await pull_records(buyer) == {}
+
+
+async def test_buyer_gets_the_current_weight_and_the_earlier_ones(seller, buyer, sell_animal):
+    animal_id = await create_animal(seller, weightKg=380, weighedOn="2026-09-01")
+    await create_weighing(seller, animal_id, 400, "2026-11-01")
+    await create_weighing(seller, animal_id, 420, "2027-01-05")
+
+    deal = await sell_animal(animal_id)
+
+    weighings = (await pull_records(buyer, "weighing")).values()
+    assert (await pull_records(buyer, "animal"))[deal["buyerAnimalId"]]["weightKg"] == 420
+    assert sorted(weighing["weightKg"] for weighing in weighings) == [380, 400]
+
+
+async def test_buyer_gets_a_flocks_head_count_as_one_purchase(seller, buyer, sell_animal):
+    await sell_animal(await create_flock(seller, 50, -3))
+
+    changes = (await pull_records(buyer, "flockChange")).values()
+    assert [(row["reason"], row["headCountChange"]) for row in changes] == [("bought", 47)]

@@ -1,4 +1,4 @@
-import { listAnimals, listGroups } from '../farm';
+import { listAnimals, listGroups, listWeights } from '../farm';
 import { openFarm, type TestFarm, TODAY } from '../farm/testing/openFarm';
 import { importHerd } from './importHerd';
 import { parseFile } from './testing/parseFile';
@@ -74,4 +74,14 @@ test('saves nothing when the import fails halfway', async () => {
   ).rejects.toThrow('Disk is full');
 
   expect(await listAnimals(farm.db)).toEqual([]);
+});
+
+test('stores each row of a weighing list once, however often it is imported', async () => {
+  const weighingList = 'Birka;Sana;Vazn\n0042;2026-09-01;380\n0042;2026-05-01;300';
+  await farm.addAnimal({ tag: '0042' });
+
+  await importFile(weighingList);
+  await importFile(weighingList);
+
+  expect(await listWeights(farm.db)).toMatchObject([{ weightKg: 300 }, { weightKg: 380 }]);
 });
