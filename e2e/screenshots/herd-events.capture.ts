@@ -8,6 +8,7 @@ describeInEachLocale(() => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
     await openAnimal(phone, '0042');
+    await phone.getByRole('img', /420/).waitFor();
     await captureScreen(phone, 'events-animal');
     await phone.pressButton(t('weights:history'));
     await captureScreen(phone, 'events-weights');
@@ -28,6 +29,7 @@ describeInEachLocale(() => {
 
     await phone.pressButton(new RegExp(`^${t('yields:milk.title')}$`));
     await phone.fillField(t('yields:milk.quantity'), '8,5');
+    await phone.getByText(t('yields:milk.withdrawal')).waitFor();
     await captureScreen(phone, 'events-milk');
     await saveForm(phone);
     await phone.getByText(t('yields:underWithdrawal')).scrollIntoViewIfNeeded();
@@ -42,6 +44,7 @@ describeInEachLocale(() => {
     await saveForm(phone);
     await captureScreen(phone, 'events-disposal-warning');
     await phone.pressButton(t('disposal:withdrawal.confirm'));
+    await phone.getByRole('button', t('disposal:return')).waitFor();
     await captureScreen(phone, 'events-disposed');
   });
 
@@ -49,6 +52,7 @@ describeInEachLocale(() => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
     await openAnimal(phone, '0051');
+    await phone.getByText(t('breeding:status.confirmed')).waitFor();
     await captureScreen(phone, 'events-pregnancy');
     await phone.pressButton(t('breeding:check.title'));
     await captureScreen(phone, 'events-pregnancy-check');
@@ -59,13 +63,14 @@ describeInEachLocale(() => {
     await phone.fillField(t('farm:fields.tag'), '0042');
     await saveForm(phone);
     await captureScreen(phone, 'events-birth-error');
-    await phone.fillField(t('farm:fields.tag'), '0064');
+    await phone.fillField(t('farm:fields.tag'), '0065');
     await saveForm(phone);
     await chooseOption(phone, t('breeding:section'));
     await phone.getByText(t('breeding:status.birth')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'events-offspring');
-    await phone.pressButton(/^0064/);
+    await phone.pressButton(/^0065/);
     await chooseOption(phone, t('breeding:section'));
+    await phone.getByText(t('breeding:family.father'), true).waitFor();
     await captureScreen(phone, 'events-newborn');
     await phone.goBack();
     await phone.goBack();

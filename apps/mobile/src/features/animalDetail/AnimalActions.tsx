@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ActionGrid } from '../../components';
+import { ActionGrid, ActionTile } from '../../components';
 import { AuctionTile } from '../auction';
 import { DoseActionTile } from '../doseCalculator';
 import type { Animal } from '../farm';
@@ -10,13 +12,28 @@ import { YieldTiles } from '../yields';
 
 /** The tiles of an animal that is on the farm. */
 export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
+  const { t } = useTranslation(['weights', 'disposal']);
+  const navigation = useNavigation();
   return (
     <ActionGrid>
       <AnimalHealthTiles animal={animal} />
       <DoseActionTile animal={animal} />
       <BookVetTile animal={animal} />
-      <AuctionTile animalId={animal.id} />
+      <ActionTile
+        icon="scale"
+        label={t('tile')}
+        accessibilityLabel={t('add')}
+        onPress={() => navigation.navigate('WeighingForm', { animalId: animal.id })}
+      />
       <YieldTiles targetType="animal" targetId={animal.id} />
+      <AuctionTile animalId={animal.id} />
+      <ActionTile
+        icon="exit-to-app"
+        tone="neutral"
+        label={t('disposal:tile')}
+        accessibilityLabel={t('disposal:title')}
+        onPress={() => navigation.navigate('DisposalForm', { animalIds: [animal.id] })}
+      />
     </ActionGrid>
   );
 }

@@ -13,6 +13,7 @@ import {
   SectionLabel,
   Stat,
   StatRow,
+  Text,
 } from '../../components';
 import { useFormat } from '../../i18n';
 import {
@@ -62,11 +63,8 @@ function WeightRow({ weight, previous }: { weight: DatedWeight; previous?: Dated
     <ListRow
       icon={isEstimated ? 'tape-measure' : 'scale'}
       tone={isEstimated ? 'warning' : 'primary'}
-      title={joinDetails([title, isEstimated && t('estimate')])}
-      subtitle={joinDetails([
-        format.date(weighedOn),
-        change && t('gainPerDay', { amount: getDailyGain(change) }),
-      ])}
+      title={title}
+      subtitle={joinDetails([format.date(weighedOn), isEstimated && t('estimate')])}
       action={
         <IconButton
           icon="trash-can-outline"
@@ -74,7 +72,17 @@ function WeightRow({ weight, previous }: { weight: DatedWeight; previous?: Dated
           onPress={() => void removeWeight()}
         />
       }
-    />
+    >
+      {change && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={change.changeKg < 0 ? 'danger' : 'success'}
+        >
+          {t('gainPerDay', { amount: getDailyGain(change) })}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 
