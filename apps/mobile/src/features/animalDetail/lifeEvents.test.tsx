@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildDosage, buildMedication, writeReference } from '../../testing/referenceFactories';
 import { renderApp } from '../../testing/renderApp';
 import { addCalendarDays } from '../../text';
 import { createFlock } from '../farm';
@@ -109,6 +110,37 @@ test("a flock's due vaccination counts its heads", async () => {
   });
 
   expect(await screen.findByText('Ertaga · 30 bosh')).toBeVisible();
+});
+
+test("a flock's feeding total is the ration times its head count", async () => {
+  await openScreen('AnimalDetail', async (writer) => {
+    const targetId = await addHens(writer);
+    const items = [{ feed: 'Bugʻdoy', kgPerDay: 0.12, mealsPerDay: 2 }];
+    await writer.create('feedingPlan', { name: 'Qishki', targetType: 'animal', targetId, items });
+    return targetId;
+  });
+
+  await pressControl('radio', 'Ozuqa');
+
+  expect(await screen.findByText(/^3,6\skg$/)).toBeVisible();
+});
+
+test("a flock's injection is dosed for one head", async () => {
+  const medication = buildMedication({
+    dosages: [buildDosage({ species: 'poultry', dosePerKgMl: 0.1 })],
+  });
+  const arrange = async (writer) => {
+    await writeReference(writer, { medications: [medication] });
+    return addHens(writer);
+  };
+
+  await openScreen('DoseCalculator', arrange, (animalId) => ({
+    animalId,
+    medicationId: medication.id,
+  }));
+
+  expect(await screen.findByText('0,2 ml')).toBeVisible();
+  expect(screen.queryByText(/6,0\sml/)).toBeNull();
 });
 
 test('an expected birth is reminded of a week ahead', async () => {

@@ -23,12 +23,15 @@ const ENDPOINTS = {
 };
 
 function AnimalProfile({ animal }: { animal: SharedAnimal }): ReactNode {
-  const { t } = useTranslation('vets');
+  const { t } = useTranslation(['vets', 'flocks', 'weights']);
   const format = useFormat();
   const { birthDate, weightKg, weighedOn } = animal;
   return (
     <ListCard>
       <SharedAnimalRow animal={animal} />
+      {animal.isFlock && (
+        <KeyValueRow label={t('flocks:total')} value={format.number(animal.headCount)} />
+      )}
       <KeyValueRow
         label={t(animal.isBirthDateApproximate ? 'sharing.approximateAge' : 'sharing.age')}
         value={birthDate && format.age(birthDate)}
@@ -37,6 +40,7 @@ function AnimalProfile({ animal }: { animal: SharedAnimal }): ReactNode {
         label={t(animal.isWeightEstimated ? 'sharing.estimatedWeight' : 'sharing.weight')}
         value={joinDetails([
           weightKg !== null && format.quantity(weightKg, 'kg'),
+          weightKg !== null && animal.isFlock && t('weights:perHead'),
           weighedOn && format.date(weighedOn),
         ])}
       />
