@@ -1,0 +1,43 @@
+import type { Language } from '@yaylov/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGE_NAMES } from '../i18n';
+
+interface FilterTabsProps<Value> {
+  label: string;
+  values: readonly Value[];
+  value: Value;
+  getLabel: (value: Value) => string;
+  onChange: (value: Value) => void;
+  isOnDark?: boolean;
+}
+
+export function FilterTabs<Value extends string>({ label, values, value: selectedValue, getLabel, onChange, isOnDark = false }: FilterTabsProps<Value>): ReactNode {
+  const buttonClass = isOnDark
+    ? 'text-white/70 hover:text-white aria-pressed:bg-white/15 aria-pressed:text-white'
+    : 'text-neutral hover:text-ink aria-pressed:bg-white aria-pressed:text-primary aria-pressed:shadow-sm';
+  return (
+    <div role="group" aria-label={label} className={`flex flex-wrap rounded-lg p-1 ${isOnDark ? 'bg-white/6' : 'bg-neutral-fill'}`}>
+      {values.map((value) => (
+        <button key={value} type="button" aria-pressed={value === selectedValue} onClick={() => onChange(value)} className={`h-8 flex-auto rounded-md px-3 text-[13px] font-semibold whitespace-nowrap ${buttonClass}`}>
+          {getLabel(value)}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+export function LanguageSwitch({ isOnDark }: { isOnDark?: boolean }): ReactNode {
+  const { t, i18n } = useTranslation();
+  return (
+    <FilterTabs
+      label={t('app.language')}
+      values={Object.keys(LANGUAGE_NAMES) as Language[]}
+      value={i18n.language as Language}
+      getLabel={(language) => LANGUAGE_NAMES[language]}
+      onChange={(language) => void i18n.changeLanguage(language)}
+      isOnDark={isOnDark}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+export { AccountLabel, CellText } from './AccountLabel';
+export { Badge, Notice, type Tone, TONE_CLASSES } from './Badge';
+export { Button } from './Button';
+export { Card } from './Card';
+export { type Column, DataTable } from './DataTable';
+export { type Decision, DecisionDialog } from './DecisionDialog';
+export { DetailList } from './DetailList';
+export { Dialog } from './Dialog';
+export { Field } from './Field';
+export { FilterTabs, LanguageSwitch } from './FilterTabs';
+export { ErrorNotice, ErrorState, StateMessage } from './StateMessage';
+export { ToastProvider, useToast } from './Toast';
+export { type RowSource, type TableControls, useServerRows, useTableState } from './useTableState';
+export { createTimeColumn, NEWEST_FIRST, OLDEST_FIRST } from './timeColumn';

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { getPhoto, type ReportAction, type ReportReview, resolveReport, restoreHiddenProduct } from '@yaylov/api-client';
+import { formatNumber } from '@yaylov/common/text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountLabel, type Decision, DecisionDialog, DetailList } from '../../components';
+import type { RowDialogProps } from './QueuePage';
+
+function listDecisions(report: ReportReview): Decision[] {
+  if (report.resolvedAt) {
+    const isRestorable = report.targetType === 'product' && report.isHidden;
+    const submit = () => restoreHiddenProduct({ path: { id: report.targetId } });
+    return isRestorable ? [{ name: 'restoreProduct', submit }] : [];
+  }
+  const resolve = (action: ReportAction, reason?: string) => resolveReport({ path: { id: report.id }, body: { action, reason } });
+  const sanction = { isDestructive: true, reasonAudience: 'auditLog' } as const;
+  const hide: Decision = { ...sanction, name: report.targetType === 'lot' ? 'hideLot' : 'hideProduct', submit: (reason) => resolve('hide', reason) };
+  return [
+    ...(report.isHidden === false ? [hide] : []),
+    { ...sanction, name: 'suspendAccount', submit: (reason) => resolve('suspend', reason) },
+    { name: 'dismissReport', submit: () => resolve('dismiss') },
+  ];
+}
+
+/** An `<img>` cannot send the Bearer token, so the photo is fetched first. */
+function ListingPhoto({ photoId, title }: { photoId: string; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const { data: url, isError } = useQuery({
+    queryKey: ['photo', photoId],
+    queryFn: async () => {
+      const { data } = await getPhoto({ path: { id: photoId }, query: { size: 'full' }, responseType: 'blob' });
+      return URL.createObjectURL(data as Blob);
+    },
+    staleTime: 'static',
+  });
+  if (isError) return <p className="text-muted">{t('reports.photoUnavailable')}</p>;
+  return url ? <img src={url} alt={title} className="h-48 w-full rounded-xl bg-neutral-fill object-contain" /> : <div className="skeleton h-48" />;
+}
+
+export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportReview>): ReactNode {
+  const { t } = useTranslation();
+  const title = report.title ?? report.owner.name ?? t('common.unnamed');
+  const subtitle = `${t(`reports.targetTypes.${report.targetType}`)} · ${t(`reports.reasons.${report.reason}`)}`;
+  return (
+    <DecisionDialog title={title} subtitle={subtitle} decisions={listDecisions(report)} onClose={onClose}>
+      {report.photoId && <ListingPhoto photoId={report.photoId} title={title} />}
+      <DetailList
+        details={[
+          [t('columns.description'), report.description],
+          [t('columns.price'), report.priceUzs && t('common.money', { amount: formatNumber(report.priceUzs) })],
+          [t('columns.owner'), <AccountLabel account={report.owner} />],
+          [t('columns.reporter'), <AccountLabel account={report.reporter} />],
+          [t('columns.comment'), report.comment],
+        ]}
+      />
+    </DecisionDialog>
+  );
+}
