@@ -1,4 +1,5 @@
-from tests.support.admin import create_report
+from tests.support.admin import create_report, list_admin_items
+from tests.support.auction import create_lot
 from tests.support.market import save_seller
 from tests.support.vets import put_application, read_json
 
@@ -37,3 +38,20 @@ async def test_regions_are_ordered_by_account_count(admin, sign_in):
         {"region": "UZ-XO", "accountCount": 2},
         {"region": "UZ-SA", "accountCount": 1},
     ]
+
+
+async def test_live_lot_is_in_the_totals_and_the_activity(admin, farmer):
+    await create_lot(farmer)
+
+    overview = await read_json(admin, "/admin/overview")
+
+    assert (overview["totals"]["liveLots"], overview["days"][-1]["lots"]) == (1, 1)
+
+
+async def test_requested_deletion_is_listed_and_counted(admin, farmer):
+    (await farmer.post("/account/deletion")).raise_for_status()
+
+    [deletion] = await list_admin_items(admin, "deletions")
+
+    assert deletion["account"]["email"] == "farmer@example.com"
+    assert (await read_json(admin, "/admin/queue-counts"))["deletions"] == 1

@@ -10,6 +10,7 @@ from tests.support.admin import (
     post_resolution,
     suspend_user,
 )
+from tests.support.auction import START_PRICE_UZS, create_lot, list_lot_ids
 from tests.support.market import create_product, get_order, place_order, save_seller, search_titles
 from tests.support.vets import create_booking, get_failure, read_json
 from yaylov.accounts.models import Profile
@@ -65,6 +66,26 @@ async def test_only_dismissal_leaves_other_reports_of_the_target_open(
     await post_resolution(admin, await create_report(farmer, "product", product["id"]), action)
 
     assert len(await list_open_reports(admin)) == expected_open_count
+
+
+async def test_report_of_a_lot_shows_its_description_and_price(admin, farmer, seller):
+    await create_report(farmer, "lot", await create_lot(seller, description="Sogʻlom"))
+
+    [report] = await list_open_reports(admin)
+
+    assert (report["description"], report["priceUzs"]) == ("Sogʻlom", START_PRICE_UZS)
+
+
+@pytest.mark.parametrize(
+    ("action", "audit_action"), [("hide", "hide_lot"), ("suspend", "suspend_account")]
+)
+async def test_sanction_ends_the_reported_lot(admin, farmer, seller, action, audit_action):
+    report_id = await create_report(farmer, "lot", await create_lot(seller))
+
+    await post_resolution(admin, report_id, action)
+
+    assert await list_lot_ids(farmer) == []
+    assert await list_audit_actions(admin) == [audit_action]
 
 
 async def test_report_is_resolved_once(admin, farmer, product):

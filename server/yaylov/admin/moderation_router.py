@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from yaylov.admin import reports, suspension
+from yaylov.admin import deletions, reports, suspension
 from yaylov.admin.audit import AdminContextDep
 from yaylov.admin.listing import ListParamsDep
-from yaylov.admin.schemas import ReportResolution, ReportReviewPage, SuspensionPage
+from yaylov.admin.schemas import PendingDeletionPage, ReportResolution, ReportReviewPage, SuspensionPage
 from yaylov.core.dependencies import SessionDep
 
 router = APIRouter()
@@ -39,3 +39,8 @@ async def list_suspensions(params: ListParamsDep, session: SessionDep) -> Suspen
 @router.post("/accounts/{id}/reinstate", status_code=204)
 async def reinstate_account(id: UUID, context: AdminContextDep) -> None:
     await suspension.reinstate_account(context, id)
+
+
+@router.get("/deletions")
+async def list_pending_deletions(params: ListParamsDep, session: SessionDep) -> PendingDeletionPage:
+    return await deletions.list_pending_deletions(session, params)

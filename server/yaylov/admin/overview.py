@@ -15,6 +15,8 @@ from yaylov.admin.schemas import (
     QueueCounts,
     RegionAccountCount,
 )
+from yaylov.admin.deletions import IS_DELETION_PENDING
+from yaylov.auction.models import Lot, LotStatus, build_status_condition
 from yaylov.bookings.models import Booking
 from yaylov.core.dates import TASHKENT, get_local_date
 from yaylov.market.models import LicenceStatus, Order, Product, Seller
@@ -34,6 +36,7 @@ async def get_queue_counts(session: AsyncSession) -> QueueCounts:
         vets=await count_rows(session, col(Vet.status) == VetStatus.PENDING),
         licences=await count_rows(session, col(Seller.licence_status) == LicenceStatus.PENDING),
         reports=await count_rows(session, col(Report.resolved_at).is_(None)),
+        deletions=await count_rows(session, IS_DELETION_PENDING),
     )
 
 
@@ -50,6 +53,7 @@ async def list_daily_activity(session: AsyncSession, now: datetime) -> list[Dail
         "accounts": Profile.created_at,
         "bookings": Booking.created_at,
         "orders": Order.created_at,
+        "lots": Lot.created_at,
     }
     series = {name: await count_by_day(session, columns[name], first_day) for name in columns}
     days = [first_day + timedelta(days=offset) for offset in range(ACTIVITY_DAY_COUNT)]
@@ -74,6 +78,7 @@ async def get_overview(session: AsyncSession, now: datetime) -> Overview:
         accounts=await count_rows(session, col(Profile.id).is_not(None)),
         verified_vets=await count_rows(session, col(Vet.status) == VetStatus.VERIFIED),
         listed_products=await count_rows(session, col(Product.is_listed)),
+        live_lots=await count_rows(session, build_status_condition(LotStatus.LIVE)),
     )
     return Overview(
         totals=totals,

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 import sqlalchemy as sa
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,10 +12,17 @@ from yaylov.admin.listing import ListParams, build_account_object, fetch_list
 from yaylov.admin.models import AuditAction
 from yaylov.admin.schemas import ReportAction, ReportResolution, ReportReviewPage
 from yaylov.admin.suspension import suspend_account
+from yaylov.auction.models import Lot
+from yaylov.auction.service import hide_lot
 from yaylov.core.errors import InvalidRequestError, NotFoundError
 from yaylov.market import administration as market
 from yaylov.market.models import Product
 from yaylov.moderation.models import Report, ReportTargetType
+
+
+def is_target(target_type: ReportTargetType, target_id: UUID | Mapped[UUID]) -> sa.ColumnElement[bool]:
+    """Clients choose ids, so a product, a lot and a user may share one."""
+    return (col(Report.target_type) == target_type) & (col(Report.target_id) == target_id)
 
 
 async def list_reports(
@@ -28,15 +35,16 @@ async def list_reports(
             build_account_object(reporter).label("reporter"),
             build_account_object().label("owner"),
             col(Product.title),
-            col(Product.description),
-            col(Product.price_uzs),
+            func.coalesce(Product.description, Lot.description).label("description"),
+            func.coalesce(Product.price_uzs, Lot.current_price_uzs).label("price_uzs"),
             col(Product.photo_id),
-            col(Product.is_hidden),
+            func.coalesce(Product.is_hidden, Lot.is_hidden).label("is_hidden"),
         )
         .select_from(Report)
         .join(reporter, col(reporter.id) == Report.reporter_id)
         .join(Profile, col(Profile.id) == Report.target_owner_id)
-        .outerjoin(Product, col(Product.id) == Report.target_id)
+        .outerjoin(Product, is_target(ReportTargetType.PRODUCT, col(Product.id)))
+        .outerjoin(Lot, is_target(ReportTargetType.LOT, col(Lot.id)))
         .where(col(Report.resolved_at).is_not(None) == is_resolved)
     )
     return await fetch_list(
@@ -67,6 +75,11 @@ async def set_product_hidden(
 async def hide_target(context: AdminContext, report: Report, reason: str | None) -> None:
     if report.target_type is ReportTargetType.PRODUCT:
         await set_product_hidden(context, report.target_id, is_hidden=True, reason=reason)
+    elif report.target_type is ReportTargetType.LOT:
+        lot = await hide_lot(context.session, report.target_id, context.now)
+        await context.record_action(
+            AuditAction.HIDE_LOT, account_id=report.target_owner_id, target_id=lot.id, reason=reason
+        )
     else:
         raise InvalidRequestError("action 'hide' requires a report of a product or a lot.")
 
@@ -89,7 +102,7 @@ async def resolve_report(
 ) -> None:
     """Hiding and suspending also resolve the other open reports of the same target."""
     report = await lock_open_report(context.session, report_id)
-    is_affected = col(Report.target_id) == report.target_id
+    is_affected = is_target(report.target_type, report.target_id)
     match resolution.action:
         case ReportAction.HIDE:
             await hide_target(context, report, resolution.reason)

@@ -127,7 +127,7 @@ class ReportReview(ApiModel):
     owner: AccountSummary
     target_type: ReportTargetType
     target_id: UUID
-    # The next five are null for a reported user.
+    # The next five are null for a reported user; a lot has no title and no photo of its own.
     title: str | None
     description: str | None
     price_uzs: int | None
@@ -170,6 +170,17 @@ class SuspensionPage(Page[Suspension]):
     pass
 
 
+class PendingDeletion(ApiModel):
+    id: UUID
+    account: AccountSummary
+    deletion_requested_at: datetime
+    deletion_due_at: datetime
+
+
+class PendingDeletionPage(Page[PendingDeletion]):
+    pass
+
+
 class AuditRecord(ApiModel):
     id: int
     action: AuditAction
@@ -191,12 +202,14 @@ class QueueCounts(ApiModel):
     vets: int
     licences: int
     reports: int
+    deletions: int
 
 
 class OverviewTotals(ApiModel):
     accounts: int
     verified_vets: int
     listed_products: int
+    live_lots: int
 
 
 class DailyActivity(ApiModel):
@@ -204,6 +217,7 @@ class DailyActivity(ApiModel):
     accounts: int
     bookings: int
     orders: int
+    lots: int
 
 
 class RegionAccountCount(ApiModel):

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { getPhoto, type ReportAction, type ReportReview, resolveReport, restoreHiddenProduct } from '@yaylov/api-client';
+import { getPhoto, type LotResponse, type ReportAction, type ReportReview, resolveReport, restoreHiddenProduct } from '@yaylov/api-client';
+import { getLotOptions } from '@yaylov/api-client/query';
 import { formatNumber } from '@yaylov/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,15 +39,24 @@ function ListingPhoto({ photoId, title }: { photoId: string; title: string }): R
   return url ? <img src={url} alt={title} className="h-48 w-full rounded-xl bg-neutral-fill object-contain" /> : <div className="skeleton h-48" />;
 }
 
+/** Reads the lot as any buyer does, since no admin route reads an animal. */
+function useLotAnimal({ targetType, targetId, isHidden }: ReportReview): LotResponse['animal'] | undefined {
+  const isVisibleLot = targetType === 'lot' && !isHidden;
+  return useQuery({ ...getLotOptions({ path: { id: targetId } }), enabled: isVisibleLot }).data?.animal;
+}
+
 export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportReview>): ReactNode {
   const { t } = useTranslation();
+  const lotAnimal = useLotAnimal(report);
+  const photoId = report.photoId ?? lotAnimal?.photoId;
   const title = report.title ?? report.owner.name ?? t('common.unnamed');
   const subtitle = `${t(`reports.targetTypes.${report.targetType}`)} · ${t(`reports.reasons.${report.reason}`)}`;
   return (
     <DecisionDialog title={title} subtitle={subtitle} decisions={listDecisions(report)} onClose={onClose}>
-      {report.photoId && <ListingPhoto photoId={report.photoId} title={title} />}
+      {photoId && <ListingPhoto photoId={photoId} title={title} />}
       <DetailList
         details={[
+          [t('fields.species'), lotAnimal && t(`options.species.${lotAnimal.species}`)],
           [t('columns.description'), report.description],
           [t('columns.price'), report.priceUzs && t('common.money', { amount: formatNumber(report.priceUzs) })],
           [t('columns.owner'), <AccountLabel account={report.owner} />],
