@@ -101,7 +101,9 @@ test.describe('editor', () => {
     await admin.pressButton(admin.text.editor.review);
 
     await expect(admin.dialog.getByRole('alert')).toContainText('0,02 ml/kg chiqadi');
-    await expect(admin.dialog.getByRole('button', { name: admin.text.publish.confirm })).toBeDisabled();
+    await expect(
+      admin.dialog.getByRole('button', { name: admin.text.publish.confirm }),
+    ).toBeDisabled();
   });
 
   test("merging after a conflict keeps both admins' edits", async ({ admin, openConsole }) => {
@@ -258,7 +260,8 @@ test.describe('table', () => {
 });
 
 test('the overview, a queue and the editor pass an accessibility audit', async ({ admin }) => {
-  const listViolations = async () => (await new AxeBuilder({ page: admin.page }).analyze()).violations;
+  const listViolations = async () =>
+    (await new AxeBuilder({ page: admin.page }).analyze()).violations;
   await admin.page.getByText(admin.text.overview.series.orders).waitFor();
   const violations = await listViolations();
   await admin.openSection('vets');

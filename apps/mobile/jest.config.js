@@ -46,10 +46,10 @@ module.exports = {
     createPlatformProject(androidPreset),
     createPlatformProject(iosPreset),
     {
-      // Rules, queries and sync import nothing from React Native, nor does the shared package.
+      // Rules, queries and sync import nothing from React Native, nor do the other workspaces' rules.
       displayName: 'node',
       testEnvironment: 'node',
-      roots: ['<rootDir>/src', '<rootDir>/../../packages/common/src'],
+      roots: ['<rootDir>/src', '<rootDir>/../admin/src', '<rootDir>/../../packages/common/src'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.native\\.test\\.ts$'],
       transform: {

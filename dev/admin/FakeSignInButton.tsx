@@ -6,7 +6,12 @@ export function FakeSignInButton({ onIdToken }: GoogleSignInButtonProps) {
   const [subject, setSubject] = useState('admin');
   return (
     <form className="grid gap-2" action={() => onIdToken(`dev:${subject}`)}>
-      <input aria-label="Subject" className="control" value={subject} onChange={(event) => setSubject(event.target.value)} />
+      <input
+        aria-label="Subject"
+        className="control"
+        value={subject}
+        onChange={(event) => setSubject(event.target.value)}
+      />
       <button className="control font-semibold">Sign in with the fake Google</button>
     </form>
   );

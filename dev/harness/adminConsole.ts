@@ -8,6 +8,9 @@ const PROJECT_DIRECTORY = join(ROOT_DIRECTORY, 'dev', 'admin');
 
 /** Builds the admin console's dev entry, which takes a few seconds, and serves it. */
 export function startAdminConsole(): Promise<StaticServer> {
-  execFileSync('npx', ['vite', 'build', '--logLevel', 'error'], { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
+  execFileSync('npx', ['vite', 'build', '--logLevel', 'error'], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+  });
   return startStaticServer(join(PROJECT_DIRECTORY, 'dist'));
 }

@@ -4,7 +4,7 @@ import { concurrently } from 'concurrently';
 import { findServerPython, readDevEnvironment, ROOT_DIRECTORY } from './prerequisites';
 
 const isLan = process.argv.includes('--lan');
-const { API_PORT = '8000', METRO_PORT = '8081' } = readDevEnvironment();
+const { API_PORT = '8000', METRO_PORT = '8081', ADMIN_PORT = '5173' } = readDevEnvironment();
 
 const processes = [
   {
@@ -17,6 +17,11 @@ const processes = [
     address: `http://localhost:${METRO_PORT} (Metro; open it in a browser for the preview)`,
     command: `npm exec -w dev/mobile -- expo start --dev-client --port ${METRO_PORT} ${isLan ? '--lan' : '--localhost'}`,
   },
+  {
+    name: 'admin',
+    address: `http://127.0.0.1:${ADMIN_PORT}`,
+    command: `npm exec -w dev/admin -- vite --host 127.0.0.1 --port ${ADMIN_PORT} --strictPort`,
+  },
 ];
 
 for (const { name, address } of processes) {
@@ -24,7 +29,11 @@ for (const { name, address } of processes) {
 }
 
 concurrently(
-  processes.map(({ name, command }) => ({ name, command, env: { API_PORT } })),
+  processes.map(({ name, command }) => ({
+    name,
+    command,
+    env: { API_PORT, VITE_API_PORT: API_PORT },
+  })),
   { cwd: ROOT_DIRECTORY, prefix: 'name', killOthersOn: ['success', 'failure'] },
 ).result.catch(() => {
   process.exitCode = 1;

@@ -50,7 +50,11 @@ for (const language of ['uz', 'ru'] as const) {
 
     test('admin editors', async ({ admin, openConsole }) => {
       const { fields, editor, conflict, items } = admin.text;
-      for (const [kind, name] of [['guide', 'Mastit'], ['vaccine_template', 'Kuydirgi'], ['feed', 'Beda']] as const) {
+      for (const [kind, name] of [
+        ['guide', 'Mastit'],
+        ['vaccine_template', 'Kuydirgi'],
+        ['feed', 'Beda'],
+      ] as const) {
         await admin.openSection(kind);
         await capture(admin, `${kind}-list`);
         await admin.openItem(kind, name);

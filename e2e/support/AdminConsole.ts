@@ -15,7 +15,11 @@ export class AdminConsole {
   readonly text: Catalogue;
   readonly dialog: Locator;
 
-  constructor(readonly page: Page, readonly link: NetworkLink, readonly language: Language) {
+  constructor(
+    readonly page: Page,
+    readonly link: NetworkLink,
+    readonly language: Language,
+  ) {
     this.text = { uz, ru }[language];
     this.dialog = page.getByRole('dialog');
   }

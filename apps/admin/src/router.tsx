@@ -22,7 +22,9 @@ const pageRoutes = [
   {
     index: true,
     // Keeps the chart library out of the other pages' bundle.
-    lazy: { Component: async () => (await import('./features/overview/OverviewPage')).OverviewPage },
+    lazy: {
+      Component: async () => (await import('./features/overview/OverviewPage')).OverviewPage,
+    },
     HydrateFallback: () => null,
   },
   ...referenceRoutes,
@@ -35,6 +37,6 @@ const pageRoutes = [
   { path: '*', Component: NotFoundPage },
 ];
 
-export const router = createBrowserRouter(
-  [{ Component: Shell, children: [{ ErrorBoundary: CrashPage, children: pageRoutes }] }],
-);
+export const router = createBrowserRouter([
+  { Component: Shell, children: [{ ErrorBoundary: CrashPage, children: pageRoutes }] },
+]);

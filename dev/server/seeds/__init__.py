@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.seeds import (
+from dev.server.seeds import (, reports
     accounts,
     auction,
     chat,
@@ -14,6 +14,7 @@ from dev.server.seeds import (
     life_events,
     market,
     reference,
+    reports,
     vets,
 )
 from yaylov.core.context import AppContext
@@ -29,6 +30,7 @@ SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
     chat.seed_chat,
     market.seed_market,
     auction.seed_auction,
+    reports.seed_reports,
 ]
 
 # The record of applied seeds has its own schema, which Alembic does not inspect.

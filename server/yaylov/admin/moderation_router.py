@@ -6,7 +6,12 @@ from fastapi import APIRouter, Query
 from yaylov.admin import deletions, reports, suspension
 from yaylov.admin.audit import AdminContextDep
 from yaylov.admin.listing import ListParamsDep
-from yaylov.admin.schemas import PendingDeletionPage, ReportResolution, ReportReviewPage, SuspensionPage
+from yaylov.admin.schemas import (
+    PendingDeletionPage,
+    ReportResolution,
+    ReportReviewPage,
+    SuspensionPage,
+)
 from yaylov.core.dependencies import SessionDep
 
 router = APIRouter()

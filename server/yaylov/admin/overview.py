@@ -8,6 +8,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
+from yaylov.admin.deletions import IS_DELETION_PENDING
 from yaylov.admin.schemas import (
     DailyActivity,
     Overview,
@@ -15,7 +16,6 @@ from yaylov.admin.schemas import (
     QueueCounts,
     RegionAccountCount,
 )
-from yaylov.admin.deletions import IS_DELETION_PENDING
 from yaylov.auction.models import Lot, LotStatus, build_status_condition
 from yaylov.bookings.models import Booking
 from yaylov.core.dates import TASHKENT, get_local_date

@@ -20,7 +20,9 @@ from yaylov.market.models import Product
 from yaylov.moderation.models import Report, ReportTargetType
 
 
-def is_target(target_type: ReportTargetType, target_id: UUID | Mapped[UUID]) -> sa.ColumnElement[bool]:
+def is_target(
+    target_type: ReportTargetType, target_id: UUID | Mapped[UUID]
+) -> sa.ColumnElement[bool]:
     """Clients choose ids, so a product, a lot and a user may share one."""
     return (col(Report.target_type) == target_type) & (col(Report.target_id) == target_id)
 

@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 const MAX_INITIAL_COUNT = 2;
 
 /** A bold line above a quiet one. */
-export function CellText({ title, subtitle }: { title: ReactNode; subtitle?: ReactNode }): ReactNode {
+export function CellText({
+  title,
+  subtitle,
+}: {
+  title: ReactNode;
+  subtitle?: ReactNode;
+}): ReactNode {
   return (
     <div className="min-w-0 wrap-anywhere">
       <div className="font-semibold text-ink">{title}</div>
@@ -20,7 +26,10 @@ export function AccountLabel({ account }: { account: AccountSummary }): ReactNod
   const initials = name.split(/\s+/, MAX_INITIAL_COUNT).map(([letter]) => letter);
   return (
     <div className="flex items-center gap-3">
-      <span aria-hidden className="grid size-9 shrink-0 place-items-center rounded-full bg-info-fill text-xs font-bold text-info uppercase">
+      <span
+        aria-hidden
+        className="grid size-9 shrink-0 place-items-center rounded-full bg-info-fill text-xs font-bold text-info uppercase"
+      >
         {initials}
       </span>
       <CellText title={name} subtitle={account.email} />

@@ -12,11 +12,18 @@ export const TONE_CLASSES = {
 
 export type Tone = keyof typeof TONE_CLASSES;
 
-const NOTICE_ICONS = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert, info: Info };
+const NOTICE_ICONS = {
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+  info: Info,
+};
 
 export function Badge({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
   return (
-    <span className={`inline-flex items-center rounded-full border px-2 py-0.5 text-xs font-semibold whitespace-nowrap ${TONE_CLASSES[tone]}`}>
+    <span
+      className={`inline-flex items-center rounded-full border px-2 py-0.5 text-xs font-semibold whitespace-nowrap ${TONE_CLASSES[tone]}`}
+    >
       {children}
     </span>
   );
@@ -31,7 +38,10 @@ interface NoticeProps {
 export function Notice({ tone, title, children }: NoticeProps): ReactNode {
   const Icon = NOTICE_ICONS[tone];
   return (
-    <div role={tone === 'danger' ? 'alert' : 'status'} className={`flex gap-3 rounded-xl border px-4 py-3 ${TONE_CLASSES[tone]}`}>
+    <div
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className={`flex gap-3 rounded-xl border px-4 py-3 ${TONE_CLASSES[tone]}`}
+    >
       <Icon size={18} className="mt-px" />
       <div className="min-w-0 wrap-anywhere">
         {title && <p className="font-bold">{title}</p>}

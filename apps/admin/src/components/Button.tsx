@@ -15,7 +15,15 @@ interface ButtonProps extends ComponentProps<'button'> {
 }
 
 /** A button without children needs an `aria-label`. */
-export function Button({ variant = 'secondary', icon: Icon, isPending = false, disabled, className = '', children, ...props }: ButtonProps): ReactNode {
+export function Button({
+  variant = 'secondary',
+  icon: Icon,
+  isPending = false,
+  disabled,
+  className = '',
+  children,
+  ...props
+}: ButtonProps): ReactNode {
   return (
     <button
       type="button"

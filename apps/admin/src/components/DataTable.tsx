@@ -1,4 +1,12 @@
-import { createPaginatedRowModel, createSortedRowModel, rowPaginationFeature, rowSortingFeature, sortFn_alphanumeric, tableFeatures, useTable } from '@tanstack/react-table';
+import {
+  createPaginatedRowModel,
+  createSortedRowModel,
+  rowPaginationFeature,
+  rowSortingFeature,
+  sortFn_alphanumeric,
+  tableFeatures,
+  useTable,
+} from '@tanstack/react-table';
 import { ArrowDown, ArrowUp, ChevronsUpDown, SearchX } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,14 +44,30 @@ interface DataTableProps<Row> {
   emptyState: ReactNode;
 }
 
-function HeaderCell<Row>({ column, controls }: { column: Column<Row>; controls: TableControls }): ReactNode {
+function HeaderCell<Row>({
+  column,
+  controls,
+}: {
+  column: Column<Row>;
+  controls: TableControls;
+}): ReactNode {
   const isSorted = controls.sort.id === column.id;
   const direction = controls.sort.desc ? 'descending' : 'ascending';
-  const SortIcon = isSorted ? { ascending: ArrowUp, descending: ArrowDown }[direction] : ChevronsUpDown;
+  const SortIcon = isSorted
+    ? { ascending: ArrowUp, descending: ArrowDown }[direction]
+    : ChevronsUpDown;
   return (
-    <th scope="col" aria-sort={isSorted ? direction : undefined} className="h-10 px-5 font-semibold whitespace-nowrap">
+    <th
+      scope="col"
+      aria-sort={isSorted ? direction : undefined}
+      className="h-10 px-5 font-semibold whitespace-nowrap"
+    >
       {column.getSortValue ? (
-        <button type="button" onClick={() => controls.setSort({ id: column.id, desc: isSorted && !controls.sort.desc })} className="flex h-10 items-center gap-1.5 hover:text-ink">
+        <button
+          type="button"
+          onClick={() => controls.setSort({ id: column.id, desc: isSorted && !controls.sort.desc })}
+          className="flex h-10 items-center gap-1.5 hover:text-ink"
+        >
           {column.header}
           <SortIcon size={14} className={isSorted ? 'text-primary' : ''} />
         </button>
@@ -66,17 +90,33 @@ function SkeletonRows({ columnCount }: { columnCount: number }): ReactNode {
   ));
 }
 
-export function DataTable<Row extends object>({ columns, source, controls, filters, emptyState }: DataTableProps<Row>): ReactNode {
+export function DataTable<Row extends object>({
+  columns,
+  source,
+  controls,
+  filters,
+  emptyState,
+}: DataTableProps<Row>): ReactNode {
   const { t } = useTranslation();
   const { rows = NO_ROWS, error, server } = source;
   const isFirstLoad = !source.rows && !error;
   // A decision may remove the only row of the last page.
-  const pageIndex = Math.min(controls.pageIndex, Math.max(0, Math.ceil(rows.length / PAGE_SIZE) - 1));
-  const state = useMemo(() => ({ sorting: [controls.sort], pagination: { pageIndex, pageSize: PAGE_SIZE } }), [controls.sort, pageIndex]);
+  const pageIndex = Math.min(
+    controls.pageIndex,
+    Math.max(0, Math.ceil(rows.length / PAGE_SIZE) - 1),
+  );
+  const state = useMemo(
+    () => ({ sorting: [controls.sort], pagination: { pageIndex, pageSize: PAGE_SIZE } }),
+    [controls.sort, pageIndex],
+  );
   const table = useTable({
     features,
     data: rows,
-    columns: columns.map(({ id, getSortValue }) => ({ id, accessorFn: getSortValue, sortFn: sortFn_alphanumeric })),
+    columns: columns.map(({ id, getSortValue }) => ({
+      id,
+      accessorFn: getSortValue,
+      sortFn: sortFn_alphanumeric,
+    })),
     state,
     manualSorting: server !== undefined,
     autoResetPageIndex: false,
@@ -91,16 +131,31 @@ export function DataTable<Row extends object>({ columns, source, controls, filte
     if (error) return <ErrorState error={error} onRetry={source.refetch} />;
     if (!isFirstLoad && rows.length === 0) {
       if (controls.search.trim() === '') return emptyState;
-      const action = <Button onClick={() => controls.setSearch('')}>{t('table.clearSearch')}</Button>;
-      return <StateMessage icon={SearchX} tone="neutral" title={t('table.noResultsTitle')} message={t('table.noResultsMessage')} action={action} />;
+      const action = (
+        <Button onClick={() => controls.setSearch('')}>{t('table.clearSearch')}</Button>
+      );
+      return (
+        <StateMessage
+          icon={SearchX}
+          tone="neutral"
+          title={t('table.noResultsTitle')}
+          message={t('table.noResultsMessage')}
+          action={action}
+        />
+      );
     }
     return (
       <>
         <div className="relative overflow-x-auto">
-          <table aria-busy={isFirstLoad} className={`w-full min-w-3xl text-left ${server?.isLoading ? 'opacity-60' : ''}`}>
+          <table
+            aria-busy={isFirstLoad}
+            className={`w-full min-w-3xl text-left ${server?.isLoading ? 'opacity-60' : ''}`}
+          >
             <thead className="border-b border-border bg-subtle text-xs text-muted">
               <tr>
-                {columns.map((column) => <HeaderCell key={column.id} column={column} controls={controls} />)}
+                {columns.map((column) => (
+                  <HeaderCell key={column.id} column={column} controls={controls} />
+                ))}
               </tr>
             </thead>
             <tbody className="divide-y divide-border text-body">
@@ -108,7 +163,10 @@ export function DataTable<Row extends object>({ columns, source, controls, filte
               {table.getRowModel().rows.map((row) => (
                 <tr key={row.id} className="relative hover:bg-subtle">
                   {columns.map((column) => (
-                    <td key={column.id} className={`max-w-sm py-3 ${column.isAction ? 'w-px pr-3 text-right' : 'px-5'}`}>
+                    <td
+                      key={column.id}
+                      className={`max-w-sm py-3 ${column.isAction ? 'w-px pr-3 text-right' : 'px-5'}`}
+                    >
                       {column.renderCell(row.original)}
                     </td>
                   ))}
@@ -117,7 +175,14 @@ export function DataTable<Row extends object>({ columns, source, controls, filte
             </tbody>
           </table>
         </div>
-        {!isFirstLoad && <Pager pageIndex={pageIndex} loadedRowCount={rows.length} hasMore={server?.hasMore ?? false} onChange={(index) => void openPage(index)} />}
+        {!isFirstLoad && (
+          <Pager
+            pageIndex={pageIndex}
+            loadedRowCount={rows.length}
+            hasMore={server?.hasMore ?? false}
+            onChange={(index) => void openPage(index)}
+          />
+        )}
       </>
     );
   }

@@ -30,7 +30,13 @@ interface DecisionDialogProps {
 }
 
 /** Shows the facts, takes one of `decisions`, submits it and refreshes every list. */
-export function DecisionDialog({ title, subtitle, decisions, onClose, children }: DecisionDialogProps): ReactNode {
+export function DecisionDialog({
+  title,
+  subtitle,
+  decisions,
+  onClose,
+  children,
+}: DecisionDialogProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const queryClient = useQueryClient();
@@ -58,20 +64,40 @@ export function DecisionDialog({ title, subtitle, decisions, onClose, children }
   const footer = decisions.length > 0 && (
     <>
       <Button onClick={onClose}>{t('actions.cancel')}</Button>
-      <Button variant={decision?.isDestructive ? 'danger' : 'primary'} disabled={!decision} isPending={mutation.isPending} onClick={submitDecision}>
+      <Button
+        variant={decision?.isDestructive ? 'danger' : 'primary'}
+        disabled={!decision}
+        isPending={mutation.isPending}
+        onClick={submitDecision}
+      >
         {decision ? t(`decisions.${decision.name}.label`) : t('actions.chooseDecision')}
       </Button>
     </>
   );
 
   return (
-    <Dialog title={title} subtitle={subtitle} onClose={onClose} footer={footer} notice={mutation.error && <ErrorNotice error={mutation.error} />}>
+    <Dialog
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={footer}
+      notice={mutation.error && <ErrorNotice error={mutation.error} />}
+    >
       {children}
       {isChoice && (
         <div role="radiogroup" aria-label={t('actions.chooseDecision')} className="grid gap-2">
           {decisions.map(({ name }) => (
-            <label key={name} className="flex cursor-pointer gap-3 rounded-xl border border-border px-4 py-3 hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint">
-              <input type="radio" name="decision" checked={name === chosenName} onChange={() => setChosenName(name)} className="mt-0.5 size-4 shrink-0 accent-primary" />
+            <label
+              key={name}
+              className="flex cursor-pointer gap-3 rounded-xl border border-border px-4 py-3 hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint"
+            >
+              <input
+                type="radio"
+                name="decision"
+                checked={name === chosenName}
+                onChange={() => setChosenName(name)}
+                className="mt-0.5 size-4 shrink-0 accent-primary"
+              />
               <span>
                 <span className="block font-semibold">{t(`decisions.${name}.label`)}</span>
                 <span className="text-[13px] text-muted">{t(`decisions.${name}.consequence`)}</span>
@@ -80,11 +106,25 @@ export function DecisionDialog({ title, subtitle, decisions, onClose, children }
           ))}
         </div>
       )}
-      {!isChoice && decision && <p className="text-body">{t(`decisions.${decision.name}.consequence`)}</p>}
+      {!isChoice && decision && (
+        <p className="text-body">{t(`decisions.${decision.name}.consequence`)}</p>
+      )}
       {decision?.reasonAudience && (
-        <Field label={t('reason.label')} hint={t(`reason.hints.${decision.reasonAudience}`)} error={hasSubmitted && isReasonMissing ? t('validation.required') : undefined}>
+        <Field
+          label={t('reason.label')}
+          hint={t(`reason.hints.${decision.reasonAudience}`)}
+          error={hasSubmitted && isReasonMissing ? t('validation.required') : undefined}
+        >
           {(controlProps) => (
-            <textarea {...controlProps} autoFocus rows={2} maxLength={MAX_REASON_LENGTH} value={reason} onChange={(event) => setReason(event.target.value)} className="control" />
+            <textarea
+              {...controlProps}
+              autoFocus
+              rows={2}
+              maxLength={MAX_REASON_LENGTH}
+              value={reason}
+              onChange={(event) => setReason(event.target.value)}
+              className="control"
+            />
           )}
         </Field>
       )}

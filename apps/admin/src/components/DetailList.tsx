@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
 /** A detail without a value is left out. */
-export function DetailList({ details }: { details: [label: string, value: ReactNode][] }): ReactNode {
+export function DetailList({
+  details,
+}: {
+  details: [label: string, value: ReactNode][];
+}): ReactNode {
   return (
     <dl className="divide-y divide-border rounded-xl border border-border bg-subtle px-4">
       {details

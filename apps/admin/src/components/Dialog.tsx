@@ -16,7 +16,15 @@ interface DialogProps {
 }
 
 /** A modal that is open while mounted. */
-export function Dialog({ title, subtitle, isWide = false, notice, footer, onClose, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  subtitle,
+  isWide = false,
+  notice,
+  footer,
+  onClose,
+  children,
+}: DialogProps): ReactNode {
   const { t } = useTranslation();
   const titleId = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
@@ -39,14 +47,22 @@ export function Dialog({ title, subtitle, isWide = false, notice, footer, onClos
     >
       <div className="flex items-center justify-between gap-4 border-b border-border py-4 pr-4 pl-6">
         <div className="min-w-0 wrap-anywhere">
-          <h2 id={titleId} className="text-lg font-bold">{title}</h2>
+          <h2 id={titleId} className="text-lg font-bold">
+            {title}
+          </h2>
           {subtitle && <p className="text-muted">{subtitle}</p>}
         </div>
         <Button variant="plain" icon={X} aria-label={t('actions.close')} onClick={onClose} />
       </div>
-      <div tabIndex={0} className="grid gap-5 overflow-y-auto p-6 -outline-offset-2">{children}</div>
+      <div tabIndex={0} className="grid gap-5 overflow-y-auto p-6 -outline-offset-2">
+        {children}
+      </div>
       {notice && <div className="px-6 py-3">{notice}</div>}
-      {footer && <div className="flex flex-wrap justify-end gap-3 border-t border-border bg-subtle px-6 py-4">{footer}</div>}
+      {footer && (
+        <div className="flex flex-wrap justify-end gap-3 border-t border-border bg-subtle px-6 py-4">
+          {footer}
+        </div>
+      )}
     </dialog>
   );
 }

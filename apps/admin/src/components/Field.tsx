@@ -21,9 +21,14 @@ export function Field({ label, hint, warning, error, children }: FieldProps): Re
   const quietClass = warning ? 'font-medium text-warning' : 'text-muted';
   return (
     <div className="flex min-w-0 flex-col gap-1.5">
-      <label htmlFor={id} className="text-[13px] font-semibold text-body">{label}</label>
+      <label htmlFor={id} className="text-[13px] font-semibold text-body">
+        {label}
+      </label>
       {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': messageId })}
-      <p id={messageId} className={`text-xs empty:hidden ${error ? 'font-medium text-danger' : quietClass}`}>
+      <p
+        id={messageId}
+        className={`text-xs empty:hidden ${error ? 'font-medium text-danger' : quietClass}`}
+      >
         {error ?? warning ?? hint}
       </p>
     </div>

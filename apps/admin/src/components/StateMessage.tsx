@@ -17,7 +17,13 @@ interface StateMessageProps {
   action?: ReactNode;
 }
 
-export function StateMessage({ icon: Icon, tone = 'primary', title, message, action }: StateMessageProps): ReactNode {
+export function StateMessage({
+  icon: Icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+}: StateMessageProps): ReactNode {
   return (
     <div className="grid justify-items-center px-6 py-16 text-center">
       <span className={`grid size-16 place-items-center rounded-full border ${TONE_CLASSES[tone]}`}>
@@ -30,7 +36,13 @@ export function StateMessage({ icon: Icon, tone = 'primary', title, message, act
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <StateMessage
@@ -38,7 +50,11 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       tone="danger"
       title={t('states.errorTitle')}
       message={t(getErrorKey(error))}
-      action={<Button icon={RotateCw} onClick={() => onRetry()}>{t('actions.retry')}</Button>}
+      action={
+        <Button icon={RotateCw} onClick={() => onRetry()}>
+          {t('actions.retry')}
+        </Button>
+      }
     />
   );
 }
@@ -46,5 +62,11 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 /** Explains a failed write. Renders nothing while `error` is null. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
-  return error && <Notice tone="danger" title={t('states.saveFailed')}>{t(getErrorKey(error))}</Notice>;
+  return (
+    error && (
+      <Notice tone="danger" title={t('states.saveFailed')}>
+        {t(getErrorKey(error))}
+      </Notice>
+    )
+  );
 }

@@ -4,12 +4,22 @@ import type { Column } from './DataTable';
 const TIME_COLUMN_ID = 'time';
 
 /** The column by which a server list is sorted. */
-export function createTimeColumn<Row>(header: string, getInstant: (row: Row) => string): Column<Row> {
+export function createTimeColumn<Row>(
+  header: string,
+  getInstant: (row: Row) => string,
+): Column<Row> {
   return {
     id: TIME_COLUMN_ID,
     header,
     getSortValue: getInstant,
-    renderCell: (row) => <time dateTime={getInstant(row)} className="text-[13px] whitespace-nowrap text-muted tabular-nums">{formatDateTime(getInstant(row))}</time>,
+    renderCell: (row) => (
+      <time
+        dateTime={getInstant(row)}
+        className="text-[13px] whitespace-nowrap text-muted tabular-nums"
+      >
+        {formatDateTime(getInstant(row))}
+      </time>
+    ),
   };
 }
 

@@ -1,4 +1,10 @@
-import { keepPreviousData, type QueryFunction, type QueryKey, type SkipToken, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryFunction,
+  type QueryKey,
+  type SkipToken,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSearchParams } from 'react-router';
 
@@ -44,14 +50,19 @@ function useDebouncedValue(value: string): string {
 }
 
 /** The filter is kept in the URL, and defaults to the first of `filters`. */
-export function useTableState<Filter extends string = never>(initialSort: Sort, filters: readonly Filter[] = []): TableState<Filter> {
+export function useTableState<Filter extends string = never>(
+  initialSort: Sort,
+  filters: readonly Filter[] = [],
+): TableState<Filter> {
   const [searchParams, setSearchParams] = useSearchParams();
   const [state, setState] = useState({ search: '', sort: initialSort, pageIndex: 0 });
-  const updateState = (patch: Partial<typeof state>) => setState((previous) => ({ ...previous, pageIndex: 0, ...patch }));
+  const updateState = (patch: Partial<typeof state>) =>
+    setState((previous) => ({ ...previous, pageIndex: 0, ...patch }));
 
   return {
     ...state,
-    filter: filters.find((filter) => filter === searchParams.get('filter')) ?? (filters[0] as Filter),
+    filter:
+      filters.find((filter) => filter === searchParams.get('filter')) ?? (filters[0] as Filter),
     listParams: { search: useDebouncedValue(state.search), isDescending: state.sort.desc },
     setSearch: (search) => updateState({ search }),
     setSort: (sort) => updateState({ sort }),
@@ -69,7 +80,9 @@ interface ListOptions<Row, Key extends QueryKey, PageParam> {
 }
 
 /** Takes the result of a generated `…InfiniteOptions()`. */
-export function useServerRows<Row, Key extends QueryKey, PageParam>(options: ListOptions<Row, Key, PageParam>): RowSource<Row> {
+export function useServerRows<Row, Key extends QueryKey, PageParam>(
+  options: ListOptions<Row, Key, PageParam>,
+): RowSource<Row> {
   const query = useInfiniteQuery({
     ...options,
     initialPageParam: {} as PageParam,

@@ -13,7 +13,12 @@ export function NotFoundPage(): ReactNode {
   return (
     <Page title={t('app.console')}>
       <div className="card">
-        <StateMessage icon={Compass} title={t('states.notFoundTitle')} message={t('states.notFoundMessage')} action={action} />
+        <StateMessage
+          icon={Compass}
+          title={t('states.notFoundTitle')}
+          message={t('states.notFoundMessage')}
+          action={action}
+        />
       </div>
     </Page>
   );
@@ -25,7 +30,13 @@ export function CrashPage(): ReactNode {
   return (
     <Page title={t('app.console')}>
       <div className="card">
-        <StateMessage icon={CircleAlert} tone="danger" title={t('states.errorTitle')} message={t('errors.unknown')} action={action} />
+        <StateMessage
+          icon={CircleAlert}
+          tone="danger"
+          title={t('states.errorTitle')}
+          message={t('errors.unknown')}
+          action={action}
+        />
       </div>
     </Page>
   );

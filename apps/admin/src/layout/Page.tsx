@@ -13,7 +13,14 @@ interface PageProps {
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, backPath, actions, notice, children }: PageProps): ReactNode {
+export function Page({
+  title,
+  subtitle,
+  backPath,
+  actions,
+  notice,
+  children,
+}: PageProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -21,7 +28,11 @@ export function Page({ title, subtitle, backPath, actions, notice, children }: P
       <header className="sticky top-0 z-10 grid gap-3 border-b border-border bg-white px-4 py-3.5 lg:px-8">
         <div className="flex min-h-12 flex-wrap items-center gap-3">
           {backPath && (
-            <Link to={backPath} aria-label={t('actions.back')} className="-ml-2 grid size-10 place-items-center rounded-lg text-primary hover:bg-primary-tint">
+            <Link
+              to={backPath}
+              aria-label={t('actions.back')}
+              className="-ml-2 grid size-10 place-items-center rounded-lg text-primary hover:bg-primary-tint"
+            >
               <ArrowLeft size={20} />
             </Link>
           )}

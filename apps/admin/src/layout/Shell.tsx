@@ -10,7 +10,12 @@ export function Shell(): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <div className="min-h-screen lg:grid lg:grid-cols-[300px_minmax(0,1fr)]">
-      <button type="button" aria-expanded={isMenuOpen} onClick={() => setIsMenuOpen(!isMenuOpen)} className="flex h-12 w-full items-center gap-3 bg-navy px-4 font-bold text-white lg:hidden">
+      <button
+        type="button"
+        aria-expanded={isMenuOpen}
+        onClick={() => setIsMenuOpen(!isMenuOpen)}
+        className="flex h-12 w-full items-center gap-3 bg-navy px-4 font-bold text-white lg:hidden"
+      >
         <Menu size={20} />
         {t('app.menu')}
       </button>

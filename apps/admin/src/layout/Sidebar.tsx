@@ -15,7 +15,10 @@ const COUNT_REFRESH_INTERVAL_MS = 60_000;
 const GROUPS = [
   { heading: null, sectionNames: ['overview', 'auditLog'] },
   { heading: 'reference', sectionNames: ['medication', 'guide', 'vaccine_template', 'feed'] },
-  { heading: 'moderation', sectionNames: ['vets', 'licences', 'reports', 'suspensions', 'deletions'] },
+  {
+    heading: 'moderation',
+    sectionNames: ['vets', 'licences', 'reports', 'suspensions', 'deletions'],
+  },
 ] as const;
 
 function AccountPanel(): ReactNode {
@@ -29,26 +32,51 @@ function AccountPanel(): ReactNode {
         <p className="truncate font-semibold">{profile.name}</p>
         <p className="truncate text-xs text-white/70">{profile.email}</p>
       </div>
-      <button type="button" aria-label={label} title={label} onClick={() => setIsConfirming(true)} className="grid size-10 place-items-center rounded-lg text-white/70 hover:bg-white/10 hover:text-white">
+      <button
+        type="button"
+        aria-label={label}
+        title={label}
+        onClick={() => setIsConfirming(true)}
+        className="grid size-10 place-items-center rounded-lg text-white/70 hover:bg-white/10 hover:text-white"
+      >
         <LogOut size={18} />
       </button>
-      {isConfirming && <DecisionDialog title={label} decisions={[{ name: 'signOut', submit: async () => signOut() }]} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DecisionDialog
+          title={label}
+          decisions={[{ name: 'signOut', submit: async () => signOut() }]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </div>
   );
 }
 
 export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { data: counts } = useQuery({ ...getQueueCountsOptions(), refetchInterval: COUNT_REFRESH_INTERVAL_MS });
+  const { data: counts } = useQuery({
+    ...getQueueCountsOptions(),
+    refetchInterval: COUNT_REFRESH_INTERVAL_MS,
+  });
 
   function renderLink(name: SectionName): ReactNode {
     const { path, icon: Icon, countName } = SECTIONS[name];
     const count = (countName && counts?.[countName]) ?? 0;
     return (
-      <NavLink key={name} to={path} end={path === '/'} onClick={onNavigate} className="flex h-10 items-center gap-3 rounded-xl px-3 font-medium text-white/75 -outline-offset-2 hover:bg-white/8 hover:text-white aria-[current=page]:bg-primary aria-[current=page]:font-semibold aria-[current=page]:text-white">
+      <NavLink
+        key={name}
+        to={path}
+        end={path === '/'}
+        onClick={onNavigate}
+        className="flex h-10 items-center gap-3 rounded-xl px-3 font-medium text-white/75 -outline-offset-2 hover:bg-white/8 hover:text-white aria-[current=page]:bg-primary aria-[current=page]:font-semibold aria-[current=page]:text-white"
+      >
         <Icon size={18} />
         <span className="flex-1 truncate">{t(`pages.${name}.title`)}</span>
-        {count > 0 && <span className="min-w-6 rounded-full bg-white px-1.5 text-center text-xs leading-5 font-bold text-navy">{count}</span>}
+        {count > 0 && (
+          <span className="min-w-6 rounded-full bg-white px-1.5 text-center text-xs leading-5 font-bold text-navy">
+            {count}
+          </span>
+        )}
       </NavLink>
     );
   }
@@ -62,10 +90,17 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactNode {
           <p className="text-xs text-white/70">{t('app.console')}</p>
         </div>
       </div>
-      <nav aria-label={t('app.menu')} className="grid flex-1 grid-cols-1 content-start gap-4 overflow-y-auto">
+      <nav
+        aria-label={t('app.menu')}
+        className="grid flex-1 grid-cols-1 content-start gap-4 overflow-y-auto"
+      >
         {GROUPS.map(({ heading, sectionNames }) => (
           <div key={heading}>
-            {heading && <p className="mb-1.5 px-3 text-xs font-bold tracking-wider text-white/55 uppercase">{t(`app.groups.${heading}`)}</p>}
+            {heading && (
+              <p className="mb-1.5 px-3 text-xs font-bold tracking-wider text-white/55 uppercase">
+                {t(`app.groups.${heading}`)}
+              </p>
+            )}
             {sectionNames.map(renderLink)}
           </div>
         ))}

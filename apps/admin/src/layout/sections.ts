@@ -1,5 +1,18 @@
 import type { QueueCounts } from '@yaylov/api-client';
-import { Ban, BookOpen, FileBadge, Flag, LayoutDashboard, type LucideIcon, Pill, ScrollText, Stethoscope, Syringe, UserRoundX, Wheat } from 'lucide-react';
+import {
+  Ban,
+  BookOpen,
+  FileBadge,
+  Flag,
+  LayoutDashboard,
+  type LucideIcon,
+  Pill,
+  ScrollText,
+  Stethoscope,
+  Syringe,
+  UserRoundX,
+  Wheat,
+} from 'lucide-react';
 
 import type { Catalogue } from '../i18n';
 

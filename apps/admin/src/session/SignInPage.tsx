@@ -29,7 +29,11 @@ export function SignInPage({ state, services, onIdToken }: SignInPageProps): Rea
       <section className="relative grid place-content-center justify-items-center gap-3 overflow-hidden bg-primary p-10 text-center text-white">
         <div className="absolute -top-40 -left-40 size-120 rounded-full bg-white/8" />
         <div className="absolute -right-32 -bottom-40 size-96 rounded-full bg-white/8" />
-        <img src={markUrl} alt="" className="mb-4 size-32 rounded-full bg-white/10 p-4 ring-12 ring-white/5" />
+        <img
+          src={markUrl}
+          alt=""
+          className="mb-4 size-32 rounded-full bg-white/10 p-4 ring-12 ring-white/5"
+        />
         <p className="text-4xl font-extrabold tracking-tight">{t('app.name')}</p>
         <p className="max-w-sm text-base">{t('signIn.tagline')}</p>
       </section>
@@ -52,7 +56,11 @@ export function SignInPage({ state, services, onIdToken }: SignInPageProps): Rea
               {t('states.loading')}
             </p>
           ) : (
-            <services.GoogleSignInButton language={i18n.language} onIdToken={signIn} onError={() => setErrorKey('errors.google')} />
+            <services.GoogleSignInButton
+              language={i18n.language}
+              onIdToken={signIn}
+              onError={() => setErrorKey('errors.google')}
+            />
           )}
           <LanguageSwitch />
         </div>

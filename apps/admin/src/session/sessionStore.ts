@@ -1,10 +1,16 @@
 import { type AuthResponse, refreshSession, signInWithGoogle, signOut } from '@yaylov/api-client';
 import { client } from '@yaylov/api-client/client';
-import { createAuthorizedHttpClient, createHttpClient, createSingleFlight, isAuthRefusal } from '@yaylov/common/http';
+import {
+  createAuthorizedHttpClient,
+  createHttpClient,
+  createSingleFlight,
+  isAuthRefusal,
+} from '@yaylov/common/http';
 
 const STORAGE_KEY = 'session';
 
-export type SignedOutState = { status: 'signedOut' | 'expired' } | { status: 'notAdmin'; email: string | null };
+export type SignedOutState =
+  { status: 'signedOut' | 'expired' } | { status: 'notAdmin'; email: string | null };
 
 type SessionState = SignedOutState | { status: 'signedIn'; auth: AuthResponse };
 
@@ -14,9 +20,14 @@ export class SessionStore {
   private readonly listeners = new Set<() => void>();
   private readonly publicOptions = { axios: createHttpClient() };
 
-  constructor(apiUrl: string, private readonly storage: Storage) {
+  constructor(
+    apiUrl: string,
+    private readonly storage: Storage,
+  ) {
     const storedAuth = storage.getItem(STORAGE_KEY);
-    this.state = storedAuth ? { status: 'signedIn', auth: JSON.parse(storedAuth) as AuthResponse } : { status: 'signedOut' };
+    this.state = storedAuth
+      ? { status: 'signedIn', auth: JSON.parse(storedAuth) as AuthResponse }
+      : { status: 'signedOut' };
     client.setConfig({ baseURL: apiUrl, axios: createAuthorizedHttpClient(this) });
   }
 

@@ -16,16 +16,29 @@ const TOTAL_NAMES = ['accounts', 'verifiedVets', 'listedProducts', 'liveLots'] a
 
 function Count({ value }: { value: number | undefined }): ReactNode {
   if (value === undefined) return <span className="skeleton my-1 block h-7 w-14" />;
-  return <span className="block text-3xl font-extrabold tracking-tight">{formatNumber(value)}</span>;
+  return (
+    <span className="block text-3xl font-extrabold tracking-tight">{formatNumber(value)}</span>
+  );
 }
 
-function QueueTile({ name, count }: { name: (typeof QUEUE_NAMES)[number]; count?: number }): ReactNode {
+function QueueTile({
+  name,
+  count,
+}: {
+  name: (typeof QUEUE_NAMES)[number];
+  count?: number;
+}): ReactNode {
   const { t } = useTranslation();
   const { path, icon: Icon } = SECTIONS[name];
   return (
-    <Link to={path} className="card grid content-start gap-3 p-5 transition hover:border-primary-border hover:shadow-md">
+    <Link
+      to={path}
+      className="card grid content-start gap-3 p-5 transition hover:border-primary-border hover:shadow-md"
+    >
       <span className="flex items-center gap-3">
-        <span className={`grid size-11 place-items-center rounded-xl ${TONE_CLASSES[count ? 'primary' : 'neutral']}`}>
+        <span
+          className={`grid size-11 place-items-center rounded-xl ${TONE_CLASSES[count ? 'primary' : 'neutral']}`}
+        >
           <Icon size={22} />
         </span>
         <Count value={count} />
@@ -47,18 +60,25 @@ export function OverviewPage(): ReactNode {
     <Page title={t('pages.overview.title')} subtitle={t('pages.overview.subtitle')}>
       {error ? (
         <div className="card">
-          <ErrorState error={error} onRetry={() => Promise.all([overview.refetch(), queueCounts.refetch()])} />
+          <ErrorState
+            error={error}
+            onRetry={() => Promise.all([overview.refetch(), queueCounts.refetch()])}
+          />
         </div>
       ) : (
         <>
           <div className="grid grid-cols-2 gap-5 xl:grid-cols-4">
-            {QUEUE_NAMES.map((name) => <QueueTile key={name} name={name} count={queueCounts.data?.[name]} />)}
+            {QUEUE_NAMES.map((name) => (
+              <QueueTile key={name} name={name} count={queueCounts.data?.[name]} />
+            ))}
           </div>
           <dl className="card grid grid-cols-2 gap-y-5 divide-border py-5 xl:grid-cols-4 xl:divide-x">
             {TOTAL_NAMES.map((name) => (
               <div key={name} className="grid gap-1 px-6">
                 <dt className="text-muted">{t(`overview.totals.${name}`)}</dt>
-                <dd><Count value={overview.data?.totals[name]} /></dd>
+                <dd>
+                  <Count value={overview.data?.totals[name]} />
+                </dd>
               </div>
             ))}
           </dl>

@@ -4,7 +4,19 @@ import { zAuditAction } from '@yaylov/api-client/zod';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountLabel, Badge, CellText, type Column, createTimeColumn, DetailList, Dialog, NEWEST_FIRST, type Tone, useServerRows, useTableState } from '../../components';
+import {
+  AccountLabel,
+  Badge,
+  CellText,
+  type Column,
+  createTimeColumn,
+  DetailList,
+  Dialog,
+  NEWEST_FIRST,
+  type Tone,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { formatDateTime } from '../../i18n';
 import { ChangeTable } from '../reference/components/ChangeTable';
 import { listNames } from '../reference/content/kinds';
@@ -36,7 +48,11 @@ function Actor({ record: { actor, action } }: { record: AuditRecord }): ReactNod
   const { t } = useTranslation();
   if (actor) return <AccountLabel account={actor} />;
   const isCommand = action === 'grant_admin' || action === 'revoke_admin';
-  return <span className="text-muted">{t(isCommand ? 'audit.serverCommand' : 'audit.erasedAccount')}</span>;
+  return (
+    <span className="text-muted">
+      {t(isCommand ? 'audit.serverCommand' : 'audit.erasedAccount')}
+    </span>
+  );
 }
 
 function Target({ record: { account, title, content } }: { record: AuditRecord }): ReactNode {
@@ -48,9 +64,15 @@ function Target({ record: { account, title, content } }: { record: AuditRecord }
 
 function RecordDialog({ row: record, onClose }: RowDialogProps<AuditRecord>): ReactNode {
   const { t } = useTranslation();
-  const hasChanges = record.action !== 'retire_item' && (record.content ?? record.previousContent) !== null;
+  const hasChanges =
+    record.action !== 'retire_item' && (record.content ?? record.previousContent) !== null;
   return (
-    <Dialog isWide={hasChanges} title={t(`audit.actions.${record.action}`)} subtitle={formatDateTime(record.createdAt)} onClose={onClose}>
+    <Dialog
+      isWide={hasChanges}
+      title={t(`audit.actions.${record.action}`)}
+      subtitle={formatDateTime(record.createdAt)}
+      onClose={onClose}
+    >
       <DetailList
         details={[
           [t('columns.actor'), <Actor record={record} />],
@@ -67,17 +89,48 @@ export function AuditLogPage(): ReactNode {
   const { t } = useTranslation();
   const table = useTableState(NEWEST_FIRST, FILTERS);
   const action = table.filter === 'all' ? undefined : table.filter;
-  const source = useServerRows(listAuditRecordsInfiniteOptions({ query: { ...table.listParams, action } }));
+  const source = useServerRows(
+    listAuditRecordsInfiniteOptions({ query: { ...table.listParams, action } }),
+  );
   const columns: Column<AuditRecord>[] = [
     createTimeColumn(t('columns.time'), (record) => record.createdAt),
     { id: 'actor', header: t('columns.actor'), renderCell: (record) => <Actor record={record} /> },
-    { id: 'kind', header: t('columns.action'), renderCell: (record) => <Badge tone={ACTION_TONES[record.action]}>{t(`audit.actions.${record.action}`)}</Badge> },
-    { id: 'target', header: t('columns.target'), renderCell: (record) => <Target record={record} /> },
+    {
+      id: 'kind',
+      header: t('columns.action'),
+      renderCell: (record) => (
+        <Badge tone={ACTION_TONES[record.action]}>{t(`audit.actions.${record.action}`)}</Badge>
+      ),
+    },
+    {
+      id: 'target',
+      header: t('columns.target'),
+      renderCell: (record) => <Target record={record} />,
+    },
   ];
   const filters = (
-    <select aria-label={t('columns.action')} value={table.filter} onChange={(event) => table.setFilter(event.target.value as typeof table.filter)} className="control max-w-72">
-      {FILTERS.map((filter) => <option key={filter} value={filter}>{t(`audit.actions.${filter}`)}</option>)}
+    <select
+      aria-label={t('columns.action')}
+      value={table.filter}
+      onChange={(event) => table.setFilter(event.target.value as typeof table.filter)}
+      className="control max-w-72"
+    >
+      {FILTERS.map((filter) => (
+        <option key={filter} value={filter}>
+          {t(`audit.actions.${filter}`)}
+        </option>
+      ))}
     </select>
   );
-  return <QueuePage section="auditLog" columns={columns} source={source} controls={table} filters={filters} emptyMessage={t('audit.empty')} RowDialog={RecordDialog} />;
+  return (
+    <QueuePage
+      section="auditLog"
+      columns={columns}
+      source={source}
+      controls={table}
+      filters={filters}
+      emptyMessage={t('audit.empty')}
+      RowDialog={RecordDialog}
+    />
+  );
 }

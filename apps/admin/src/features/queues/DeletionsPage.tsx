@@ -3,7 +3,14 @@ import { listPendingDeletionsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, type Column, createTimeColumn, OLDEST_FIRST, useServerRows, useTableState } from '../../components';
+import {
+  Badge,
+  type Column,
+  createTimeColumn,
+  OLDEST_FIRST,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { formatDateTime } from '../../i18n';
 import { createAccountColumns } from './accountColumns';
 import { QueuePage } from './QueuePage';
@@ -15,7 +22,19 @@ export function DeletionsPage(): ReactNode {
   const columns: Column<PendingDeletion>[] = [
     ...createAccountColumns(t),
     createTimeColumn(t('columns.submittedAt'), (row) => row.deletionRequestedAt),
-    { id: 'dueAt', header: t('columns.deletionDueAt'), renderCell: (row) => <Badge tone="warning">{formatDateTime(row.deletionDueAt)}</Badge> },
+    {
+      id: 'dueAt',
+      header: t('columns.deletionDueAt'),
+      renderCell: (row) => <Badge tone="warning">{formatDateTime(row.deletionDueAt)}</Badge>,
+    },
   ];
-  return <QueuePage section="deletions" columns={columns} source={source} controls={table} emptyMessage={t('queues.empty.deletions')} />;
+  return (
+    <QueuePage
+      section="deletions"
+      columns={columns}
+      source={source}
+      controls={table}
+      emptyMessage={t('queues.empty.deletions')}
+    />
+  );
 }

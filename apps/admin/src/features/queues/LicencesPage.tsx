@@ -4,14 +4,26 @@ import { formatPhone } from '@yaylov/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CellText, type Column, createTimeColumn, type Decision, DecisionDialog, DetailList, FilterTabs, OLDEST_FIRST, useServerRows, useTableState } from '../../components';
+import {
+  CellText,
+  type Column,
+  createTimeColumn,
+  type Decision,
+  DecisionDialog,
+  DetailList,
+  FilterTabs,
+  OLDEST_FIRST,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
 const STATUSES = ['pending', 'approved', 'rejected'] as const;
 
 function listDecisions({ profileId, licenceNumber, licenceStatus }: LicenceReview): Decision[] {
-  const submit = (rejectionReason: string | null) => decideLicence({ path: { id: profileId }, body: { licenceNumber, rejectionReason } });
+  const submit = (rejectionReason: string | null) =>
+    decideLicence({ path: { id: profileId }, body: { licenceNumber, rejectionReason } });
   const approve: Decision = { name: 'approveLicence', submit: () => submit(null) };
   const refusal = { isDestructive: true, reasonAudience: 'applicant', submit } as const;
   switch (licenceStatus) {
@@ -27,7 +39,12 @@ function listDecisions({ profileId, licenceNumber, licenceStatus }: LicenceRevie
 function LicenceDialog({ row: licence, onClose }: RowDialogProps<LicenceReview>): ReactNode {
   const { t } = useTranslation();
   return (
-    <DecisionDialog title={licence.shopName} subtitle={licence.account.email ?? undefined} decisions={listDecisions(licence)} onClose={onClose}>
+    <DecisionDialog
+      title={licence.shopName}
+      subtitle={licence.account.email ?? undefined}
+      decisions={listDecisions(licence)}
+      onClose={onClose}
+    >
       <DetailList
         details={[
           [t('columns.licenceNumber'), licence.licenceNumber],
@@ -44,10 +61,18 @@ function LicenceDialog({ row: licence, onClose }: RowDialogProps<LicenceReview>)
 export function LicencesPage(): ReactNode {
   const { t } = useTranslation();
   const table = useTableState(OLDEST_FIRST, STATUSES);
-  const source = useServerRows(listLicenceReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }));
+  const source = useServerRows(
+    listLicenceReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }),
+  );
   const columns: Column<LicenceReview>[] = [
     ...createAccountColumns(t),
-    { id: 'shop', header: t('columns.shop'), renderCell: (licence) => <CellText title={licence.shopName} subtitle={licence.licenceNumber} /> },
+    {
+      id: 'shop',
+      header: t('columns.shop'),
+      renderCell: (licence) => (
+        <CellText title={licence.shopName} subtitle={licence.licenceNumber} />
+      ),
+    },
     createTimeColumn(t('columns.submittedAt'), (licence) => licence.licenceSubmittedAt),
   ];
   return (
@@ -56,8 +81,18 @@ export function LicencesPage(): ReactNode {
       columns={columns}
       source={source}
       controls={table}
-      filters={<FilterTabs label={t('table.filter')} values={STATUSES} value={table.filter} getLabel={(status) => t(`queues.statuses.${status}`)} onChange={table.setFilter} />}
-      emptyMessage={t(table.filter === 'pending' ? 'queues.empty.licences' : 'queues.empty.history')}
+      filters={
+        <FilterTabs
+          label={t('table.filter')}
+          values={STATUSES}
+          value={table.filter}
+          getLabel={(status) => t(`queues.statuses.${status}`)}
+          onChange={table.setFilter}
+        />
+      }
+      emptyMessage={t(
+        table.filter === 'pending' ? 'queues.empty.licences' : 'queues.empty.history',
+      )}
       RowDialog={LicenceDialog}
     />
   );

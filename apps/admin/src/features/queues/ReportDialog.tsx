@@ -1,5 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { getPhoto, type LotResponse, type ReportAction, type ReportReview, resolveReport, restoreHiddenProduct } from '@yaylov/api-client';
+import {
+  getPhoto,
+  type LotResponse,
+  type ReportAction,
+  type ReportReview,
+  resolveReport,
+  restoreHiddenProduct,
+} from '@yaylov/api-client';
 import { getLotOptions } from '@yaylov/api-client/query';
 import { formatNumber } from '@yaylov/common/text';
 import type { ReactNode } from 'react';
@@ -14,9 +21,14 @@ function listDecisions(report: ReportReview): Decision[] {
     const submit = () => restoreHiddenProduct({ path: { id: report.targetId } });
     return isRestorable ? [{ name: 'restoreProduct', submit }] : [];
   }
-  const resolve = (action: ReportAction, reason?: string) => resolveReport({ path: { id: report.id }, body: { action, reason } });
+  const resolve = (action: ReportAction, reason?: string) =>
+    resolveReport({ path: { id: report.id }, body: { action, reason } });
   const sanction = { isDestructive: true, reasonAudience: 'auditLog' } as const;
-  const hide: Decision = { ...sanction, name: report.targetType === 'lot' ? 'hideLot' : 'hideProduct', submit: (reason) => resolve('hide', reason) };
+  const hide: Decision = {
+    ...sanction,
+    name: report.targetType === 'lot' ? 'hideLot' : 'hideProduct',
+    submit: (reason) => resolve('hide', reason),
+  };
   return [
     ...(report.isHidden === false ? [hide] : []),
     { ...sanction, name: 'suspendAccount', submit: (reason) => resolve('suspend', reason) },
@@ -30,19 +42,32 @@ function ListingPhoto({ photoId, title }: { photoId: string; title: string }): R
   const { data: url, isError } = useQuery({
     queryKey: ['photo', photoId],
     queryFn: async () => {
-      const { data } = await getPhoto({ path: { id: photoId }, query: { size: 'full' }, responseType: 'blob' });
+      const { data } = await getPhoto({
+        path: { id: photoId },
+        query: { size: 'full' },
+        responseType: 'blob',
+      });
       return URL.createObjectURL(data as Blob);
     },
     staleTime: 'static',
   });
   if (isError) return <p className="text-muted">{t('reports.photoUnavailable')}</p>;
-  return url ? <img src={url} alt={title} className="h-48 w-full rounded-xl bg-neutral-fill object-contain" /> : <div className="skeleton h-48" />;
+  return url ? (
+    <img src={url} alt={title} className="h-48 w-full rounded-xl bg-neutral-fill object-contain" />
+  ) : (
+    <div className="skeleton h-48" />
+  );
 }
 
 /** Reads the lot as any buyer does, since no admin route reads an animal. */
-function useLotAnimal({ targetType, targetId, isHidden }: ReportReview): LotResponse['animal'] | undefined {
+function useLotAnimal({
+  targetType,
+  targetId,
+  isHidden,
+}: ReportReview): LotResponse['animal'] | undefined {
   const isVisibleLot = targetType === 'lot' && !isHidden;
-  return useQuery({ ...getLotOptions({ path: { id: targetId } }), enabled: isVisibleLot }).data?.animal;
+  return useQuery({ ...getLotOptions({ path: { id: targetId } }), enabled: isVisibleLot }).data
+    ?.animal;
 }
 
 export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportReview>): ReactNode {
@@ -52,13 +77,21 @@ export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportRevi
   const title = report.title ?? report.owner.name ?? t('common.unnamed');
   const subtitle = `${t(`reports.targetTypes.${report.targetType}`)} · ${t(`reports.reasons.${report.reason}`)}`;
   return (
-    <DecisionDialog title={title} subtitle={subtitle} decisions={listDecisions(report)} onClose={onClose}>
+    <DecisionDialog
+      title={title}
+      subtitle={subtitle}
+      decisions={listDecisions(report)}
+      onClose={onClose}
+    >
       {photoId && <ListingPhoto photoId={photoId} title={title} />}
       <DetailList
         details={[
           [t('fields.species'), lotAnimal && t(`options.species.${lotAnimal.species}`)],
           [t('columns.description'), report.description],
-          [t('columns.price'), report.priceUzs && t('common.money', { amount: formatNumber(report.priceUzs) })],
+          [
+            t('columns.price'),
+            report.priceUzs && t('common.money', { amount: formatNumber(report.priceUzs) }),
+          ],
           [t('columns.owner'), <AccountLabel account={report.owner} />],
           [t('columns.reporter'), <AccountLabel account={report.reporter} />],
           [t('columns.comment'), report.comment],

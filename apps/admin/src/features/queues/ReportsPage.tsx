@@ -3,7 +3,17 @@ import { listReportReviewsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountLabel, Badge, CellText, type Column, createTimeColumn, FilterTabs, OLDEST_FIRST, useServerRows, useTableState } from '../../components';
+import {
+  AccountLabel,
+  Badge,
+  CellText,
+  type Column,
+  createTimeColumn,
+  FilterTabs,
+  OLDEST_FIRST,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { QueuePage } from './QueuePage';
 import { ReportDialog } from './ReportDialog';
 
@@ -13,7 +23,10 @@ function TargetCell({ report }: { report: ReportReview }): ReactNode {
   const { t } = useTranslation();
   return (
     <div className="grid justify-items-start gap-1">
-      <CellText title={report.title ?? report.owner.name} subtitle={t(`reports.targetTypes.${report.targetType}`)} />
+      <CellText
+        title={report.title ?? report.owner.name}
+        subtitle={t(`reports.targetTypes.${report.targetType}`)}
+      />
       {report.isHidden && <Badge tone="warning">{t('reports.hidden')}</Badge>}
       {report.owner.isSuspended && <Badge tone="danger">{t('reports.suspended')}</Badge>}
     </div>
@@ -24,11 +37,27 @@ export function ReportsPage(): ReactNode {
   const { t } = useTranslation();
   const table = useTableState(OLDEST_FIRST, STATUSES);
   const isResolved = table.filter === 'resolved';
-  const source = useServerRows(listReportReviewsInfiniteOptions({ query: { ...table.listParams, isResolved } }));
+  const source = useServerRows(
+    listReportReviewsInfiniteOptions({ query: { ...table.listParams, isResolved } }),
+  );
   const columns: Column<ReportReview>[] = [
-    { id: 'target', header: t('columns.target'), renderCell: (report) => <TargetCell report={report} /> },
-    { id: 'reason', header: t('reason.label'), renderCell: (report) => <CellText title={t(`reports.reasons.${report.reason}`)} subtitle={report.comment} /> },
-    { id: 'owner', header: t('columns.owner'), renderCell: (report) => <AccountLabel account={report.owner} /> },
+    {
+      id: 'target',
+      header: t('columns.target'),
+      renderCell: (report) => <TargetCell report={report} />,
+    },
+    {
+      id: 'reason',
+      header: t('reason.label'),
+      renderCell: (report) => (
+        <CellText title={t(`reports.reasons.${report.reason}`)} subtitle={report.comment} />
+      ),
+    },
+    {
+      id: 'owner',
+      header: t('columns.owner'),
+      renderCell: (report) => <AccountLabel account={report.owner} />,
+    },
     createTimeColumn(t('columns.submittedAt'), (report) => report.createdAt),
   ];
   return (
@@ -37,7 +66,15 @@ export function ReportsPage(): ReactNode {
       columns={columns}
       source={source}
       controls={table}
-      filters={<FilterTabs label={t('table.filter')} values={STATUSES} value={table.filter} getLabel={(status) => t(`queues.statuses.${status}`)} onChange={table.setFilter} />}
+      filters={
+        <FilterTabs
+          label={t('table.filter')}
+          values={STATUSES}
+          value={table.filter}
+          getLabel={(status) => t(`queues.statuses.${status}`)}
+          onChange={table.setFilter}
+        />
+      }
       emptyMessage={t(isResolved ? 'queues.empty.history' : 'queues.empty.reports')}
       RowDialog={ReportDialog}
     />

@@ -3,14 +3,29 @@ import { listSuspensionsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountLabel, type Column, createTimeColumn, DecisionDialog, NEWEST_FIRST, useServerRows, useTableState } from '../../components';
+import {
+  AccountLabel,
+  type Column,
+  createTimeColumn,
+  DecisionDialog,
+  NEWEST_FIRST,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { createAccountColumns } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
-function SuspensionDialog({ row: { id, account }, onClose }: RowDialogProps<Suspension>): ReactNode {
+function SuspensionDialog({
+  row: { id, account },
+  onClose,
+}: RowDialogProps<Suspension>): ReactNode {
   const { t } = useTranslation();
   return (
-    <DecisionDialog title={t('reports.suspended')} decisions={[{ name: 'reinstateAccount', submit: () => reinstateAccount({ path: { id } }) }]} onClose={onClose}>
+    <DecisionDialog
+      title={t('reports.suspended')}
+      decisions={[{ name: 'reinstateAccount', submit: () => reinstateAccount({ path: { id } }) }]}
+      onClose={onClose}
+    >
       <AccountLabel account={account} />
     </DecisionDialog>
   );
@@ -20,6 +35,18 @@ export function SuspensionsPage(): ReactNode {
   const { t } = useTranslation();
   const table = useTableState(NEWEST_FIRST);
   const source = useServerRows(listSuspensionsInfiniteOptions({ query: table.listParams }));
-  const columns: Column<Suspension>[] = [...createAccountColumns(t), createTimeColumn(t('columns.suspendedAt'), (row) => row.suspendedAt)];
-  return <QueuePage section="suspensions" columns={columns} source={source} controls={table} emptyMessage={t('queues.empty.suspensions')} RowDialog={SuspensionDialog} />;
+  const columns: Column<Suspension>[] = [
+    ...createAccountColumns(t),
+    createTimeColumn(t('columns.suspendedAt'), (row) => row.suspendedAt),
+  ];
+  return (
+    <QueuePage
+      section="suspensions"
+      columns={columns}
+      source={source}
+      controls={table}
+      emptyMessage={t('queues.empty.suspensions')}
+      RowDialog={SuspensionDialog}
+    />
+  );
 }

@@ -5,7 +5,18 @@ import { formatPhone } from '@yaylov/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CellText, type Column, createTimeColumn, type Decision, DecisionDialog, DetailList, FilterTabs, OLDEST_FIRST, useServerRows, useTableState } from '../../components';
+import {
+  CellText,
+  type Column,
+  createTimeColumn,
+  type Decision,
+  DecisionDialog,
+  DetailList,
+  FilterTabs,
+  OLDEST_FIRST,
+  useServerRows,
+  useTableState,
+} from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
@@ -13,13 +24,29 @@ const COORDINATE_FRACTION_DIGITS = 5;
 
 function listDecisions({ profileId, status, submittedAt }: VetReview): Decision[] {
   const path = { id: profileId };
-  const verify: Decision = { name: 'verifyVet', submit: () => verifyVet({ path, body: { submittedAt } }) };
+  const verify: Decision = {
+    name: 'verifyVet',
+    submit: () => verifyVet({ path, body: { submittedAt } }),
+  };
   const refusal = { isDestructive: true, reasonAudience: 'applicant' } as const;
   switch (status) {
     case 'pending':
-      return [verify, { ...refusal, name: 'rejectVet', submit: (reason) => rejectVet({ path, body: { reason } }) }];
+      return [
+        verify,
+        {
+          ...refusal,
+          name: 'rejectVet',
+          submit: (reason) => rejectVet({ path, body: { reason } }),
+        },
+      ];
     case 'verified':
-      return [{ ...refusal, name: 'revokeVet', submit: (reason) => revokeVet({ path, body: { reason } }) }];
+      return [
+        {
+          ...refusal,
+          name: 'revokeVet',
+          submit: (reason) => revokeVet({ path, body: { reason } }),
+        },
+      ];
     default:
       return [verify];
   }
@@ -29,12 +56,20 @@ function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode 
   const { t } = useTranslation();
   const coordinates = [vet.lat, vet.lon].map((value) => value.toFixed(COORDINATE_FRACTION_DIGITS));
   return (
-    <DecisionDialog title={vet.account.name ?? t('common.unnamed')} subtitle={vet.account.email ?? undefined} decisions={listDecisions(vet)} onClose={onClose}>
+    <DecisionDialog
+      title={vet.account.name ?? t('common.unnamed')}
+      subtitle={vet.account.email ?? undefined}
+      decisions={listDecisions(vet)}
+      onClose={onClose}
+    >
       <DetailList
         details={[
           [t('columns.licenceNumber'), vet.licenceNumber],
           [t('columns.clinic'), vet.clinic],
-          [t('columns.address'), [formatRegion(t, vet.account), vet.address].filter(Boolean).join(', ')],
+          [
+            t('columns.address'),
+            [formatRegion(t, vet.account), vet.address].filter(Boolean).join(', '),
+          ],
           [t('columns.coordinates'), coordinates.join(', ')],
           [t('columns.phone'), formatPhone(vet.phone)],
           [t('reason.previous'), vet.statusReason],
@@ -47,10 +82,16 @@ function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode 
 export function VetsPage(): ReactNode {
   const { t } = useTranslation();
   const table = useTableState(OLDEST_FIRST, zVetStatus.options);
-  const source = useServerRows(listVetReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }));
+  const source = useServerRows(
+    listVetReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }),
+  );
   const columns: Column<VetReview>[] = [
     ...createAccountColumns(t),
-    { id: 'clinic', header: t('columns.clinic'), renderCell: (vet) => <CellText title={vet.clinic} subtitle={vet.licenceNumber} /> },
+    {
+      id: 'clinic',
+      header: t('columns.clinic'),
+      renderCell: (vet) => <CellText title={vet.clinic} subtitle={vet.licenceNumber} />,
+    },
     createTimeColumn(t('columns.submittedAt'), (vet) => vet.submittedAt),
   ];
   return (
@@ -59,7 +100,15 @@ export function VetsPage(): ReactNode {
       columns={columns}
       source={source}
       controls={table}
-      filters={<FilterTabs label={t('table.filter')} values={zVetStatus.options} value={table.filter} getLabel={(status) => t(`queues.statuses.${status}`)} onChange={table.setFilter} />}
+      filters={
+        <FilterTabs
+          label={t('table.filter')}
+          values={zVetStatus.options}
+          value={table.filter}
+          getLabel={(status) => t(`queues.statuses.${status}`)}
+          onChange={table.setFilter}
+        />
+      }
       emptyMessage={t(table.filter === 'pending' ? 'queues.empty.vets' : 'queues.empty.history')}
       RowDialog={VetDialog}
     />

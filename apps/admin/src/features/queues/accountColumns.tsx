@@ -10,7 +10,15 @@ export function formatRegion(t: TFunction, { region }: AccountSummary): string {
 /** The name and the region of the row's account. */
 export function createAccountColumns(t: TFunction): Column<{ account: AccountSummary }>[] {
   return [
-    { id: 'account', header: t('columns.account'), renderCell: ({ account }) => <AccountLabel account={account} /> },
-    { id: 'region', header: t('columns.region'), renderCell: ({ account }) => formatRegion(t, account) },
+    {
+      id: 'account',
+      header: t('columns.account'),
+      renderCell: ({ account }) => <AccountLabel account={account} />,
+    },
+    {
+      id: 'region',
+      header: t('columns.region'),
+      renderCell: ({ account }) => formatRegion(t, account),
+    },
   ];
 }

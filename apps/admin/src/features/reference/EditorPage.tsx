@@ -12,7 +12,15 @@ import { SECTIONS } from '../../layout/sections';
 import { ItemEditor } from './ItemEditor';
 
 function createUnsavedItem(id: string, kind: ReferenceKind): EditableItem {
-  return { id, kind, status: 'draft', version: 0, publishedContent: null, draftContent: null, updatedAt: '' };
+  return {
+    id,
+    kind,
+    status: 'draft',
+    version: 0,
+    publishedContent: null,
+    draftContent: null,
+    updatedAt: '',
+  };
 }
 
 function ItemLoader({ id, kind }: { id: string; kind: ReferenceKind }): ReactNode {
@@ -21,7 +29,11 @@ function ItemLoader({ id, kind }: { id: string; kind: ReferenceKind }): ReactNod
   const isNew = useSearchParams()[0].has('new');
   const [item, setItem] = useState<EditableItem>();
   // Loaded once, and never from the cache: the editor keeps its own copy from then on.
-  const query = useQuery({ ...getEditableItemOptions({ path: { id } }), gcTime: 0, enabled: !item });
+  const query = useQuery({
+    ...getEditableItemOptions({ path: { id } }),
+    gcTime: 0,
+    enabled: !item,
+  });
   const isUnsaved = isNew && getErrorReason(query.error) === 'not_found';
   const loadedItem = isUnsaved ? createUnsavedItem(id, kind) : query.data;
   if (!item && loadedItem) setItem(loadedItem);
@@ -30,10 +42,18 @@ function ItemLoader({ id, kind }: { id: string; kind: ReferenceKind }): ReactNod
   return (
     <Page title={t(`pages.${kind}.title`)} backPath={SECTIONS[kind].path}>
       {query.error ? (
-        <div className="card"><ErrorState error={query.error} onRetry={query.refetch} /></div>
+        <div className="card">
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </div>
       ) : (
-        <div role="status" aria-label={t('states.loading')} className="card grid grid-cols-2 gap-6 p-6">
-          {Array.from({ length: 8 }, (_, index) => <div key={index} className="skeleton h-14" />)}
+        <div
+          role="status"
+          aria-label={t('states.loading')}
+          className="card grid grid-cols-2 gap-6 p-6"
+        >
+          {Array.from({ length: 8 }, (_, index) => (
+            <div key={index} className="skeleton h-14" />
+          ))}
         </div>
       )}
     </Page>

@@ -1,4 +1,9 @@
-import { discardItemDraft, type EditableItem, getEditableItem, retireItem } from '@yaylov/api-client';
+import {
+  discardItemDraft,
+  type EditableItem,
+  getEditableItem,
+  retireItem,
+} from '@yaylov/api-client';
 import { Archive, Send, Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -50,12 +55,33 @@ export function ItemEditor({ initialItem }: { initialItem: EditableItem }): Reac
 
   const actions = (
     <>
-      {item.draftContent && <Button icon={Trash2} aria-label={t('decisions.discardDraft.label')} onClick={() => setPendingDecision('discardDraft')} />}
-      {item.status === 'published' && <Button icon={Archive} onClick={() => setPendingDecision('retire')}>{t('decisions.retire.label')}</Button>}
-      <Button disabled={!isDirty} isPending={saveDraft.isPending} onClick={form.handleSubmit((content) => saveDraft.mutate(content))}>
+      {item.draftContent && (
+        <Button
+          icon={Trash2}
+          aria-label={t('decisions.discardDraft.label')}
+          onClick={() => setPendingDecision('discardDraft')}
+        />
+      )}
+      {item.status === 'published' && (
+        <Button icon={Archive} onClick={() => setPendingDecision('retire')}>
+          {t('decisions.retire.label')}
+        </Button>
+      )}
+      <Button
+        disabled={!isDirty}
+        isPending={saveDraft.isPending}
+        onClick={form.handleSubmit((content) => saveDraft.mutate(content))}
+      >
         {t('editor.saveDraft')}
       </Button>
-      <Button variant="primary" icon={Send} disabled={saveDraft.isPending || (!isDirty && !item.draftContent && item.status === 'published')} onClick={form.handleSubmit(openReview)}>
+      <Button
+        variant="primary"
+        icon={Send}
+        disabled={
+          saveDraft.isPending || (!isDirty && !item.draftContent && item.status === 'published')
+        }
+        onClick={form.handleSubmit(openReview)}
+      >
         {t('editor.review')}
       </Button>
     </>
@@ -66,7 +92,12 @@ export function ItemEditor({ initialItem }: { initialItem: EditableItem }): Reac
       {isDirty && <Badge tone="warning">{t('editor.unsaved')}</Badge>}
     </span>
   );
-  const notice = Object.keys(errors).length > 0 ? <Notice tone="danger">{t('editor.hasErrors')}</Notice> : <ErrorNotice error={saveDraft.error} />;
+  const notice =
+    Object.keys(errors).length > 0 ? (
+      <Notice tone="danger">{t('editor.hasErrors')}</Notice>
+    ) : (
+      <ErrorNotice error={saveDraft.error} />
+    );
 
   return (
     <Page title={title} subtitle={subtitle} backPath={listPath} actions={actions} notice={notice}>
@@ -78,13 +109,39 @@ export function ItemEditor({ initialItem }: { initialItem: EditableItem }): Reac
       </FormProvider>
       {isDirty && <UnsavedChangesGuard />}
       {reviewedContent && (
-        <PublishDialog item={item} content={reviewedContent} isPending={publish.isPending} error={publish.error} onPublish={() => publish.mutate(reviewedContent, { onSuccess: () => setReviewedContent(null) })} onClose={() => setReviewedContent(null)} />
+        <PublishDialog
+          item={item}
+          content={reviewedContent}
+          isPending={publish.isPending}
+          error={publish.error}
+          onPublish={() =>
+            publish.mutate(reviewedContent, { onSuccess: () => setReviewedContent(null) })
+          }
+          onClose={() => setReviewedContent(null)}
+        />
       )}
       {conflictingItem && (
-        <ConflictDialog baseItem={item} remoteItem={conflictingItem} localContent={toContent(form.getValues())} onResolve={(content) => editor.loadItem(conflictingItem, content)} onClose={editor.dismissConflict} />
+        <ConflictDialog
+          baseItem={item}
+          remoteItem={conflictingItem}
+          localContent={toContent(form.getValues())}
+          onResolve={(content) => editor.loadItem(conflictingItem, content)}
+          onClose={editor.dismissConflict}
+        />
       )}
       {pendingDecision && (
-        <DecisionDialog title={t(`decisions.${pendingDecision}.label`)} subtitle={title} decisions={[{ name: pendingDecision, isDestructive: true, submit: { retire, discardDraft }[pendingDecision] }]} onClose={() => setPendingDecision(null)} />
+        <DecisionDialog
+          title={t(`decisions.${pendingDecision}.label`)}
+          subtitle={title}
+          decisions={[
+            {
+              name: pendingDecision,
+              isDestructive: true,
+              submit: { retire, discardDraft }[pendingDecision],
+            },
+          ]}
+          onClose={() => setPendingDecision(null)}
+        />
       )}
     </Page>
   );

@@ -19,7 +19,9 @@ export function getFieldLabel(t: TFunction, field: string): string {
 }
 
 export function getOptionLabel(t: TFunction, field: string, option: string): string {
-  const labels: Partial<Record<string, Record<string, string>>> = t('options', { returnObjects: true });
+  const labels: Partial<Record<string, Record<string, string>>> = t('options', {
+    returnObjects: true,
+  });
   return labels[field]?.[option] ?? option;
 }
 
@@ -31,5 +33,7 @@ export function formatFieldValue(t: TFunction, field: string, value: unknown): s
   if (Array.isArray(value)) return value.map((item) => formatFieldValue(t, field, item)).join('\n');
   if (!isRecord(value)) return getOptionLabel(t, field, String(value));
   const { status, days } = value as WithdrawalPeriod;
-  return days == null ? t(`options.status.${status}`) : t('editor.dayCount', { days: formatFigure(days) });
+  return days == null
+    ? t(`options.status.${status}`)
+    : t('editor.dayCount', { days: formatFigure(days) });
 }

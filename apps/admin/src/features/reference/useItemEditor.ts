@@ -27,14 +27,20 @@ interface ItemEditor {
   loadItem: (item: EditableItem, content?: ContentFields | null) => void;
 }
 
-function createResolver({ kind }: EditableItem, t: TFunction): Resolver<FormValues, unknown, Content> {
+function createResolver(
+  { kind }: EditableItem,
+  t: TFunction,
+): Resolver<FormValues, unknown, Content> {
   return (values) => {
     const content = toContent(values);
     const issues = findContentIssues(kind, content);
     if (issues.length === 0) return { values: content as Content, errors: {} };
     const errors = {};
     for (const { path, rule, limit = 0 } of issues.reverse()) {
-      set(errors, path, { type: rule, message: t(`validation.${rule}`, { limit: formatFigure(limit) }) });
+      set(errors, path, {
+        type: rule,
+        message: t(`validation.${rule}`, { limit: formatFigure(limit) }),
+      });
     }
     return { values: {}, errors };
   };
@@ -46,7 +52,10 @@ export function useItemEditor(initialItem: EditableItem): ItemEditor {
   const [item, setItem] = useState(initialItem);
   const [conflictingItem, setConflictingItem] = useState<EditableItem | null>(null);
   const { id, kind, version } = item;
-  const form = useForm({ defaultValues: toFormValues(kind, getLatestContent(item)), resolver: createResolver(item, t) });
+  const form = useForm({
+    defaultValues: toFormValues(kind, getLatestContent(item)),
+    resolver: createResolver(item, t),
+  });
 
   function loadItem(nextItem: EditableItem, content?: ContentFields | null): void {
     setItem(nextItem);
@@ -55,7 +64,11 @@ export function useItemEditor(initialItem: EditableItem): ItemEditor {
     if (content) form.reset(toFormValues(kind, content), { keepDefaultValues: true });
   }
 
-  async function writeContent(send: typeof saveItemDraft, content: Content, confirmation: string): Promise<void> {
+  async function writeContent(
+    send: typeof saveItemDraft,
+    content: Content,
+    confirmation: string,
+  ): Promise<void> {
     try {
       loadItem((await send({ path: { id }, body: { kind, version, content } })).data);
       showToast(confirmation);
@@ -68,8 +81,13 @@ export function useItemEditor(initialItem: EditableItem): ItemEditor {
   return {
     item,
     form,
-    saveDraft: useMutation({ mutationFn: (content: Content) => writeContent(saveItemDraft, content, t('editor.draftSaved')) }),
-    publish: useMutation({ mutationFn: (content: Content) => writeContent(publishItem, content, t('publish.done')) }),
+    saveDraft: useMutation({
+      mutationFn: (content: Content) =>
+        writeContent(saveItemDraft, content, t('editor.draftSaved')),
+    }),
+    publish: useMutation({
+      mutationFn: (content: Content) => writeContent(publishItem, content, t('publish.done')),
+    }),
     conflictingItem,
     dismissConflict: () => setConflictingItem(null),
     loadItem,

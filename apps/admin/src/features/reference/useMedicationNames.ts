@@ -10,6 +10,9 @@ export function useMedicationNames(): Map<string, string> {
   const { data } = useQuery(listEditableItemsOptions({ query: { kind: 'medication' } }));
   const entries = (data?.items ?? [])
     .filter(({ status }) => status !== 'draft')
-    .map(({ id, publishedContent }) => [id, listNames(publishedContent, i18n.language)[0] ?? id] as const);
+    .map(
+      ({ id, publishedContent }) =>
+        [id, listNames(publishedContent, i18n.language)[0] ?? id] as const,
+    );
   return new Map(entries.sort(([, first], [, second]) => first.localeCompare(second)));
 }

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FieldChange, getDosages, listFieldChanges, pairDosages, trimCommonLines } from '../content/changes';
+import {
+  type FieldChange,
+  getDosages,
+  listFieldChanges,
+  pairDosages,
+  trimCommonLines,
+} from '../content/changes';
 import type { ContentFields } from '../content/kinds';
 import { formatFieldValue, getFieldLabel } from '../labels';
 import { useMedicationNames } from '../useMedicationNames';
@@ -17,27 +23,47 @@ export function ChangeTable({ before, after }: ChangeTableProps): ReactNode {
 
   function formatValue(field: string, value: unknown): string {
     const isLinkList = field === 'medicationIds' && Array.isArray(value);
-    return formatFieldValue(t, field, isLinkList ? value.map((id: string) => medicationNames.get(id) ?? id) : value);
+    return formatFieldValue(
+      t,
+      field,
+      isLinkList ? value.map((id: string) => medicationNames.get(id) ?? id) : value,
+    );
   }
 
   function renderChange({ field, before, after }: FieldChange): ReactNode {
-    const [beforeText, afterText] = trimCommonLines(formatValue(field, before), formatValue(field, after));
+    const [beforeText, afterText] = trimCommonLines(
+      formatValue(field, before),
+      formatValue(field, after),
+    );
     return (
-      <tr key={field} className="border-t border-border align-top wrap-anywhere whitespace-pre-line *:px-4 *:py-2.5">
-        <th scope="row" className="font-medium text-body">{getFieldLabel(t, field)}</th>
-        <td className={beforeText ? 'bg-danger-fill text-danger' : 'text-muted'}>{beforeText || '—'}</td>
-        <td className={afterText ? 'bg-success-fill font-semibold text-success' : 'text-muted'}>{afterText || '—'}</td>
+      <tr
+        key={field}
+        className="border-t border-border align-top wrap-anywhere whitespace-pre-line *:px-4 *:py-2.5"
+      >
+        <th scope="row" className="font-medium text-body">
+          {getFieldLabel(t, field)}
+        </th>
+        <td className={beforeText ? 'bg-danger-fill text-danger' : 'text-muted'}>
+          {beforeText || '—'}
+        </td>
+        <td className={afterText ? 'bg-success-fill font-semibold text-success' : 'text-muted'}>
+          {afterText || '—'}
+        </td>
       </tr>
     );
   }
 
   const dosageGroups = pairDosages(getDosages(before), getDosages(after)).map((pair, index) => {
     const species = formatValue('species', (pair.after ?? pair.before)?.species);
-    const name = pair.after ? t('editor.dosage', { number: index + 1 }) : t('changes.removedDosage');
+    const name = pair.after
+      ? t('editor.dosage', { number: index + 1 })
+      : t('changes.removedDosage');
     return { heading: `${name} · ${species}`, changes: listFieldChanges(pair.before, pair.after) };
   });
   const ownChanges = listFieldChanges(before, after).filter(({ field }) => field !== 'dosages');
-  const groups = [{ heading: null, changes: ownChanges }, ...dosageGroups].filter(({ changes }) => changes.length > 0);
+  const groups = [{ heading: null, changes: ownChanges }, ...dosageGroups].filter(
+    ({ changes }) => changes.length > 0,
+  );
 
   if (groups.length === 0) return <p className="text-muted">{t('changes.none')}</p>;
   return (
@@ -54,7 +80,9 @@ export function ChangeTable({ before, after }: ChangeTableProps): ReactNode {
           <tbody key={index}>
             {heading && (
               <tr className="border-t border-border">
-                <th scope="rowgroup" colSpan={3} className="px-4 py-2.5 font-bold">{heading}</th>
+                <th scope="rowgroup" colSpan={3} className="px-4 py-2.5 font-bold">
+                  {heading}
+                </th>
               </tr>
             )}
             {changes.map(renderChange)}

@@ -18,7 +18,13 @@ interface ConflictDialogProps {
   onClose: () => void;
 }
 
-export function ConflictDialog({ baseItem, remoteItem, localContent, onResolve, onClose }: ConflictDialogProps): ReactNode {
+export function ConflictDialog({
+  baseItem,
+  remoteItem,
+  localContent,
+  onResolve,
+  onClose,
+}: ConflictDialogProps): ReactNode {
   const { t } = useTranslation();
   const [baseContent, remoteContent] = [getLatestContent(baseItem), getLatestContent(remoteItem)];
   const merge = mergeContent(baseContent, localContent, remoteContent);
@@ -26,11 +32,19 @@ export function ConflictDialog({ baseItem, remoteItem, localContent, onResolve, 
   const footer = (
     <>
       <Button onClick={() => onResolve(remoteContent)}>{t('conflict.takeRemote')}</Button>
-      <Button variant="primary" onClick={() => onResolve(merge.content)}>{t('conflict.merge')}</Button>
+      <Button variant="primary" onClick={() => onResolve(merge.content)}>
+        {t('conflict.merge')}
+      </Button>
     </>
   );
   return (
-    <Dialog isWide title={t('conflict.title')} notice={fields && <Notice tone="warning">{t('conflict.overlap', { fields })}</Notice>} footer={footer} onClose={onClose}>
+    <Dialog
+      isWide
+      title={t('conflict.title')}
+      notice={fields && <Notice tone="warning">{t('conflict.overlap', { fields })}</Notice>}
+      footer={footer}
+      onClose={onClose}
+    >
       <p className="text-body">{t('conflict.message')}</p>
       <StatusBadges item={remoteItem} />
       <ChangeTable before={baseContent} after={remoteContent} />

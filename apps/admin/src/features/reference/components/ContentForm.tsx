@@ -1,12 +1,24 @@
 import type { ReferenceKind } from '@yaylov/api-client';
-import { zFeedCategory, zMedicationCategory, zMedicationForm, zSpecies } from '@yaylov/api-client/zod';
+import {
+  zFeedCategory,
+  zMedicationCategory,
+  zMedicationForm,
+  zSpecies,
+} from '@yaylov/api-client/zod';
 import type { ComponentType, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components';
 import { DosageCards } from './DosageCards';
-import { BilingualInput, CheckboxInput, ChipsInput, NumberInput, SelectInput, TextInput } from './inputs';
+import {
+  BilingualInput,
+  CheckboxInput,
+  ChipsInput,
+  NumberInput,
+  SelectInput,
+  TextInput,
+} from './inputs';
 import { MedicationLinksInput } from './MedicationLinksInput';
 
 function MedicationCards(): ReactNode {

@@ -16,14 +16,35 @@ export function MedicationLinksInput(): ReactNode {
       {(controlProps) => (
         <div className="flex flex-wrap gap-2">
           {linkedIds.map((id) => (
-            <span key={id} className="flex items-center rounded-lg bg-primary-tint pl-3 font-medium text-primary">
+            <span
+              key={id}
+              className="flex items-center rounded-lg bg-primary-tint pl-3 font-medium text-primary"
+            >
               {names.get(id)}
-              <Button variant="plain" icon={X} aria-label={t('editor.removeLink', { name: names.get(id) })} onClick={() => field.onChange(linkedIds.filter((otherId) => otherId !== id))} />
+              <Button
+                variant="plain"
+                icon={X}
+                aria-label={t('editor.removeLink', { name: names.get(id) })}
+                onClick={() => field.onChange(linkedIds.filter((otherId) => otherId !== id))}
+              />
             </span>
           ))}
-          <select {...controlProps} value="" onChange={(event) => field.onChange([...linkedIds, event.target.value])} className="control max-w-60">
-            <option value="" hidden>{t('editor.addLink')}</option>
-            {[...names].filter(([id]) => !linkedIds.includes(id)).map(([id, name]) => <option key={id} value={id}>{name}</option>)}
+          <select
+            {...controlProps}
+            value=""
+            onChange={(event) => field.onChange([...linkedIds, event.target.value])}
+            className="control max-w-60"
+          >
+            <option value="" hidden>
+              {t('editor.addLink')}
+            </option>
+            {[...names]
+              .filter(([id]) => !linkedIds.includes(id))
+              .map(([id, name]) => (
+                <option key={id} value={id}>
+                  {name}
+                </option>
+              ))}
           </select>
         </div>
       )}

@@ -27,21 +27,37 @@ interface PublishDialogProps {
 /** What does not block publishing, but should be a conscious choice. */
 function useWarnings({ publishedContent }: EditableItem, content: Content): string[] {
   const { t } = useTranslation();
-  const isReviewStale = content.reviewedBy === publishedContent?.reviewedBy && !isEqual(content, publishedContent);
-  const isDoseUnchecked = 'dosages' in content && content.dosages.some(({ dosePerKgMl, doseMgPerKg }) => dosePerKgMl !== null && (doseMgPerKg === null || content.strengthMgPerMl === null));
+  const isReviewStale =
+    content.reviewedBy === publishedContent?.reviewedBy && !isEqual(content, publishedContent);
+  const isDoseUnchecked =
+    'dosages' in content &&
+    content.dosages.some(
+      ({ dosePerKgMl, doseMgPerKg }) =>
+        dosePerKgMl !== null && (doseMgPerKg === null || content.strengthMgPerMl === null),
+    );
   return [
     ...listIncompleteLanguages(content).map((suffix) => t(`publish.incomplete${suffix}`)),
-    content.reviewedBy === null ? t('publish.notReviewed') : isReviewStale && t('publish.staleReview', { name: content.reviewedBy }),
+    content.reviewedBy === null
+      ? t('publish.notReviewed')
+      : isReviewStale && t('publish.staleReview', { name: content.reviewedBy }),
     isDoseUnchecked && t('publish.uncheckedDose'),
   ].filter((warning) => warning !== false);
 }
 
-export function PublishDialog({ item, content, isPending, error, onPublish, onClose }: PublishDialogProps): ReactNode {
+export function PublishDialog({
+  item,
+  content,
+  isPending,
+  error,
+  onPublish,
+  onClose,
+}: PublishDialogProps): ReactNode {
   const { t, i18n } = useTranslation();
   const warnings = useWarnings(item, content);
   const doseCheck = useQuery({
     queryKey: ['doseCheck', content],
-    queryFn: 'dosages' in content ? async () => (await checkDoses({ body: content })).data : skipToken,
+    queryFn:
+      'dosages' in content ? async () => (await checkDoses({ body: content })).data : skipToken,
   });
   const mismatches = doseCheck.data?.mismatches ?? [];
   const dosagePairs = pairDosages(getDosages(item.publishedContent), getDosages(content));
@@ -50,7 +66,11 @@ export function PublishDialog({ item, content, isPending, error, onPublish, onCl
     <Notice tone="danger" title={t('publish.refusedTitle')}>
       {mismatches.map(({ dosageIndex, dosePerKgMl, expectedPerKgMl }, index) => (
         <p key={index}>
-          {t('publish.mismatch', { number: dosageIndex + 1, actual: formatFigure(dosePerKgMl), expected: formatNumber(expectedPerKgMl, EXPECTED_DOSE_FRACTION_DIGITS) })}
+          {t('publish.mismatch', {
+            number: dosageIndex + 1,
+            actual: formatFigure(dosePerKgMl),
+            expected: formatNumber(expectedPerKgMl, EXPECTED_DOSE_FRACTION_DIGITS),
+          })}
         </p>
       ))}
     </Notice>
@@ -58,25 +78,47 @@ export function PublishDialog({ item, content, isPending, error, onPublish, onCl
   const footer = (
     <>
       <Button onClick={onClose}>{t('editor.keepEditing')}</Button>
-      <Button variant="primary" icon={Send} disabled={mismatches.length > 0} isPending={isPending || doseCheck.isLoading} onClick={onPublish}>
+      <Button
+        variant="primary"
+        icon={Send}
+        disabled={mismatches.length > 0}
+        isPending={isPending || doseCheck.isLoading}
+        onClick={onPublish}
+      >
         {t('publish.confirm')}
       </Button>
     </>
   );
 
   return (
-    <Dialog isWide title={t('publish.title')} subtitle={listNames(content, i18n.language)[0]} notice={refusal || (error && <ErrorNotice error={error} />)} footer={footer} onClose={onClose}>
+    <Dialog
+      isWide
+      title={t('publish.title')}
+      subtitle={listNames(content, i18n.language)[0]}
+      notice={refusal || (error && <ErrorNotice error={error} />)}
+      footer={footer}
+      onClose={onClose}
+    >
       {dosagePairs.length > 0 && (
         <section className="grid gap-2">
           <h3 className="font-bold">{t('publish.workedDose')}</h3>
-          {dosagePairs.map(({ before, after }, index) => after && <WorkedDose key={index} dosage={after} previousDosage={before} />)}
+          {dosagePairs.map(
+            ({ before, after }, index) =>
+              after && <WorkedDose key={index} dosage={after} previousDosage={before} />,
+          )}
         </section>
       )}
       <section className="grid gap-2">
         <h3 className="font-bold">{t('publish.changes')}</h3>
         <ChangeTable before={item.publishedContent} after={content} />
       </section>
-      {warnings.length > 0 && <Notice tone="warning">{warnings.map((warning) => <p key={warning}>{warning}</p>)}</Notice>}
+      {warnings.length > 0 && (
+        <Notice tone="warning">
+          {warnings.map((warning) => (
+            <p key={warning}>{warning}</p>
+          ))}
+        </Notice>
+      )}
     </Dialog>
   );
 }

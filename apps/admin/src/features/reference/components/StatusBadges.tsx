@@ -11,7 +11,9 @@ export function StatusBadges({ item }: { item: EditableItem }): ReactNode {
   return (
     <span className="inline-flex flex-wrap gap-1.5">
       <Badge tone={STATUS_TONES[item.status]}>{t(`items.statuses.${item.status}`)}</Badge>
-      {item.draftContent && item.status !== 'draft' && <Badge tone="info">{t('items.hasDraft')}</Badge>}
+      {item.draftContent && item.status !== 'draft' && (
+        <Badge tone="info">{t('items.hasDraft')}</Badge>
+      )}
     </span>
   );
 }

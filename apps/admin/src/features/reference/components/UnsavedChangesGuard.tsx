@@ -10,7 +10,10 @@ export const CONFIRMED_NAVIGATION = 'confirmed';
 /** While mounted, asks before the admin leaves the page or closes the tab. */
 export function UnsavedChangesGuard(): ReactNode {
   const { t } = useTranslation();
-  const blocker = useBlocker(({ nextLocation, historyAction }) => historyAction === 'POP' || nextLocation.state !== CONFIRMED_NAVIGATION);
+  const blocker = useBlocker(
+    ({ nextLocation, historyAction }) =>
+      historyAction === 'POP' || nextLocation.state !== CONFIRMED_NAVIGATION,
+  );
 
   useEffect(() => {
     const preventUnload = (event: Event) => event.preventDefault();
@@ -22,7 +25,9 @@ export function UnsavedChangesGuard(): ReactNode {
   const footer = (
     <>
       <Button onClick={() => blocker.reset()}>{t('editor.keepEditing')}</Button>
-      <Button variant="danger" onClick={() => blocker.proceed()}>{t('editor.leave.confirm')}</Button>
+      <Button variant="danger" onClick={() => blocker.proceed()}>
+        {t('editor.leave.confirm')}
+      </Button>
     </>
   );
   return (

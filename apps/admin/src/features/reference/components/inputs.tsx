@@ -31,9 +31,21 @@ export function TextInput({ name, hint, warning, rowCount, inputMode }: TextInpu
     <Field label={label} hint={hint} warning={warning} error={error}>
       {(controlProps) =>
         rowCount ? (
-          <textarea {...controlProps} {...field} rows={rowCount} style={{ minHeight: `${rowCount + 1}lh` }} className={`${className} field-sizing-content grow`} />
+          <textarea
+            {...controlProps}
+            {...field}
+            rows={rowCount}
+            style={{ minHeight: `${rowCount + 1}lh` }}
+            className={`${className} field-sizing-content grow`}
+          />
         ) : (
-          <input {...controlProps} {...field} inputMode={inputMode} autoComplete="off" className={className} />
+          <input
+            {...controlProps}
+            {...field}
+            inputMode={inputMode}
+            autoComplete="off"
+            className={className}
+          />
         )
       }
     </Field>
@@ -52,7 +64,16 @@ export function BilingualInput({ name, ...props }: TextInputProps): ReactNode {
   return (
     <div className="grid gap-4 md:grid-cols-2">
       {names.map((inputName, index) => (
-        <TextInput key={inputName} {...props} name={inputName} warning={isBlank(texts[index]) && !texts.every(isBlank) ? t('editor.missingTranslation') : undefined} />
+        <TextInput
+          key={inputName}
+          {...props}
+          name={inputName}
+          warning={
+            isBlank(texts[index]) && !texts.every(isBlank)
+              ? t('editor.missingTranslation')
+              : undefined
+          }
+        />
       ))}
     </div>
   );
@@ -72,8 +93,14 @@ export function SelectInput({ name, options, label: ownLabel }: ChoiceProps): Re
     <Field label={ownLabel ?? label} error={error}>
       {(controlProps) => (
         <select {...controlProps} {...field} className="control">
-          <option value="" hidden>{t('actions.choose')}</option>
-          {options.map((option) => <option key={option} value={option}>{getOptionLabel(t, fieldName, option)}</option>)}
+          <option value="" hidden>
+            {t('actions.choose')}
+          </option>
+          {options.map((option) => (
+            <option key={option} value={option}>
+              {getOptionLabel(t, fieldName, option)}
+            </option>
+          ))}
         </select>
       )}
     </Field>
@@ -82,16 +109,41 @@ export function SelectInput({ name, options, label: ownLabel }: ChoiceProps): Re
 
 export function ChipsInput({ name, options }: ChoiceProps): ReactNode {
   const { t } = useTranslation();
-  const { field: { ref, value, onChange }, fieldName, label, error } = useInput(name);
+  const {
+    field: { ref, value, onChange },
+    fieldName,
+    label,
+    error,
+  } = useInput(name);
   const selected = value as string[];
-  const toggleOption = (option: string) => onChange(selected.includes(option) ? selected.filter((other) => other !== option) : [...selected, option]);
+  const toggleOption = (option: string) =>
+    onChange(
+      selected.includes(option)
+        ? selected.filter((other) => other !== option)
+        : [...selected, option],
+    );
   return (
     <Field label={label} error={error}>
       {(controlProps) => (
-        <div {...controlProps} ref={ref} tabIndex={-1} role="group" aria-label={label} className="flex flex-wrap gap-2 outline-none">
+        <div
+          {...controlProps}
+          ref={ref}
+          tabIndex={-1}
+          role="group"
+          aria-label={label}
+          className="flex flex-wrap gap-2 outline-none"
+        >
           {options.map((option) => (
-            <label key={option} className="flex h-10 cursor-pointer items-center gap-2 rounded-lg border border-control-border px-3 text-body hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint has-checked:text-primary">
-              <input type="checkbox" checked={selected.includes(option)} onChange={() => toggleOption(option)} className="size-4 accent-primary" />
+            <label
+              key={option}
+              className="flex h-10 cursor-pointer items-center gap-2 rounded-lg border border-control-border px-3 text-body hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint has-checked:text-primary"
+            >
+              <input
+                type="checkbox"
+                checked={selected.includes(option)}
+                onChange={() => toggleOption(option)}
+                className="size-4 accent-primary"
+              />
               {getOptionLabel(t, fieldName, option)}
             </label>
           ))}
@@ -102,10 +154,18 @@ export function ChipsInput({ name, options }: ChoiceProps): ReactNode {
 }
 
 export function CheckboxInput({ name }: { name: keyof Catalogue['fields'] }): ReactNode {
-  const { field: { value, ...field }, label } = useInput(name);
+  const {
+    field: { value, ...field },
+    label,
+  } = useInput(name);
   return (
     <label className="flex w-fit cursor-pointer items-center gap-3 font-medium">
-      <input type="checkbox" {...field} checked={value as boolean} className="size-4 accent-primary" />
+      <input
+        type="checkbox"
+        {...field}
+        checked={value as boolean}
+        className="size-4 accent-primary"
+      />
       {label}
     </label>
   );

@@ -18,11 +18,17 @@ export interface DosagePair {
 
 /** Deep equality of JSON values, in which the order of an object's keys does not count. */
 export function isEqual(first: unknown, second: unknown): boolean {
-  const sortKeys = (_: string, value: unknown) => (isRecord(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b))) : value);
+  const sortKeys = (_: string, value: unknown) =>
+    isRecord(value)
+      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b)))
+      : value;
   return JSON.stringify(first, sortKeys) === JSON.stringify(second, sortKeys);
 }
 
-export function listFieldChanges(before: ContentFields | null, after: ContentFields | null): FieldChange[] {
+export function listFieldChanges(
+  before: ContentFields | null,
+  after: ContentFields | null,
+): FieldChange[] {
   return Object.keys({ ...before, ...after })
     .map((field) => ({ field, before: before?.[field], after: after?.[field] }))
     .filter((change) => !(isBlank(change.before) && isBlank(change.after)))
@@ -36,7 +42,10 @@ export function getDosages(content: ContentFields | null): Dosage[] {
 /** Dosages have no ids, so each is matched with the most similar one, best criterion first. */
 const DOSAGE_MATCHERS: ((first: Dosage, second: Dosage) => boolean)[] = [
   isEqual,
-  (first, second) => first.species === second.species && first.indicationUz === second.indicationUz && first.indicationRu === second.indicationRu,
+  (first, second) =>
+    first.species === second.species &&
+    first.indicationUz === second.indicationUz &&
+    first.indicationRu === second.indicationRu,
   (first, second) => first.species === second.species,
 ];
 
@@ -72,11 +81,20 @@ interface Merge {
 }
 
 /** Applies the changes from `base` to `local` on top of `remote`. All dosages are one field. */
-export function mergeContent(base: ContentFields | null, local: ContentFields, remote: ContentFields | null): Merge {
+export function mergeContent(
+  base: ContentFields | null,
+  local: ContentFields,
+  remote: ContentFields | null,
+): Merge {
   const localChanges = listFieldChanges(base, local);
-  const isConflicting = ({ field, before, after }: FieldChange) => !isEqual(remote?.[field], before) && !isEqual(remote?.[field], after);
+  const isConflicting = ({ field, before, after }: FieldChange) =>
+    !isEqual(remote?.[field], before) && !isEqual(remote?.[field], after);
   return {
-    content: { ...local, ...remote, ...Object.fromEntries(localChanges.map(({ field, after }) => [field, after])) },
+    content: {
+      ...local,
+      ...remote,
+      ...Object.fromEntries(localChanges.map(({ field, after }) => [field, after])),
+    },
     conflictingFields: localChanges.filter(isConflicting).map(({ field }) => field),
   };
 }

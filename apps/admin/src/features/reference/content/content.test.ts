@@ -13,7 +13,14 @@ function typeDosage(fields) {
 
 describe('form values', () => {
   test.each([
-    ['medication', buildMedication({ dosages: [buildDosage({ dosePerKgMl: 0.03333333, milkWithdrawal: { status: 'period', days: 0 } })] })],
+    [
+      'medication',
+      buildMedication({
+        dosages: [
+          buildDosage({ dosePerKgMl: 0.03333333, milkWithdrawal: { status: 'period', days: 0 } }),
+        ],
+      }),
+    ],
     ['guide', buildGuide()],
   ])('an untouched %s keeps its content', (kind, content) => {
     expect(toContent(toFormValues(kind, content))).toEqual(content);
@@ -40,19 +47,28 @@ describe('validation', () => {
     [{ routes: [] }, 'routes', 'chooseOne'],
     [{ meatWithdrawal: { status: 'period', days: '' } }, 'meatWithdrawal.days', 'required'],
   ])('refuses %j at its input', (fields, field, rule) => {
-    expect(findContentIssues('medication', typeDosage(fields))).toMatchObject([{ path: `dosages.0.${field}`, rule }]);
+    expect(findContentIssues('medication', typeDosage(fields))).toMatchObject([
+      { path: `dosages.0.${field}`, rule },
+    ]);
   });
 
   test('a blank feed lacks its source, category and name', () => {
     const issues = findContentIssues('feed', toContent(toFormValues('feed', null)));
 
-    expect(issues.map(({ path }) => path)).toEqual(['sourceName', 'sourceUrl', 'category', 'nameUz']);
+    expect(issues.map(({ path }) => path)).toEqual([
+      'sourceName',
+      'sourceUrl',
+      'category',
+      'nameUz',
+    ]);
   });
 
   test('reports a malformed link at the list that holds it', () => {
     const content = buildGuide({ additionalSourceUrls: ['https://example.com', 'example'] });
 
-    expect(findContentIssues('guide', content)).toEqual([{ path: 'additionalSourceUrls', rule: 'url' }]);
+    expect(findContentIssues('guide', content)).toEqual([
+      { path: 'additionalSourceUrls', rule: 'url' },
+    ]);
   });
 });
 
@@ -72,7 +88,9 @@ describe('changes', () => {
   test('a withdrawal of 0 days differs from an unknown one', () => {
     const after = buildDosage({ milkWithdrawal: { status: 'period', days: 0 } });
 
-    expect(listFieldChanges(buildDosage(), after).map(({ field }) => field)).toEqual(['milkWithdrawal']);
+    expect(listFieldChanges(buildDosage(), after).map(({ field }) => field)).toEqual([
+      'milkWithdrawal',
+    ]);
   });
 
   test('removing the first dosage leaves the second unchanged', () => {
@@ -97,7 +115,9 @@ describe('changes', () => {
   });
 
   test('a merge names a field that both admins changed', () => {
-    expect(mergeContent({ nameUz: 'A' }, { nameUz: 'B' }, { nameUz: 'C' }).conflictingFields).toEqual(['nameUz']);
+    expect(
+      mergeContent({ nameUz: 'A' }, { nameUz: 'B' }, { nameUz: 'C' }).conflictingFields,
+    ).toEqual(['nameUz']);
   });
 });
 

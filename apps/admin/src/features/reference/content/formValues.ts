@@ -35,7 +35,13 @@ export const BLANK_DOSAGE: FormValues = {
 
 const NON_TEXT_DEFAULTS: Record<ReferenceKind, FormValues> = {
   medication: { dosages: [BLANK_DOSAGE] },
-  guide: { species: [], medicationIds: [], requiresIsolation: false, isEmergency: false, isZoonotic: false },
+  guide: {
+    species: [],
+    medicationIds: [],
+    requiresIsolation: false,
+    isEmergency: false,
+    isZoonotic: false,
+  },
   vaccine_template: { species: [], isOnceInLife: false },
   feed: {},
 };
@@ -44,8 +50,13 @@ export function isRecord(value: unknown): value is ContentFields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function mapFields(record: ContentFields, convert: (value: unknown, field: string) => unknown): ContentFields {
-  return Object.fromEntries(Object.entries(record).map(([field, value]) => [field, convert(value, field)]));
+function mapFields(
+  record: ContentFields,
+  convert: (value: unknown, field: string) => unknown,
+): ContentFields {
+  return Object.fromEntries(
+    Object.entries(record).map(([field, value]) => [field, convert(value, field)]),
+  );
 }
 
 function isLineList(field: string): boolean {
@@ -75,14 +86,20 @@ function getHiddenFields(values: FormValues): ContentFields {
   if (values.isOnceInLife) return { repeatIntervalMonths: null };
   if ('status' in values && values.status !== 'period') return { days: null };
   if (!('doseBasis' in values)) return {};
-  return isDosedPerKg(values.doseBasis) ? { doseMl: null, doseMlUpper: null } : { dosePerKgMl: null, dosePerKgMlUpper: null };
+  return isDosedPerKg(values.doseBasis)
+    ? { doseMl: null, doseMlUpper: null }
+    : { dosePerKgMl: null, dosePerKgMlUpper: null };
 }
 
 function parseValue(value: unknown, field: string): unknown {
   if (Array.isArray(value)) return value.map((item) => parseValue(item, field));
   if (isRecord(value)) return toContent(value);
   if (typeof value !== 'string') return value;
-  if (isLineList(field)) return value.split('\n').map((line) => line.trim()).filter(Boolean);
+  if (isLineList(field))
+    return value
+      .split('\n')
+      .map((line) => line.trim())
+      .filter(Boolean);
   if (isBlank(value)) return null;
   return NUMBER_FIELDS.has(field) ? (parseDecimal(value) ?? NaN) : value.trim();
 }

@@ -1,5 +1,11 @@
 import type { EditableItem, ItemWrite, ReferenceKind } from '@yaylov/api-client';
-import { zFeedContent, zGuideContent, zMedicationContent, zReferenceKind, zVaccineTemplateContent } from '@yaylov/api-client/zod';
+import {
+  zFeedContent,
+  zGuideContent,
+  zMedicationContent,
+  zReferenceKind,
+  zVaccineTemplateContent,
+} from '@yaylov/api-client/zod';
 import type { z } from 'zod';
 
 export type Content = ItemWrite['content'];

@@ -22,9 +22,14 @@ function describeSchemaIssue(issue: z.core.$ZodIssue): Omit<ContentIssue, 'path'
     case 'invalid_type':
       return { rule: issue.expected === 'int' ? 'integer' : 'number' };
     case 'too_small':
-      return issue.origin === 'array' ? { rule: 'chooseOne' } : { rule: 'min', limit: Number(issue.minimum) };
+      return issue.origin === 'array'
+        ? { rule: 'chooseOne' }
+        : { rule: 'min', limit: Number(issue.minimum) };
     case 'too_big': {
-      const rules: Partial<Record<string, ContentIssue['rule']>> = { string: 'maxLength', array: 'maxCount' };
+      const rules: Partial<Record<string, ContentIssue['rule']>> = {
+        string: 'maxLength',
+        array: 'maxCount',
+      };
       return { rule: rules[issue.origin] ?? 'max', limit: Number(issue.maximum) };
     }
     default:
@@ -34,9 +39,13 @@ function describeSchemaIssue(issue: z.core.$ZodIssue): Omit<ContentIssue, 'path'
 
 /** The limits of single fields, generated from the server's schemas. */
 function findSchemaIssues(kind: ReferenceKind, content: ContentFields): ContentIssue[] {
-  const issues = CONTENT_SCHEMAS[kind].safeParse(content, { reportInput: true }).error?.issues ?? [];
+  const issues =
+    CONTENT_SCHEMAS[kind].safeParse(content, { reportInput: true }).error?.issues ?? [];
   // All lines of a list share one input, so a line's index is dropped from the path.
-  return issues.map((issue) => ({ path: issue.path.join('.').replace(/\.\d+$/, ''), ...describeSchemaIssue(issue) }));
+  return issues.map((issue) => ({
+    path: issue.path.join('.').replace(/\.\d+$/, ''),
+    ...describeSchemaIssue(issue),
+  }));
 }
 
 function findDosageIssues(dosage: ContentFields): ContentIssue[] {
@@ -51,18 +60,26 @@ function findDosageIssues(dosage: ContentFields): ContentIssue[] {
   }
   for (const field of WITHDRAWAL_FIELDS) {
     const { status, days } = dosage[field] as ContentFields;
-    if (status === 'period' && days === null) issues.push({ path: `${field}.days`, rule: 'required' });
+    if (status === 'period' && days === null)
+      issues.push({ path: `${field}.days`, rule: 'required' });
   }
   return issues;
 }
 
 /** Adds the rules between fields, which OpenAPI cannot express, so each is shown at its input. */
 export function findContentIssues(kind: ReferenceKind, content: ContentFields): ContentIssue[] {
-  const missingTexts = REQUIRED_TEXT_FIELDS.filter((field) => content[`${field}Uz`] === null && content[`${field}Ru`] === null);
+  const missingTexts = REQUIRED_TEXT_FIELDS.filter(
+    (field) => content[`${field}Uz`] === null && content[`${field}Ru`] === null,
+  );
   const dosages = (content.dosages as ContentFields[] | undefined) ?? [];
   return [
     ...findSchemaIssues(kind, content),
     ...missingTexts.map((field): ContentIssue => ({ path: `${field}Uz`, rule: 'oneLanguage' })),
-    ...dosages.flatMap((dosage, index) => findDosageIssues(dosage).map((issue) => ({ ...issue, path: `dosages.${index}.${issue.path}` }))),
+    ...dosages.flatMap((dosage, index) =>
+      findDosageIssues(dosage).map((issue) => ({
+        ...issue,
+        path: `dosages.${index}.${issue.path}`,
+      })),
+    ),
   ];
 }
