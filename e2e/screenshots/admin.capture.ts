@@ -76,6 +76,7 @@ for (const language of ['uz', 'ru'] as const) {
       await capture(admin, 'publish');
       await admin.pressButton(editor.keepEditing);
       await colleague.getInput(fields.maxMlPerSite).fill('8');
+      await colleague.getInput(fields.dosePerKgMl).fill('0,021');
       await colleague.getInput(fields.reviewedBy).fill('Dilshod Yusupov');
       await colleague.publish();
       await admin.pressButton(editor.saveDraft);

@@ -49,6 +49,13 @@
   :focus-visible {
     @apply outline-2 outline-offset-2 outline-accent;
   }
+  select {
+    @apply appearance-none bg-position-[right_0.75rem_center] bg-no-repeat pr-9!;
+    background-image: url('./assets/chevron-down.svg');
+  }
+  ::-webkit-search-cancel-button {
+    @apply cursor-pointer opacity-60 grayscale;
+  }
   .lucide {
     @apply shrink-0;
   }

@@ -14,7 +14,7 @@ export function CellText({
 }): ReactNode {
   return (
     <div className="min-w-0 wrap-anywhere">
-      <div className="font-semibold text-ink">{title}</div>
+      <div className="line-clamp-2 font-semibold text-ink">{title}</div>
       {subtitle && <div className="line-clamp-2 text-[13px] text-muted">{subtitle}</div>}
     </div>
   );
@@ -25,14 +25,14 @@ export function AccountLabel({ account }: { account: AccountSummary }): ReactNod
   const name = account.name ?? t('common.unnamed');
   const initials = name.split(/\s+/, MAX_INITIAL_COUNT).map(([letter]) => letter);
   return (
-    <div className="flex items-center gap-3">
+    <div className="flex min-w-52 items-center gap-3">
       <span
         aria-hidden
         className="grid size-9 shrink-0 place-items-center rounded-full bg-info-fill text-xs font-bold text-info uppercase"
       >
         {initials}
       </span>
-      <CellText title={name} subtitle={account.email} />
+      <CellText title={name} subtitle={<span className="block truncate">{account.email}</span>} />
     </div>
   );
 }

@@ -29,6 +29,10 @@ interface DecisionDialogProps {
   children?: ReactNode;
 }
 
+function revealElement(element: HTMLElement | null): void {
+  element?.parentElement?.scrollIntoView({ block: 'nearest' });
+}
+
 /** Shows the facts, takes one of `decisions`, submits it and refreshes every list. */
 export function DecisionDialog({
   title,
@@ -81,6 +85,7 @@ export function DecisionDialog({
       subtitle={subtitle}
       onClose={onClose}
       footer={footer}
+      isEscapeIgnored={reason !== ''}
       notice={mutation.error && <ErrorNotice error={mutation.error} />}
     >
       {children}
@@ -118,7 +123,7 @@ export function DecisionDialog({
           {(controlProps) => (
             <textarea
               {...controlProps}
-              autoFocus
+              ref={revealElement}
               rows={2}
               maxLength={MAX_REASON_LENGTH}
               value={reason}

@@ -10,6 +10,8 @@ interface DialogProps {
   isWide?: boolean;
   /** Stays in view above the footer while the content scrolls. */
   notice?: ReactNode;
+  /** Protects typed text from a stray Escape; the buttons still close the dialog. */
+  isEscapeIgnored?: boolean;
   footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
@@ -20,6 +22,7 @@ export function Dialog({
   title,
   subtitle,
   isWide = false,
+  isEscapeIgnored = false,
   notice,
   footer,
   onClose,
@@ -43,6 +46,7 @@ export function Dialog({
       ref={dialogRef}
       aria-labelledby={titleId}
       onClose={onClose}
+      closedby={isEscapeIgnored ? 'none' : 'closerequest'}
       className={`m-auto max-h-[90vh] w-[calc(100vw-2rem)] flex-col rounded-2xl bg-white text-ink shadow-2xl outline-none backdrop:bg-navy/60 open:flex ${isWide ? 'max-w-3xl' : 'max-w-xl'}`}
     >
       <div className="flex items-center justify-between gap-4 border-b border-border py-4 pr-4 pl-6">

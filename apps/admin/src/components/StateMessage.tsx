@@ -30,7 +30,7 @@ export function StateMessage({
         <Icon size={28} />
       </span>
       <h2 className="mt-4 text-base font-bold">{title}</h2>
-      <p className="mt-1 max-w-md text-muted">{message}</p>
+      <p className="mt-1 max-w-md text-balance text-muted">{message}</p>
       {action && <div className="mt-5">{action}</div>}
     </div>
   );

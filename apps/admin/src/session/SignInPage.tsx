@@ -35,7 +35,7 @@ export function SignInPage({ state, services, onIdToken }: SignInPageProps): Rea
           className="mb-4 size-32 rounded-full bg-white/10 p-4 ring-12 ring-white/5"
         />
         <p className="text-4xl font-extrabold tracking-tight">{t('app.name')}</p>
-        <p className="max-w-sm text-base">{t('signIn.tagline')}</p>
+        <p className="max-w-sm text-base text-balance">{t('signIn.tagline')}</p>
       </section>
       <section className="grid place-items-center bg-white p-6">
         <div className="grid w-80 gap-6">

@@ -24,7 +24,7 @@ function TargetCell({ report }: { report: ReportReview }): ReactNode {
   return (
     <div className="grid justify-items-start gap-1">
       <CellText
-        title={report.title ?? report.owner.name}
+        title={report.title ?? report.description ?? report.owner.name}
         subtitle={t(`reports.targetTypes.${report.targetType}`)}
       />
       {report.isHidden && <Badge tone="warning">{t('reports.hidden')}</Badge>}

@@ -66,10 +66,7 @@ function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode 
         details={[
           [t('columns.licenceNumber'), vet.licenceNumber],
           [t('columns.clinic'), vet.clinic],
-          [
-            t('columns.address'),
-            [formatRegion(t, vet.account), vet.address].filter(Boolean).join(', '),
-          ],
+          [t('columns.address'), vet.address ?? formatRegion(t, vet.account)],
           [t('columns.coordinates'), coordinates.join(', ')],
           [t('columns.phone'), formatPhone(vet.phone)],
           [t('reason.previous'), vet.statusReason],

@@ -8,6 +8,8 @@ import type { Catalogue } from '../../../i18n';
 import { isBlank, LANGUAGE_SUFFIXES } from '../content/translations';
 import { getFieldLabel, getOptionLabel } from '../labels';
 
+const MAX_COLUMN_COUNT = 6;
+
 function useInput(name: string) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
@@ -131,7 +133,7 @@ export function ChipsInput({ name, options }: ChoiceProps): ReactNode {
           tabIndex={-1}
           role="group"
           aria-label={label}
-          className="flex flex-wrap gap-2 outline-none"
+          className={`grid gap-2 outline-none ${options.length > MAX_COLUMN_COUNT ? 'grid-cols-2 md:grid-cols-4' : 'grid-cols-3 md:grid-cols-6'}`}
         >
           {options.map((option) => (
             <label

@@ -80,8 +80,14 @@ interface Merge {
   conflictingFields: string[];
 }
 
-/** Applies the changes from `base` to `local` on top of `remote`. All dosages are one field. */
-export function mergeContent(
+/** Whether `edited` has the dosages of `base`, changed or not, at the same indexes. */
+function areDosagesAligned(base: Dosage[], edited: Dosage[]): boolean {
+  return pairDosages(base, edited).every(
+    ({ before, after }, index) => after !== null && before === base[index],
+  );
+}
+
+function mergeFields(
   base: ContentFields | null,
   local: ContentFields,
   remote: ContentFields | null,
@@ -96,5 +102,33 @@ export function mergeContent(
       ...Object.fromEntries(localChanges.map(({ field, after }) => [field, after])),
     },
     conflictingFields: localChanges.filter(isConflicting).map(({ field }) => field),
+  };
+}
+
+/**
+ * Applies the changes from `base` to `local` on top of `remote`, field by field. When either side
+ * added or removed a dosage, the whole list of dosages counts as one field.
+ */
+export function mergeContent(
+  base: ContentFields | null,
+  local: ContentFields,
+  remote: ContentFields | null,
+): Merge {
+  const merge = mergeFields(base, local, remote);
+  const baseDosages = getDosages(base);
+  const isAligned = [local, remote].every((side) =>
+    areDosagesAligned(baseDosages, getDosages(side)),
+  );
+  if (!merge.conflictingFields.includes('dosages') || !isAligned) return merge;
+
+  const dosageMerges = getDosages(local).map((dosage, index) =>
+    mergeFields(baseDosages[index] ?? null, dosage, getDosages(remote)[index] ?? null),
+  );
+  const conflictingFields = [merge, ...dosageMerges].flatMap(
+    ({ conflictingFields }) => conflictingFields,
+  );
+  return {
+    content: { ...merge.content, dosages: dosageMerges.map(({ content }) => content) },
+    conflictingFields: [...new Set(conflictingFields)].filter((field) => field !== 'dosages'),
   };
 }

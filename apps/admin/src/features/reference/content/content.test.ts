@@ -114,6 +114,29 @@ describe('changes', () => {
     expect(merge).toEqual({ content: { nameUz: 'B', nameRu: 'Б' }, conflictingFields: [] });
   });
 
+  test("a merge keeps both admins' edits of one dosage", () => {
+    const withDosage = (fields) => ({ dosages: [buildDosage(fields)] });
+
+    const merge = mergeContent(
+      withDosage({}),
+      withDosage({ dosePerKgMl: 0.03 }),
+      withDosage({ maxMlPerSite: 8 }),
+    );
+
+    expect(merge).toEqual({
+      content: withDosage({ dosePerKgMl: 0.03, maxMlPerSite: 8 }),
+      conflictingFields: [],
+    });
+  });
+
+  test('a merge reports the dosages when the other admin added one', () => {
+    const base = { dosages: [buildDosage()] };
+    const local = { dosages: [buildDosage({ dosePerKgMl: 0.03 })] };
+    const remote = { dosages: [buildDosage(), buildDosage({ species: 'sheep' })] };
+
+    expect(mergeContent(base, local, remote).conflictingFields).toEqual(['dosages']);
+  });
+
   test('a merge names a field that both admins changed', () => {
     expect(
       mergeContent({ nameUz: 'A' }, { nameUz: 'B' }, { nameUz: 'C' }).conflictingFields,
