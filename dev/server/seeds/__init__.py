@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.seeds import (, reports
+from dev.server.seeds import (
     accounts,
     auction,
     chat,
