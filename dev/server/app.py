@@ -9,6 +9,7 @@ from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dev.server.fakes import FakeGoogleVerifier, FileMailSender, OffsetClock
+from dev.server.query_recorder import QueryRecorder, QueryRecording
 from yaylov.app import create_app, run_all_jobs
 from yaylov.core.commands import load_settings
 from yaylov.core.dependencies import ContextDep
@@ -38,7 +39,9 @@ class ClockState(ApiModel):
     now: datetime
 
 
-def create_dev_router(clock: OffsetClock, mail_sender: FileMailSender) -> APIRouter:
+def create_dev_router(
+    clock: OffsetClock, mail_sender: FileMailSender, recorder: QueryRecorder
+) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
     @router.post("/clock")
@@ -52,6 +55,14 @@ def create_dev_router(clock: OffsetClock, mail_sender: FileMailSender) -> APIRou
     async def list_mail() -> list[Mail]:
         return mail_sender.list_mail()
 
+    @router.post("/query-recording")
+    async def start_query_recording() -> None:
+        recorder.start_recording()
+
+    @router.delete("/query-recording")
+    async def stop_query_recording() -> QueryRecording:
+        return recorder.stop_recording()
+
     return router
 
 
@@ -64,5 +75,6 @@ def create_dev_app() -> FastAPI:
     verifier = FakeGoogleVerifier(refused_subjects=["admin"] if options.is_exposed else [])
     app = create_app(load_settings(Settings), Services(clock, verifier, mail_sender))
     if not options.is_exposed:
-        app.include_router(create_dev_router(clock, mail_sender))
+        recorder = QueryRecorder(app.state.context.engine)
+        app.include_router(create_dev_router(clock, mail_sender, recorder))
     return app
