@@ -17,6 +17,7 @@ import { useDeletionRequest } from './useDeletionRequest';
 
 const CONSEQUENCES = [
   { key: 'now', icon: 'logout', tone: 'warning' },
+  { key: 'dealings', icon: 'calendar-remove-outline', tone: 'warning' },
   { key: 'later', icon: 'delete-outline', tone: 'danger' },
   { key: 'undo', icon: 'undo-variant', tone: 'info' },
   { key: 'others', icon: 'account-multiple-outline', tone: 'neutral' },

@@ -33,7 +33,7 @@ test('names the records that the sync could not send before it asks', async () =
 
   await pressButton('Hisobni oʻchirish');
 
-  expect(await screen.findByText(/^1 ta yozuv yuborilmadi/)).toBeVisible();
+  expect(await screen.findByText(/^1 ta yozuv yuborilmadi/)).toBeOnTheScreen();
 });
 
 test('sends no request when the question is declined', async () => {

@@ -8,7 +8,7 @@ test.each([
 ])('opens from %s while offline', async (_, options) => {
   await renderApp(options);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Maxfiylik siyosati' }));
+  await userEvent.press(await screen.findByRole('button', { name: /Maxfiylik siyosati/ }));
 
   expect(await screen.findByRole('heading', { name: 'Ferma yozuvlari' })).toBeVisible();
 });

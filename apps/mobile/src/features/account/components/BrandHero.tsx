@@ -9,6 +9,8 @@ import { Hero, Picture, type PictureName, Row, Text } from '../../../components'
 import { radius, spacing, tileSizes } from '../../../theme';
 
 const MARK_TO_SCREEN_RATIO = 0.15;
+/** On a shorter screen, a compact hero leaves out the mark. */
+const TALL_SCREEN_HEIGHT = 780;
 
 const HERD: { name: PictureName; size: number }[] = [
   { name: 'cow', size: tileSizes.md },
@@ -18,14 +20,22 @@ const HERD: { name: PictureName; size: number }[] = [
 ];
 
 /** The mark and name, with a herd that stands on the sheet overlapping the hero. */
-export function BrandHero(): ReactNode {
+export function BrandHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
-  const markSize = useWindowDimensions().height * MARK_TO_SCREEN_RATIO;
+  const { height } = useWindowDimensions();
+  const markSize = height * MARK_TO_SCREEN_RATIO;
+  const hasMark = !isCompact || height >= TALL_SCREEN_HEIGHT;
   return (
     <Hero style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.brand}>
-        <Image source={mark} accessibilityLabel="" style={{ width: markSize, height: markSize }} />
+        {hasMark && (
+          <Image
+            source={mark}
+            accessibilityLabel=""
+            style={{ width: markSize, height: markSize }}
+          />
+        )}
         <Text role="heading" variant="display" color="onPrimary">
           {t('common:appName')}
         </Text>

@@ -14,7 +14,7 @@ import { PrivacyLink } from '../../privacy';
 import { BrandHero } from '../components/BrandHero';
 import { LanguageOptions } from '../components/LanguageOptions';
 
-function SignInNotice({ error }: { error: Error | null }): ReactNode {
+function useSignInNotice(error: Error | null): ReactNode {
   const { t } = useTranslation('account');
   const isOnline = useIsOnline();
   const { signOutCause } = useSession();
@@ -50,12 +50,13 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const session = useSession();
   const signIn = useMutation({ mutationFn: () => session.signIn(getLanguage(locale)) });
+  const notice = useSignInNotice(signIn.error);
 
   return (
     <View style={styles.screen}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <StatusBar style="light" />
-        <BrandHero />
+        <BrandHero isCompact={notice !== null} />
         <Column gap="lg" style={styles.sheet}>
           <Column gap="xs">
             <Text variant="headline">{t('signIn.welcome')}</Text>
@@ -65,7 +66,7 @@ export function SignInScreen(): ReactNode {
         </Column>
       </ScrollView>
       <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + spacing.xs }]}>
-        <SignInNotice error={signIn.error} />
+        {notice}
         <Button
           variant="outline"
           icon="google"

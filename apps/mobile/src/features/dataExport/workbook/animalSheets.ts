@@ -1,19 +1,18 @@
+import type { Cell } from 'write-excel-file/universal-single-thread';
+
 import { i18n } from '../../../i18n';
 import { type Animal, listGroups } from '../../farm';
 import { toDateCell, toTextCell } from './cells';
-import {
-  buildSheet,
-  type Column,
-  type FarmData,
-  toFlagCell,
-  toTitleCell,
-  type WorkbookSheet,
-} from './sheet';
+import { buildSheet, type Column, type FarmData, toTitleCell, type WorkbookSheet } from './sheet';
 
 const t = i18n.getFixedT(null, ['dataExport', 'common', 'farm']);
 
 function getStatusText({ status, disposalReason }: Animal): string {
   return disposalReason ? t(`farm:disposalReason.${disposalReason}`) : t(`farm:status.${status}`);
+}
+
+function toBirthDateCell({ birthDate, isBirthDateApproximate }: Animal): Cell {
+  return birthDate && isBirthDateApproximate ? toTextCell(`≈${birthDate}`) : toDateCell(birthDate);
 }
 
 /** The importer recognises these headers and values. Of two similar headers it reads the first. */
@@ -22,8 +21,7 @@ function listDetailColumns(): Column<Animal>[] {
     [t('farm:fields.species'), (animal) => toTextCell(t(`common:species.${animal.species}`))],
     [t('farm:fields.sex'), (animal) => toTextCell(t(`common:sex.${animal.sex}`))],
     [t('farm:fields.breed'), (animal) => toTextCell(animal.breed)],
-    [t('farm:fields.birthDate'), (animal) => toDateCell(animal.birthDate)],
-    [t('columns.isApproximate'), (animal) => toFlagCell(animal.isBirthDateApproximate)],
+    [t('farm:fields.birthDate'), toBirthDateCell],
     [t('columns.weightKg'), (animal) => animal.weightKg],
     [t('farm:fields.weighedOn'), (animal) => toDateCell(animal.weighedOn)],
     [t('farm:fields.groupName'), (animal) => toTextCell(animal.groupName)],

@@ -62,6 +62,7 @@ const IMPORTED_FIELDS = [
   'sex',
   'breed',
   'birthDate',
+  'isBirthDateApproximate',
   'weightKg',
   'weighedOn',
   'groupName',

@@ -44,6 +44,8 @@ interface RowContext extends ParseOptions {
   dateOrders: Record<DateField, DateOrder | null>;
 }
 
+/** The app's own export writes it before an approximate birth date. */
+const APPROXIMATION_SIGN = '≈';
 const ROWS_PER_BATCH = 1000;
 const MAX_TEXT_LENGTHS = {
   tag: ANIMAL_LIMITS.tagLength,
@@ -102,6 +104,10 @@ function parseDate(text: string, field: DateField, context: RowContext) {
 }
 
 function parseBirth(dateText: string, ageText: string, context: RowContext) {
+  if (dateText.startsWith(APPROXIMATION_SIGN)) {
+    const birth = parseDate(dateText.slice(1).trim(), 'birthDate', context);
+    return birth && { ...birth, isApproximate: true };
+  }
   if (dateText !== '' || ageText === '') return parseDate(dateText, 'birthDate', context);
   const ageHeader = context.headers[context.mapping.age ?? 0] ?? '';
   return { date: parseAgeAsBirthDate(ageText, ageHeader, context.today), isApproximate: true };
