@@ -5,6 +5,7 @@ from tests.support.deletion import request_deletion
 from tests.support.factories import create_animal, pull_records
 from yaylov.account_lifecycle.settlement import resume_listings
 from yaylov.accounts.models import Profile
+from yaylov.realtime.connection import CloseCode
 
 
 @pytest.fixture
@@ -55,6 +56,16 @@ async def test_pending_account_cannot_use_the_api(farmer, sign_in):
     response = await (await sign_in("farmer")).get("/products")
 
     assert market.get_refusal(response) == (403, "deletion_pending")
+
+
+async def test_pending_account_cannot_open_a_socket(farmer, sign_in, open_socket):
+    await request_deletion(farmer)
+    access_token = (await sign_in("farmer")).auth.create_access_token()
+    socket = await open_socket()
+
+    await socket.send("auth", accessToken=access_token)
+
+    assert await socket.wait_for_close_code() == CloseCode.UNAUTHORIZED
 
 
 async def test_request_hides_the_products(farmer, other_farmer, product):

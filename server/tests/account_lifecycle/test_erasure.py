@@ -71,7 +71,7 @@ async def test_buyer_keeps_the_animal_and_its_photo(user, run_jobs):
     await erase_account(user.client, run_jobs)
 
     lot = await auction.get_lot(user.peer, user.sold_lot_id)
-    animal = (await pull_records(user.peer, "animal"))[lot["buyerAnimalId"]]
+    animal = (await pull_records(user.peer, "animal"))[lot["deal"]["buyerAnimalId"]]
     assert (await user.peer.get(f"/photos/{animal['photoId']}")).status_code == 200
 
 
