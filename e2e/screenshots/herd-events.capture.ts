@@ -56,7 +56,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'events-pregnancy');
     await phone.pressButton(t('breeding:check.title'));
     await captureScreen(phone, 'events-pregnancy-check');
-    await phone.pressButton(t('breeding:status.confirmed'));
+    await phone.getByRole('button', t('breeding:status.confirmed'), true).click();
     await phone.pressButton(t('breeding:birth.short'));
     await phone.pressButton(t('actions.increase'));
     await captureScreen(phone, 'events-birth');

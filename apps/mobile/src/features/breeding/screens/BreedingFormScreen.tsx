@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { ANIMAL_LIMITS, breedings } from '../../../database';
 import { fieldSchemas, i18n, useFormat, useToday } from '../../../i18n';
-import type { CalendarDate } from '../../../text';
+import { type CalendarDate, countDaysBetween } from '../../../text';
 import {
   type Animal,
   AnimalPickerField,
@@ -71,6 +71,11 @@ function BreedingForm({ animal }: { animal: Animal }) {
   const sireFilter = { species: animal.species, sex: 'male', isFlock: false } as const;
   const canPickSire = Boolean(useHeadCount(sireFilter).data) && method === 'mating';
   const expectedDate = getExpectedBirthDate(animal.species, bredOn ?? today);
+  const { leadDayCount } = BIRTH_REMINDERS;
+  const willRemind =
+    reminderSetting.status !== 'off' &&
+    expectedDate !== null &&
+    countDaysBetween(today, expectedDate) > leadDayCount;
 
   return (
     <FormScreen
@@ -104,11 +109,7 @@ function BreedingForm({ animal }: { animal: Animal }) {
           <Notice
             icon="calendar-heart"
             title={t('expectedOn', { date: format.date(expectedDate) })}
-            message={
-              reminderSetting.status === 'off'
-                ? null
-                : t('form.reminderHint', { count: BIRTH_REMINDERS.leadDayCount })
-            }
+            message={willRemind ? t('form.reminderHint', { count: leadDayCount }) : null}
           />
         ) : (
           <DateField
