@@ -26,8 +26,8 @@ WEIGHTS_KG = {
 # Days ago, reason and change.
 FLOCK_CHANGES = [(120, "initial", 25), (64, "bought", 10), (31, "died", -2), (11, "sold", -3)]
 # Each list starts yesterday and goes back a day at a time.
-MILK_LITRES = [9.5, 11, 12.5, 13, 12.5, 14, 13.5, 13, 12, 13.5, 14, 13, 12.5]
-EGG_COUNTS = [19, 21, 18, 20, 22, 19, 17, 20, 21, 18, 22, 23, 20]
+MILK_LITRES: list[float] = [9.5, 11, 12.5, 13, 12.5, 14, 13.5, 13, 12, 13.5, 14, 13, 12.5]
+EGG_COUNTS: list[float] = [19, 21, 18, 20, 22, 19, 17, 20, 21, 18, 22, 23, 20]
 
 
 def create_write(entity: SyncEntity, key: str, **fields: Any) -> ServerWrite:

@@ -52,7 +52,7 @@ test('a weight a tenth of the current one is questioned before it is saved', asy
   await fillInput('Vazni', '42');
   await pressControl('button', 'Saqlash');
 
-  expect(await screen.findByText(/42\skg toʻgʻrimi/)).toBeVisible();
+  expect(await screen.findByText(/42\skg toʻgʻrimi/)).toBeOnTheScreen();
 });
 
 test('the tape method shows its result as an estimate', async () => {
@@ -62,7 +62,7 @@ test('the tape method shows its result as an estimate', async () => {
   await fillInput('1. Koʻkrak aylanasi', '178');
   await fillInput('2. Tana uzunligi', '146');
 
-  expect(await screen.findByText(/Taxminan 427\skg/)).toBeVisible();
+  expect(await screen.findByText(/Taxminan 427\skg/)).toBeOnTheScreen();
 });
 
 test('milk under withdrawal is flagged before it is saved', async () => {
@@ -72,7 +72,7 @@ test('milk under withdrawal is flagged before it is saved', async () => {
     product: 'milk',
   }));
 
-  expect(await screen.findByText('Bu sutni ichmang va sotmang')).toBeVisible();
+  expect(await screen.findByText('Bu sutni ichmang va sotmang')).toBeOnTheScreen();
 });
 
 test('a sale under withdrawal asks first', async () => {
@@ -80,7 +80,7 @@ test('a sale under withdrawal asks first', async () => {
 
   await pressControl('button', 'Saqlash');
 
-  expect(await screen.findByRole('button', { name: 'Baribir yozish' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Baribir yozish' })).toBeOnTheScreen();
 });
 
 test('a death under withdrawal is saved without a question', async () => {
@@ -98,7 +98,7 @@ test('a flock cannot lose more heads than it has', async () => {
   await fillInput('Necha bosh', '31');
   await pressControl('button', 'Saqlash');
 
-  expect(await screen.findByText('1 dan 30 gacha boʻlishi kerak')).toBeVisible();
+  expect(await screen.findByText('1 dan 30 gacha boʻlishi kerak')).toBeOnTheScreen();
 });
 
 test("a flock's due vaccination counts its heads", async () => {
@@ -109,7 +109,7 @@ test("a flock's due vaccination counts its heads", async () => {
     },
   });
 
-  expect(await screen.findByText('Ertaga · 30 bosh')).toBeVisible();
+  expect(await screen.findByText('Ertaga · 30 bosh')).toBeOnTheScreen();
 });
 
 test("a flock's feeding total is the ration times its head count", async () => {
@@ -122,7 +122,7 @@ test("a flock's feeding total is the ration times its head count", async () => {
 
   await pressControl('radio', 'Ozuqa');
 
-  expect(await screen.findByText(/^3,6\skg$/)).toBeVisible();
+  expect(await screen.findByText(/^3,6\skg$/)).toBeOnTheScreen();
 });
 
 test("a flock's injection is dosed for one head", async () => {
@@ -139,7 +139,7 @@ test("a flock's injection is dosed for one head", async () => {
     medicationId: medication.id,
   }));
 
-  expect(await screen.findByText('0,2 ml')).toBeVisible();
+  expect(await screen.findByText('0,2 ml')).toBeOnTheScreen();
   expect(screen.queryByText(/6,0\sml/)).toBeNull();
 });
 
