@@ -10,18 +10,20 @@ const URGENT_SECONDS = 300;
 
 interface CountdownProps {
   deadline: string;
-  variant: TextVariant;
+  /** The text size in the final minutes. */
+  urgentVariant?: TextVariant;
 }
 
-export function Countdown({ deadline, variant }: CountdownProps): ReactNode {
+export function Countdown({ deadline, urgentVariant = 'label' }: CountdownProps): ReactNode {
   const format = useFormat();
   const remainingSeconds = useRemainingSeconds(deadline);
+  const isUrgent = remainingSeconds <= URGENT_SECONDS;
   return (
     <Text
       role="timer"
-      variant={variant}
+      variant={isUrgent ? urgentVariant : 'label'}
       weight="bold"
-      color={remainingSeconds <= URGENT_SECONDS ? 'danger' : 'textSecondary'}
+      color={isUrgent ? 'danger' : 'textSecondary'}
       style={styles.digits}
     >
       {format.countdown(remainingSeconds * 1000)}

@@ -111,7 +111,7 @@ export function LiveLotCard({ lot: fetchedLot }: { lot: LotSummary }): ReactNode
       }
       timing={
         deadline ? (
-          <Countdown deadline={deadline} variant="label" />
+          <Countdown deadline={deadline} />
         ) : (
           <Text variant="caption">{format.relativeDate(lot.endsAt)}</Text>
         )
