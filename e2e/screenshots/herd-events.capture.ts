@@ -66,11 +66,12 @@ describeInEachLocale(() => {
     await phone.fillField(t('farm:fields.tag'), '0065');
     await saveForm(phone);
     await chooseOption(phone, t('breeding:section'));
-    await phone.getByText(t('breeding:status.birth')).scrollIntoViewIfNeeded();
+    await phone.getByRole('button', /^0065/).waitFor();
+    await phone.getByText(t('breeding:history')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'events-offspring');
     await phone.pressButton(/^0065/);
     await chooseOption(phone, t('breeding:section'));
-    await phone.getByText(t('breeding:family.father'), true).waitFor();
+    await phone.getByText(t('breeding:family.father'), true).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'events-newborn');
     await phone.goBack();
     await phone.goBack();

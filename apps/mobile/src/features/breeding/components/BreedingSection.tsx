@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,11 +29,14 @@ const PAGE_SIZE = 10;
 
 function RelativeRow({ relative, role }: { relative: Animal; role?: string }) {
   const navigation = useNavigation();
+  // `navigate` would reuse the open AnimalDetail screen, so Back would skip this animal.
+  const openRelative = () =>
+    navigation.dispatch(StackActions.push('AnimalDetail', { animalId: relative.id }));
   return (
     <AnimalRow
       animal={relative}
       badge={role ? { label: role } : undefined}
-      onPress={() => navigation.navigate('AnimalDetail', { animalId: relative.id })}
+      onPress={openRelative}
     />
   );
 }
