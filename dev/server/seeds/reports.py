@@ -11,33 +11,44 @@ from yaylov.moderation.models import Report, ReportReason, ReportTargetType
 
 async def seed_reports(session: AsyncSession, context: AppContext) -> None:
     """One open report of each target type, for the admin console."""
-    live_lots = select(Lot).where(Lot.status == LotStatus.LIVE).order_by(col(Lot.id))
-    lot = (await session.exec(live_lots.limit(1))).one()
+    lot_seller_id = get_profile_id("breeder-1")
+    live_lots = select(Lot).where(Lot.status == LotStatus.LIVE, Lot.seller_id == lot_seller_id)
+    lot = (await session.exec(live_lots.order_by(col(Lot.id)).limit(1))).one()
+    seller_id = get_profile_id("seller-3")
+    # target type, target id, its owner's id, reason, comment
     reports = [
-        Report(
-            target_type=ReportTargetType.PRODUCT,
-            target_id=get_seed_id("product", "Buzoq emizgichi"),
-            target_owner_id=get_profile_id("seller-4"),
-            reason=ReportReason.MISLEADING,
-            comment="Qoʻngʻiroq qilsam, narxi ikki barobar qimmat ekan.",
+        (
+            ReportTargetType.PRODUCT,
+            get_seed_id("product", "Buzoq emizgichi"),
+            get_profile_id("seller-4"),
+            ReportReason.MISLEADING,
+            "Qoʻngʻiroq qilsam, narxi ikki barobar qimmat ekan.",
         ),
-        Report(
-            target_type=ReportTargetType.LOT,
-            target_id=lot.id,
-            target_owner_id=lot.seller_id,
-            reason=ReportReason.FRAUD,
-            comment="Hayvonni koʻrsatmasdan oldindan pul soʻrayapti.",
+        (
+            ReportTargetType.LOT,
+            lot.id,
+            lot_seller_id,
+            ReportReason.FRAUD,
+            "Hayvonni koʻrsatmasdan oldindan pul soʻrayapti.",
         ),
-        Report(
-            target_type=ReportTargetType.USER,
-            target_id=get_profile_id("seller-3"),
-            target_owner_id=get_profile_id("seller-3"),
-            reason=ReportReason.SPAM,
-            comment="Каждый день присылает рекламу.",
+        (
+            ReportTargetType.USER,
+            seller_id,
+            seller_id,
+            ReportReason.SPAM,
+            "Каждый день присылает рекламу.",
         ),
     ]
-    for index, report in enumerate(reports):
-        report.id = get_seed_id("report", report.target_type)
-        report.reporter_id = get_profile_id("farmer-2")
-        report.created_at = context.services.clock.now() - timedelta(hours=30 - 9 * index)
-    session.add_all(reports)
+    session.add_all(
+        Report(
+            id=get_seed_id("report", target_type),
+            reporter_id=get_profile_id("farmer-2"),
+            target_type=target_type,
+            target_id=target_id,
+            target_owner_id=owner_id,
+            reason=reason,
+            comment=comment,
+            created_at=context.services.clock.now() - timedelta(hours=30 - 9 * index),
+        )
+        for index, (target_type, target_id, owner_id, reason, comment) in enumerate(reports)
+    )

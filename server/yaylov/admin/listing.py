@@ -69,7 +69,7 @@ def build_search_conditions(search: str, columns: Sequence[Any]) -> list[sa.Colu
 async def fetch_list(
     session: AsyncSession,
     page_class: type[PageT],
-    statement: sa.Select[Any],
+    statement: sa.Select[*tuple[Any, ...]],
     params: ListParams,
     *,
     search_columns: Sequence[Any],

@@ -35,7 +35,8 @@ class AuditEntry(TableModel, table=True):
 
     __tablename__ = "audit_entry"
 
-    id: int | None = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
+    # Assigned by the database at the flush.
+    id: int = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
     action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
     # Null for a server command, and once the admin's account is erased.
     actor_id: UUID | None = Field(foreign_key="profile.id", ondelete="SET NULL", index=True)
