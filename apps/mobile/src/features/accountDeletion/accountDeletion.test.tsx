@@ -23,7 +23,7 @@ test('disables the deletion while offline', async () => {
 test('offers the export first', async () => {
   await renderApp({ route });
 
-  await pressButton(/Avval yozuvlarni saqlab oling/);
+  await pressButton(/Avval nusxa oling/);
 
   expect(await screen.findByRole('button', { name: 'Jadvalni olish' })).toBeVisible();
 });
