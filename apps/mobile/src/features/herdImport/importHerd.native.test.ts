@@ -60,6 +60,19 @@ test('keeps the current weight when an older weighing is imported', async () => 
   expect(await listAnimals(farm.db, { search: '0042' })).toMatchObject([{ weightKg: 420.5 }]);
 });
 
+test('keeps every weighing of an animal once, also after a second import', async () => {
+  const weighingsFile = 'Birka;Sana;Vazn\n0042;2026-07-01;350\n0042;2026-05-01;300';
+  await farm.addAnimal({ tag: '0042' });
+
+  await importFile(weighingsFile);
+  await importFile(weighingsFile);
+
+  expect(await listWeights(farm.db)).toMatchObject([
+    { weighedOn: '2026-05-01', weightKg: 300 },
+    { weighedOn: '2026-07-01', weightKg: 350 },
+  ]);
+});
+
 test('imports a sold animal as sold', async () => {
   await importFile('Birka;Turi;Holati\n1;buqa;sotilgan');
 

@@ -88,8 +88,7 @@ export function useHerdImport(): HerdImport {
     if (document.sizeBytes > MAX_FILE_BYTE_COUNT) throw new HerdFileError('file_too_large');
     await reportProgress('reading', 0);
     const bytes = await document.readBytes();
-    await reportProgress('reading', 0.5);
-    const table = await readHerdTable(bytes);
+    const table = await readHerdTable(bytes, (fraction) => reportProgress('reading', fraction));
     const mapping = matchColumns(table.headers);
     return {
       name: 'columns',

@@ -3,7 +3,7 @@ import { canFillField, matchColumns } from './columns';
 import { HerdFileError, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from './fileErrors';
 import { findBestHeader, MAX_COLUMN_COUNT } from './findHeader';
 import { readCsv } from './readCsv';
-import { readWorkbook } from './readWorkbook';
+import { type ProgressListener, readWorkbook } from './readWorkbook';
 import { findAnimalKind, findSex } from './vocabulary';
 
 export interface TableRow {
@@ -29,12 +29,12 @@ const UNIT_PATTERN = /^[([]?(?:kg|кг)[)\]]?$/i;
 const MAX_MERGED_COLUMN_COUNT = 3;
 const MIN_HEADER_FIELD_COUNT = 2;
 
-async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+async function readSheets(bytes: Uint8Array, onProgress?: ProgressListener): Promise<Sheet[]> {
   const hasSignature = (signature: number[]): boolean =>
     signature.every((byte, index) => bytes[index] === byte);
   if (bytes.length > MAX_FILE_BYTE_COUNT) throw new HerdFileError('file_too_large');
   if (hasSignature(COMPOUND_FILE_SIGNATURE)) throw new HerdFileError('legacy_workbook');
-  return hasSignature(ZIP_SIGNATURE) ? readWorkbook(bytes) : [readCsv(bytes)];
+  return hasSignature(ZIP_SIGNATURE) ? readWorkbook(bytes, onProgress) : [readCsv(bytes)];
 }
 
 function getRowTexts(row: readonly Cell[] | undefined): string[] {
@@ -86,8 +86,11 @@ function isDataRow(cells: readonly Cell[], firstHeader: string | undefined): boo
 }
 
 /** Reads the table of a CSV or XLSX file. Throws `HerdFileError` when no row can be read. */
-export async function readHerdTable(bytes: Uint8Array): Promise<HerdTable> {
-  const sheets = await readSheets(bytes);
+export async function readHerdTable(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<HerdTable> {
+  const sheets = await readSheets(bytes, onProgress);
   const header = findBestHeader(sheets);
   if (!header) throw new HerdFileError('no_rows');
 
