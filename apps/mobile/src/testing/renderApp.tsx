@@ -31,13 +31,13 @@ const devices = [];
 
 afterAll(() => devices.forEach((device) => device.deleteFiles()));
 
-async function writeRecords(services, arrange) {
+async function runWithStore(services, work) {
   const manager = new SessionManager(services);
   await manager.restore();
   const { store } = await manager.openAccount();
-  const arranged = await store.write(arrange);
+  const result = await work(store);
   await manager.closeAccount();
-  return arranged;
+  return result;
 }
 
 function SignedInRoute({ route }) {
@@ -52,6 +52,8 @@ function SignedInRoute({ route }) {
  * - `arrange(writer)`: writes records before the app starts; its result is returned as `arranged`.
  * - `route`: `{ name, params }` of a screen to open above Home, or a function of `arranged`.
  * - `api`: handlers for installApiStub. Without it the phone is offline.
+ *
+ * The returned `readDatabase((db) => ...)` reads what the app has saved.
  */
 export async function renderApp({
   profile = {},
@@ -84,7 +86,7 @@ export async function renderApp({
       unsentLanguage: null,
     });
   }
-  const arranged = arrange && (await writeRecords(services, arrange));
+  const arranged = arrange && (await runWithStore(services, (store) => store.write(arrange)));
 
   await render(
     route ? (
@@ -95,5 +97,6 @@ export async function renderApp({
       <App services={services} />
     ),
   );
-  return { device, arranged, requests };
+  const readDatabase = (read) => runWithStore(services, (store) => read(store.db));
+  return { device, arranged, requests, readDatabase };
 }

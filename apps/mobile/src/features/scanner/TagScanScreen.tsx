@@ -7,6 +7,7 @@ import { Button, EmptyState, ErrorState, Screen } from '../../components';
 import { useStore } from '../../sync';
 import { findAnimalByTag } from './findAnimalByTag';
 import { TagScanner } from './TagScanner';
+import { TypedTagCard } from './TypedTagCard';
 
 /** Opens the animal that wears the scanned tag, or offers to add it. */
 export function TagScanScreen(): ReactElement {
@@ -24,7 +25,14 @@ export function TagScanScreen(): ReactElement {
 
   function renderContent(): ReactNode {
     if (lookup.isError) return <ErrorState error={lookup.error} onRetry={lookup.reset} />;
-    if (lookup.data !== null) return <TagScanner onScan={(tag) => lookup.mutate(tag)} />;
+    if (lookup.data !== null) {
+      return (
+        <>
+          <TagScanner onScan={lookup.mutate} />
+          <TypedTagCard onSubmit={lookup.mutate} />
+        </>
+      );
+    }
     const tag = lookup.variables;
     return (
       <EmptyState

@@ -50,6 +50,7 @@ export function WeighingRound({ animals }: { animals: Animal[] }): ReactElement 
       submitLabel={t('saveAndNext')}
       onSubmit={saveEntry}
     >
+      <ProgressBar label={progressText} progress={weighedCount / animals.length} />
       {isComplete && <Notice tone="success" title={t('complete')} />}
       <FormCard>
         <CurrentAnimal animal={animal} />
@@ -80,14 +81,13 @@ export function WeighingRound({ animals }: { animals: Animal[] }): ReactElement 
         {!isComplete && (
           <Button
             isCompact
-            variant="secondary"
+            variant="text"
             icon="skip-next-outline"
             label={t('skip')}
             onPress={skipAnimal}
           />
         )}
       </FormCard>
-      <ProgressBar label={progressText} progress={weighedCount / animals.length} />
       <SavedWeighings weighings={savedWeighings} />
       <Sheet isOpen={isScanning} onClose={() => setIsScanning(false)} title={t('scanner:title')}>
         <TagScanner

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Text } from '../../../components';
+import { ListRow, Row, SelectionMark, Text } from '../../../components';
 import { useToday } from '../../../i18n';
 import { NO_BREAK_SPACE } from '../../../text';
 import { formatDoseMl, getWeightQuality } from '../../doseCalculator';
@@ -32,10 +32,17 @@ export function DoseRow({ dose, isIncluded, onPress }: DoseRowProps): ReactEleme
         quality === 'measured' ? weightText : t(`review.weight.${quality}`, { weight: weightText })
       }
       subtitleTone={quality === 'measured' ? undefined : 'warning'}
-      badge={
-        isIncluded
-          ? { label: formatDoseMl(doseMl) + NO_BREAK_SPACE + t('common:units.ml'), tone: 'primary' }
-          : { label: t('review.excluded') }
+      trailing={
+        <Row gap="md">
+          {isIncluded ? (
+            <Text variant="heading" color="primary">
+              {formatDoseMl(doseMl) + NO_BREAK_SPACE + t('common:units.ml')}
+            </Text>
+          ) : (
+            <Text variant="caption">{t('review.excluded')}</Text>
+          )}
+          <SelectionMark isSelected={isIncluded} />
+        </Row>
       }
       isSelected={isIncluded}
       onPress={onPress}

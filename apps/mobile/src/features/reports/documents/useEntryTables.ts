@@ -72,11 +72,11 @@ export function useEntryTables(): (
         widthPercent: 15,
         getText: (record) => (isFarm ? describeAnimal(record) : t(`health:type.${record.type}`)),
       },
-      { title: t('columns.diagnosis'), widthPercent: 16, getText: ({ diagnosis }) => diagnosis },
+      { title: t('columns.diagnosis'), widthPercent: 14, getText: ({ diagnosis }) => diagnosis },
       { title: t('columns.medication'), widthPercent: 18, getText: text.getMedicationName },
       { title: t('columns.dose'), widthPercent: 9, getText: describeDose },
-      { title: t('columns.withdrawal'), widthPercent: 18, getText: describeWithdrawal },
-      { title: t('columns.vet'), widthPercent: 13, getText: describeVet },
+      { title: t('columns.withdrawal'), widthPercent: 21, getText: describeWithdrawal },
+      { title: t('columns.vet'), widthPercent: 12, getText: describeVet },
     ]);
     const vaccinationTable = buildTable<VaccinationEntry>(vaccinations, [
       {
@@ -89,8 +89,8 @@ export function useEntryTables(): (
         widthPercent: 15,
         getText: isFarm ? describeAnimal : describeStatus,
       },
-      { title: t('columns.vaccine'), widthPercent: 43, getText: text.getVaccineName },
-      { title: t('columns.vet'), widthPercent: 31, getText: describeVet },
+      { title: t('columns.vaccine'), widthPercent: 41, getText: text.getVaccineName },
+      { title: t('columns.vet'), widthPercent: 33, getText: describeVet },
     ]);
     const emptyText = t('tables.empty');
     return [
