@@ -45,6 +45,10 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'bulk-selection');
     await phone.pressButton(t('bulkActions:actions.treat'));
     await captureScreen(phone, 'bulk-treatment-empty');
+    await phone.pressButton(t('bulkActions:typed.title'));
+    await captureScreen(phone, 'bulk-treatment-typed');
+    await phone.goBack();
+    await phone.pressButton(t('bulkActions:actions.treat'));
     await pickOption(phone, t('doseCalculator:chooseMedication'), 'Oksitetratsiklin LA');
     await captureScreen(phone, 'bulk-treatment');
     await phone.pressButton(t('bulkActions:treatment.calculate'));

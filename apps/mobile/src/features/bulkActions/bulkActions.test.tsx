@@ -144,6 +144,23 @@ test("calculates nothing for a rate outside the label's range", async () => {
   expect(screen.getByRole('button', { name: 'Dozalarni hisoblash' })).toBeDisabled();
 });
 
+test('doses a typed medicine from each weight', async () => {
+  const readDatabase = await selectGroup([buildEwe(0), buildEwe(20)]);
+  await pressControl('button', 'Davolash');
+  await pressControl('button', /Boshqa dori/);
+  await fillInput('Dori', 'Klozantel');
+  await fillInput('Miqdori', '1');
+  await fillInput('Har necha kg ga', '20');
+  await pressControl('button', 'Dozalarni hisoblash');
+
+  await recordDoses();
+
+  expect(await readDatabase(listRecords)).toMatchObject([
+    { medicationName: 'Klozantel', doseMl: 2, meatWithdrawal: { status: 'unknown' } },
+    { doseMl: 3 },
+  ]);
+});
+
 test('undo deletes every record of the treatment', async () => {
   const readDatabase = await selectGroup([buildEwe(0), buildEwe(1)]);
   await openDoses();

@@ -24,6 +24,8 @@ export { SharedHistoryView } from './components/SharedHistoryView';
 export { WithdrawalNotice } from './components/WithdrawalNotice';
 export { HealthEntryForm } from './forms/HealthEntryForm';
 export { MAX_NAME_LENGTH } from './forms/recordSchema';
+export { WithdrawalFields } from './forms/WithdrawalFields';
+export { getWithdrawalValues, withdrawalSchema } from './forms/withdrawalSchema';
 export { useAnimalWithdrawal } from './hooks';
 export { listTimeline } from './records/queries';
 export { type AnimalDose, recordTreatments, type Treatment } from './records/writes';

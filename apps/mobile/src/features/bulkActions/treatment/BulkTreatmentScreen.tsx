@@ -1,20 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  DateField,
-  FormCard,
-  FormScreen,
-  ListCard,
-  ListRow,
-  LoadedScreen,
-  Text,
-  TextField,
-  useZodForm,
-} from '../../../components';
+import { FormScreen, ListCard, ListRow, LoadedScreen, Text, useZodForm } from '../../../components';
 import { fieldSchemas, useFormat, useToday } from '../../../i18n';
 import { type Animal, type AnimalFilter, useAnimals } from '../../farm';
 import { MAX_NAME_LENGTH, type Treatment } from '../../health';
@@ -27,14 +17,17 @@ import {
   useMedication,
 } from '../../reference';
 import { DoseReview } from './DoseReview';
+import { RecordCard } from './RecordCard';
 import { SpeciesSection } from './SpeciesSection';
+import { TypedMedicineForm } from './TypedMedicineForm';
 import { useRegimens } from './useRegimens';
 
 function BulkTreatment({ animals }: { animals: Animal[] }): ReactNode {
-  const { t } = useTranslation(['bulkActions', 'doseCalculator', 'health', 'common']);
+  const { t } = useTranslation(['bulkActions', 'doseCalculator', 'common']);
   const today = useToday();
   const format = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isMedicineTyped, setIsMedicineTyped] = useState(false);
   const [treatment, setTreatment] = useState<Treatment | null>(null);
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
   const form = useZodForm(
@@ -52,6 +45,7 @@ function BulkTreatment({ animals }: { animals: Animal[] }): ReactNode {
   const headCount = animals.reduce((total, animal) => total + animal.headCount, 0);
   const openPicker = () => setIsPickerOpen(true);
 
+  if (isMedicineTyped) return <TypedMedicineForm animals={animals} />;
   if (treatment && regimens) {
     return (
       <DoseReview
@@ -85,20 +79,23 @@ function BulkTreatment({ animals }: { animals: Animal[] }): ReactNode {
             onPress={openPicker}
           />
         )}
+        {!medication && (
+          <ListRow
+            icon="pencil-outline"
+            tone="neutral"
+            title={t('typed.title')}
+            subtitle={t('typed.entryHint')}
+            onPress={() => setIsMedicineTyped(true)}
+          />
+        )}
       </ListCard>
       {medication?.isRetired && <RetiredMedicationNotice />}
       {choices.map((choice) => (
         <SpeciesSection key={choice.species} choice={choice} date={date ?? today} />
       ))}
-      <FormCard title={t('health:record.title')}>
-        <DateField control={control} name="date" label={t('health:record.date')} maxDate={today} />
-        <TextField
-          control={control}
-          name="diagnosis"
-          label={t('health:record.diagnosis.treatment')}
-          isOptional
-        />
-      </FormCard>
+      <FormProvider {...form}>
+        <RecordCard />
+      </FormProvider>
       {medication && (
         <>
           <MedicationWarnings medication={medication} />
