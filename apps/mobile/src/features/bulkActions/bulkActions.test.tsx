@@ -40,7 +40,7 @@ async function selectGroup(animals, dosages = DOSAGES) {
     },
     route: (groupId) => ({ name: 'GroupDetail', params: { groupId } }),
   });
-  await pressControl('button', 'Tanlash');
+  await pressControl('button', 'Hayvonlar: Tanlash');
   await screen.findByRole('heading', { name: /^Tanlandi: [1-9]/ });
   return readDatabase;
 }
