@@ -19,5 +19,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
+    // The screenshot scenarios without images. Russian has the longest labels.
+    {
+      name: 'accessibility',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.capture.ts',
+      testIgnore: 'admin.capture.ts',
+      grep: /@ru/,
+    },
   ],
 });

@@ -1,9 +1,12 @@
 import { join } from 'node:path';
 
+import type { ViewportSize } from '@playwright/test';
+
 import { LOCALES } from '../../apps/mobile/src/i18n/locale';
 import { ROOT_DIRECTORY } from '../../dev/harness/prerequisites';
+import { auditScreen } from './accessibility/auditScreen';
 import type { Device } from './Device';
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 import { LARGE_PHONE, SMALL_PHONE } from './openDevice';
 
 /** Lets lists and sheets lay themselves out again after a resize. */
@@ -19,12 +22,34 @@ export function describeInEachLocale(declareTests: () => void): void {
   }
 }
 
-/** Writes screenshots/<locale>/<width>/<name>.png for both phone sizes. */
-export async function captureScreen({ page, locale }: Device, name: string): Promise<void> {
-  for (const viewport of [SMALL_PHONE, LARGE_PHONE]) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    const path = join(ROOT_DIRECTORY, 'screenshots', locale, String(viewport.width), `${name}.png`);
-    await page.screenshot({ path, caret: 'hide' });
-  }
+async function writeScreenshot({ page, locale }: Device, name: string): Promise<void> {
+  const width = String(page.viewportSize()?.width);
+  const path = join(ROOT_DIRECTORY, 'screenshots', locale, width, `${name}.png`);
+  await page.screenshot({ path, caret: 'hide' });
+}
+
+async function resizeViewport({ page }: Device, viewport: ViewportSize): Promise<void> {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** A screen caught between two layouts is audited again, so only lasting problems are listed. */
+async function findLastingProblems({ page }: Device): Promise<string[]> {
+  if ((await auditScreen(page)).length === 0) return [];
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  return auditScreen(page);
+}
+
+/**
+ * Audits the current screen on the small phone. In the `screenshots` project it also writes
+ * screenshots/<locale>/<width>/<name>.png for both phone sizes.
+ */
+export async function captureScreen(phone: Device, name: string): Promise<void> {
+  const isWritingImages = test.info().project.name === 'screenshots';
+  await resizeViewport(phone, SMALL_PHONE);
+  if (isWritingImages) await writeScreenshot(phone, name);
+  expect.soft(await findLastingProblems(phone), `Accessibility of ${name}`).toEqual([]);
+  if (!isWritingImages) return;
+  await resizeViewport(phone, LARGE_PHONE);
+  await writeScreenshot(phone, name);
 }

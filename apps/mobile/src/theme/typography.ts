@@ -29,3 +29,6 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Six tab labels share the screen's width, so they grow less than other text. */
+export const MAX_TAB_FONT_SCALE = 1.1;

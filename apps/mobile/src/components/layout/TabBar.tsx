@@ -3,13 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { borderWidths, colors, radius, sizes, spacing } from '../../theme';
+import { borderWidths, colors, MAX_TAB_FONT_SCALE, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
-
-/** Six labels share the screen's width, so they grow less than other text. */
-const MAX_LABEL_SCALE = 1.1;
 
 /** Keyed by route name. */
 const TABS = {
@@ -52,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Text
               variant="tab"
               color={isSelected ? 'primary' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
               numberOfLines={1}
             >
               {t(labelKey)}
