@@ -29,8 +29,7 @@ test('a product goes from listing to received on two devices', async ({ openDevi
     await seller.pressButton('Doʻkon ochish');
     await fillShopForm(seller, 'Kitob yemlari');
     await seller.pressButton('Saqlash');
-    await seller.pressButton('Mahsulot qoʻshish');
-    await seller.fillField('Nomi', title);
+    await seller.getByRole('textbox', 'Nomi', true).fill(title);
     await addGalleryPhoto(seller);
     await chooseOption(seller, 'toy');
     await seller.fillField('Narxi', '30 000');

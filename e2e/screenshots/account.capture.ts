@@ -3,8 +3,6 @@ import { fillCowForm, saveForm } from '../support/farm';
 import { test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
 
-const MODAL_ANIMATION_MS = 400;
-
 describeInEachLocale(() => {
   test('export and deletion', async ({ openDevice }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
@@ -73,7 +71,6 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'account-erased');
 
     await phone.pressButton(t('privacy:title'));
-    await phone.page.waitForTimeout(MODAL_ANIMATION_MS);
     await captureScreen(phone, 'account-privacy');
     await phone.getByRole('heading', t('privacy:sections.deletion.title')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'account-privacy-end');

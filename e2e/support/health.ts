@@ -38,3 +38,8 @@ export async function fillFeedItem(phone: Device, feed: string, kgPerDay: string
   await phone.getByRole('textbox', phone.t('feeding:form.feed'), true).last().fill(feed);
   await phone.fillField(phone.t('feeding:form.kgPerDay'), kgPerDay);
 }
+
+export async function listReminders(phone: Device): Promise<string[]> {
+  const { scheduledNotifications } = await phone.readState();
+  return scheduledNotifications.map(({ title, body }) => `${title}: ${body}`);
+}

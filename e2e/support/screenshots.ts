@@ -43,10 +43,15 @@ async function findLastingProblems({ page }: Device): Promise<string[]> {
 /**
  * Audits the current screen on the small phone. In the `screenshots` project it also writes
  * screenshots/<locale>/<width>/<name>.png for both phone sizes.
+ * Waits for skeletons to disappear unless `name` ends in `-loading`.
  */
 export async function captureScreen(phone: Device, name: string): Promise<void> {
   const isWritingImages = test.info().project.name === 'screenshots';
   await resizeViewport(phone, SMALL_PHONE);
+  if (!name.endsWith('-loading')) {
+    const skeletons = phone.getByRole('progressbar', phone.t('states.loading'), true);
+    await expect.soft(skeletons, `Skeletons on ${name}`).toHaveCount(0);
+  }
   if (isWritingImages) await writeScreenshot(phone, name);
   expect.soft(await findLastingProblems(phone), `Accessibility of ${name}`).toEqual([]);
   if (!isWritingImages) return;

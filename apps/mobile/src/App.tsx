@@ -9,7 +9,9 @@ import { useCancelRemindersOnSignOut } from './features/health';
 import { restoreLocale } from './i18n';
 import { SignedInApp } from './navigation/SignedInApp';
 import type { Services } from './services';
-import { useDeletedAccountCleanup, useSession } from './session';
+import { useDeletedAccountCleanup, useProfile, useSession } from './session';
+
+const NEW_VET_STATE = { routes: [{ name: 'Tabs' }, { name: 'VetApplication' }] };
 
 void preventAutoHideAsync();
 
@@ -19,6 +21,16 @@ function useIsLocaleRestored(): boolean {
     void restoreLocale().then(() => setIsRestored(true));
   }, []);
   return isRestored;
+}
+
+/** A vet who has just completed the profile continues with the application. */
+function AccountFlow(): ReactNode {
+  const { isComplete, role } = useProfile();
+  const [isFirstRun] = useState(!isComplete);
+  if (!isComplete) {
+    return <ProfileSetupScreen />;
+  }
+  return <SignedInApp initialState={isFirstRun && role === 'vet' ? NEW_VET_STATE : undefined} />;
 }
 
 /** Keeps the splash screen until the first screen is known. Nothing here waits for the network. */
@@ -45,7 +57,7 @@ function CurrentFlow(): ReactNode {
   if (profile.deletionDueAt) {
     return <PendingDeletionScreen dueAt={profile.deletionDueAt} />;
   }
-  return profile.isComplete ? <SignedInApp key={profile.id} /> : <ProfileSetupScreen />;
+  return <AccountFlow key={profile.id} />;
 }
 
 export function App({ services }: { services: Services }): ReactNode {

@@ -1,5 +1,6 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ErrorBoundary } from '../components';
 import { accountScreens } from '../features/account';
@@ -38,7 +39,6 @@ import { weightsScreens } from '../features/weights';
 import { yieldsScreens } from '../features/yields';
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
   layout: ({ children }) => <BackgroundWork>{children}</BackgroundWork>,
   screens: {
@@ -76,6 +76,9 @@ export const RootStack = createNativeStackNavigator({
     ...weightsScreens,
     ...yieldsScreens,
   },
+}).with(function RootNavigator({ Navigator }) {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return <Navigator screenOptions={{ headerShown: false, animation }} />;
 });
 
 // Types useNavigation() everywhere, so that no feature imports this directory.

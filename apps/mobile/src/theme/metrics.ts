@@ -50,6 +50,8 @@ export const sizes = {
   heroCircle: 240,
   heroOverlap: 32,
   swipeAction: 88,
+  /** Four of them fill a screen that is 360 wide. */
+  actionTile: 73,
   sparkline: 48,
   chart: 160,
   map: 180,

@@ -1,16 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone } from '../../theme';
+import { borderWidths, radius, sizes, spacing, type Tone } from '../../theme';
 import type { IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { IconTile } from '../basics/Tile';
 import { cardStyles } from '../layout/Card';
 import { Touchable } from './Touchable';
 
-/** Up to four tiles a line; a tile widens for a long label and the rest wrap. */
-export function ActionGrid({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.grid}>{children}</View>;
+const MAX_COLUMN_COUNT = 4;
+
+interface ActionGridProps {
+  /** For several lines: the last line's tiles keep the width of the others instead of stretching. */
+  hasFixedColumns?: boolean;
+  children: ReactNode;
+}
+
+/** Up to four equal tiles a line. With large text a tile widens for its label and the rest wrap. */
+export function ActionGrid({ hasFixedColumns, children }: ActionGridProps): ReactNode {
+  const spacerCount = hasFixedColumns ? MAX_COLUMN_COUNT - 1 : 0;
+  return (
+    <View style={styles.grid}>
+      {children}
+      {Array.from({ length: spacerCount }, (_, index) => (
+        <View key={index} style={[styles.cell, styles.spacer]} />
+      ))}
+    </View>
+  );
 }
 
 interface ActionTileProps {
@@ -32,10 +48,10 @@ export function ActionTile({
     <Touchable
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[cardStyles.surface, styles.tile]}
+      style={[cardStyles.surface, styles.cell, styles.tile]}
     >
       <IconTile icon={icon} tone={tone} />
-      <Text variant="badge" align="center">
+      <Text variant="badge" align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -43,14 +59,18 @@ export function ActionTile({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Margins separate the lines, because a row gap would also precede a line of spacers.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+  cell: { flexGrow: 1, minWidth: '22%' },
+  spacer: { width: sizes.actionTile },
   tile: {
-    flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
+  // Equal label widths give the tiles equal shares of the free space.
+  label: { minWidth: sizes.actionTile - 2 * (spacing.xxs + borderWidths.thin) },
 });

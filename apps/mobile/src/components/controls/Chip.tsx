@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     borderWidth: borderWidths.thin,
     borderColor: colors.border,

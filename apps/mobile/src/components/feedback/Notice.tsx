@@ -61,7 +61,7 @@ export function Notice({
     return (
       <Touchable onPress={onPress} pressedColor={border} style={style}>
         {content}
-        <Icon name="chevron-right" color={tone} />
+        <Icon name="chevron-right" size="sm" color={tone} />
       </Touchable>
     );
   }
@@ -77,10 +77,9 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.card,
     borderWidth: borderWidths.thin,
   },

@@ -20,11 +20,19 @@ interface StatProps {
   /** A dash stands for a value that is still loading. */
   value: string | number | undefined;
   label: string;
+  /** Replaces `label` for screen readers, which read it before the value. */
+  accessibilityLabel?: string;
   color?: ColorName;
   onPress?: () => void;
 }
 
-export function Stat({ value, label, color, onPress }: StatProps): ReactNode {
+export function Stat({
+  value,
+  label,
+  accessibilityLabel = label,
+  color,
+  onPress,
+}: StatProps): ReactNode {
   const text = typeof value === 'number' ? formatNumber(value) : (value ?? '–');
   const content = (
     <View style={styles.content}>
@@ -38,7 +46,7 @@ export function Stat({ value, label, color, onPress }: StatProps): ReactNode {
   );
   if (!onPress) return <View style={styles.stat}>{content}</View>;
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.stat}>
+    <Touchable aria-label={`${accessibilityLabel}: ${text}`} onPress={onPress} style={styles.stat}>
       {content}
     </Touchable>
   );

@@ -15,7 +15,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
   const { t } = useTranslation(['weights', 'disposal']);
   const navigation = useNavigation();
   return (
-    <ActionGrid>
+    <ActionGrid hasFixedColumns>
       <AnimalHealthTiles animal={animal} />
       <DoseActionTile animal={animal} />
       <BookVetTile animal={animal} />

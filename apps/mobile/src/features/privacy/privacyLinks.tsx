@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, ListRow } from '../../components';
 import { PrivacyNotice } from './PrivacyNotice';
@@ -23,13 +24,14 @@ export function PrivacyRow(): ReactNode {
 export function PrivacyLink(): ReactNode {
   const { t } = useTranslation('privacy');
   const [isOpen, setIsOpen] = useState(false);
+  const isMotionReduced = useReducedMotion();
   const closeNotice = () => setIsOpen(false);
   return (
     <>
       <Button isCompact variant="text" label={t('title')} onPress={() => setIsOpen(true)} />
       <Modal
         visible={isOpen}
-        animationType="slide"
+        animationType={isMotionReduced ? 'none' : 'slide'}
         statusBarTranslucent
         navigationBarTranslucent
         onRequestClose={closeNotice}

@@ -14,6 +14,7 @@ export interface Problem {
   entityType: EntityType;
   reason: string;
   title: string | null;
+  isDeleted: boolean;
   /** The rejected animal, or the animal that the rejected record belongs to. */
   animal: Animal | null;
   /** For a duplicate tag, the other animal that has it. */
@@ -58,6 +59,7 @@ export async function listProblems(db: Db): Promise<Problem[]> {
         entityType: entityType as EntityType,
         reason,
         title: isAnimal ? null : (title ?? null),
+        isDeleted: row?.isDeleted !== false,
         animal,
         tagHolder: animal && reason === 'duplicate_tag' ? await findTagHolder(db, animal) : null,
         isOnlyOnPhone: serverFields === null,

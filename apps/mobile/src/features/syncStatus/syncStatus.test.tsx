@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { rejections } from '../../database';
 import { StubbedError } from '../../testing/apiStub';
@@ -12,6 +12,15 @@ async function arrangeDuplicateTag(writer) {
   await writer.db
     .insert(rejections)
     .values({ entityId, entityType: 'animal', reason: 'duplicate_tag' });
+}
+
+async function arrangeInvalidRecord(writer) {
+  const animalId = await writer.create('animal', COW);
+  const record = { animalId, type: 'illness', date: '2027-01-10', diagnosis: 'Кашель' };
+  const entityId = await writer.create('healthRecord', record);
+  await writer.db
+    .insert(rejections)
+    .values({ entityId, entityType: 'healthRecord', reason: 'invalid_fields' });
 }
 
 function renderConflict() {
@@ -72,4 +81,15 @@ test('removes a rejected animal after a confirmation', async () => {
 
   expect(await screen.findByText('Запись удалена')).toBeOnTheScreen();
   expect(screen.queryByText('0042 · Олача')).toBeNull();
+});
+
+test('clears a rejection when the record is corrected in its form', async () => {
+  await renderApp({ locale: 'ru', arrange: arrangeInvalidRecord, route: { name: 'SyncStatus' } });
+
+  await pressLastButton('Исправить');
+  await userEvent.paste(await screen.findByDisplayValue('Кашель'), 'Бронхит');
+  await pressLastButton('Сохранить');
+
+  await screen.findByText('Записи ждут отправки');
+  await waitFor(() => expect(screen.queryByText('В записи есть ошибка')).toBeNull());
 });

@@ -53,8 +53,7 @@ export function FarmWithdrawalNotice(): ReactNode {
           <Text variant="caption" color="warning" weight="semibold">
             {joinDetails([getCohortName(batch), getHeadCount(batch.headCount)])}
           </Text>
-          {'\n'}
-          {getWithdrawalText(batch.withdrawal)}
+          {` · ${joinDetails(getWithdrawalText(batch.withdrawal).split('\n'))}`}
         </Text>
       ))}
       {hiddenHeadCount > 0 && (

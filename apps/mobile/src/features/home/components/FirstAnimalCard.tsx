@@ -2,33 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ListSkeleton } from '../../../components';
+import { Button, Card, Column, ListSkeleton, PictureTile, Row, Text } from '../../../components';
 import { useProfile } from '../../../session';
 import { useSyncStatus } from '../../../sync';
 import { useHeadCount } from '../../farm';
 
-/** Invites a farmer with no animals to add one. */
+/** Invites a farmer with no animals to add one. A seller may keep none. */
 export function FirstAnimalCard(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { role } = useProfile();
+  const { role, isSeller } = useProfile();
   const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
   const headCount = useHeadCount({ status: 'all' });
 
-  if (role !== 'farmer' || headCount.data !== 0) return null;
+  if (role !== 'farmer' || isSeller || headCount.data !== 0) return null;
   // On a new phone the herd may still be on its way.
   if (isSyncing && !hasCompletedFirstSync) return <ListSkeleton rowCount={2} />;
   return (
     <Card>
-      <EmptyState
+      <Row gap="md">
+        <PictureTile picture="cow" size="lg" />
+        <Column isFlexible gap="xxs">
+          <Text role="heading" aria-level={2} variant="bodyStrong">
+            {t('firstAnimal.title')}
+          </Text>
+          <Text variant="caption">{t('firstAnimal.message')}</Text>
+        </Column>
+      </Row>
+      <Button
         isCompact
-        picture="cow"
-        title={t('firstAnimal.title')}
-        message={t('firstAnimal.message')}
-        action={{
-          label: t('firstAnimal.action'),
-          onPress: () => navigation.navigate('AnimalForm'),
-        }}
+        icon="plus"
+        label={t('firstAnimal.action')}
+        onPress={() => navigation.navigate('AnimalForm')}
       />
     </Card>
   );

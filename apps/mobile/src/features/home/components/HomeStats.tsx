@@ -16,17 +16,20 @@ export function HomeStats(): ReactNode {
   return (
     <StatRow>
       <Stat
-        label={t('stats.animals')}
+        label={t('statUnits.animals', { count: headCount.data ?? 0 })}
+        accessibilityLabel={t('stats.animals')}
         value={headCount.data}
         onPress={() => navigation.navigate('Tabs', { screen: 'Farm' })}
       />
       <Stat
-        label={t('stats.vaccinations')}
+        label={t('statUnits.vaccinations', { count: dueSoonCount ?? 0 })}
+        accessibilityLabel={t('stats.vaccinations')}
         value={dueSoonCount}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health' })}
       />
       <Stat
-        label={t('stats.appointments')}
+        label={t('statUnits.appointments', { count: appointments?.length ?? 0 })}
+        accessibilityLabel={t('stats.appointments')}
         value={appointments?.length}
         onPress={() => navigation.navigate('BookingList', { party: 'farmer' })}
       />

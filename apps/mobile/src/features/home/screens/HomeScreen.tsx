@@ -5,17 +5,17 @@ import { Screen } from '../../../components';
 import { refetchApiQueries } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { useSyncEngine } from '../../../sync';
+import { BreedingTasks } from '../../breeding';
 import { FarmWithdrawalNotice, FirstVaccinationCard } from '../../health';
 import { NewOrdersSection } from '../../sellerConsole';
 import { SyncNotice } from '../../syncStatus';
 import { VetDay } from '../../vetConsole';
+import { DailyYieldPrompts } from '../../yields';
 import { FirstAnimalCard } from '../components/FirstAnimalCard';
 import { HomeHero } from '../components/HomeHero';
 import { HomeStats } from '../components/HomeStats';
 import { QuickActions } from '../components/QuickActions';
 import { UpcomingTasks } from '../components/UpcomingTasks';
-import { BreedingTasks } from '../../breeding';
-import { DailyYieldPrompts } from '../../yields';
 
 /** Each section belongs to its feature and renders nothing when it has nothing to show. */
 export function HomeScreen(): ReactNode {
@@ -26,15 +26,16 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen cover={<HomeHero />} onRefresh={refreshHome}>
       {role === 'vet' ? <VetDay /> : <HomeStats />}
-      <SyncNotice />
-      <NewOrdersSection />
       <FirstAnimalCard />
+      {/* Above every list, so that the emergency tile needs no scrolling. */}
+      <QuickActions />
+      <SyncNotice />
       <FarmWithdrawalNotice />
       <FirstVaccinationCard />
+      <NewOrdersSection />
       <UpcomingTasks />
       <BreedingTasks />
       <DailyYieldPrompts />
-      <QuickActions />
     </Screen>
   );
 }

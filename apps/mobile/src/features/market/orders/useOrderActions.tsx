@@ -95,14 +95,18 @@ export function useOrderActions(): OrderActions {
 
   return {
     listActions: (order) =>
-      order.availableActions.filter(isPartyAction).map((action) => ({
-        ...APPEARANCES[action],
-        label: t(`actions.${getTextKey(order, action)}.label`),
-        isPending: pendingRequests.some(
-          (request) => request.order.id === order.id && request.action === action,
-        ),
-        onPress: () => void startAction(order, action),
-      })),
+      // The server lists the main action first; on screen it is last, nearest the thumb.
+      order.availableActions
+        .filter(isPartyAction)
+        .reverse()
+        .map((action) => ({
+          ...APPEARANCES[action],
+          label: t(`actions.${getTextKey(order, action)}.label`),
+          isPending: pendingRequests.some(
+            (request) => request.order.id === order.id && request.action === action,
+          ),
+          onPress: () => void startAction(order, action),
+        })),
     declineSheet: orderToDecline && (
       <DeclineSheet order={orderToDecline} onClose={() => setOrderToDecline(null)} />
     ),

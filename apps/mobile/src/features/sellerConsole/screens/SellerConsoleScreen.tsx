@@ -109,7 +109,7 @@ export function SellerConsoleScreen({
   const showSection = (section: Section): void => navigation.navigate('SellerConsole', { section });
 
   function startSelling(): void {
-    // A new shop has no orders, so the form returns to its products.
+    // A new shop has no orders, so its first product's form returns to the products.
     showSection('products');
     navigation.navigate('SellerForm');
   }

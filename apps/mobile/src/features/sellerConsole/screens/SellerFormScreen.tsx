@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { saveSeller, type SellerResponse, type SellerUpdate } from '@yaylov/api-client';
 import { getSellerOptions, getSellerQueryKey } from '@yaylov/api-client/query';
@@ -55,7 +55,8 @@ function SellerForm({ seller }: { seller: SellerResponse | null }): ReactNode {
     queryClient.setQueryData(getSellerQueryKey(), { seller: data });
     void refetchMarket('products');
     toast.show(t(seller ? 'common:saved' : 'shopForm.opened'));
-    navigation.goBack();
+    if (seller) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('ProductForm', {}));
   }
 
   return (

@@ -21,6 +21,7 @@ import {
 } from '../../../sync';
 import { AnimalPicture, getAnimalTitle, joinDetails } from '../../farm';
 import type { Problem } from '../problems';
+import { useEditProblem } from '../useEditProblem';
 import { RenameTagSheet } from './RenameTagSheet';
 
 const EXPLAINED_REASONS = ['duplicate_tag', 'invalid_reference', 'not_found', 'read_only'] as const;
@@ -31,6 +32,7 @@ function CorrectionButtons({ problem }: { problem: Problem }): ReactNode {
   const toast = useToast();
   const { requestSync } = useSyncEngine();
   const [isRenaming, setIsRenaming] = useState(false);
+  const editRow = useEditProblem(problem);
   const { id, animal, reason } = problem;
   const resume = useLocalMutation((writer) => resumeRejectedRow(writer.db, id), {
     onSuccess: requestSync,
@@ -47,7 +49,8 @@ function CorrectionButtons({ problem }: { problem: Problem }): ReactNode {
   }
   return (
     <>
-      {animal && !animal.isDeleted && reason !== 'read_only' && (
+      {editRow && <Button isCompact label={t('problem.edit')} onPress={editRow} />}
+      {!editRow && animal && !animal.isDeleted && reason !== 'read_only' && (
         <Button
           isCompact
           label={t('problem.openAnimal')}
