@@ -7,6 +7,19 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 const APP_SOURCE_FILES = ['apps/*/src/**/*.{ts,tsx}'];
 
+const LETTER = '/[A-Za-zА-я]/';
+const TEXT_PROP =
+  '/^(aria-)?(label|title|subtitle|placeholder|message|description|hint|unit)$|(Label|Title|Message|accessibilityHint)$/';
+const TEXT_ATTRIBUTE = `JSXAttribute[name.name=${TEXT_PROP}]`;
+const TEXT_EXPRESSION = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const UNTRANSLATED_TEXT_SELECTORS = [
+  `JSXText[value=${LETTER}]`,
+  `:matches(${TEXT_ATTRIBUTE}, ${TEXT_EXPRESSION}) > Literal[value=${LETTER}]`,
+  `${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${LETTER}]`,
+  `${TEXT_EXPRESSION} > TemplateLiteral > TemplateElement[value.cooked=${LETTER}]`,
+  `Property[key.name=/^(label|title|subtitle|placeholder|message)$/] > Literal.value[value=${LETTER}]`,
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -58,7 +71,10 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\()/i]',
           message: 'Use a colour from src/theme.',
         },
-        { selector: 'JSXText[value=/[A-Za-zА-я]/]', message: 'Move the text to a catalogue.' },
+        ...UNTRANSLATED_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Move the text to a catalogue.',
+        })),
       ],
     },
   },

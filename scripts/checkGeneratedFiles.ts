@@ -4,6 +4,7 @@ import { globSync, readFileSync } from 'node:fs';
 
 const GENERATORS = {
   'generate:api': ['server/openapi.json', 'packages/api-client/src/**/*.ts'],
+  'generate:catalogue': ['apps/mobile/src/i18n/locales/uz-Cyrl/catalogue.json'],
   'generate:migrations': ['apps/mobile/src/database/migrations/**/*.{sql,json}'],
 };
 

@@ -1,18 +1,15 @@
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 
-import { LOCALE_DEFINITIONS, type Locale } from '../../apps/mobile/src/i18n/locale';
+import { createI18n } from '../../apps/mobile/src/i18n/createI18n';
+import type { Locale } from '../../apps/mobile/src/i18n/locale';
 
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 /** Reads the app's catalogues by `namespace:key`, and throws on a key that is missing. */
 export function createTranslate(locale: Locale): Translate {
-  const i18n = createInstance();
-  void i18n.init({
-    resources: { [locale]: LOCALE_DEFINITIONS[locale].catalogue },
+  const i18n = createI18n({
     lng: locale,
-    defaultNS: 'common',
-    initAsync: false,
-    interpolation: { escapeValue: false },
+    fallbackLng: false,
     parseMissingKeyHandler: (key) => {
       throw new Error(`Catalogue ${locale} has no key ${key}`);
     },

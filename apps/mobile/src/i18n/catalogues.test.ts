@@ -15,7 +15,7 @@ function listMessages(locale) {
 function listSignatures(locale) {
   const signatures = listMessages(locale).flatMap(({ key, text }) => {
     const baseKey = key.replace(PLURAL_SUFFIX_PATTERN, '');
-    return [baseKey, ...(text.match(/{{.+?}}/g) ?? []).map((name) => `${baseKey} ${name}`)];
+    return [baseKey, ...(text.match(/{{\w+/g) ?? []).map((name) => `${baseKey} ${name}`)];
   });
   return [...new Set(signatures)].sort();
 }
@@ -40,6 +40,12 @@ test.each(LOCALES)('%s has every plural form of its language', (locale) => {
 
 test('Uzbek uses U+02BB after o and g, and U+02BC elsewhere', () => {
   const misspelled = listMessages('uz').filter(({ text }) => /['‘’`]|[og]ʼ|[^og]ʻ/i.test(text));
+
+  expect(misspelled).toEqual([]);
+});
+
+test('no Cyrillic Uzbek word has a Latin letter after a Cyrillic one', () => {
+  const misspelled = listMessages('uz-Cyrl').filter(({ text }) => /[а-яёўқғҳ][a-zʻʼ]/i.test(text));
 
   expect(misspelled).toEqual([]);
 });

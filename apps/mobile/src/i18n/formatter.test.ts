@@ -1,7 +1,9 @@
 import { createFormatter } from './formatter';
+import { i18n } from './instance';
 
 const getNow = () => new Date(2027, 0, 11, 9, 0);
 const uzbek = createFormatter('uz', getNow);
+const cyrillic = createFormatter('uz-Cyrl', getNow);
 const russian = createFormatter('ru', getNow);
 
 test('writes money with grouped digits and the currency', () => {
@@ -44,4 +46,20 @@ test('reads reference text in the current language', () => {
 
 test('falls back to the other language for a blank translation', () => {
   expect(russian.localized({ nameUz: 'Beda', nameRu: ' ' }, 'name')).toBe('Beda');
+});
+
+test('writes a date in Cyrillic Uzbek', () => {
+  expect(cyrillic.date('2026-10-02')).toBe('2 октябрь 2026 йил');
+});
+
+test('drops the soft sign of a Cyrillic month before a suffix', () => {
+  const date = cyrillic.date('2027-01-18');
+
+  expect(i18n.t('health:withdrawal.until.milk', { lng: 'uz-Cyrl', date })).toContain(
+    '18 январгача',
+  );
+});
+
+test('transliterates reference text for Cyrillic Uzbek', () => {
+  expect(cyrillic.localized({ nameUz: 'Kalsiy', nameRu: 'Кальция' }, 'name')).toBe('Кальций');
 });

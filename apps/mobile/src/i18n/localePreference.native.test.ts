@@ -27,3 +27,11 @@ test("a chosen language overrides the phone's at the next start", async () => {
 
   expect(getLocale()).toBe('ru');
 });
+
+test('a phone set to Cyrillic Uzbek starts in that script', async () => {
+  getLocales.mockReturnValue([{ languageCode: 'uz', languageScriptCode: 'Cyrl' }]);
+
+  await restoreLocale();
+
+  expect(getLocale()).toBe('uz-Cyrl');
+});

@@ -7,8 +7,11 @@ import { DEFAULT_LOCALE, isLocale, type Locale } from './locale';
 const STORAGE_KEY = 'locale';
 
 function getDeviceLocale(): Locale {
-  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
-  return languageCodes.find(isLocale) ?? DEFAULT_LOCALE;
+  const candidates = getLocales().flatMap(({ languageCode, languageScriptCode }) => [
+    `${languageCode}-${languageScriptCode}`,
+    languageCode,
+  ]);
+  return candidates.find(isLocale) ?? DEFAULT_LOCALE;
 }
 
 /** Applies the stored locale, or the phone's language when none is stored or readable. */

@@ -29,3 +29,20 @@ test('reads an ASCII apostrophe as part of the letter', () => {
 test('keeps a word that has letters outside the Uzbek alphabet', () => {
   expect(transliterateToCyrillic('Brucella')).toBe('Brucella');
 });
+
+test.each([
+  ['Vaksinalar', 'Вакциналар'],
+  ['AUKSION', 'АУКЦИОН'],
+  ['konsentratsiya', 'концентрация'],
+  ['yanvar', 'январь'],
+])('spells the loanword %j by the word list', (latin, expected) => {
+  expect(transliterateToCyrillic(latin)).toBe(expected);
+});
+
+test('drops the soft sign of a loanword before a suffix', () => {
+  expect(transliterateToCyrillic('sentabrda')).toBe('сентябрда');
+});
+
+test('keeps a name in Latin and converts its suffix', () => {
+  expect(transliterateToCyrillic('Excelda XLSX yoki PDF')).toBe('Excelда XLSX ёки PDF');
+});

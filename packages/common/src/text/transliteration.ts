@@ -1,3 +1,5 @@
+import { CYRILLIC_STEMS, LATIN_NAMES } from './cyrillicExceptions';
+
 /** Every character that users type in place of U+02BB and U+02BC. */
 export const APOSTROPHE_PATTERN = /['‘’ʻʼ`´ʹ′]/g;
 
@@ -18,8 +20,10 @@ const LATIN_TO_CYRILLIC: Record<string, string> = {
 };
 
 // "yoʻ" is й + ў. "ts" is ц in loanwords, but т + с before the suffixes -siz, -sin and -sa.
-const LATIN_LETTER_PATTERN = /s'h|[og]'|yo(?!')|y[eua]|[sc]h|ts(?=e|i(?!z|n$))|[a-z']/gi;
+const LATIN_LETTER_PATTERN = /s'h|[og]'|yo(?!')|y[eua]|[sc]h|ts(?=e|i(?!z|n(?:mi|lar)?$))|[a-z']/gi;
 const LATIN_WORD_PATTERN = /[a-z]+(?:['‘’ʻʼ`][a-z]+)*(?:(?<=[og])['‘’ʻ`])?/gi;
+const STEM_PATTERN = new RegExp(`^(?:${Object.keys(CYRILLIC_STEMS).join('|')})`, 'i');
+const LATIN_NAME_PATTERN = new RegExp(`^(?:${LATIN_NAMES.join('|')})(?![A-Z])`);
 const CYRILLIC_WORD_PATTERN = /[а-яёўқғҳ]+/gi;
 
 function copyCase(sourceLetter: string, sourceWord: string, replacement: string): string {
@@ -42,10 +46,20 @@ function convertWordToLatin(word: string): string {
   });
 }
 
+function replaceKnownStem(word: string): string {
+  return word.replace(STEM_PATTERN, (stem) => {
+    const cyrillic = CYRILLIC_STEMS[stem.toLowerCase()] ?? stem;
+    const hasSuffix = stem.length < word.length;
+    return copyCase(stem.charAt(0), word, hasSuffix ? cyrillic.replace(/ь$/, '') : cyrillic);
+  });
+}
+
 function convertWordToCyrillic(typedWord: string): string {
+  const name = LATIN_NAME_PATTERN.exec(typedWord)?.[0];
+  if (name) return name + convertWordToCyrillic(typedWord.slice(name.length));
   // "w" and a lone "c" are not Uzbek letters: the word is a brand or a Latin name.
   if (/w|c(?!h)/i.test(typedWord)) return typedWord;
-  const word = typedWord.replace(APOSTROPHE_PATTERN, "'");
+  const word = replaceKnownStem(typedWord.replace(APOSTROPHE_PATTERN, "'"));
   return word
     .replace(LATIN_LETTER_PATTERN, (letter, index: number) => {
       const key = letter.toLowerCase();
@@ -60,7 +74,7 @@ export function transliterateToLatin(text: string): string {
   return text.replace(CYRILLIC_WORD_PATTERN, convertWordToLatin);
 }
 
-/** Converts Uzbek Latin to Cyrillic by rule. The soft sign of Russian loanwords is not restored. */
+/** Converts Uzbek Latin to Cyrillic by rule, and by the lists in cyrillicExceptions.ts. */
 export function transliterateToCyrillic(text: string): string {
   return text.replace(LATIN_WORD_PATTERN, convertWordToCyrillic);
 }

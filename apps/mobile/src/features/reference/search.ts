@@ -1,6 +1,11 @@
 import type { Guide, Medication } from '@yaylov/api-client';
 
-import { matchesSearch } from '../../text';
+import { matchesSearch, transliterateToCyrillic } from '../../text';
+
+/** Includes the Cyrillic spelling, which differs in loanwords: vaksina, вакцина. */
+function matchesEitherScript(text: string, query: string): boolean {
+  return matchesSearch(text, query) || matchesSearch(transliterateToCyrillic(text), query);
+}
 
 /** Matches the names, the source's product name and the indications, in both languages. */
 export function matchesMedication(medication: Medication, query: string): boolean {
@@ -9,11 +14,11 @@ export function matchesMedication(medication: Medication, query: string): boolea
     dosage.indicationRu,
   ]);
   const texts = [medication.nameUz, medication.nameRu, medication.sourceName, ...indications];
-  return matchesSearch(texts.join(' '), query);
+  return matchesEitherScript(texts.join(' '), query);
 }
 
 /** Matches the titles and the signs, in both languages. */
 export function matchesGuide(guide: Guide, query: string): boolean {
   const texts = [guide.titleUz, guide.titleRu, ...guide.signsUz, ...guide.signsRu];
-  return matchesSearch(texts.join(' '), query);
+  return matchesEitherScript(texts.join(' '), query);
 }
