@@ -58,7 +58,7 @@ async function chooseMedication() {
   await pressControl('button', 'Davolash');
   await pressControl('button', /Dorini tanlang/);
   await pressControl('radio', /Ivermektin/);
-  await screen.findByText(/^Manba/);
+  await screen.findByText(/^Manba: Test label/);
 }
 
 async function openDoses() {
