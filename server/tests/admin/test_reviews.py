@@ -58,7 +58,16 @@ async def test_revoked_vet_leaves_search(admin, farmer, vet):
 
 @pytest.mark.parametrize(
     ("search", "expected_count"),
-    [("yo'ldosh", 1), ("ganiyev vet-41", 1), ("Ғаниев", 1), ("Karimov", 0), ("%", 0)],
+    [
+        ("yo'ldosh", 1),
+        ("ganiyev vet-41", 1),
+        ("Ғаниев", 1),
+        ("Karimov", 0),
+        ("%", 0),
+        (".*", 0),
+        ("(\\", 0),
+        ("ш" * 100, 0),
+    ],
 )
 @pytest.mark.usefixtures("applicant")
 async def test_search_ignores_apostrophes_and_script(admin, search, expected_count):

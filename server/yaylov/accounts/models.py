@@ -2,9 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+import sqlalchemy as sa
 from sqlmodel import Field
 
-from yaylov.core.database import TableModel, create_enum_type, create_modification_time_field
+from yaylov.core.database import (
+    TableModel,
+    create_enum_type,
+    create_modification_time_field,
+    create_sparse_index,
+)
 from yaylov.core.schemas import Language, Region
 
 
@@ -15,6 +21,12 @@ class Role(StrEnum):
 
 class Profile(TableModel, table=True):
     __tablename__ = "profile"
+    __table_args__ = (
+        create_sparse_index("suspended_at"),
+        sa.Index(None, "region"),
+        sa.Index(None, "created_at"),
+        sa.Index(None, "modified_at"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     auth_sub: str = Field(unique=True)

@@ -1,5 +1,6 @@
 """Search, order and paging, as every list of the console takes them."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any, TypeVar
@@ -52,18 +53,23 @@ def build_account_object(profile: type[Profile] = Profile) -> sa.ColumnElement[A
     return sa.case((col(profile.id).is_not(None), json_object))
 
 
+def build_word_pattern(word: str) -> str:
+    """Match `word` as typed, or any Latin spelling that has the same normalised form.
+
+    One pattern is several times faster than normalising the text of every row.
+    """
+    apostrophes = f"{APOSTROPHE_PATTERN.pattern}*"
+    letter_patterns = [
+        f"(?:e|y{apostrophes}[oe])" if letter == "e" else re.escape(letter)
+        for letter in normalize_search_text(word)
+    ]
+    return f"{re.escape(word)}|{apostrophes.join(letter_patterns)}"
+
+
 def build_search_conditions(search: str, columns: Sequence[Any]) -> list[sa.ColumnElement[bool]]:
     """Each word must occur as typed, or in Latin script with any apostrophes ignored."""
     text = sa.func.concat_ws(" ", *columns, type_=sa.Text)
-    without_apostrophes = sa.func.regexp_replace(
-        sa.func.lower(text), APOSTROPHE_PATTERN.pattern, "", "g"
-    )
-    normalized_text = sa.func.regexp_replace(without_apostrophes, "y[oe]", "e", "g", type_=sa.Text)
-    return [
-        text.icontains(word, autoescape=True)
-        | normalized_text.contains(normalize_search_text(word), autoescape=True)
-        for word in search.split()
-    ]
+    return [text.regexp_match(build_word_pattern(word), flags="i") for word in search.split()]
 
 
 async def fetch_list(

@@ -19,6 +19,7 @@ from yaylov.admin.schemas import (
 from yaylov.auction.models import Lot, LotStatus, build_status_condition
 from yaylov.bookings.models import Booking
 from yaylov.core.dates import TASHKENT, get_local_date
+from yaylov.core.schemas import Region
 from yaylov.market.models import LicenceStatus, Order, Product, Seller
 from yaylov.moderation.models import Report
 from yaylov.vets.models import Vet, VetStatus
@@ -63,19 +64,20 @@ async def list_daily_activity(session: AsyncSession, now: datetime) -> list[Dail
     ]
 
 
-async def count_accounts_by_region(session: AsyncSession) -> list[RegionAccountCount]:
+async def count_accounts_by_region(session: AsyncSession) -> dict[Region | None, int]:
+    """Largest first. An account has no region until its first run is complete."""
     rows = await session.exec(
-        select(Profile.region, func.count().label("account_count"))
-        .where(col(Profile.region).is_not(None))
+        select(Profile.region, func.count())
         .group_by(col(Profile.region))
         .order_by(func.count().desc(), col(Profile.region))
     )
-    return [RegionAccountCount.model_validate(row) for row in rows]
+    return dict(rows.all())
 
 
 async def get_overview(session: AsyncSession, now: datetime) -> Overview:
+    account_counts = await count_accounts_by_region(session)
     totals = OverviewTotals(
-        accounts=await count_rows(session, col(Profile.id).is_not(None)),
+        accounts=sum(account_counts.values()),
         verified_vets=await count_rows(session, col(Vet.status) == VetStatus.VERIFIED),
         listed_products=await count_rows(session, col(Product.is_listed)),
         live_lots=await count_rows(session, build_status_condition(LotStatus.LIVE)),
@@ -83,5 +85,9 @@ async def get_overview(session: AsyncSession, now: datetime) -> Overview:
     return Overview(
         totals=totals,
         days=await list_daily_activity(session, now),
-        regions=await count_accounts_by_region(session),
+        regions=[
+            RegionAccountCount(region=region, account_count=count)
+            for region, count in account_counts.items()
+            if region
+        ],
     )

@@ -48,6 +48,7 @@ class Lot(TableModel, table=True):
             "uq_lot_open_animal_id", "animal_id", unique=True, postgresql_where=sa.text(IS_OPEN_SQL)
         ),
         sa.Index(None, "seller_id", "created_at", "id"),
+        sa.Index(None, "created_at"),
         create_status_index(LotStatus.LIVE, "ends_at", "id"),
         create_status_index(LotStatus.ENDED, "confirm_by"),
         sa.CheckConstraint(

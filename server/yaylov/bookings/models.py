@@ -77,6 +77,7 @@ class Booking(TableModel, table=True):
         ),
         sa.Index(None, "farmer_id", "start", "id"),
         sa.Index(None, "vet_id", "start", "id"),
+        sa.Index(None, "created_at"),
         sa.CheckConstraint("farmer_id <> vet_id", name="distinct_parties"),
         sa.CheckConstraint("(place = 'farm') = (address IS NOT NULL)", name="farm_address"),
         sa.CheckConstraint(

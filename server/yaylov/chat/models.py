@@ -20,6 +20,7 @@ class ConversationStatus(StrEnum):
 class Conversation(TableModel, table=True):
     __tablename__ = "conversation"
     __table_args__ = (
+        sa.Index(None, "last_activity_at", postgresql_where=sa.text("status <> 'closed'")),
         sa.CheckConstraint("initiator_id <> recipient_id", name="two_participants"),
         sa.CheckConstraint(
             "GREATEST(initiator_read_sequence, recipient_read_sequence) <= last_sequence",

@@ -12,6 +12,9 @@ from yaylov.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 MAX_ENUM_VALUE_LENGTH = 40
+# PostgreSQL's defaults suit spinning disks and long analytic queries. They make the planner scan a
+# whole table to join a few hundred rows, and compile a query for longer than it runs.
+PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
 
 SQLModel.metadata.naming_convention = {
     "pk": "pk_%(table_name)s",
@@ -50,6 +53,11 @@ def create_modification_time_field() -> Any:
     )
 
 
+def create_sparse_index(column_name: str) -> sa.Index:
+    """An index of a column that is null in most rows. It omits those rows."""
+    return sa.Index(None, column_name, postgresql_where=sa.text(f"{column_name} IS NOT NULL"))
+
+
 def get_driver_url(database_url: str) -> sa.URL:
     return sa.make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -62,5 +70,5 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": PLANNER_OPTIONS},
     )

@@ -7,7 +7,7 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from yaylov.core.database import create_enum_type
+from yaylov.core.database import create_enum_type, create_sparse_index
 from yaylov.sync.models import SyncedModel, create_reference_field, create_version_index
 
 
@@ -27,6 +27,7 @@ class HealthRecord(SyncedModel, table=True):
     __tablename__ = "health_record"
     __table_args__ = (
         create_version_index(),
+        create_sparse_index("confirmed_by_vet_id"),
         sa.CheckConstraint("dose_ml > 0", name="dose_positive"),
         sa.CheckConstraint("course_day_count >= 1", name="course_day_count_positive"),
     )
@@ -52,7 +53,7 @@ class HealthRecord(SyncedModel, table=True):
 
 class Vaccination(SyncedModel, table=True):
     __tablename__ = "vaccination"
-    __table_args__ = (create_version_index(),)
+    __table_args__ = (create_version_index(), create_sparse_index("confirmed_by_vet_id"))
 
     animal_id: UUID = create_reference_field("animal")
     vaccine: str

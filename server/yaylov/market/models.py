@@ -58,6 +58,7 @@ class OrderAction(StrEnum):
 
 class Seller(TableModel, table=True):
     __tablename__ = "seller"
+    __table_args__ = (sa.Index(None, "licence_status", "licence_submitted_at", "profile_id"),)
 
     profile_id: UUID = Field(primary_key=True, foreign_key="profile.id", ondelete="CASCADE")
     shop_name: str
@@ -66,7 +67,7 @@ class Seller(TableModel, table=True):
     pickup_address: str | None = None
     licence_number: str | None = None
     licence_status: LicenceStatus = Field(
-        default=LicenceStatus.NONE, sa_type=create_enum_type(LicenceStatus), index=True
+        default=LicenceStatus.NONE, sa_type=create_enum_type(LicenceStatus)
     )
     licence_submitted_at: datetime | None = None
     licence_rejection_reason: str | None = None
@@ -147,6 +148,7 @@ class Order(TableModel, table=True):
         sa.Index(None, "buyer_id", "created_at", "id"),
         sa.Index(None, "seller_id", "created_at", "id"),
         sa.Index(None, "status", "created_at"),
+        sa.Index(None, "created_at"),
     )
 
     id: UUID = Field(primary_key=True)

@@ -30,11 +30,14 @@ async def save_seller(
 ) -> Seller:
     details = update.model_dump(by_alias=False, exclude={"licence_number"})
     seller = await ensure_seller(session, Seller(**details, profile_id=profile.id, created_at=now))
+    has_new_region = update.region != seller.region
+    has_new_licence = update.licence_number != seller.licence_number
     seller.sqlmodel_update(details)
-    if update.licence_number != seller.licence_number:
+    if has_new_licence:
         submit_licence(seller, update.licence_number, now)
     profile.is_seller = True
-    await refresh_seller_listings(session, seller)
+    if has_new_region or has_new_licence:
+        await refresh_seller_listings(session, seller)
     return seller
 
 

@@ -3,7 +3,6 @@ from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from yaylov.core.database import TableModel
@@ -34,9 +33,9 @@ class SyncedModel(TableModel):
     version: int = Field(sa_type=sa.BigInteger)
     updated_at: datetime
     is_deleted: bool = False
-    # Both are described on `merge.RowState`.
-    field_times: dict[str, int] = Field(sa_type=JSONB)
-    clamped_times: dict[str, int] = Field(sa_type=JSONB)
+    # Both are described on `merge.RowState`. JSON is faster to write than JSONB.
+    field_times: dict[str, int] = Field(sa_type=sa.JSON)
+    clamped_times: dict[str, int] = Field(sa_type=sa.JSON)
 
 
 def create_version_index() -> sa.Index:

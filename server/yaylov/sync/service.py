@@ -14,7 +14,7 @@ from yaylov.sync.entity import SyncEntity, SyncRegistry
 from yaylov.sync.errors import RowIdTakenError
 from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, overwrite_fields
 from yaylov.sync.models import SyncCounter, SyncedModel, SyncEpoch
-from yaylov.sync.pull import pull_page, pull_records_outside_page
+from yaylov.sync.pull import PulledPage, pull_page, pull_records_outside_page
 from yaylov.sync.push import push_changes
 from yaylov.sync.schemas import SyncRequest, SyncResponse
 from yaylov.sync.store import fetch_states, lock_owners, save_states
@@ -54,14 +54,20 @@ async def exchange_changes(
         return response.model_dump_json().encode()
 
     push = await push_changes(session, context, registry, owner_id, request.changes, now)
-    page = await pull_page(
-        session,
-        registry.entities.values(),
-        owner_id,
-        cursor=request.cursor,
-        limit=request.limit,
-        omitted_versions=push.omitted_versions,
-    )
+    if request.changes:
+        _, counter = await get_sync_position(session, owner_id)
+    # Most syncs have nothing to pull, and so need no query over every synced table.
+    if range(request.cursor + 1, counter + 1) == push.omitted_versions:
+        page = PulledPage({}, cursor=counter, has_more=False)
+    else:
+        page = await pull_page(
+            session,
+            registry.entities.values(),
+            owner_id,
+            cursor=request.cursor,
+            limit=request.limit,
+            omitted_versions=push.omitted_versions,
+        )
     echoed_records = await pull_records_outside_page(
         session, push.echoed_ids, owner_id, range(request.cursor + 1, page.cursor + 1)
     )

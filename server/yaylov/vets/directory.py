@@ -51,9 +51,13 @@ async def list_vets(
     if since is None:
         condition = IS_LISTED
     else:
+        changed_ids = sa.union(
+            select(Vet.profile_id).where(Vet.modified_at > since),
+            select(Profile.id).where(Profile.modified_at > since),
+        )
         # An applicant who was never reviewed was never listed, so their id is not disclosed.
         condition = sa.and_(
-            sa.func.greatest(Vet.modified_at, Profile.modified_at) > since,
+            col(Vet.profile_id).in_(changed_ids),
             sa.or_(IS_LISTED, col(Vet.reviewed_at).is_not(None)),
         )
     rows, next_cursor = await fetch_page(

@@ -20,6 +20,7 @@ class Vet(TableModel, table=True):
 
     __tablename__ = "vet"
     __table_args__ = (
+        sa.Index(None, "status", "submitted_at", "profile_id"),
         sa.CheckConstraint("lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name="position"),
         sa.CheckConstraint(
             "(status IN ('rejected', 'revoked')) = (status_reason IS NOT NULL)",
