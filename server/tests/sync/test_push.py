@@ -34,6 +34,7 @@ async def test_created_animal_reaches_a_second_phone_with_defaults_and_no_nulls(
                 "isBirthDateApproximate": False,
                 "isWeightEstimated": False,
                 "isFlock": False,
+                "isAwaitingTag": False,
                 "isDeleted": False,
             },
         }
