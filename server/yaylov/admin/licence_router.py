@@ -6,7 +6,12 @@ from sqlmodel import col
 
 from yaylov.accounts.models import Profile
 from yaylov.admin.audit import AdminContextDep
-from yaylov.admin.listing import ListParamsDep, build_account_object, fetch_list
+from yaylov.admin.listing import (
+    ListParamsDep,
+    build_account_object,
+    fetch_list,
+    select_account_text,
+)
 from yaylov.admin.models import AuditAction
 from yaylov.admin.schemas import LicenceDecision, LicenceReviewPage
 from yaylov.core.dependencies import SessionDep
@@ -30,7 +35,11 @@ async def list_licence_reviews(
         LicenceReviewPage,
         statement,
         params,
-        search_columns=[Profile.name, Profile.email, Seller.shop_name, Seller.licence_number],
+        search_columns=[
+            select_account_text(Seller.profile_id),
+            Seller.shop_name,
+            Seller.licence_number,
+        ],
         order_by=[Seller.licence_submitted_at, Seller.profile_id],
     )
 

@@ -8,6 +8,7 @@ from typing import Annotated, Any, TypeVar
 import sqlalchemy as sa
 from fastapi import Depends, Query
 from pydantic import BaseModel
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -51,6 +52,16 @@ def build_account_object(profile: type[Profile] = Profile) -> sa.ColumnElement[A
     arguments = [part for name, value in fields.items() for part in (sa.literal(name), value)]
     json_object = sa.func.json_build_object(*arguments, type_=sa.JSON)
     return sa.case((col(profile.id).is_not(None), json_object))
+
+
+def select_account_text(profile_id: Any) -> sa.ScalarSelect[str]:
+    """An account's name and email as a search column.
+
+    A subquery finds each account by its key; for a join, the planner would scan every profile.
+    """
+    account = aliased(Profile)
+    text = sa.func.concat_ws(" ", account.name, account.email)
+    return sa.select(text).where(col(account.id) == profile_id).scalar_subquery()
 
 
 def build_word_pattern(word: str) -> str:

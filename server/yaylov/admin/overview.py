@@ -67,7 +67,7 @@ async def list_daily_activity(session: AsyncSession, now: datetime) -> list[Dail
 async def count_accounts_by_region(session: AsyncSession) -> dict[Region | None, int]:
     """Largest first. An account has no region until its first run is complete."""
     rows = await session.exec(
-        select(Profile.region, func.count())
+        select(col(Profile.region), func.count())
         .group_by(col(Profile.region))
         .order_by(func.count().desc(), col(Profile.region))
     )

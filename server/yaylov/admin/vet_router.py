@@ -6,7 +6,12 @@ from sqlmodel import col
 
 from yaylov.accounts.models import Profile
 from yaylov.admin.audit import AdminContext, AdminContextDep
-from yaylov.admin.listing import ListParamsDep, build_account_object, fetch_list
+from yaylov.admin.listing import (
+    ListParamsDep,
+    build_account_object,
+    fetch_list,
+    select_account_text,
+)
 from yaylov.admin.models import AuditAction
 from yaylov.admin.schemas import ReasonRequest, VetReviewPage, VetVerification
 from yaylov.core.dependencies import SessionDep
@@ -32,7 +37,12 @@ async def list_vet_reviews(
         VetReviewPage,
         statement.join_from(Vet, Profile).where(col(Vet.status) == status),
         params,
-        search_columns=[Profile.name, Profile.email, Vet.clinic, Vet.licence_number, Vet.phone],
+        search_columns=[
+            select_account_text(Vet.profile_id),
+            Vet.clinic,
+            Vet.licence_number,
+            Vet.phone,
+        ],
         order_by=[Vet.submitted_at, Vet.profile_id],
     )
 

@@ -68,10 +68,11 @@ def list_account_sections(profile_id: UUID) -> list[Section]:
 def list_moderation_sections(profile_id: UUID) -> list[Section]:
     is_reported = col(Report.target_owner_id) == profile_id
     is_audit_subject = col(AuditDetail.account_id) == profile_id
-    is_audit_party = sa.or_(
-        col(AuditEntry.actor_id) == profile_id,
-        col(AuditEntry.id).in_(select(AuditDetail.entry_id).where(is_audit_subject)),
+    audit_entry_ids = sa.union(
+        select(AuditEntry.id).where(AuditEntry.actor_id == profile_id).correlate(None),
+        select(AuditDetail.entry_id).where(is_audit_subject),
     )
+    is_audit_party = col(AuditEntry.id).in_(audit_entry_ids)
     return [
         Section("reports_filed", Report, col(Report.reporter_id) == profile_id),
         Section("reports_received", Report, is_reported, ["reporter_id", "comment"]),

@@ -12,6 +12,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
 JPEG_QUALITY = 80
+# Shrinks by whole factors down to this multiple of the target size, which halves the resize time.
+REDUCING_GAP = 1.5
 
 
 @dataclass(frozen=True)
@@ -41,17 +43,21 @@ def decode_image(content: bytes) -> Image.Image:
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_edge, max_edge))
         orientation = source.getexif().get(ExifTags.Base.Orientation)
-        pixels = source.convert("RGBA")
-    image = Image.new("RGB", pixels.size, "white")
-    image.paste(pixels, mask=pixels)
+        image = Image.new("RGB", source.size, "white")
+        if source.has_transparency_data:
+            pixels = source.convert("RGBA")
+            image.paste(pixels, mask=pixels)
+        else:
+            image.paste(source)
     # Transposing `source` would serialise its EXIF again, which fails on a malformed tag.
     image.getexif()[ExifTags.Base.Orientation] = orientation
-    return ImageOps.exif_transpose(image)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
     resized = image.copy()
-    resized.thumbnail((max_edge, max_edge))
+    resized.thumbnail((max_edge, max_edge), reducing_gap=REDUCING_GAP)
     output = io.BytesIO()
     resized.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()

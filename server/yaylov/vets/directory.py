@@ -52,8 +52,8 @@ async def list_vets(
         condition = IS_LISTED
     else:
         changed_ids = sa.union(
-            select(Vet.profile_id).where(Vet.modified_at > since),
-            select(Profile.id).where(Profile.modified_at > since),
+            select(Vet.profile_id).where(col(Vet.modified_at) > since),
+            select(Profile.id).where(col(Profile.modified_at) > since),
         )
         # An applicant who was never reviewed was never listed, so their id is not disclosed.
         condition = sa.and_(
