@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { LOCALE_DEFINITIONS } from '../../../apps/mobile/src/i18n/locale';
 import { MAX_TAB_FONT_SCALE, sizes } from '../../../apps/mobile/src/theme';
 import { findLayoutProblems } from './findLayoutProblems';
 
@@ -18,11 +19,14 @@ const BROWSER_ONLY_RULES = [
 const VERBATIM_LABEL_RULE = 'label-content-name-mismatch';
 const CONTROL_SELECTOR =
   'input, textarea, [role="button"], [role="link"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]';
+const KEY_PREFIXES = Object.entries(LOCALE_DEFINITIONS.ru.catalogue).flatMap(
+  ([namespace, texts]) => [namespace, ...Object.keys(texts)],
+);
 const RAW_TEXT_PATTERNS = [
   /\b(undefined|null|NaN|Infinity|Invalid Date)\b|\[object /,
   // An interpolation placeholder, a catalogue key and a server code.
   /\{\{/,
-  /(^|\s)[a-z][A-Za-z]+([.:][a-zA-Z][\w-]+)+($|\s)/,
+  new RegExp(`(^|\\s)(${KEY_PREFIXES.join('|')})[.:][a-zA-Z]`),
   /\b[a-z]+(_[a-z]+)+\b/,
 ];
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, useActionSheet } from '../../components';
-import { type AnimalFilter, GROUP_ICON } from '../farm';
+import type { AnimalFilter } from '../farm';
 
 /** Selecting and weighing start from the animals that `filter` shows. */
 export function FarmHeaderActions({ filter }: { filter: AnimalFilter }): ReactElement {
@@ -69,7 +69,6 @@ export function FarmHeaderActions({ filter }: { filter: AnimalFilter }): ReactEl
       <Button
         isCompact
         variant="text"
-        icon={GROUP_ICON}
         label={t('groups.title')}
         onPress={() => navigation.navigate('GroupList')}
       />

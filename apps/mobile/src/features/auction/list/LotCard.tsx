@@ -45,7 +45,7 @@ export function LotCard(props: LotCardProps): ReactNode {
           <Text variant="bodyStrong">{getTitle(animal)}</Text>
           <Text variant="caption">{getDetails(animal, region)}</Text>
           {priceUzs !== null && (
-            <Text variant="heading" weight="extrabold">
+            <Text variant="bodyStrong" weight="extrabold">
               {format.money(priceUzs)}
             </Text>
           )}

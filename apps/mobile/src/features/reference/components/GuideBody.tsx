@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Collapsible from 'react-native-collapsible';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, Column, Icon, Text, Touchable } from '../../../components';
 import { durationsMs, sizes, spacing } from '../../../theme';
@@ -29,6 +30,7 @@ interface CollapsibleSectionProps {
 
 function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const isMotionReduced = useReducedMotion();
   // Collapsible measures its content only when it opens; mounted open, it keeps a height of 0.
   const [isLaidOut, setIsLaidOut] = useState(false);
   return (
@@ -48,7 +50,7 @@ function CollapsibleSection({ section, isInitiallyExpanded }: CollapsibleSection
         <Collapsible
           collapsed={!(isExpanded && isLaidOut)}
           style={styles.fullWidth}
-          duration={durationsMs.sheet}
+          duration={isMotionReduced ? 0 : durationsMs.sheet}
         >
           <Column gap="sm" style={styles.content}>
             <Blocks blocks={section.blocks} />
