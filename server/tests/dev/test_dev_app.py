@@ -36,3 +36,13 @@ async def test_clock_route_moves_the_clock(dev_client):
 @pytest.mark.parametrize("is_exposed", [True])
 async def test_clock_route_is_absent_beyond_loopback(dev_client):
     assert (await dev_client.post("/dev/clock", json={})).status_code == 404
+
+
+@pytest.mark.parametrize("is_exposed", [False])
+async def test_query_recording_counts_the_statements_of_a_request(dev_client):
+    await dev_client.post("/dev/query-recording")
+    await dev_client.get("/healthz")
+
+    response = await dev_client.delete("/dev/query-recording")
+
+    assert response.json() == {"statementCount": 1, "scannedRowCounts": {}}
