@@ -6,6 +6,10 @@ import { readReleaseSettings } from './src/releaseSettings.ts';
 export default function createReleaseConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   // Fails the build, instead of the installed app, on a missing or unsafe setting.
   readReleaseSettings();
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  if (!androidGoogleMapsApiKey) {
+    throw new Error('GOOGLE_MAPS_ANDROID_API_KEY is required: without it a map crashes the app.');
+  }
   const firebaseDirectory = process.env.FIREBASE_CONFIG_DIRECTORY ?? '.';
   return {
     ...config,
@@ -17,7 +21,7 @@ export default function createReleaseConfig({ config }: ConfigContext): Partial<
       '@react-native-firebase/crashlytics',
       '@react-native-google-signin/google-signin',
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-      ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+      ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
   };
 }

@@ -34,7 +34,7 @@ export interface SqlConnection {
 
 export interface SqlDriver {
   openDatabase(fileName: string): Promise<SqlConnection>;
-  /** The database must be closed. */
+  /** The database must be closed. Accepts a missing database. */
   deleteDatabase(fileName: string): Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@yaylov/api-client';
-import { isAxiosError } from 'axios';
+import { type AxiosError, isAxiosError } from 'axios';
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const REFUSAL_STATUSES = [401, 403];
@@ -18,6 +18,18 @@ export function getErrorStatus(error: unknown): number | null {
   return isAxiosError(error) ? (error.response?.status ?? null) : null;
 }
 
+/**
+ * React Native on Android reports OkHttp's call timeout as a network error, and leaves the
+ * exception's message in `responseText`, which is readable only while `responseType` is empty.
+ */
+function isTimeout(error: AxiosError): boolean {
+  const request = error.request as { responseType?: string; responseText?: string } | undefined;
+  return (
+    TIMEOUT_CODES.includes(error.code ?? '') ||
+    (request?.responseType === '' && request.responseText === 'timeout')
+  );
+}
+
 export function getErrorReason(error: unknown): ErrorReason {
   if (!isAxiosError(error)) {
     return 'unknown';
@@ -25,7 +37,7 @@ export function getErrorReason(error: unknown): ErrorReason {
   if (error.response) {
     return getErrorBody(error)?.reason ?? 'unknown';
   }
-  return TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network';
+  return isTimeout(error) ? 'timeout' : 'network';
 }
 
 /** A Wi-Fi login page or a proxy may also answer 401 or 403, but without the API's error body. */

@@ -1,9 +1,14 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { imagePicker } from './imagePicker';
 
 jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -48,6 +53,17 @@ test('reports a cancelled picker', async () => {
 
 test('reports a denied camera permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
+});
+
+test('reports the storage permission that an old Android refused the camera', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    }),
+  );
 
   expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
 });

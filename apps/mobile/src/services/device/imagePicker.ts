@@ -9,6 +9,7 @@ import type { ImagePicker } from '../types';
 
 const MAX_EDGE_PIXELS = 1280;
 const JPEG_QUALITY = 0.7;
+const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
 async function resizeImage(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -22,6 +23,10 @@ async function resizeImage(uri: string): Promise<string> {
   return result.uri;
 }
 
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === PERMISSION_ERROR_CODE;
+}
+
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
     // The system photo picker needs no permission.
@@ -29,9 +34,15 @@ export const imagePicker: ImagePicker = {
       return { status: 'denied' };
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
-    return asset
-      ? { status: 'picked', uri: await resizeImage(asset.uri) }
-      : { status: 'cancelled' };
+    try {
+      const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+      return asset
+        ? { status: 'picked', uri: await resizeImage(asset.uri) }
+        : { status: 'cancelled' };
+    } catch (error) {
+      // Before Android 10 the camera also asks for storage access, and throws when it is refused.
+      if (isPermissionError(error)) return { status: 'denied' };
+      throw error;
+    }
   },
 };

@@ -9,7 +9,10 @@ jest.mock('@react-native-community/netinfo', () =>
 test('probes the API instead of a third party', () => {
   createNetworkStatus('https://api.test');
 
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.test/healthz');
+  expect(NetInfo.configure.mock.lastCall[0]).toMatchObject({
+    useNativeReachability: false,
+    reachabilityUrl: 'https://api.test/healthz',
+  });
 });
 
 test.each([

@@ -4,6 +4,8 @@ import type { NetworkStatus } from '../types';
 
 export function createNetworkStatus(apiUrl: string): NetworkStatus {
   NetInfo.configure({
+    // Otherwise Android ignores reachabilityUrl and reports whether Google's servers answer.
+    useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/healthz`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,

@@ -1,8 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { sqlDriver } from './sqlDriver';
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ deleteDatabaseAsync: jest.fn(), openDatabaseAsync: jest.fn() }));
 
 async function openConnection(executeForRawResultAsync) {
   const statement = { executeForRawResultAsync, finalizeAsync: jest.fn() };
@@ -26,4 +26,19 @@ test('finalises a statement that fails', async () => {
   await expect(connection.query('insert', [])).rejects.toThrow('disk full');
 
   expect(statement.finalizeAsync).toHaveBeenCalled();
+});
+
+test('deleting a missing database succeeds', async () => {
+  const fileNames = new Set();
+  openDatabaseAsync.mockImplementation(async (fileName) => {
+    fileNames.add(fileName);
+    return { closeAsync: jest.fn() };
+  });
+  deleteDatabaseAsync.mockImplementation(async (fileName) => {
+    if (!fileNames.delete(fileName)) throw new Error(`Database '${fileName}' not found`);
+  });
+
+  await sqlDriver.deleteDatabase('account.db');
+
+  expect(fileNames.size).toBe(0);
 });

@@ -20,4 +20,10 @@ async function openDatabase(fileName: string): Promise<SqlConnection> {
   };
 }
 
-export const sqlDriver: SqlDriver = { openDatabase, deleteDatabase: deleteDatabaseAsync };
+async function deleteDatabase(fileName: string): Promise<void> {
+  // expo-sqlite refuses to delete a missing database, and opening creates it.
+  await (await openDatabase(fileName)).close();
+  await deleteDatabaseAsync(fileName);
+}
+
+export const sqlDriver: SqlDriver = { openDatabase, deleteDatabase };

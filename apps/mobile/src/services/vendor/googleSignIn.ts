@@ -8,6 +8,8 @@ export function createGoogleSignIn(webClientId: string): GoogleSignIn {
   return {
     async signIn() {
       await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
+      // Android skips the chooser while it remembers an account, even one that the server refused.
+      await GoogleSignin.signOut();
       const response = await GoogleSignin.signIn();
       if (response.type === 'cancelled') {
         return null;
