@@ -25,6 +25,8 @@ def upgrade() -> None:
         sa.Column("step_uzs", sa.BigInteger(), nullable=False),
         sa.Column("current_price_uzs", sa.BigInteger(), nullable=False),
         sa.Column("leader_id", sa.Uuid(), nullable=True),
+        sa.Column("is_leader_aliased", sa.Boolean(), server_default=sa.false(), nullable=False),
+        sa.Column("alias_key", sa.Uuid(), server_default=sa.func.gen_random_uuid(), nullable=False),
         sa.Column("leader_max_uzs", sa.BigInteger(), nullable=False),
         sa.Column("bid_count", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),

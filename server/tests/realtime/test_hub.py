@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from yaylov.realtime.connection import CloseCode, Connection
 from yaylov.realtime.envelope import Audience, Envelope
-from yaylov.realtime.hub import Hub
+from yaylov.realtime.hub import BROADCAST_BATCH_SIZE, Hub
 from yaylov.realtime.outbox import MAX_QUEUED_EVENTS, Outbox
 
 
@@ -33,6 +33,17 @@ async def test_burst_on_a_topic_ends_with_its_latest_state():
         hub.dispatch(Envelope(Audience.TOPIC, "lot", price))
 
     assert [await connection.outbox.pop(), await connection.outbox.pop()] == ["100", "300"]
+
+
+async def test_subscribers_past_the_first_batch_skip_to_the_latest_state():
+    hub = Hub()
+    connections = [add_subscriber(hub) for _ in range(3 * BROADCAST_BATCH_SIZE)]
+
+    for price in ("100", "200"):
+        hub.dispatch(Envelope(Audience.TOPIC, "lot", price))
+
+    first_prices = [await connection.outbox.pop() for connection in connections]
+    assert first_prices.count("200") == 2 * BROADCAST_BATCH_SIZE
 
 
 async def test_stalled_subscriber_stays_open_and_does_not_hold_back_another():

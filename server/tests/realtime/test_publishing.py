@@ -7,6 +7,7 @@ from sqlalchemy import text
 from yaylov.core.errors import ConflictError
 from yaylov.realtime import routing
 from yaylov.realtime.connection import CloseCode
+from yaylov.realtime.envelope import Audience, Envelope
 from yaylov.realtime.listener import APPLICATION_NAME
 from yaylov.realtime.publisher import publish_to_topic, publish_to_user, request_sync
 from yaylov.realtime.routing import SocketProtocol, SocketRouter
@@ -172,3 +173,22 @@ async def test_events_resume_after_a_lost_listener(open_socket, publish_note, co
     await publish_note(publish_to_user, farmer.profile_id, "resumed")
 
     assert (await socket.receive("note"))["text"] == "resumed"
+
+
+async def test_client_with_full_socket_buffers_holds_back_no_other(app, open_socket, farmer):
+    stalled_socket, socket = await open_socket(farmer), await open_socket(farmer)
+    await stalled_socket.request("subscribe")
+    await socket.request("subscribe")
+    stalled_socket.websocket.transport.pause_reading()
+    # 40 MB in all, several times what the kernel buffers for one connection.
+    events = [NoteEvent(text=str(index).ljust(1_000_000)) for index in range(40)]
+
+    for event in events:
+        app.state.hub.dispatch(Envelope(Audience.TOPIC, "first", event.model_dump_json()))
+        assert (await socket.receive("note"))["text"] == event.text
+
+    stalled_socket.websocket.transport.resume_reading()
+    stalled_event_count = 1
+    while (await stalled_socket.receive("note"))["text"] != events[-1].text:
+        stalled_event_count += 1
+    assert stalled_event_count < len(events)

@@ -47,7 +47,9 @@ async def create_socket_opener(default_address):
     async with AsyncExitStack() as stack:
 
         async def open_socket(client=None, *, address=default_address):
-            websocket = await stack.enter_async_context(connect(f"ws://{address}/ws", proxy=None))
+            websocket = await stack.enter_async_context(
+                connect(f"ws://{address}/ws", proxy=None, compression=None)
+            )
             socket = SocketClient(websocket)
             if client is not None:
                 await socket.request("auth", accessToken=client.auth.create_access_token())

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid5
 
-from sqlmodel import col, select
+from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from yaylov.accounts.models import Profile
 from yaylov.auction.errors import LotClosedError
 from yaylov.auction.events import publish_lot_change
 from yaylov.auction.models import Bid, Lot, LotStatus
@@ -16,6 +17,7 @@ from yaylov.auction.queries import lock_lot
 from yaylov.auction.rules import Offer, apply_offer
 from yaylov.auction.schemas import BidCreate
 from yaylov.core.errors import ApiError, ConflictError
+from yaylov.vets.models import Vet
 
 
 @dataclass(frozen=True)
@@ -64,10 +66,21 @@ def apply_request(lot: Lot, request: BidRequest) -> list[Bid]:
     ]
 
 
+async def find_public_profile_ids(session: AsyncSession, profile_ids: set[UUID]) -> set[UUID]:
+    """Return the vets and shops among `profile_ids`, whose ids the directories publish."""
+    is_vet = exists().where(col(Vet.profile_id) == Profile.id)
+    statement = select(Profile.id).where(
+        col(Profile.id).in_(profile_ids), col(Profile.is_seller) | is_vet
+    )
+    return set(await session.exec(statement))
+
+
 async def place_bids(
     session: AsyncSession, lot_id: UUID, requests: Sequence[BidRequest]
 ) -> tuple[Lot, list[ApiError | None]]:
     """Apply `requests` in order under the lot's row lock. Return each one's rejection, or None."""
+    bidder_ids = {request.offer.bidder_id for request in requests}
+    public_profile_ids = await find_public_profile_ids(session, bidder_ids)
     lot = await lock_lot(session, lot_id)
     previous_leader_id, previous_bid_count = lot.leader_id, lot.bid_count
     request_ids = [request.id for request in requests]
@@ -85,6 +98,8 @@ async def place_bids(
 
     # A changed maximum alone publishes nothing: a new version would give it away.
     if lot.bid_count > previous_bid_count:
+        if lot.leader_id in bidder_ids:
+            lot.is_leader_aliased = lot.leader_id in public_profile_ids
         await publish_lot_change(session, lot)
         now = requests[-1].offer.placed_at
         if previous_leader_id is None:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import JSONB
@@ -81,6 +81,12 @@ class Lot(TableModel, table=True):
     leader_id: UUID | None = Field(
         default=None, foreign_key="profile.id", ondelete="SET NULL", index=True
     )
+    # Set when a public directory would resolve `leader_id` to a name.
+    is_leader_aliased: bool = Field(default=False, sa_column_kwargs={"server_default": sa.false()})
+    # Secret: with it, an alias could be matched against the ids of a directory.
+    alias_key: UUID = Field(
+        default_factory=uuid4, sa_column_kwargs={"server_default": sa.func.gen_random_uuid()}
+    )
     # Secret: only the leader may read it.
     leader_max_uzs: int = Field(default=0, sa_type=sa.BigInteger)
     bid_count: int = 0
@@ -120,6 +126,15 @@ class Lot(TableModel, table=True):
     @property
     def minimum_bid_uzs(self) -> int:
         return self.bidding_state.minimum_bid_uzs
+
+    @property
+    def public_leader_id(self) -> UUID | None:
+        if self.leader_id and self.is_leader_aliased:
+            return self.derive_alias(self.leader_id)
+        return self.leader_id
+
+    def derive_alias(self, profile_id: UUID) -> UUID:
+        return uuid5(self.alias_key, str(profile_id))
 
     def is_deal_party(self, profile_id: UUID) -> bool:
         """Whether bidding ended with a winner, and `profile_id` is the winner or the seller."""

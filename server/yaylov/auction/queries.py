@@ -61,6 +61,7 @@ async def summarize_lots(
             **dict(schemas.LotTerms.model_validate(lot)),
             animal=animals[lot.id],
             has_my_bid=lot.id in bid_lot_ids,
+            my_alias=lot.derive_alias(viewer_id),
         )
         for lot in lots
     ]

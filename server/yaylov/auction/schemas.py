@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID, uuid4
 
-from pydantic import Field, model_validator
+from pydantic import AliasChoices, Field, model_validator
 
 from yaylov.auction.models import LotStatus, UnsoldCause
 from yaylov.core.pagination import Page
@@ -50,7 +50,8 @@ class LotState(ApiModel):
     status: LotStatus
     current_price_uzs: int
     minimum_bid_uzs: int
-    leader_id: UUID | None
+    # The leader's profile id; for a vet or a shop, their `myAlias` of this lot.
+    leader_id: UUID | None = Field(validation_alias=AliasChoices("leaderId", "public_leader_id"))
     bid_count: int
     ends_at: datetime
     is_extended: bool
@@ -72,6 +73,8 @@ class LotTerms(LotState):
 class LotSummary(LotTerms):
     animal: AnimalProfile
     has_my_bid: bool
+    # The caller leads when `leaderId` is this or their profile id.
+    my_alias: UUID
 
 
 class LotPage(Page[LotSummary]):

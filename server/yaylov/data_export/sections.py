@@ -107,12 +107,13 @@ def list_trade_sections(profile_id: UUID) -> list[Section]:
     is_leader = col(Lot.leader_id) == profile_id
     deal_ids = select(Lot.id).where(is_seller | is_leader)
     buyer_columns = ["leader_id", "leader_max_uzs", "buyer_animal_id", "buyer_tag"]
+    alias_columns = ["alias_key", "is_leader_aliased"]
     return [
         Section("shops", Seller, col(Seller.profile_id) == profile_id),
         Section("products", Product, col(Product.seller_id) == profile_id, ["search_text"]),
         Section("orders", Order, build_party_condition(profile_id)),
-        Section("lots_listed", Lot, is_seller, buyer_columns),
-        Section("lots_led", Lot, is_leader, ["animal_id"]),
+        Section("lots_listed", Lot, is_seller, [*buyer_columns, *alias_columns]),
+        Section("lots_led", Lot, is_leader, ["animal_id", *alias_columns]),
         Section("bids", Bid, col(Bid.bidder_id) == profile_id),
         Section("deal_decisions", DealDecision, col(DealDecision.lot_id).in_(deal_ids)),
     ]

@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import Iterator
 from dataclasses import dataclass, field
-from itertools import chain
+from itertools import chain, islice
 from uuid import UUID
 
 from yaylov.realtime.connection import CloseCode, Connection
@@ -9,36 +9,41 @@ from yaylov.realtime.envelope import Audience, Envelope
 
 MAX_CONNECTIONS_PER_USER = 10
 
-# After a broadcast is written, a topic waits this long per subscriber before the next one, so
-# that a busy topic leaves the worker time for requests.
-BROADCAST_DELAY_SECONDS_PER_SUBSCRIBER = 50e-6
+# A topic writes to its subscribers in batches, with a delay after each. One uninterrupted pass over
+# thousands of sockets would suspend the worker's transactions while they hold their row locks.
+BROADCAST_BATCH_SIZE = 100
+BROADCAST_DELAY_SECONDS = 0.004
 
 
 @dataclass(slots=True)
 class Topic:
     name: str
     subscribers: set[Connection] = field(default_factory=set)
-    pending_payload: str | None = None
-    is_throttled: bool = False
+    payload: str = ""
+    # The subscribers that lack `payload`, as an ordered set: the longest waiting is first.
+    stale_subscribers: dict[Connection, None] = field(default_factory=dict)
+    is_broadcasting: bool = False
 
     def publish(self, payload: str) -> None:
-        self.pending_payload = payload
-        if not self.is_throttled:
-            self._broadcast()
+        self.payload = payload
+        self.stale_subscribers.update(dict.fromkeys(self.subscribers))
+        if not self.is_broadcasting:
+            self._send_batch()
 
-    def _broadcast(self) -> None:
-        payload, self.pending_payload = self.pending_payload, None
-        self.is_throttled = payload is not None
-        if payload is None:
-            return
-        for connection in self.subscribers:
-            connection.outbox.replace(self.name, payload)
-        # Queued behind the writer tasks that were just woken, so the delay starts after them.
-        asyncio.get_running_loop().call_soon(self._schedule_broadcast)
+    def remove(self, connection: Connection) -> None:
+        self.subscribers.remove(connection)
+        self.stale_subscribers.pop(connection, None)
 
-    def _schedule_broadcast(self) -> None:
-        delay_seconds = len(self.subscribers) * BROADCAST_DELAY_SECONDS_PER_SUBSCRIBER
-        asyncio.get_running_loop().call_later(delay_seconds, self._broadcast)
+    def _send_batch(self) -> None:
+        batch = list(islice(self.stale_subscribers, BROADCAST_BATCH_SIZE))
+        for connection in batch:
+            del self.stale_subscribers[connection]
+            connection.outbox.replace(self.name, self.payload)
+        self.is_broadcasting = bool(batch)
+        if self.is_broadcasting:
+            # Queued behind the writer tasks that were just woken, so the delay starts after them.
+            loop = asyncio.get_running_loop()
+            loop.call_soon(loop.call_later, BROADCAST_DELAY_SECONDS, self._send_batch)
 
 
 class Hub:
@@ -74,9 +79,9 @@ class Hub:
         if topic_name not in connection.topics:
             return
         connection.topics.remove(topic_name)
-        subscribers = self._topics[topic_name].subscribers
-        subscribers.remove(connection)
-        if not subscribers:
+        topic = self._topics[topic_name]
+        topic.remove(connection)
+        if not topic.subscribers:
             del self._topics[topic_name]
 
     def dispatch(self, envelope: Envelope) -> None:

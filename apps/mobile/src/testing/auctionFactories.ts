@@ -37,6 +37,7 @@ export function buildLot(fields = {}) {
     confirmBy: null,
     unsoldCause: null,
     hasMyBid: fields.leaderId === OWN_ID,
+    myAlias: '00000000-0000-4000-8000-0000000000a5',
     animal: {
       tag: '7014',
       name: null,

@@ -15,6 +15,7 @@ test.each([
   ['watching', {}],
   ['outbid', { hasMyBid: true }],
   ['leading', { leaderId: 'me' }],
+  ['leading', { leaderId: 'alias', myAlias: 'alias' }],
   ['selling', { sellerId: 'me' }],
   ['won', { status: 'ended', leaderId: 'me' }],
   ['buyerFound', { status: 'ended', sellerId: 'me' }],

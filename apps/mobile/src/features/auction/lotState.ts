@@ -26,13 +26,18 @@ export function isLotOpen({ status }: LotState): boolean {
   return status === 'live' || status === 'ended';
 }
 
+/** A vet or a shop leads under an alias, because the directories publish their profile ids. */
+export function isLeader(lot: LotSummary, profileId: string): boolean {
+  return lot.leaderId === profileId || lot.leaderId === lot.myAlias;
+}
+
 export function getStanding(lot: LotSummary, profileId: string): Standing {
   const { status } = lot;
   if (status === 'unsold') return 'unsold';
   if (lot.sellerId === profileId) {
     return ({ live: 'selling', ended: 'buyerFound', sold: 'sold' } as const)[status];
   }
-  if (lot.leaderId === profileId) {
+  if (isLeader(lot, profileId)) {
     return ({ live: 'leading', ended: 'won', sold: 'bought' } as const)[status];
   }
   if (status === 'live') return lot.hasMyBid ? 'outbid' : 'watching';

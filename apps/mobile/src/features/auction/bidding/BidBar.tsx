@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Input, Sheet, Stepper } from '../../../components';
 import { useProfile } from '../../../session';
+import { isLeader } from '../lotState';
 import { MAX_MONEY_UZS } from '../../../text';
 import { typography } from '../../../theme';
 import { BidConfirmation } from './BidConfirmation';
@@ -55,7 +56,7 @@ function BidControls({ lot }: { lot: LotResponse }): ReactNode {
 /** The footer of a live lot. The leader is offered a maximum instead of outbidding themselves. */
 export function BidBar({ lot, onOpenMaximum }: BidBarProps): ReactNode {
   const { t } = useTranslation('auction');
-  const isLeading = lot.leaderId === useProfile().id;
+  const isLeading = isLeader(lot, useProfile().id);
   if (!isLeading) return <BidControls lot={lot} />;
   return (
     <Button

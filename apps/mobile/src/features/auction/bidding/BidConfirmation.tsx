@@ -24,7 +24,7 @@ export function BidConfirmation({
 }: BidConfirmationProps): ReactNode {
   const { t } = useTranslation('auction');
   const format = useFormat();
-  const { mutate, reset, error, isIdle, isError, isPending } = usePlaceBid(lot.id);
+  const { mutate, reset, error, isIdle, isError, isPending } = usePlaceBid(lot);
   const { minimumBidUzs } = lot;
   const isOvertaken = amountUzs < minimumBidUzs && (isIdle || isError);
 

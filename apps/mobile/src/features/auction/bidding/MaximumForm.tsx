@@ -19,7 +19,7 @@ export function MaximumForm({ lot, onSaved }: MaximumFormProps): ReactNode {
     lot.minimumBidUzs,
     lot.myMaxBidUzs ?? undefined,
   );
-  const { mutate, error, isPending } = usePlaceBid(lot.id);
+  const { mutate, error, isPending } = usePlaceBid(lot);
 
   function submitMaximum(): void {
     const maxBidUzs = validate();

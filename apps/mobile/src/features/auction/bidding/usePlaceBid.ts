@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import type { BidCreate } from '@yaylov/api-client';
+import type { BidCreate, LotSummary } from '@yaylov/api-client';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +8,13 @@ import { useSocket } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { createId, deriveId } from '../../../sync';
 import { readLotState, storeLotState, useRefetchLots } from '../hooks';
+import { isLeader } from '../lotState';
 import { sendBid } from './sendBid';
 
 export type Offer = Omit<BidCreate, 'id'>;
 
 /** While the caller is mounted, an equal offer keeps its id, so trying again counts once. */
-export function usePlaceBid(lotId: string): UseMutationResult<void, Error, Offer> {
+export function usePlaceBid(lot: LotSummary): UseMutationResult<void, Error, Offer> {
   const { t } = useTranslation('auction');
   const socket = useSocket();
   const queryClient = useQueryClient();
@@ -25,12 +26,13 @@ export function usePlaceBid(lotId: string): UseMutationResult<void, Error, Offer
   return useMutation({
     mutationFn: async (offer: Offer) => {
       const id = deriveId(baseId, JSON.stringify(offer));
-      const state = await sendBid(socket, lotId, { id, ...offer });
-      if (state) storeLotState(queryClient, lotId, state);
+      const state = await sendBid(socket, lot.id, { id, ...offer });
+      if (state) storeLotState(queryClient, lot.id, state);
     },
     onSuccess: (_, offer) => {
-      const leaderId = readLotState(queryClient, lotId)?.leaderId;
-      if (leaderId && leaderId !== profileId) toast.showErrorMessage(t('bid.outbidAtOnce'));
+      const state = readLotState(queryClient, lot.id);
+      const isOutbid = state?.leaderId && !isLeader({ ...lot, ...state }, profileId);
+      if (isOutbid) toast.showErrorMessage(t('bid.outbidAtOnce'));
       else toast.show(t(offer.maxBidUzs ? 'maximum.saved' : 'bid.accepted'));
     },
     onSettled: () => void refetchLots(),
