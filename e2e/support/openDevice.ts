@@ -18,7 +18,7 @@ export interface DeviceOptions {
 }
 
 export interface Deployment {
-  browser: Browser;
+  browser: Pick<Browser, 'newContext'>;
   previewUrl: string;
   serverUrl: string;
 }
