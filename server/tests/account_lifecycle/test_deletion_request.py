@@ -3,6 +3,7 @@ import pytest
 from tests.support import auction, market, vets
 from tests.support.deletion import request_deletion
 from tests.support.factories import create_animal, pull_records
+from tests.support.responses import get_failure, list_notification_kinds, read_json
 from yaylov.account_lifecycle.settlement import resume_listings
 from yaylov.accounts.models import Profile
 from yaylov.realtime.connection import CloseCode
@@ -55,7 +56,7 @@ async def test_pending_account_cannot_use_the_api(farmer, sign_in):
 
     response = await (await sign_in("farmer")).get("/products")
 
-    assert market.get_refusal(response) == (403, "deletion_pending")
+    assert get_failure(response) == (403, "deletion_pending")
 
 
 async def test_pending_account_cannot_open_a_socket(farmer, sign_in, open_socket):
@@ -86,17 +87,17 @@ async def test_request_cancels_an_open_order_with_notice(farmer, other_farmer, p
     await request_deletion(farmer)
 
     assert (await market.get_order(other_farmer, order))["status"] == "cancelled"
-    assert len(await market.list_notification_kinds(other_farmer)) == 1
+    assert len(await list_notification_kinds(other_farmer)) == 1
 
 
 async def test_request_cancels_an_open_booking_with_notice(farmer, vet):
     path = await vets.create_booking(farmer, vet)
-    earlier_kinds = await vets.list_notification_kinds(vet)
+    earlier_kinds = await list_notification_kinds(vet)
 
     await request_deletion(farmer)
 
-    assert (await vets.read_json(vet, path))["status"] == "cancelled"
-    assert len(await vets.list_notification_kinds(vet)) == len(earlier_kinds) + 1
+    assert (await read_json(vet, path))["status"] == "cancelled"
+    assert len(await list_notification_kinds(vet)) == len(earlier_kinds) + 1
 
 
 @pytest.mark.parametrize("is_seller_leaving", [True, False])
@@ -108,7 +109,7 @@ async def test_request_closes_a_live_lot_with_notice(farmer, other_farmer, is_se
     await request_deletion(user)
 
     assert (await auction.get_lot(peer, lot_id))["status"] == "unsold"
-    assert "unsold" in await auction.list_notification_kinds(peer)
+    assert "unsold" in await auction.list_auction_notifications(peer)
 
 
 async def test_cancelled_deletion_keeps_the_records_for_good(farmer, sign_in, clock, run_jobs):

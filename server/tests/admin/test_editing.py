@@ -13,7 +13,7 @@ from tests.support.admin import (
     post_publication,
     put_draft,
 )
-from tests.support.vets import get_failure, read_json
+from tests.support.responses import get_failure, read_json
 from yaylov.reference.loader import read_packaged_items
 
 CORRECTED_CONTENT = build_content(dose_per_kg_ml=0.03, dose_mg_per_kg=0.3)

@@ -1,7 +1,8 @@
 from tests.support.admin import create_report, list_admin_items
 from tests.support.auction import create_lot
 from tests.support.market import save_seller
-from tests.support.vets import put_application, read_json
+from tests.support.responses import read_json
+from tests.support.vets import put_application
 
 
 async def test_queue_counts_hold_what_awaits_a_decision(admin, farmer, vet):

@@ -12,7 +12,8 @@ from tests.support.admin import (
 )
 from tests.support.auction import START_PRICE_UZS, create_lot, list_lot_ids
 from tests.support.market import create_product, get_order, place_order, save_seller, search_titles
-from tests.support.vets import create_booking, get_failure, read_json
+from tests.support.responses import get_failure, read_json
+from tests.support.vets import create_booking
 from yaylov.accounts.models import Profile
 
 

@@ -2,7 +2,8 @@ import pytest
 
 from tests.support.admin import list_admin_items, list_audit_actions
 from tests.support.market import save_seller
-from tests.support.vets import get_failure, list_vet_ids, put_application, read_json
+from tests.support.responses import get_failure, read_json
+from tests.support.vets import list_vet_ids, put_application
 
 
 @pytest.fixture

@@ -6,11 +6,11 @@ import pytest
 from tests.support.auction import (
     create_lot,
     get_lot,
-    get_refusal,
-    list_notification_kinds,
+    list_auction_notifications,
     place_bid,
     post_bid,
 )
+from tests.support.responses import get_failure
 
 
 async def test_place_bid_rejects_amount_below_step(buyer, rival, lot_id):
@@ -18,24 +18,24 @@ async def test_place_bid_rejects_amount_below_step(buyer, rival, lot_id):
 
     response = await post_bid(buyer, lot_id, 5_050_000)
 
-    assert get_refusal(response) == (409, "bid_too_low")
+    assert get_failure(response) == (409, "bid_too_low")
     assert response.json()["params"] == {"minimumBidUzs": 5_100_000}
 
 
 async def test_place_bid_rejects_the_seller(seller, lot_id):
-    assert get_refusal(await post_bid(seller, lot_id, 5_000_000)) == (409, "own_lot")
+    assert get_failure(await post_bid(seller, lot_id, 5_000_000)) == (409, "own_lot")
 
 
 async def test_place_bid_rejects_a_late_bid_before_the_job_has_run(clock, buyer, lot_id):
     clock.advance(hours=1)
 
-    assert get_refusal(await post_bid(buyer, lot_id, 5_000_000)) == (409, "lot_closed")
+    assert get_failure(await post_bid(buyer, lot_id, 5_000_000)) == (409, "lot_closed")
 
 
 async def test_place_bid_rejects_a_withdrawn_lot(seller, buyer, lot_id):
     await seller.post(f"/lots/{lot_id}/withdraw")
 
-    assert get_refusal(await post_bid(buyer, lot_id, 5_000_000)) == (409, "lot_closed")
+    assert get_failure(await post_bid(buyer, lot_id, 5_000_000)) == (409, "lot_closed")
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ async def test_place_bid_rejects_a_withdrawn_lot(seller, buyer, lot_id):
     [{}, {"amountUzs": 10**12 + 1}, {"amountUzs": 6_000_000, "maxBidUzs": 5_500_000}],
 )
 async def test_place_bid_refuses_invalid_amounts(buyer, lot_id, fields):
-    assert get_refusal(await post_bid(buyer, lot_id, **fields)) == (422, "invalid_request")
+    assert get_failure(await post_bid(buyer, lot_id, **fields)) == (422, "invalid_request")
 
 
 async def test_bid_with_30_seconds_left_moves_the_end_by_60_seconds(clock, seller, buyer):
@@ -103,15 +103,15 @@ async def test_outbid_leader_gets_one_notification_per_lot(seller, buyer, rival,
     for index, bidder in enumerate([buyer, rival, buyer, rival]):
         await place_bid(bidder, lot_id, 5_000_000 + index * 100_000)
 
-    assert await list_notification_kinds(buyer) == ["outbid"]
-    assert await list_notification_kinds(seller) == ["firstBid"]
+    assert await list_auction_notifications(buyer) == ["outbid"]
+    assert await list_auction_notifications(seller) == ["firstBid"]
 
 
 @pytest.mark.parametrize("settings_overrides", [{"rate_limit_bids": "1/minute"}])
 async def test_bids_are_rate_limited(buyer, lot_id):
     await place_bid(buyer, lot_id, 5_000_000)
 
-    assert get_refusal(await post_bid(buyer, lot_id, 5_100_000)) == (429, "rate_limited")
+    assert get_failure(await post_bid(buyer, lot_id, 5_100_000)) == (429, "rate_limited")
 
 
 async def test_socket_bid_reaches_a_subscriber_with_a_higher_version(

@@ -5,11 +5,11 @@ from tests.support.auction import (
     confirm_deal,
     create_lot,
     get_lot,
-    get_refusal,
-    list_notification_kinds,
+    list_auction_notifications,
     place_bid,
 )
 from tests.support.factories import save_record
+from tests.support.responses import get_failure
 
 
 async def get_deal_counts(client):
@@ -32,9 +32,9 @@ async def test_ending_tells_winner_seller_and_losers(clock, run_jobs, seller, bu
 
     await run_jobs()
 
-    assert await list_notification_kinds(buyer) == ["won"]
-    assert await list_notification_kinds(seller) == ["buyerFound", "firstBid"]
-    assert await list_notification_kinds(rival) == ["lost", "outbid"]
+    assert await list_auction_notifications(buyer) == ["won"]
+    assert await list_auction_notifications(seller) == ["buyerFound", "firstBid"]
+    assert await list_auction_notifications(rival) == ["lost", "outbid"]
 
 
 async def test_downtime_does_not_shorten_the_confirmation_period(
@@ -62,21 +62,21 @@ async def test_parties_share_one_conversation(seller, buyer, deal_id):
 
 @pytest.mark.parametrize("action", ["confirm", "decline", "conversation"])
 async def test_deal_actions_refuse_a_third_user(rival, deal_id, action):
-    assert get_refusal(await rival.post(f"/lots/{deal_id}/{action}")) == (404, "not_found")
+    assert get_failure(await rival.post(f"/lots/{deal_id}/{action}")) == (404, "not_found")
 
 
 @pytest.mark.parametrize("action", ["confirm", "decline", "conversation"])
 async def test_deal_actions_are_refused_while_the_lot_is_live(buyer, lot_id, action):
     await place_bid(buyer, lot_id, START_PRICE_UZS)
 
-    assert get_refusal(await buyer.post(f"/lots/{lot_id}/{action}")) == (409, "deal_closed")
+    assert get_failure(await buyer.post(f"/lots/{lot_id}/{action}")) == (409, "deal_closed")
 
 
 async def test_one_party_confirming_twice_does_not_sell(seller, buyer, deal_id):
     lot = await confirm_deal(deal_id, seller, seller)
 
     assert (lot["status"], lot["sellerConfirmed"], lot["buyerConfirmed"]) == ("ended", True, False)
-    assert await list_notification_kinds(buyer) == ["counterpartyConfirmed", "won"]
+    assert await list_auction_notifications(buyer) == ["counterpartyConfirmed", "won"]
 
 
 async def test_sale_counts_as_completed_for_both(seller, buyer, deal_id):
@@ -90,7 +90,7 @@ async def test_confirmation_cannot_be_taken_back(buyer, deal_id):
 
     response = await buyer.post(f"/lots/{deal_id}/decline")
 
-    assert get_refusal(response) == (409, "deal_already_confirmed")
+    assert get_failure(response) == (409, "deal_already_confirmed")
 
 
 async def test_declining_counts_against_the_decliner_only(seller, buyer, deal_id):
@@ -103,7 +103,7 @@ async def test_declining_counts_against_the_decliner_only(seller, buyer, deal_id
 async def test_confirm_is_refused_after_72_hours_before_the_job_has_run(clock, buyer, deal_id):
     clock.advance(hours=72)
 
-    assert get_refusal(await buyer.post(f"/lots/{deal_id}/confirm")) == (409, "deal_closed")
+    assert get_failure(await buyer.post(f"/lots/{deal_id}/confirm")) == (409, "deal_closed")
 
 
 async def test_expiry_counts_against_who_did_not_confirm(clock, run_jobs, seller, buyer, deal_id):
@@ -131,8 +131,8 @@ async def test_reminder_goes_once_to_who_has_not_confirmed(clock, run_jobs, sell
     await run_jobs()
     await run_jobs()
 
-    assert (await list_notification_kinds(buyer)).count("confirmationDue") == 1
-    assert "confirmationDue" not in await list_notification_kinds(seller)
+    assert (await list_auction_notifications(buyer)).count("confirmationDue") == 1
+    assert "confirmationDue" not in await list_auction_notifications(seller)
 
 
 @pytest.mark.parametrize(

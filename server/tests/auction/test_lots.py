@@ -7,14 +7,14 @@ from tests.support.auction import (
     START_PRICE_UZS,
     create_lot,
     get_lot,
-    get_refusal,
+    list_auction_notifications,
     list_lot_ids,
-    list_notification_kinds,
     place_bid,
     post_lot,
 )
 from tests.support.factories import create_animal, create_photo, save_record
 from tests.support.health import TODAY, add_vet_entry, build_period, create_treatment
+from tests.support.responses import get_failure
 from yaylov.core.schemas import Region
 
 
@@ -29,26 +29,26 @@ async def test_create_lot_starts_live_at_the_start_price(seller, duration):
 async def test_create_lot_refuses_a_duration_out_of_range(seller, duration):
     response = await post_lot(seller, duration=duration)
 
-    assert get_refusal(response) == (422, "invalid_lot_duration")
+    assert get_failure(response) == (422, "invalid_lot_duration")
 
 
 async def test_create_lot_refuses_another_users_animal(seller, buyer):
     response = await post_lot(seller, animalId=await create_animal(buyer))
 
-    assert get_refusal(response) == (404, "not_found")
+    assert get_failure(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("fields", [{"status": "dead"}, {"isDeleted": True}])
 async def test_create_lot_refuses_an_animal_that_left_the_farm(seller, fields):
     response = await post_lot(seller, animalId=await create_animal(seller, **fields))
 
-    assert get_refusal(response) == (409, "animal_not_listable")
+    assert get_failure(response) == (409, "animal_not_listable")
 
 
 async def test_create_lot_refuses_an_animal_in_an_open_lot(seller, deal_id):
     response = await post_lot(seller, animalId=(await get_lot(seller, deal_id))["animalId"])
 
-    assert get_refusal(response) == (409, "animal_already_listed")
+    assert get_failure(response) == (409, "animal_already_listed")
 
 
 async def test_repeated_create_lot_returns_the_first_lot(seller):
@@ -61,7 +61,7 @@ async def test_repeated_create_lot_returns_the_first_lot(seller):
 
 
 async def test_create_lot_refuses_another_users_lot_id(buyer, lot_id):
-    assert get_refusal(await post_lot(buyer, id=lot_id)) == (404, "not_found")
+    assert get_failure(await post_lot(buyer, id=lot_id)) == (404, "not_found")
 
 
 async def test_withdrawn_animal_can_be_listed_again(seller, lot_id):
@@ -76,11 +76,11 @@ async def test_withdrawn_animal_can_be_listed_again(seller, lot_id):
 async def test_withdraw_is_refused_after_the_first_bid(seller, buyer, lot_id):
     await place_bid(buyer, lot_id, START_PRICE_UZS)
 
-    assert get_refusal(await seller.post(f"/lots/{lot_id}/withdraw")) == (409, "lot_has_bids")
+    assert get_failure(await seller.post(f"/lots/{lot_id}/withdraw")) == (409, "lot_has_bids")
 
 
 async def test_only_the_seller_can_withdraw(buyer, lot_id):
-    assert get_refusal(await buyer.post(f"/lots/{lot_id}/withdraw")) == (404, "not_found")
+    assert get_failure(await buyer.post(f"/lots/{lot_id}/withdraw")) == (404, "not_found")
 
 
 @pytest.mark.parametrize("fields", [{"status": "dead"}, {"status": "sold"}, {"isDeleted": True}])
@@ -90,7 +90,7 @@ async def test_removing_the_animal_closes_the_lot_with_notice(seller, buyer, lot
     await save_record(seller, "animal", (await get_lot(seller, lot_id))["animalId"], **fields)
 
     assert (await get_lot(buyer, lot_id))["unsoldCause"] == "animal_unavailable"
-    assert await list_notification_kinds(buyer) == ["unsold"]
+    assert await list_auction_notifications(buyer) == ["unsold"]
 
 
 async def test_live_lot_shows_history_confirmations_and_withdrawal(context, seller, buyer):

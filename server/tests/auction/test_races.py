@@ -10,7 +10,7 @@ from tests.support.auction import (
     STEP_UZS,
     confirm_deal,
     get_lot,
-    list_notification_kinds,
+    list_auction_notifications,
     place_bid,
     post_bid,
     post_lot,
@@ -103,7 +103,7 @@ async def test_several_workers_end_a_lot_once(clock, run_jobs, buyer, lot_id):
 
     await asyncio.gather(*(run_jobs() for _ in range(4)))
 
-    assert await list_notification_kinds(buyer) == ["won"]
+    assert await list_auction_notifications(buyer) == ["won"]
 
 
 async def test_concurrent_confirmations_transfer_one_animal(seller, buyer, deal_id):

@@ -8,8 +8,8 @@ from tests.support.auction import (
     confirm_deal,
     create_deal,
     get_lot,
+    list_auction_notifications,
     list_lot_ids,
-    list_notification_kinds,
     place_bid,
 )
 from tests.support.factories import pull_records
@@ -37,7 +37,7 @@ async def test_hidden_lot_is_closed_and_its_bidders_are_told(call_service, buyer
     await call_service(hide_lot, lot_id)
 
     assert (await get_lot(buyer, lot_id))["unsoldCause"] == "hidden"
-    assert await list_notification_kinds(buyer) == ["unsold"]
+    assert await list_auction_notifications(buyer) == ["unsold"]
 
 
 async def test_hidden_lot_is_missing_for_everyone_else(call_service, rival, lot_id):
@@ -53,7 +53,7 @@ async def test_settling_a_seller_closes_their_deal_with_notice(
     await call_service(settle_auctions, seller.profile_id)
 
     assert (await get_lot(buyer, deal_id))["unsoldCause"] == "account_closed"
-    assert await list_notification_kinds(buyer) == ["unsold", "won"]
+    assert await list_auction_notifications(buyer) == ["unsold", "won"]
 
 
 async def test_deleting_the_leader_closes_the_lot_with_notice(call_service, seller, buyer, lot_id):
@@ -62,7 +62,7 @@ async def test_deleting_the_leader_closes_the_lot_with_notice(call_service, sell
     await call_service(delete_account, buyer.profile_id)
 
     assert (await get_lot(seller, lot_id))["unsoldCause"] == "account_closed"
-    assert await list_notification_kinds(seller) == ["firstBid", "unsold"]
+    assert await list_auction_notifications(seller) == ["firstBid", "unsold"]
 
 
 async def test_deleting_an_outbid_bidder_leaves_the_lot_live(call_service, buyer, rival, lot_id):

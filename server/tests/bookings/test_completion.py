@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from tests.support.factories import create_animal, pull_records
-from tests.support.vets import create_confirmed_booking, get_failure, put_application, read_json
+from tests.support.responses import get_failure, read_json
+from tests.support.vets import create_confirmed_booking, put_application
 
 
 def build_treatment(date="2027-01-11"):

@@ -6,15 +6,8 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
-from tests.support.vets import (
-    create_booking,
-    get_failure,
-    list_notification_kinds,
-    list_slots,
-    post_booking,
-    put_application,
-    read_json,
-)
+from tests.support.responses import get_failure, list_notification_kinds, read_json
+from tests.support.vets import create_booking, list_slots, post_booking, put_application
 from yaylov.bookings.models import Booking
 from yaylov.bookings.service import MAX_UNANSWERED_REQUESTS_PER_VET
 

@@ -3,15 +3,14 @@ from datetime import datetime, time, timedelta
 import pytest
 from sqlalchemy.exc import IntegrityError
 
+from tests.support.responses import get_failure, read_json
 from tests.support.vets import (
     build_period,
     create_booking,
     create_vet,
-    get_failure,
     list_slots,
     post_booking,
     put_schedule,
-    read_json,
 )
 from yaylov.bookings.models import Slot, WorkingPeriod
 from yaylov.core.dates import TASHKENT

@@ -2,16 +2,14 @@ import asyncio
 
 import pytest
 
+from tests.support.responses import get_failure, list_notification_kinds, read_json
 from tests.support.vets import (
     build_period,
     create_booking,
     create_confirmed_booking,
-    get_failure,
-    list_notification_kinds,
     list_slots,
     post_booking,
     put_schedule,
-    read_json,
 )
 
 STATUS_CHANGED = (409, "booking_status_changed")

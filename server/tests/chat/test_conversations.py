@@ -3,13 +3,8 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from tests.support.chat import (
-    create_conversation,
-    get_conversation,
-    list_notifications,
-    post_message,
-    send_message,
-)
+from tests.support.chat import create_conversation, get_conversation, post_message, send_message
+from tests.support.responses import list_notifications
 from yaylov.core.errors import NotFoundError
 from yaylov.notifications.kinds import SubjectType
 

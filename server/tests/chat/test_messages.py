@@ -3,13 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.chat import (
-    create_conversation,
-    list_messages,
-    list_notifications,
-    post_message,
-    send_message,
-)
+from tests.support.chat import create_conversation, list_messages, post_message, send_message
+from tests.support.responses import list_notifications
 
 
 async def test_message_new_reaches_both_participants(open_socket, farmer, vet, conversation_id):

@@ -1,12 +1,11 @@
 from uuid import uuid4
 
+from tests.support.responses import get_failure, read_json
 from tests.support.vets import (
     create_consultation,
     get_conversation_path,
-    get_failure,
     post_consultation,
     put_application,
-    read_json,
 )
 from yaylov.consultations.service import MAX_OPEN_CONSULTATIONS_PER_VET
 

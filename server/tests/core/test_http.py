@@ -6,6 +6,7 @@ import httpx
 import pytest
 
 from tests.support.factories import build_animal_change, push_changes
+from tests.support.responses import get_failure
 from yaylov.accounts.dependencies import CurrentProfile
 from yaylov.app import create_app
 from yaylov.core.dependencies import SessionDep
@@ -16,10 +17,6 @@ from yaylov.sync.service import ServerWrite, write_records
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 GZIP_HEADERS = JSON_HEADERS | {"Content-Encoding": "gzip"}
-
-
-def get_failure(response):
-    return response.status_code, response.json()["reason"]
 
 
 async def test_healthz_reports_a_reachable_database(client):

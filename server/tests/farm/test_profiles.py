@@ -2,7 +2,8 @@ import pytest
 
 from tests.support.factories import create_animal, save_record
 from tests.support.farm import create_flock, create_weighing
-from tests.support.vets import create_booking, read_json
+from tests.support.responses import read_json
+from tests.support.vets import create_booking
 
 
 @pytest.fixture

@@ -6,11 +6,11 @@ from tests.support.market import (
     edit_product,
     get_order,
     get_stock,
-    list_notification_kinds,
     place_order,
     post_action,
     search_titles,
 )
+from tests.support.responses import list_notification_kinds
 from yaylov.market.administration import (
     erase_market_data,
     resume_market_activity,

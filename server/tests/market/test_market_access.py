@@ -6,12 +6,12 @@ from tests.support.market import (
     build_product,
     create_product,
     edit_product,
-    get_refusal,
     place_order,
     post_action,
     post_order,
     save_seller,
 )
+from tests.support.responses import get_failure
 
 
 @pytest.fixture
@@ -33,7 +33,7 @@ async def get_photo_status(client, product):
     "action", ["accept", "ship", "receive", "cancel", "decline", "conversation"]
 )
 async def test_order_action_refuses_a_third_user(other_seller, order, action):
-    assert get_refusal(await post_action(other_seller, order, action)) == (404, "not_found")
+    assert get_failure(await post_action(other_seller, order, action)) == (404, "not_found")
 
 
 async def test_get_order_refuses_a_third_user(other_seller, order):

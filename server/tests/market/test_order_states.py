@@ -2,15 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.market import (
-    create_product,
-    get_order,
-    get_refusal,
-    get_stock,
-    list_notification_kinds,
-    place_order,
-    post_action,
-)
+from tests.support.market import create_product, get_order, get_stock, place_order, post_action
+from tests.support.responses import get_failure, list_notification_kinds
 
 SELLER_ACTIONS = {"accept", "ship", "decline"}
 PATH_TO_STATUS = {
@@ -65,7 +58,7 @@ async def test_each_step_notifies_the_other_party(perform_actions, seller, buyer
 async def test_action_is_refused_in_a_status_that_lacks_it(perform_actions, status, action):
     response = await perform_actions(*PATH_TO_STATUS[status], action)
 
-    assert get_refusal(response) == (409, "invalid_order_transition")
+    assert get_failure(response) == (409, "invalid_order_transition")
     assert response.json()["params"] == {"status": status}
 
 
@@ -73,7 +66,7 @@ async def test_action_is_refused_in_a_status_that_lacks_it(perform_actions, stat
 async def test_party_cannot_perform_the_other_partys_action(seller, buyer, order, action):
     response = await post_action(buyer if action in SELLER_ACTIONS else seller, order, action)
 
-    assert get_refusal(response) == (403, "forbidden")
+    assert get_failure(response) == (403, "forbidden")
 
 
 @pytest.mark.parametrize(
@@ -89,7 +82,7 @@ async def test_repeated_cancellation_restores_stock_once(perform_actions, buyer,
 async def test_decline_needs_a_reason(seller, order):
     response = await seller.post(f"/orders/{order['id']}/decline", json={"reason": " "})
 
-    assert get_refusal(response) == (422, "invalid_request")
+    assert get_failure(response) == (422, "invalid_request")
 
 
 async def test_buyer_sees_the_decline_reason(seller, buyer, order):

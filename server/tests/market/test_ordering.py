@@ -9,13 +9,12 @@ from tests.support.market import (
     create_product,
     edit_product,
     get_order,
-    get_refusal,
     get_stock,
-    list_notification_kinds,
     place_order,
     post_action,
     post_order,
 )
+from tests.support.responses import get_failure, list_notification_kinds
 
 
 async def test_order_reserves_stock_and_computes_the_total(buyer, product):
@@ -30,7 +29,7 @@ async def test_order_of_4_from_a_stock_of_3_is_refused_with_the_stock(seller, bu
 
     response = await post_order(buyer, product, qty=4)
 
-    assert get_refusal(response) == (409, "out_of_stock")
+    assert get_failure(response) == (409, "out_of_stock")
     assert response.json()["params"] == {"stock": 3}
 
 
@@ -39,14 +38,14 @@ async def test_order_at_an_outdated_price_is_refused_with_the_new_price(seller, 
 
     response = await post_order(buyer, product)
 
-    assert get_refusal(response) == (409, "price_changed")
+    assert get_failure(response) == (409, "price_changed")
     assert response.json()["params"] == {"priceUzs": 50_000}
 
 
 async def test_50_simultaneous_orders_for_a_stock_of_10_sell_exactly_10(seller, buyer, product):
     responses = await asyncio.gather(*(post_order(buyer, product, qty=1) for _ in range(50)))
 
-    assert Counter(map(get_refusal, responses)) == {(201, None): 10, (409, "out_of_stock"): 40}
+    assert Counter(map(get_failure, responses)) == {(201, None): 10, (409, "out_of_stock"): 40}
     assert await get_stock(seller, product) == 0
 
 
@@ -70,7 +69,7 @@ async def test_simultaneous_repeats_make_one_order(seller, buyer, product):
     ],
 )
 async def test_order_refuses_invalid_fields(buyer, product, fields):
-    assert get_refusal(await post_order(buyer, product, **fields)) == (422, "invalid_request")
+    assert get_failure(await post_order(buyer, product, **fields)) == (422, "invalid_request")
 
 
 async def test_delivery_is_refused_for_a_pickup_only_product(seller, buyer):
@@ -78,23 +77,23 @@ async def test_delivery_is_refused_for_a_pickup_only_product(seller, buyer):
 
     response = await post_order(buyer, product, delivery="delivery", address="Urgut")
 
-    assert get_refusal(response) == (409, "delivery_unavailable")
+    assert get_failure(response) == (409, "delivery_unavailable")
 
 
 async def test_total_above_the_money_limit_is_refused(seller, buyer):
     product = await create_product(seller, priceUzs=10**12)
 
-    assert get_refusal(await post_order(buyer, product)) == (422, "order_total_too_large")
+    assert get_failure(await post_order(buyer, product)) == (422, "order_total_too_large")
 
 
 async def test_seller_cannot_order_their_own_product(seller, product):
-    assert get_refusal(await post_order(seller, product)) == (409, "own_product")
+    assert get_failure(await post_order(seller, product)) == (409, "own_product")
 
 
 async def test_paused_product_cannot_be_ordered(seller, buyer, product):
     await edit_product(seller, product, active=False)
 
-    assert get_refusal(await post_order(buyer, product)) == (409, "product_unavailable")
+    assert get_failure(await post_order(buyer, product)) == (409, "product_unavailable")
 
 
 async def test_order_keeps_its_title_and_price_after_edit_and_delete(seller, buyer, product, order):

@@ -3,13 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.market import (
-    build_product,
-    create_product,
-    edit_product,
-    get_refusal,
-    search_titles,
-)
+from tests.support.market import build_product, create_product, edit_product, search_titles
+from tests.support.responses import get_failure
 
 
 async def test_repeated_create_makes_one_product(seller):
@@ -35,7 +30,7 @@ async def test_repeated_create_makes_one_product(seller):
 async def test_create_refuses_invalid_fields(seller, fields):
     response = await seller.post("/products", json=build_product(**fields))
 
-    assert get_refusal(response) == (422, "invalid_request")
+    assert get_failure(response) == (422, "invalid_request")
 
 
 async def test_edit_of_other_fields_keeps_the_stock_that_an_order_changed(seller, product, order):
@@ -47,12 +42,12 @@ async def test_edit_of_other_fields_keeps_the_stock_that_an_order_changed(seller
 async def test_stock_edit_is_refused_after_an_order_changed_the_stock(seller, product, order):
     response = await edit_product(seller, product, stock=20, expectedStock=10)
 
-    assert get_refusal(response) == (409, "stock_changed")
+    assert get_failure(response) == (409, "stock_changed")
     assert response.json()["params"] == {"stock": 8}
 
 
 async def test_stock_edit_needs_the_expected_stock(seller, product):
-    assert get_refusal(await edit_product(seller, product, stock=20)) == (422, "invalid_request")
+    assert get_failure(await edit_product(seller, product, stock=20)) == (422, "invalid_request")
 
 
 async def test_repeated_stock_edit_succeeds(seller, product):

@@ -5,12 +5,11 @@ from tests.support.market import (
     build_product,
     create_product,
     edit_product,
-    get_refusal,
-    list_notification_kinds,
     review_seller_licence,
     save_seller,
     search_titles,
 )
+from tests.support.responses import get_failure, list_notification_kinds
 from yaylov.market.errors import LicenceChangedError
 
 
@@ -28,7 +27,7 @@ async def test_get_seller_returns_null_without_a_seller_profile(farmer):
 async def test_create_product_refuses_an_account_that_is_not_a_seller(farmer):
     response = await farmer.post("/products", json=build_product())
 
-    assert get_refusal(response) == (403, "seller_profile_required")
+    assert get_failure(response) == (403, "seller_profile_required")
 
 
 async def test_account_with_only_the_seller_flag_sells_under_its_own_name(farmer):
@@ -50,13 +49,13 @@ async def test_medicine_is_refused_while_the_licence_is_pending(seller):
 
     response = await seller.post("/products", json=build_product(category="medicine"))
 
-    assert get_refusal(response) == (403, "licence_required")
+    assert get_failure(response) == (403, "licence_required")
 
 
 async def test_product_cannot_become_a_medicine_without_a_licence(seller, product):
     response = await edit_product(seller, product, category="medicine")
 
-    assert get_refusal(response) == (403, "licence_required")
+    assert get_failure(response) == (403, "licence_required")
 
 
 async def test_medicine_is_listed_after_approval(licensed_seller, buyer):

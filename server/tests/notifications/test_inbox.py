@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlmodel import col, delete
 
-from tests.support.chat import list_notifications
+from tests.support.responses import list_notifications
 from yaylov.accounts.models import Profile
 from yaylov.notifications.kinds import NotificationCategory, NotificationKind, SubjectType
 from yaylov.notifications.service import create_notification

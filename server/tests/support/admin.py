@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 from tests.reference.factories import build_medication
-from tests.support.vets import read_json
+from tests.support.responses import read_json
 
 
 def build_content(**fields):

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from tests.support.factories import create_animal
+from tests.support.responses import list_notification_kinds
 
 START_PRICE_UZS = 5_000_000
 STEP_UZS = 100_000
@@ -58,10 +59,6 @@ async def confirm_deal(lot_id, *parties):
     return [response.raise_for_status().json() for response in responses][-1]
 
 
-async def list_notification_kinds(client):
-    page = (await client.get("/notifications")).raise_for_status().json()
-    return sorted(entry["kind"].removeprefix("auction.") for entry in page["items"])
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["reason"]
+async def list_auction_notifications(client):
+    """Return the notifications' kinds in alphabetical order, without the catalogue prefix."""
+    return sorted(kind.removeprefix("auction.") for kind in await list_notification_kinds(client))

@@ -38,7 +38,3 @@ async def get_conversation(client, conversation_id):
 async def list_messages(client, conversation_id):
     response = await client.get(f"/conversations/{conversation_id}/messages")
     return response.raise_for_status().json()["items"]
-
-
-async def list_notifications(client):
-    return (await client.get("/notifications")).raise_for_status().json()["items"]

@@ -70,11 +70,3 @@ async def post_action(client, order, action):
 
 async def get_order(client, order):
     return (await client.get(f"/orders/{order['id']}")).raise_for_status().json()
-
-
-async def list_notification_kinds(client):
-    return [item["kind"] for item in (await client.get("/notifications")).json()["items"]]
-
-
-def get_refusal(response):
-    return response.status_code, response.json().get("reason")

@@ -2,6 +2,7 @@
 
 from uuid import uuid4
 
+from tests.support.responses import read_json
 from yaylov.vet_lifecycle.service import verify_vet
 from yaylov.vets.models import Vet
 
@@ -21,14 +22,6 @@ def build_period(weekday, start_time="09:00", end_time="13:00", slot_minutes=60)
         "endTime": end_time,
         "slotMinutes": slot_minutes,
     }
-
-
-def get_failure(response):
-    return response.status_code, response.json().get("reason")
-
-
-async def read_json(client, path, **params):
-    return (await client.get(path, params=params)).raise_for_status().json()
 
 
 async def put_application(client, **fields):
@@ -95,7 +88,3 @@ async def create_consultation(farmer, vet, **fields):
 
 def get_conversation_path(consultation_path):
     return consultation_path.replace("consultations", "conversations")
-
-
-async def list_notification_kinds(client):
-    return [entry["kind"] for entry in (await read_json(client, "/notifications"))["items"]]

@@ -1,15 +1,14 @@
 import pytest
 
+from tests.support.responses import list_notification_kinds, read_json
 from tests.support.vets import (
     approve_application,
     create_booking,
     create_confirmed_booking,
     create_consultation,
     create_vet,
-    list_notification_kinds,
     list_vet_ids,
     put_application,
-    read_json,
 )
 from yaylov.vet_lifecycle.service import reject_vet, revoke_vet, settle_vet_care, verify_vet
 from yaylov.vets.errors import VetStatusChangedError

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.vets import get_failure, list_vet_ids, put_application, read_json
+from tests.support.responses import get_failure, read_json
+from tests.support.vets import list_vet_ids, put_application
 
 
 async def put_emergency(client, duration):

@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlmodel import update
 
-from tests.support.vets import create_vet, list_vet_ids, put_application, read_json
+from tests.support.responses import read_json
+from tests.support.vets import create_vet, list_vet_ids, put_application
 from yaylov.accounts.models import Profile
 from yaylov.accounts.service import suspend_account
 from yaylov.vets.models import Vet

@@ -3,17 +3,16 @@
 import pytest
 
 from tests.support.factories import create_animal, create_photo, save_record
+from tests.support.responses import get_failure, read_json
 from tests.support.vets import (
     create_booking,
     create_consultation,
     create_vet,
     get_conversation_path,
-    get_failure,
     list_slots,
     post_booking,
     post_consultation,
     put_application,
-    read_json,
 )
 
 
