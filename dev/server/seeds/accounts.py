@@ -20,6 +20,13 @@ ACCOUNTS = [
 ]
 
 
+def build_profile(subject: str, **fields: object) -> Profile:
+    """Return the profile that the fake Google sign-in finds for `subject`."""
+    return Profile(
+        id=get_profile_id(subject), auth_sub=subject, email=get_fake_email(subject), **fields
+    )
+
+
 async def seed_accounts(session: AsyncSession, context: AppContext) -> None:
     subjects = [subject for subject, *_ in ACCOUNTS]
     if (await session.exec(select(Profile).where(col(Profile.auth_sub).in_(subjects)))).first():
@@ -27,10 +34,8 @@ async def seed_accounts(session: AsyncSession, context: AppContext) -> None:
             "A seed account signed in before seeding: pass --no-seed or use a new DATABASE_URL."
         )
     session.add_all(
-        Profile(
-            id=get_profile_id(subject),
-            auth_sub=subject,
-            email=get_fake_email(subject),
+        build_profile(
+            subject,
             name=name,
             phone=phone,
             region=region,

@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.fakes import get_fake_email
+from dev.server.seeds.accounts import build_profile
 from dev.server.seeds.farm import SeedAnimal, create_animal_write
 from dev.server.seeds.health import ANTHRAX, FOOT_AND_MOUTH, OXYTETRACYCLINE, list_course_writes
 from dev.server.seeds.ids import get_animal_id, get_profile_id, get_seed_id
@@ -117,10 +117,8 @@ async def create_lot_with_bids(session: AsyncSession, seed: SeedLot, now: dateti
 async def seed_auction(session: AsyncSession, context: AppContext) -> None:
     now = context.services.clock.now()
     session.add_all(
-        Profile(
-            id=get_profile_id(subject),
-            auth_sub=subject,
-            email=get_fake_email(subject),
+        build_profile(
+            subject,
             name=name,
             phone=phone,
             region=region,

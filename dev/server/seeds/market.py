@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.fakes import get_fake_email
+from dev.server.seeds.accounts import build_profile
 from dev.server.seeds.ids import get_profile_id, get_seed_id
 from dev.server.seeds.market_catalog import PRODUCTS, SHOPS, SeedShop
 from yaylov.accounts.models import Profile
@@ -33,10 +33,8 @@ ORDERS = [
 
 async def create_shop(session: AsyncSession, shop: SeedShop, now: datetime) -> None:
     profile_id = get_profile_id(shop.subject)
-    profile = await session.get(Profile, profile_id) or Profile(
-        id=profile_id,
-        auth_sub=shop.subject,
-        email=get_fake_email(shop.subject),
+    profile = await session.get(Profile, profile_id) or build_profile(
+        shop.subject,
         name=shop.owner_name,
         phone=shop.phone,
         region=shop.region,

@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.server.fakes import get_fake_email
+from dev.server.seeds.accounts import build_profile
 from dev.server.seeds.ids import get_animal_id, get_profile_id, get_seed_id
 from yaylov.accounts.models import Profile, Role
 from yaylov.bookings.models import VisitPlace
@@ -91,10 +91,8 @@ def build_vet(subject: str, index: int, now: datetime) -> Vet:
 async def seed_vets(session: AsyncSession, context: AppContext) -> None:
     now = context.services.clock.now()
     session.add_all(
-        Profile(
-            id=get_profile_id(subject),
-            auth_sub=subject,
-            email=get_fake_email(subject),
+        build_profile(
+            subject,
             name=name,
             phone=f"+9989033300{index:02}",
             region=region,
