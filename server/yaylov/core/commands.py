@@ -1,4 +1,4 @@
-"""Helpers for `yaylov` subcommands."""
+"""Shared functions of the `yaylov` subcommands."""
 
 import asyncio
 from collections.abc import Awaitable, Callable

@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 
 import phonenumbers
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
@@ -26,6 +26,11 @@ class ApiModel(BaseModel):
         extra="forbid",
         allow_inf_nan=False,
     )
+
+
+def require_all_properties(schema: dict[str, Any]) -> None:
+    """A `json_schema_extra` hook for a model whose fields with defaults are always serialized."""
+    schema["required"] = list(schema["properties"])
 
 
 class Language(StrEnum):

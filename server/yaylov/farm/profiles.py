@@ -63,7 +63,3 @@ async def get_animal_profiles(
         animal.id: build_profile(animal, weighings.get(animal.id), change_sums.get(animal.id, 0))
         for animal in animals
     }
-
-
-async def get_animal_profile(session: AsyncSession, animal: Animal) -> AnimalProfile:
-    return (await get_animal_profiles(session, [animal]))[animal.id]

@@ -45,7 +45,7 @@ async def mark_notification_read(id: UUID, profile: CurrentProfile, session: Ses
 async def get_notification_settings(
     profile: CurrentProfile, session: SessionDep
 ) -> NotificationSettings:
-    return await service.get_settings(session, profile.id)
+    return await service.get_notification_settings(session, profile.id)
 
 
 @settings_router.put("/{category}")
@@ -56,4 +56,4 @@ async def update_notification_category(
     session: SessionDep,
 ) -> NotificationSettings:
     await service.set_category_enabled(session, profile.id, category, is_enabled=body.is_enabled)
-    return await service.get_settings(session, profile.id)
+    return await service.get_notification_settings(session, profile.id)

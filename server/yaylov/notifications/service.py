@@ -101,7 +101,9 @@ async def mark_all_read(
     await session.exec(statement.values(is_read=True))
 
 
-async def get_settings(session: AsyncSession, profile_id: UUID) -> NotificationSettings:
+async def get_notification_settings(
+    session: AsyncSession, profile_id: UUID
+) -> NotificationSettings:
     result = await session.exec(
         select(MutedCategory.category).where(MutedCategory.profile_id == profile_id)
     )

@@ -1,13 +1,9 @@
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 
 from pydantic import ConfigDict
 
 from yaylov.core.error_handlers import ErrorResponse
-from yaylov.core.schemas import ApiModel, constrain_text
-
-
-def require_all_properties(schema: dict[str, Any]) -> None:
-    schema["required"] = list(schema["properties"])
+from yaylov.core.schemas import ApiModel, constrain_text, require_all_properties
 
 
 class ClientMessage(ApiModel):

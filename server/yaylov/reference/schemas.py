@@ -2,12 +2,12 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any, Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import ConfigDict, Field, StringConstraints, model_validator
 
-from yaylov.core.schemas import ApiModel, constrain_text
+from yaylov.core.schemas import ApiModel, constrain_text, require_all_properties
 from yaylov.farm.models import Species
 from yaylov.farm.schemas import WeightKg
 from yaylov.reference.models import ReferenceKind
@@ -27,10 +27,6 @@ Quantity = Annotated[float, Field(ge=0.0001, le=10_000_000)]
 Count = Annotated[int, Field(ge=1, le=MAX_DAY_COUNT)]
 Percent = Annotated[float, Field(ge=0, le=100)]
 SpeciesList = Annotated[list[Species], Field(min_length=1, max_length=len(Species))]
-
-
-def require_all_properties(schema: dict[str, Any]) -> None:
-    schema["required"] = list(schema["properties"])
 
 
 class ReferenceModel(ApiModel):
