@@ -34,3 +34,26 @@ export function installApiStub(handlers = {}) {
   };
   return requests;
 }
+
+export const EMPTY_SYNC_RESPONSE = {
+  rejections: [],
+  records: [],
+  cursor: 0,
+  hasMore: false,
+  epoch: 'epoch',
+  isResyncRequired: false,
+  serverTime: '2027-01-11T05:00:00Z',
+};
+
+export function buildPage(items, fields = {}) {
+  return { items, nextCursor: null, ...fields };
+}
+
+/** Returns a stub handler that gives each of `responses` once, and then repeats the last. */
+export function respondInTurn(...responses) {
+  return () => (responses.length > 1 ? responses.shift() : responses[0]);
+}
+
+export function listBodies(requests, route) {
+  return requests.filter((request) => request.route === route).map(({ body }) => body);
+}

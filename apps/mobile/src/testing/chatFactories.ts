@@ -2,10 +2,6 @@ export const OWN_ID = '00000000-0000-4000-8000-000000000001';
 export const PEER = { id: 'peer-id', name: 'Dilshod Yusupov' };
 export const CONVERSATION_ID = 'conversation-id';
 
-export function buildPage(items, nextCursor = null) {
-  return { items, nextCursor };
-}
-
 export function buildMessage(sequence, overrides = {}) {
   return {
     id: `message-${sequence}`,

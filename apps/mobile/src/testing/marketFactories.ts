@@ -58,16 +58,3 @@ export function buildOrder(fields = {}) {
     ...fields,
   };
 }
-
-export function buildPage(...items) {
-  return { items, nextCursor: null };
-}
-
-/** Returns a stub handler that gives each of `responses` once, and then repeats the last. */
-export function respondInTurn(...responses) {
-  return () => (responses.length > 1 ? responses.shift() : responses[0]);
-}
-
-export function listBodies(requests, route) {
-  return requests.filter((request) => request.route === route).map(({ body }) => body);
-}

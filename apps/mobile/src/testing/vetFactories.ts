@@ -1,3 +1,4 @@
+import { buildPage } from './apiStub';
 export const FARMER_ID = '00000000-0000-4000-8000-000000000001';
 export const VET_ID = '00000000-0000-4000-8000-0000000000a1';
 
@@ -21,10 +22,6 @@ export function buildListedVet(fields = {}) {
 export function buildVetRow(fields = {}) {
   const { profileId, verified, emergencyAvailable, ...details } = buildListedVet();
   return { id: profileId, searchText: '', ...details, ...fields };
-}
-
-export function buildPage(items, fields = {}) {
-  return { items, nextCursor: null, ...fields };
 }
 
 export function buildVetPage(items, fields = {}) {

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { fieldSchemas } from '../../i18n';
+import { pressButton } from '../../testing/interactions';
 import { renderComponent } from '../../testing/renderComponent';
 import { DateField, FormScreen, MoneyField, NumberField, SelectField, useZodForm } from '..';
 
@@ -31,8 +32,6 @@ async function renderForm({ onSubmit = jest.fn(), defaults = { weightKg: '420' }
   await renderComponent(<SampleForm onSubmit={onSubmit} defaults={defaults} />);
   return onSubmit;
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test('submits parsed values', async () => {
   const onSubmit = await renderForm({ defaults: {} });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { renderComponent } from '../../testing/renderComponent';
 import { Button, useActionSheet, useConfirm, useToast } from '..';
 
@@ -9,8 +10,6 @@ function Trigger({ onPress }) {
   const overlays = { toast: useToast(), confirm: useConfirm(), chooseAction: useActionSheet() };
   return <Button label="Open" onPress={() => onPress(overlays)} />;
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 /** Calls `open` from a press, and returns its result without awaiting it. */
 async function openOverlay(open) {

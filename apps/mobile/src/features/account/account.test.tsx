@@ -1,16 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { StubbedError } from '../../testing/apiStub';
+import { pressControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 const NEW_PROFILE = { phone: null, region: null, isComplete: false };
 
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-
 test('choosing Russian translates the sign-in screen', async () => {
   await renderApp({ profile: null });
 
-  await press('radio', 'Русский');
+  await pressControl('radio', 'Русский');
 
   expect(await screen.findByText('Добро пожаловать')).toBeOnTheScreen();
 });
@@ -28,7 +27,7 @@ test('explains a refused sign-in', async () => {
     api: { 'POST /auth/google': new StubbedError(401, { reason: 'invalid_id_token' }) },
   });
 
-  await press('button', /Google/);
+  await pressControl('button', /Google/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/hisobingizni tasdiqlamadi/);
 });
@@ -37,7 +36,7 @@ test('the first run refuses an incomplete phone number', async () => {
   await renderApp({ profile: NEW_PROFILE });
 
   await userEvent.paste(await screen.findByLabelText('Telefon raqami'), '90 123');
-  await press('button', 'Davom etish');
+  await pressControl('button', 'Davom etish');
 
   expect(await screen.findByText(/Raqamni toʻliq kiriting/)).toBeOnTheScreen();
 });
@@ -46,7 +45,7 @@ test('leaving a changed profile asks first', async () => {
   await renderApp({ route: { name: 'ProfileEdit' } });
   await userEvent.paste(await screen.findByLabelText('Ism va familiya'), 'Bobur');
 
-  await press('button', 'Orqaga');
+  await pressControl('button', 'Orqaga');
 
   expect(await screen.findByText('Saqlamasdan chiqasizmi?')).toBeOnTheScreen();
 });
@@ -58,7 +57,7 @@ test('signing out says how many records are unsent', async () => {
   });
   await screen.findByText(/2 ta yozuv keyin yuboriladi/);
 
-  await press('button', 'Hisobdan chiqish');
+  await pressControl('button', 'Hisobdan chiqish');
 
   expect(await screen.findByText('2 ta yozuv hali yuborilmagan')).toBeOnTheScreen();
 });

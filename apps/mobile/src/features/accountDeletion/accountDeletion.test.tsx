@@ -1,14 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { StubbedError } from '../../testing/apiStub';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 const route = { name: 'AccountDeletion' };
 const PENDING_PROFILE = { deletionDueAt: '2027-01-25T05:00:00Z' };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function addAnimal(writer) {
   return writer.create('animal', { tag: '0042', species: 'cattle', sex: 'female' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 function openCow() {
   return renderApp({
@@ -11,16 +11,16 @@ function openCow() {
 }
 
 async function deleteCow() {
-  await pressControl('button', 'Boshqa amallar');
-  await pressControl('button', /Hayvonni oʻchirish/);
+  await pressLastControl('button', 'Boshqa amallar');
+  await pressLastControl('button', /Hayvonni oʻchirish/);
 }
 
 test('shows an edit after it is saved', async () => {
   await openCow();
-  await pressControl('button', 'Tahrirlash');
+  await pressLastControl('button', 'Tahrirlash');
   await fillInput('Vazni', '420,5');
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('420,5 kg')).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test('brings a deleted animal back with undo', async () => {
   await deleteCow();
   await screen.findByRole('button', { name: /^Hayvon.*: 0$/ });
 
-  await pressControl('button', 'Qaytarish');
+  await pressLastControl('button', 'Qaytarish');
 
   expect(await screen.findByRole('button', { name: /^Hayvon.*: 1$/ })).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { buildDosage, buildMedication, writeReference } from '../../testing/referenceFactories';
 import { renderApp } from '../../testing/renderApp';
 import { addCalendarDays } from '../../text';
 import { createFlock } from '../farm';
 import { TODAY } from '../farm/testing/openFarm';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 import { recordTreatments } from '../health';
 
 const COW = { tag: '0042', species: 'cattle', sex: 'female', weightKg: 420, weighedOn: TODAY };
@@ -50,7 +50,7 @@ test('a weight a tenth of the current one is questioned before it is saved', asy
   await openScreen('WeighingForm', addCow);
 
   await fillInput('Vazni', '42');
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText(/42\skg toʻgʻrimi/)).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('a weight a tenth of the current one is questioned before it is saved', asy
 test('the tape method shows its result as an estimate', async () => {
   await openScreen('WeighingForm', addCow);
 
-  await pressControl('radio', 'Lenta bilan');
+  await pressLastControl('radio', 'Lenta bilan');
   await fillInput('1. Koʻkrak aylanasi', '178');
   await fillInput('2. Tana uzunligi', '146');
 
@@ -78,7 +78,7 @@ test('milk under withdrawal is flagged before it is saved', async () => {
 test('a sale under withdrawal asks first', async () => {
   await openScreen('DisposalForm', addTreatedCow, (animalId) => ({ animalIds: [animalId] }));
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByRole('button', { name: 'Baribir yozish' })).toBeOnTheScreen();
 });
@@ -86,8 +86,8 @@ test('a sale under withdrawal asks first', async () => {
 test('a death under withdrawal is saved without a question', async () => {
   await openScreen('DisposalForm', addTreatedCow, (animalId) => ({ animalIds: [animalId] }));
 
-  await pressControl('radio', 'Nobud boʻlgan');
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('radio', 'Nobud boʻlgan');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('Nobud boʻlgan: 0042')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('a flock cannot lose more heads than it has', async () => {
   await openScreen('FlockChangeForm', addHens, (animalId) => ({ animalId, kind: 'loss' }));
 
   await fillInput('Necha bosh', '31');
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('1 dan 30 gacha boʻlishi kerak')).toBeOnTheScreen();
 });
@@ -120,7 +120,7 @@ test("a flock's feeding total is the ration times its head count", async () => {
     return targetId;
   });
 
-  await pressControl('radio', 'Ozuqa');
+  await pressLastControl('radio', 'Ozuqa');
 
   expect(await screen.findByText(/^3,6\skg$/)).toBeOnTheScreen();
 });

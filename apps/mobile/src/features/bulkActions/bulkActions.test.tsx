@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { healthRecords, vaccinations } from '../../database';
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { buildDosage, buildMedication, writeReference } from '../../testing/referenceFactories';
 import { renderApp } from '../../testing/renderApp';
 import { listAnimals } from '../farm';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 const DAYS_28 = { status: 'period', days: 28 };
 const DAYS_14 = { status: 'period', days: 14 };
@@ -40,7 +40,7 @@ async function selectGroup(animals, dosages = DOSAGES) {
     },
     route: (groupId) => ({ name: 'GroupDetail', params: { groupId } }),
   });
-  await pressControl('button', 'Hayvonlar: Tanlash');
+  await pressLastControl('button', 'Hayvonlar: Tanlash');
   await screen.findByRole('heading', { name: /^Tanlandi: [1-9]/ });
   return readDatabase;
 }
@@ -50,24 +50,24 @@ async function selectLargeGroupWithExclusions() {
   const readDatabase = await selectGroup(
     Array.from({ length: 300 }, (_, index) => buildEwe(index, { status: statuses[index] })),
   );
-  for (const tag of [/^0001/, /^0002/, /^0003/]) await pressControl('checkbox', tag);
+  for (const tag of [/^0001/, /^0002/, /^0003/]) await pressLastControl('checkbox', tag);
   return readDatabase;
 }
 
 async function chooseMedication() {
-  await pressControl('button', 'Davolash');
-  await pressControl('button', /Dorini tanlang/);
-  await pressControl('radio', /Ivermektin/);
+  await pressLastControl('button', 'Davolash');
+  await pressLastControl('button', /Dorini tanlang/);
+  await pressLastControl('radio', /Ivermektin/);
   await screen.findByText(/^Manba: Test label/);
 }
 
 async function openDoses() {
   await chooseMedication();
-  await pressControl('button', 'Dozalarni hisoblash');
+  await pressLastControl('button', 'Dozalarni hisoblash');
 }
 
 async function recordDoses() {
-  await pressControl('button', /Yozib qoʻyish/);
+  await pressLastControl('button', /Yozib qoʻyish/);
   await screen.findByText(/^Davolash yozildi/);
 }
 
@@ -84,10 +84,10 @@ test('a group of 300 with 2 sold, 1 dead and 3 excluded gets 294 treatment recor
 
 test('a group of 300 with 2 sold, 1 dead and 3 excluded gets 294 vaccinations', async () => {
   const readDatabase = await selectLargeGroupWithExclusions();
-  await pressControl('button', 'Emlash');
+  await pressLastControl('button', 'Emlash');
   await fillInput('Qaysi kasallikka qarshi', 'Oqsil');
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   await screen.findByRole('button', { name: 'Qaytarish' });
   expect(await readDatabase((db) => db.select().from(vaccinations))).toHaveLength(294);
@@ -111,7 +111,7 @@ test('records the dose and the withdrawal period of each species', async () => {
 test('leaves out an animal that is unticked in the list of doses', async () => {
   const readDatabase = await selectGroup([buildEwe(0), buildEwe(1)]);
   await openDoses();
-  await pressControl('checkbox', /^0001.*ml/);
+  await pressLastControl('checkbox', /^0001.*ml/);
 
   await recordDoses();
 
@@ -122,7 +122,7 @@ test('names an animal without a weight before recording the others', async () =>
   await selectGroup([buildEwe(0), buildEwe(1, { weightKg: null, weighedOn: null })]);
   await openDoses();
 
-  await pressControl('button', /Yozib qoʻyish/);
+  await pressLastControl('button', /Yozib qoʻyish/);
 
   expect(await screen.findByText('Bularga davolash yozilmaydi: 0002.')).toBeOnTheScreen();
 });
@@ -146,12 +146,12 @@ test("calculates nothing for a rate outside the label's range", async () => {
 
 test('doses a typed medicine from each weight', async () => {
   const readDatabase = await selectGroup([buildEwe(0), buildEwe(20)]);
-  await pressControl('button', 'Davolash');
-  await pressControl('button', /Boshqa dori/);
+  await pressLastControl('button', 'Davolash');
+  await pressLastControl('button', /Boshqa dori/);
   await fillInput('Dori', 'Klozantel');
   await fillInput('Miqdori', '1');
   await fillInput('Har necha kg ga', '20');
-  await pressControl('button', 'Dozalarni hisoblash');
+  await pressLastControl('button', 'Dozalarni hisoblash');
 
   await recordDoses();
 
@@ -166,7 +166,7 @@ test('undo deletes every record of the treatment', async () => {
   await openDoses();
   await recordDoses();
 
-  await pressControl('button', 'Qaytarish');
+  await pressLastControl('button', 'Qaytarish');
 
   await waitFor(async () =>
     expect(await readDatabase(listRecords)).toMatchObject([
@@ -178,10 +178,10 @@ test('undo deletes every record of the treatment', async () => {
 
 test('moves only the selected animals', async () => {
   const readDatabase = await selectGroup([buildEwe(0), buildEwe(1)]);
-  await pressControl('checkbox', /^0001/);
-  await pressControl('button', 'Koʻchirish');
+  await pressLastControl('checkbox', /^0001/);
+  await pressLastControl('button', 'Koʻchirish');
 
-  await pressControl('radio', /Boʻrdoqi/);
+  await pressLastControl('radio', /Boʻrdoqi/);
 
   await screen.findByText('Guruhga qoʻshildi: 1');
   expect(await readDatabase(listAnimals)).toMatchObject([
@@ -192,9 +192,9 @@ test('moves only the selected animals', async () => {
 
 test('drops sold animals from the selection', async () => {
   await selectGroup([buildEwe(0), buildEwe(1)]);
-  await pressControl('button', 'Sotish');
+  await pressLastControl('button', 'Sotish');
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByRole('heading', { name: 'Tanlandi: 0' })).toBeOnTheScreen();
 });

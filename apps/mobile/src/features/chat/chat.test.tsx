@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { StubbedError } from '../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../testing/apiStub';
 import {
   buildConversation,
   buildMessage,
   buildNotification,
-  buildPage,
   CONVERSATION_ID,
   OWN_ID,
   PEER,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 const addHerd = (writer) =>
   writer.createMany('animal', [
@@ -12,7 +12,7 @@ const addHerd = (writer) =>
 
 async function openFarmTab(arrange = addHerd) {
   await renderApp({ arrange });
-  await pressControl('tab', 'Ferma');
+  await pressLastControl('tab', 'Ferma');
 }
 
 function waitForTitles(expectedTitles) {
@@ -38,7 +38,7 @@ test('lists the animals that are on the farm', async () => {
 test('filters by a species chip', async () => {
   await openFarmTab();
 
-  await pressControl('radio', /^Qoʻylar 1/);
+  await pressLastControl('radio', /^Qoʻylar 1/);
 
   await waitForTitles(['0103']);
 });
@@ -55,7 +55,7 @@ test('offers a sold animal when only it matches the search', async () => {
   await openFarmTab();
   await fillInput('Birka yoki laqab', '777');
 
-  await pressControl('button', 'Chiqqanlarni koʻrsatish: 1');
+  await pressLastControl('button', 'Chiqqanlarni koʻrsatish: 1');
 
   await waitForTitles(['0777']);
 });

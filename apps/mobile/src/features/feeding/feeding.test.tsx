@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { writeReference } from '../../testing/referenceFactories';
 import { renderApp } from '../../testing/renderApp';
 
@@ -32,10 +33,6 @@ async function openFeedingSection(itemFields = {}) {
     route: (animalId) => ({ name: 'AnimalDetail', params: { animalId } }),
   });
   await userEvent.press(await screen.findByRole('radio', { name: 'Ozuqa' }));
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("an animal without a plan follows its group's", async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 async function addFarm(writer) {
   const groupId = await writer.create('group', { name: 'Boʻrdoqi' });
@@ -13,17 +13,17 @@ const openGroupList = () => renderApp({ arrange: addFarm, route: { name: 'GroupL
 
 async function openGroup() {
   await openGroupList();
-  await pressControl('button', /Boʻrdoqi/);
+  await pressLastControl('button', /Boʻrdoqi/);
 }
 
 async function saveName(name) {
   await fillInput('Guruh nomi', name);
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 }
 
 test('opens a new group after creating it', async () => {
   await openGroupList();
-  await pressControl('button', 'Yangi guruh');
+  await pressLastControl('button', 'Yangi guruh');
 
   await saveName('Sogʻin');
 
@@ -32,7 +32,7 @@ test('opens a new group after creating it', async () => {
 
 test('refuses a name that another group has', async () => {
   await openGroupList();
-  await pressControl('button', 'Yangi guruh');
+  await pressLastControl('button', 'Yangi guruh');
 
   await saveName("bo'rdoqi");
 
@@ -41,7 +41,7 @@ test('refuses a name that another group has', async () => {
 
 test('renames a group', async () => {
   await openGroup();
-  await pressControl('button', 'Nomini oʻzgartirish');
+  await pressLastControl('button', 'Nomini oʻzgartirish');
 
   await saveName('Buqalar');
 
@@ -50,20 +50,20 @@ test('renames a group', async () => {
 
 test('adds the chosen animals to a group', async () => {
   await openGroup();
-  await pressControl('button', 'Hayvon qoʻshish');
-  await pressControl('checkbox', /^0018/);
+  await pressLastControl('button', 'Hayvon qoʻshish');
+  await pressLastControl('checkbox', /^0018/);
 
-  await pressControl('button', 'Qoʻshish: 1');
+  await pressLastControl('button', 'Qoʻshish: 1');
 
   expect(await screen.findByText('2 bosh')).toBeOnTheScreen();
 });
 
 test('restores a deleted group with its members', async () => {
   await openGroup();
-  await pressControl('button', 'Guruhni oʻchirish');
+  await pressLastControl('button', 'Guruhni oʻchirish');
   await screen.findByText('Hali guruh yoʻq');
 
-  await pressControl('button', 'Qaytarish');
+  await pressLastControl('button', 'Qaytarish');
 
   expect(await screen.findByRole('button', { name: /Boʻrdoqi.*1 bosh/ })).toBeOnTheScreen();
 });

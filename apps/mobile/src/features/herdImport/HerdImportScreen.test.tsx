@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
+import { pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { pressControl } from '../farm/testing/userActions';
 
 async function pickFile(content) {
   const bytes = typeof content === 'string' ? strToU8(content) : content;
@@ -11,7 +11,7 @@ async function pickFile(content) {
     route: { name: 'HerdImport' },
     services: { documents: { pickDocument: async () => document } },
   });
-  await pressControl('button', 'Faylni tanlash');
+  await pressLastControl('button', 'Faylni tanlash');
 }
 
 test('says how to save a file that is not UTF-8', async () => {
@@ -23,7 +23,7 @@ test('says how to save a file that is not UTF-8', async () => {
 test('lists a bad row with its cause', async () => {
   await pickFile('Birka;Turi;Tugʻilgan sanasi\n1;sigir;31.02.2019');
 
-  await pressControl('button', 'Davom etish');
+  await pressLastControl('button', 'Davom etish');
 
   expect(await screen.findByText('2-qator')).toBeOnTheScreen();
   expect(screen.getByText('Bunday sana yoʻq: «31.02.2019»')).toBeOnTheScreen();
@@ -37,32 +37,32 @@ test('does not continue until an ambiguous date is answered', async () => {
 
 test('reads dates in the order that the user chose', async () => {
   await pickFile('Birka;Turi;Tugʻilgan sanasi\n1;sigir;03/05/2022');
-  await pressControl('radio', /5-mart/);
+  await pressLastControl('radio', /5-mart/);
 
-  await pressControl('button', 'Davom etish');
+  await pressLastControl('button', 'Davom etish');
 
   expect(await screen.findByText('Sigir · 05.03.2022')).toBeOnTheScreen();
 });
 
 test('imports with a corrected column and a default species', async () => {
   await pickFile('Kod;Rang\nA7;qora');
-  await pressControl('button', /^Birka raqami/);
-  await pressControl('radio', /^Kod/);
-  await pressControl('radio', 'Echki');
-  await pressControl('button', 'Davom etish');
+  await pressLastControl('button', /^Birka raqami/);
+  await pressLastControl('radio', /^Kod/);
+  await pressLastControl('radio', 'Echki');
+  await pressLastControl('button', 'Davom etish');
 
-  await pressControl('button', 'Yuklash');
-  await pressControl('button', 'Fermaga qaytish');
+  await pressLastControl('button', 'Yuklash');
+  await pressLastControl('button', 'Fermaga qaytish');
 
   expect(await screen.findByRole('button', { name: /^Hayvon.*: 1$/ })).toBeOnTheScreen();
 });
 
 test('goes back from the preview to the columns', async () => {
   await pickFile('Birka;Turi\n1;sigir');
-  await pressControl('button', 'Davom etish');
+  await pressLastControl('button', 'Davom etish');
   await screen.findByText('Natijani tekshiring');
 
-  await pressControl('button', 'Orqaga');
+  await pressLastControl('button', 'Orqaga');
 
   expect(await screen.findByText('Ustunlarni tekshiring')).toBeOnTheScreen();
 });

@@ -4,8 +4,8 @@ import { createNodeDevice } from '../../../../../dev/mobile/node';
 import { shareSessionManager } from '../../session/backgroundSession';
 import { SessionManager } from '../../session/sessionManager';
 import { readStoredSession, writeStoredSession } from '../../session/storedSession';
-import { installApiStub, StubbedError } from '../../testing/apiStub';
-import { buildNotification, buildPage } from '../../testing/chatFactories';
+import { buildPage, installApiStub, StubbedError } from '../../testing/apiStub';
+import { buildNotification } from '../../testing/chatFactories';
 import { pollInbox } from './alerts';
 
 const PROFILE = { id: 'profile-id', language: 'uz' };

@@ -2,11 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changeLocale } from '../../i18n';
-import { StubbedError } from '../../testing/apiStub';
+import { buildPage, StubbedError } from '../../testing/apiStub';
 import {
   buildConversation,
   buildNotification,
-  buildPage,
   CONVERSATION_ID,
   PEER,
 } from '../../testing/chatFactories';

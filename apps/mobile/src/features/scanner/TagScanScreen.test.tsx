@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 function openScanner(state) {
   return renderApp({
@@ -29,7 +29,7 @@ test('offers to add an animal with an unknown tag', async () => {
   await scanCode('UZ777');
   await screen.findByText('UZ777 birkasi topilmadi');
 
-  await pressControl('button', 'Hayvon qoʻshish');
+  await pressLastControl('button', 'Hayvon qoʻshish');
 
   expect(await screen.findByDisplayValue('UZ777')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('opens an animal by its typed tag while the camera is denied', async () => 
   await openScanner({ deniedPermissions: ['camera'] });
   await fillInput('Birka raqami', '42');
 
-  await pressControl('button', 'Qidirish');
+  await pressLastControl('button', 'Qidirish');
 
   expect(await screen.findByRole('heading', { name: '0042' })).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('shows the camera after a denied permission is granted', async () => {
   await screen.findByText(/kameraga ruxsat/);
   device.state.deniedPermissions = [];
 
-  await pressControl('button', /Qayta urin/);
+  await pressLastControl('button', /Qayta urin/);
 
   expect(await screen.findByLabelText('Scanned code')).toBeOnTheScreen();
 });

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { StubbedError } from '../../testing/apiStub';
-import { fillInput, pressControl } from '../../testing/interactions';
-import {
-  buildOrder,
-  buildPage,
-  buildProduct,
-  listBodies,
-  respondInTurn,
-  SELLER,
-} from '../../testing/marketFactories';
+import { buildPage, listBodies, respondInTurn, StubbedError } from '../../testing/apiStub';
+import { fillInput, pressButton, pressControl } from '../../testing/interactions';
+import { buildOrder, buildProduct, SELLER } from '../../testing/marketFactories';
 import { renderApp } from '../../testing/renderApp';
 
 const PATCH_ROUTE = 'PATCH /products/hay';
@@ -30,7 +23,7 @@ function openEditForm(response) {
 }
 
 test("Home lists a seller's new orders", async () => {
-  await renderSeller(undefined, { 'GET /orders': buildPage(buildOrder({ role: 'seller' })) });
+  await renderSeller(undefined, { 'GET /orders': buildPage([buildOrder({ role: 'seller' })]) });
 
   expect(await screen.findByRole('button', { name: /Beda pichani/ })).toBeOnTheScreen();
 });
@@ -38,8 +31,8 @@ test("Home lists a seller's new orders", async () => {
 test('Settings leads a farmer to the shop form, which explains the licence', async () => {
   await renderApp({ route: { name: 'Settings' }, api: { 'GET /seller': { seller: null } } });
 
-  await pressControl(/Sotuvchi boʻlish/);
-  await pressControl('Doʻkon ochish');
+  await pressButton(/Sotuvchi boʻlish/);
+  await pressButton('Doʻkon ochish');
 
   expect(await screen.findByText(/Oʻzbekiston qonuni talab qiladi/)).toBeOnTheScreen();
 });
@@ -48,7 +41,7 @@ test('choosing medicine shows why the licence was rejected', async () => {
   const seller = { ...SELLER, licenceStatus: 'rejected', licenceRejectionReason: 'Muddati oʻtgan' };
   await renderSeller({ name: 'ProductForm', params: {} }, { 'GET /seller': { seller } });
 
-  await pressControl('Dori', 'radio');
+  await pressControl('radio', 'Dori');
 
   expect(await screen.findByText('Sababi: Muddati oʻtgan')).toBeOnTheScreen();
 });
@@ -57,7 +50,7 @@ test('an edit sends only the changed fields', async () => {
   const { requests } = await openEditForm(buildProduct());
   await fillInput('Narxi', '50 000');
 
-  await pressControl('Saqlash');
+  await pressButton('Saqlash');
 
   await screen.findByText('Saqlandi');
   expect(listBodies(requests, PATCH_ROUTE)).toEqual([{ priceUzs: 50_000 }]);
@@ -67,10 +60,10 @@ test('a stock edit that met an order is confirmed against the current stock', as
   const refusal = new StubbedError(409, { reason: 'stock_changed', params: { stock: 8 } });
   const { requests } = await openEditForm(respondInTurn(refusal, buildProduct()));
   await fillInput('Qoldiq', '20');
-  await pressControl('Saqlash');
+  await pressButton('Saqlash');
   await screen.findByText(/qoldiq hozir 8 toy/);
 
-  await pressControl('Saqlash');
+  await pressButton('Saqlash');
 
   await screen.findByText('Saqlandi');
   expect(listBodies(requests, PATCH_ROUTE)).toEqual([
@@ -84,15 +77,15 @@ test('a deleted product leaves the list', async () => {
   await renderSeller(
     { name: 'SellerConsole', params: { section: 'products' } },
     {
-      'GET /seller/products': () => buildPage(...products),
+      'GET /seller/products': () => buildPage([...products]),
       'DELETE /products/hay': () => products.pop(),
     },
   );
 
-  await pressControl(/Beda pichani/);
-  await pressControl(/Oʻchirish/);
+  await pressButton(/Beda pichani/);
+  await pressButton(/Oʻchirish/);
   await screen.findByText('«Beda pichani» oʻchirilsinmi?');
-  await pressControl('Oʻchirish');
+  await pressButton('Oʻchirish');
 
   expect(await screen.findByText('Birinchi mahsulotni qoʻshing')).toBeOnTheScreen();
 });

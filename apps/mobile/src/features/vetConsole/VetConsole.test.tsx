@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { StubbedError } from '../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../testing/apiStub';
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { buildBooking, buildOwnVetProfile, buildPage, VET_ID } from '../../testing/vetFactories';
-import { fillInput, pressControl } from '../farm/testing/userActions';
+import { buildBooking, buildOwnVetProfile, VET_ID } from '../../testing/vetFactories';
 
 const COW = { id: 'cow', tag: '0042', species: 'cattle', sex: 'female', photoId: null };
 
@@ -53,16 +53,16 @@ describe('Home', () => {
       }),
     });
 
-    await pressControl('button', /^Tasdiqlash: Aziz Karimov/);
+    await pressLastControl('button', /^Tasdiqlash: Aziz Karimov/);
 
     expect(await screen.findByText(/^Qabul holati oʻzgargan/)).toBeOnTheScreen();
   });
 
   test('switches emergency availability on for the chosen hours', async () => {
     const listBodies = await openAsVet({ 'PUT /vet-profile/emergency': buildOwnVetProfile() });
-    await pressControl('switch', /Tez yordam navbatchiligi/);
+    await pressLastControl('switch', /Tez yordam navbatchiligi/);
 
-    await pressControl('button', /6 soat/);
+    await pressLastControl('button', /6 soat/);
 
     await waitFor(() =>
       expect(listBodies('PUT /vet-profile/emergency')).toEqual([
@@ -77,7 +77,7 @@ describe('application', () => {
     const missing = new StubbedError(404, { reason: 'not_found' });
     await openAsVet({ 'GET /vet-profile': missing }, { name: 'VetApplication' });
 
-    await pressControl('button', 'Tekshiruvga yuborish');
+    await pressLastControl('button', 'Tekshiruvga yuborish');
 
     expect(await screen.findByText('Klinika joyini belgilang')).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ test('refuses hours that overlap the schedule, naming the day', async () => {
     { name: 'WorkingHoursForm', params: {} },
   );
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText(/^Seshanba, 10:00–12:00 bilan/)).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ test('keeps the entries of a completion that failed', async () => {
     },
   );
 
-  await pressControl('button', 'Yakunlash');
+  await pressLastControl('button', 'Yakunlash');
 
   expect(await screen.findByText(/yozuv qoʻshib boʻlmaydi/)).toBeOnTheScreen();
   expect(screen.getByText('Mastit')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import { listAnimals } from '../farm';
-import { fillInput, pressControl } from '../farm/testing/userActions';
 
 async function openRound(...animalFields) {
   const animals = animalFields.map((fields, index) => ({
@@ -20,7 +20,7 @@ async function openRound(...animalFields) {
 
 async function enterWeight(weightText) {
   await fillInput('Vazni', weightText);
-  await pressControl('button', 'Saqlash va keyingisi');
+  await pressLastControl('button', 'Saqlash va keyingisi');
 }
 
 test('goes on to the next tag that has no weight of today', async () => {
@@ -43,7 +43,7 @@ test('saves the weight to the typed tag', async () => {
 
 test('returns to a skipped animal at the end', async () => {
   await openRound({}, {});
-  await pressControl('button', 'Oʻtkazib yuborish');
+  await pressLastControl('button', 'Oʻtkazib yuborish');
 
   await enterWeight('40');
 
@@ -72,7 +72,7 @@ test('undo removes the weight and returns to its animal', async () => {
   const readWeights = await openRound({}, {});
   await enterWeight('40');
 
-  await pressControl('button', 'Qaytarish');
+  await pressLastControl('button', 'Qaytarish');
 
   await screen.findByDisplayValue('0001');
   expect(await readWeights()).toEqual([null, null]);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPage } from '../../../testing/apiStub';
 import { buildLot, buildLotEvent } from '../../../testing/auctionFactories';
-import { buildPage } from '../../../testing/chatFactories';
 import { renderApp } from '../../../testing/renderApp';
 
 async function openAuctionTab(api) {

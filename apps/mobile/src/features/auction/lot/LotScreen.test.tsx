@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { StubbedError } from '../../../testing/apiStub';
 import { buildLot, buildLotEvent, buildLotState, LOT_ID } from '../../../testing/auctionFactories';
 import { OWN_ID } from '../../../testing/chatFactories';
+import { pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 
 const PATH = `/lots/${LOT_ID}`;
@@ -28,13 +29,9 @@ async function renderLot(fields, api) {
   return { device, requests, server, socketServer, listMessages, emitState };
 }
 
-async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
 async function enterBid(text) {
   await fireEvent.changeText(screen.getByLabelText('Taklifingiz, soʻm'), text);
-  await pressButton('Narx taklif qilish');
+  await pressLastControl('button', 'Narx taklif qilish');
 }
 
 test('counts down to the end', async () => {
@@ -81,10 +78,10 @@ test('spells out a bid and warns when it is far above the price', async () => {
 
 test('sends the amount that the step button chose', async () => {
   const { listMessages } = await renderLot();
-  await pressButton('Koʻpaytirish');
-  await pressButton('Narx taklif qilish');
+  await pressLastControl('button', 'Koʻpaytirish');
+  await pressLastControl('button', 'Narx taklif qilish');
 
-  await pressButton('Taklifni tasdiqlash');
+  await pressLastControl('button', 'Taklifni tasdiqlash');
 
   await screen.findByText('Taklif qabul qilindi');
   expect(listMessages('bid')).toMatchObject([{ lotId: LOT_ID, amountUzs: 5_200_000 }]);
@@ -92,7 +89,7 @@ test('sends the amount that the step button chose', async () => {
 
 test('never raises an amount that awaits confirmation', async () => {
   const { emitState } = await renderLot();
-  await pressButton('Narx taklif qilish');
+  await pressLastControl('button', 'Narx taklif qilish');
 
   await emitState({ version: 3, currentPriceUzs: 5_400_000 });
 
@@ -103,9 +100,9 @@ test('never raises an amount that awaits confirmation', async () => {
 test("shows the server's reason for a rejected bid", async () => {
   const { socketServer } = await renderLot();
   socketServer.answerMessage = () => ({ reason: 'lot_closed', detail: '' });
-  await pressButton('Narx taklif qilish');
+  await pressLastControl('button', 'Narx taklif qilish');
 
-  await pressButton('Taklifni tasdiqlash');
+  await pressLastControl('button', 'Taklifni tasdiqlash');
 
   expect(await screen.findByText('Bu lot boʻyicha savdo tugagan.')).toBeOnTheScreen();
 });
@@ -117,8 +114,8 @@ test('repeats an unanswered bid over HTTP with the same id', async () => {
     { [`POST ${PATH}/bids`]: state },
   );
   socketServer.answerMessage = ({ type }) => (type === 'bid' ? 'ignore' : 'ack');
-  await pressButton('Narx taklif qilish');
-  await pressButton('Taklifni tasdiqlash');
+  await pressLastControl('button', 'Narx taklif qilish');
+  await pressLastControl('button', 'Taklifni tasdiqlash');
 
   await act(() => socketServer.disconnect());
 
@@ -129,10 +126,10 @@ test('repeats an unanswered bid over HTTP with the same id', async () => {
 
 test('sends a maximum without an amount', async () => {
   const { listMessages } = await renderLot({ leaderId: OWN_ID });
-  await pressButton('Avtotaklifni yoqish');
+  await pressLastControl('button', 'Avtotaklifni yoqish');
   await fireEvent.changeText(await screen.findByLabelText('Eng koʻp summa'), '6 000 000');
 
-  await pressButton('Summani tasdiqlash');
+  await pressLastControl('button', 'Summani tasdiqlash');
 
   await screen.findByText('Avtotaklif yoqildi');
   const [{ maxBidUzs, amountUzs }] = listMessages('bid');
@@ -161,7 +158,7 @@ test("shows the winner the seller's phone when the lot ends", async () => {
 test('shows why a confirmation was refused', async () => {
   const refusal = new StubbedError(409, { reason: 'deal_closed' });
   await renderLot(WON_FIELDS, { [`POST ${PATH}/confirm`]: refusal });
-  await pressButton('Topshirishni tasdiqlash');
+  await pressLastControl('button', 'Topshirishni tasdiqlash');
 
   const dialog = within(await screen.findByLabelText('Hayvon va pul topshirildimi?'));
   await fireEvent.press(dialog.getByRole('button', { name: 'Topshirishni tasdiqlash' }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
-import { fillInput, pressControl } from '../../farm/testing/userActions';
 
 async function fillRange(firstTag, lastTag) {
   await renderApp({
@@ -10,8 +10,8 @@ async function fillRange(firstTag, lastTag) {
   });
   await fillInput('Birinchi birka', firstTag);
   await fillInput('Oxirgi birka', lastTag);
-  await pressControl('radio', 'Qoʻy');
-  await pressControl('radio', 'Urgʻochi');
+  await pressLastControl('radio', 'Qoʻy');
+  await pressLastControl('radio', 'Urgʻochi');
 }
 
 test('names a taken tag before saving', async () => {
@@ -23,7 +23,7 @@ test('names a taken tag before saving', async () => {
 test('adds an animal for each free tag', async () => {
   await fillRange('0001', '0500');
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('499 bosh qoʻshildi')).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('adds an animal for each free tag', async () => {
 test('refuses a range whose tags are all taken', async () => {
   await fillRange('0042', '0042');
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('Bu birkalarning hammasi band')).toBeOnTheScreen();
 });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
-import { fillInput, pressControl } from '../testing/userActions';
 
 const addCow = (writer) =>
   writer.create('animal', { tag: 'UZ-041', species: 'cattle', sex: 'female' });
 const openForm = () => renderApp({ arrange: addCow, route: { name: 'AnimalForm' } });
 
 async function chooseEwe() {
-  await pressControl('radio', 'Qoʻy');
-  await pressControl('radio', 'Urgʻochi');
+  await pressLastControl('radio', 'Qoʻy');
+  await pressLastControl('radio', 'Urgʻochi');
 }
 
 test('suggests the next free tag', async () => {
@@ -23,7 +23,7 @@ test('shows an error under a tag that is taken', async () => {
   await fillInput('Birka raqami', ' uz-041 ');
   await chooseEwe();
 
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
   expect(await screen.findByText('Bu birka boshqa hayvoningizda bor')).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('fills in the breed from a suggestion for the species', async () => {
   await chooseEwe();
   await fillInput('Zoti', 'his');
 
-  await pressControl('button', 'Hisori');
+  await pressLastControl('button', 'Hisori');
 
   expect(screen.getByLabelText('Zoti')).toHaveDisplayValue('Hisori');
 });
@@ -43,7 +43,7 @@ test('starts the next animal with the next tag and the same species', async () =
   await chooseEwe();
   await fillInput('Vazni', '60');
 
-  await pressControl('button', 'Saqlab, yana qoʻshish');
+  await pressLastControl('button', 'Saqlab, yana qoʻshish');
 
   expect(await screen.findByDisplayValue('UZ-043')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Qoʻy' })).toBeChecked();
@@ -54,7 +54,7 @@ test('asks before leaving with typed text', async () => {
   await openForm();
   await fillInput('Laqabi', 'Momiq');
 
-  await pressControl('button', 'Orqaga');
+  await pressLastControl('button', 'Orqaga');
 
   expect(await screen.findByText('Saqlamasdan chiqasizmi?')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { changeLocale } from '../../../i18n';
+import { pressControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { VACCINATION_REMINDERS } from './schedule';
 
@@ -21,10 +22,6 @@ async function openWithReminder() {
   const { device } = await renderApp({ arrange: addFlockVaccination });
   await waitFor(() => expect(device.state.scheduledNotifications).toHaveLength(1));
   return device;
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('schedules one reminder for all the animals of a day', async () => {

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { healthRecords } from '../../../database';
+import { pressButton } from '../../../testing/interactions';
 import { buildDosage, buildMedication, writeReference } from '../../../testing/referenceFactories';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -31,10 +32,6 @@ function openAnimal(arrange = () => undefined) {
 
 function addTreatment(writer, animalId, fields = {}) {
   return writer.create('healthRecord', { ...TREATMENT, animalId, ...fields });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openFormWithMedication(dosageFields = [{}]) {

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 
 const EWE = { species: 'sheep', sex: 'female' };
@@ -11,10 +12,6 @@ async function addFlock(writer) {
   await writer.create('animal', { ...EWE, tag: '9', groupId, status: 'sold' });
   const ewes = ['1', '2', '3'].map((tag) => ({ ...EWE, tag, groupId }));
   return { groupId, animalIds: await writer.createMany('animal', ewes) };
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('schedules a vaccination for the active members of a group', async () => {

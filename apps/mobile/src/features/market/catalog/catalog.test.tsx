@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { StubbedError } from '../../../testing/apiStub';
-import { fillInput, pressControl } from '../../../testing/interactions';
-import { buildPage, buildProduct, listBodies, SELLER } from '../../../testing/marketFactories';
+import { buildPage, listBodies, StubbedError } from '../../../testing/apiStub';
+import { fillInput, pressButton, pressControl } from '../../../testing/interactions';
+import { buildProduct, SELLER } from '../../../testing/marketFactories';
 import { renderApp } from '../../../testing/renderApp';
 
 async function openMarket(products) {
   const app = await renderApp({ api: products && { 'GET /products': products } });
-  await pressControl('Bozor', 'tab');
+  await pressControl('tab', 'Bozor');
   return app;
 }
 
@@ -26,7 +26,7 @@ test('the market needs internet', async () => {
 });
 
 test('an empty market invites the first listing', async () => {
-  await openMarket(buildPage());
+  await openMarket(buildPage([]));
 
   expect(await screen.findByText('Bozor hozircha boʻsh')).toBeOnTheScreen();
 });
@@ -35,21 +35,21 @@ test('a failed load can be retried', async () => {
   let response = new StubbedError(400, { reason: 'invalid_request' });
   await openMarket(() => response);
   await screen.findByText('Yuklab boʻlmadi');
-  response = buildPage(buildProduct());
+  response = buildPage([buildProduct()]);
 
-  await pressControl('Qayta urinish');
+  await pressButton('Qayta urinish');
 
   expect(await screen.findByText('Beda pichani')).toBeOnTheScreen();
 });
 
 test('the search text, filters and sort reach the server together', async () => {
-  const { requests } = await openMarket(buildPage(buildProduct()));
+  const { requests } = await openMarket(buildPage([buildProduct()]));
 
   await fillInput('Beda, arpa, dori…', ' beda ');
-  await pressControl('Ozuqa', 'radio');
-  await pressControl(/Filtrlar/);
-  await pressControl('Arzon', 'radio');
-  await pressControl('Jizzax', 'radio');
+  await pressControl('radio', 'Ozuqa');
+  await pressButton(/Filtrlar/);
+  await pressControl('radio', 'Arzon');
+  await pressControl('radio', 'Jizzax');
 
   await waitFor(() =>
     expect(requests.findLast(({ route }) => route === 'GET /products').query).toEqual({
@@ -64,7 +64,7 @@ test('the search text, filters and sort reach the server together', async () => 
 test('the call button dials the seller', async () => {
   const { device } = await openProduct(buildProduct());
 
-  await pressControl('Qoʻngʻiroq');
+  await pressButton('Qoʻngʻiroq');
 
   expect(device.state.dialedNumbers).toEqual([SELLER.phone]);
 });
@@ -91,10 +91,10 @@ test('a removed product says so', async () => {
 test('a listing can be reported', async () => {
   const { requests } = await openProduct(buildProduct(), { api: { 'POST /reports': {} } });
 
-  await pressControl('Boshqa amallar');
-  await pressControl(/Eʼlon ustidan shikoyat/);
-  await pressControl('Firibgarlik', 'radio');
-  await pressControl('Yuborish');
+  await pressButton('Boshqa amallar');
+  await pressButton(/Eʼlon ustidan shikoyat/);
+  await pressControl('radio', 'Firibgarlik');
+  await pressButton('Yuborish');
 
   await screen.findByText(/Shikoyat yuborildi/);
   expect(listBodies(requests, 'POST /reports')).toMatchObject([
@@ -106,9 +106,9 @@ test('a seller can be blocked from their listing', async () => {
   const route = `PUT /blocked-users/${SELLER.profileId}`;
   const { requests } = await openProduct(buildProduct(), { api: { [route]: {} } });
 
-  await pressControl('Boshqa amallar');
-  await pressControl(/Xabarlarini bloklash/);
-  await pressControl('Bloklash');
+  await pressButton('Boshqa amallar');
+  await pressButton(/Xabarlarini bloklash/);
+  await pressButton('Bloklash');
 
   await waitFor(() => expect(listBodies(requests, route)).toHaveLength(1));
 });

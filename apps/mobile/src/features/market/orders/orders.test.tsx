@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { StubbedError } from '../../../testing/apiStub';
-import { fillInput, pressControl } from '../../../testing/interactions';
-import {
-  buildOrder,
-  buildProduct,
-  listBodies,
-  respondInTurn,
-} from '../../../testing/marketFactories';
+import { listBodies, respondInTurn, StubbedError } from '../../../testing/apiStub';
+import { fillInput, pressButton } from '../../../testing/interactions';
+import { buildOrder, buildProduct } from '../../../testing/marketFactories';
 import { renderApp } from '../../../testing/renderApp';
 
 const SUBMIT_LABEL = 'Buyurtmani yuborish';
@@ -36,7 +31,7 @@ function openOrder(order, api = {}) {
 test('the total follows the quantity before the order is sent', async () => {
   await openOrderForm();
 
-  await pressControl('Koʻpaytirish');
+  await pressButton('Koʻpaytirish');
 
   expect(await screen.findByText('90 000 soʻm')).toBeOnTheScreen();
 });
@@ -44,7 +39,7 @@ test('the total follows the quantity before the order is sent', async () => {
 test('the order carries the shown price and the remembered address', async () => {
   const { requests } = await openOrderForm();
 
-  await pressControl(SUBMIT_LABEL);
+  await pressButton(SUBMIT_LABEL);
 
   await screen.findByText('Buyurtma sotuvchiga yuborildi');
   expect(listBodies(requests, 'POST /orders')).toMatchObject([
@@ -55,7 +50,7 @@ test('the order carries the shown price and the remembered address', async () =>
 test('delivery needs an address', async () => {
   await openOrderForm({ lastAddress: null });
 
-  await pressControl(SUBMIT_LABEL);
+  await pressButton(SUBMIT_LABEL);
 
   expect(await screen.findByText('Yetkazib berish uchun manzilni yozing')).toBeOnTheScreen();
 });
@@ -65,7 +60,7 @@ test('a stock refusal says how many are left, in the plural form of the unit', a
   await openOrderForm({ response, locale: 'ru' });
   await fillInput('Количество', '4');
 
-  await pressControl('Отправить заказ');
+  await pressButton('Отправить заказ');
 
   expect(await screen.findByText('В наличии только 3 тюка')).toBeOnTheScreen();
 });
@@ -73,10 +68,10 @@ test('a stock refusal says how many are left, in the plural form of the unit', a
 test('after a price refusal the same order is sent again at the new price', async () => {
   const refusal = new StubbedError(409, { reason: 'price_changed', params: { priceUzs: 50_000 } });
   const { requests } = await openOrderForm({ response: respondInTurn(refusal, buildOrder()) });
-  await pressControl(SUBMIT_LABEL);
+  await pressButton(SUBMIT_LABEL);
   await screen.findByText('Yangi narx: 50 000 soʻm / toy');
 
-  await pressControl(SUBMIT_LABEL);
+  await pressButton(SUBMIT_LABEL);
 
   await screen.findByText('Buyurtma sotuvchiga yuborildi');
   const [firstBody, secondBody] = listBodies(requests, 'POST /orders');
@@ -98,8 +93,8 @@ test('a cancel that lost to an accept shows the accepted order', async () => {
     },
   });
 
-  await pressControl('Buyurtmani bekor qilish');
-  await pressControl('Ha, kerak emas');
+  await pressButton('Buyurtmani bekor qilish');
+  await pressButton('Ha, kerak emas');
 
   expect(await screen.findByText('Buyurtmaning holati hozirgina oʻzgardi.')).toBeOnTheScreen();
   expect(await screen.findByText('Sotuvchi buyurtmani tayyorlayapti')).toBeOnTheScreen();
@@ -108,8 +103,8 @@ test('a cancel that lost to an accept shows the accepted order', async () => {
 test('a decline needs a reason', async () => {
   await openOrder(buildOrder({ role: 'seller', availableActions: ['accept', 'decline'] }));
 
-  await pressControl('Rad etish');
-  await pressControl('Buyurtmani rad etish');
+  await pressButton('Rad etish');
+  await pressButton('Buyurtmani rad etish');
 
   expect(await screen.findByText('Bu joyni toʻldiring')).toBeOnTheScreen();
 });

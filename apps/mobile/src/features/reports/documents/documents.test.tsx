@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
-import { pressControl } from '../../farm/testing/userActions';
 
 function buildArrange({ animal, record }) {
   return async (writer) => {
@@ -34,7 +34,7 @@ async function shareRegister(fields = {}, locale = 'uz') {
     arrange: buildArrange(fields),
     route: { name: 'HerdReport' },
   });
-  await pressControl('button', /PDF/);
+  await pressLastControl('button', /PDF/);
   return waitForSharedFile(device);
 }
 
@@ -43,8 +43,8 @@ async function shareHealthRecord(fields = {}) {
     arrange: buildArrange(fields),
     route: (animalId) => ({ name: 'AnimalDetail', params: { animalId } }),
   });
-  await pressControl('button', /Boshqa amallar/);
-  await pressControl('button', /Sogʻliq kartasi/);
+  await pressLastControl('button', /Boshqa amallar/);
+  await pressLastControl('button', /Sogʻliq kartasi/);
   return waitForSharedFile(device);
 }
 
@@ -101,7 +101,7 @@ test('says when the PDF could not be made', async () => {
     services: { documents },
   });
 
-  await pressControl('button', /PDF/);
+  await pressLastControl('button', /PDF/);
 
   expect(await screen.findByText(/^PDF tayyorlanmadi/)).toBeOnTheScreen();
 });

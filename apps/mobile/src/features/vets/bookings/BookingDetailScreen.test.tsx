@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { buildBooking } from '../../../testing/vetFactories';
-import { fillInput, pressControl } from '../../farm/testing/userActions';
 import { writeStoredValue } from '../storage';
 
 const ROUTE = { name: 'BookingDetail', params: { bookingId: 'booking-1' } };
@@ -14,7 +14,7 @@ test('adds a stored confirmed visit to the calendar offline', async () => {
   const booking = buildBooking({ place: 'farm', address: 'Toyloq' });
   const { device } = await renderApp({ route: ROUTE, arrange: storeBooking(booking) });
 
-  await pressControl('button', 'Taqvimga qoʻshish');
+  await pressLastControl('button', 'Taqvimga qoʻshish');
 
   expect(device.state.calendarEvents).toMatchObject([
     { startsAt: new Date(booking.start), endsAt: new Date(booking.end), location: 'Toyloq' },
@@ -39,10 +39,10 @@ test('cancels with a note for the vet', async () => {
     route: ROUTE,
     api: { 'GET /bookings/booking-1': () => booking, 'POST /bookings/booking-1/cancel': cancel },
   });
-  await pressControl('button', 'Qabulni bekor qilish');
+  await pressLastControl('button', 'Qabulni bekor qilish');
   await fillInput('Izoh', 'Tuzalib ketdi');
 
-  await pressControl('button', 'Qabulni bekor qilish');
+  await pressLastControl('button', 'Qabulni bekor qilish');
 
   expect(await screen.findByText(/Izoh: Tuzalib ketdi/)).toBeOnTheScreen();
 });

@@ -1,16 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { StubbedError } from '../../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../../testing/apiStub';
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import {
   buildBooking,
   buildListedVet,
-  buildPage,
   buildSlot,
   buildVetPage,
   VET_ID,
 } from '../../../testing/vetFactories';
-import { fillInput, pressControl } from '../../farm/testing/userActions';
 
 const SLOTS_ROUTE = `GET /vets/${VET_ID}/slots`;
 const SUBMIT_LABEL = 'Soʻrov yuborish';
@@ -29,7 +28,7 @@ async function openForm(api) {
 }
 
 async function fillForm() {
-  await pressControl('radio', '10:00');
+  await pressLastControl('radio', '10:00');
   await fillInput('Sabab', 'Yoʻtal');
 }
 
@@ -37,7 +36,7 @@ test('requests a visit at the clinic by default, sharing no animal', async () =>
   const listBodies = await openForm();
   await fillForm();
 
-  await pressControl('button', SUBMIT_LABEL);
+  await pressLastControl('button', SUBMIT_LABEL);
 
   const expectedBody = { slotId: 'slot-10', place: 'clinic', address: null, animalId: null };
   await waitFor(() => expect(listBodies()).toMatchObject([expectedBody]));
@@ -46,9 +45,9 @@ test('requests a visit at the clinic by default, sharing no animal', async () =>
 test('requires an address for a visit at the farm', async () => {
   const listBodies = await openForm();
   await fillForm();
-  await pressControl('radio', 'Fermada');
+  await pressLastControl('radio', 'Fermada');
 
-  await pressControl('button', SUBMIT_LABEL);
+  await pressLastControl('button', SUBMIT_LABEL);
 
   expect(await screen.findByText('Bu joyni toʻldiring')).toBeOnTheScreen();
   expect(listBodies()).toEqual([]);
@@ -65,7 +64,7 @@ test('shows a taken slot, refreshes the slots and keeps the typed reason', async
   });
   await fillForm();
 
-  await pressControl('button', SUBMIT_LABEL);
+  await pressLastControl('button', SUBMIT_LABEL);
 
   expect(await screen.findByText('Bu vaqt band')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getAllByRole('radio', { name: /^\d\d:00$/ })).toHaveLength(1));
@@ -77,10 +76,10 @@ test('repeats a failed request with the same id', async () => {
     'POST /bookings': new StubbedError(409, { reason: 'too_many_requests_to_vet' }),
   });
   await fillForm();
-  await pressControl('button', SUBMIT_LABEL);
+  await pressLastControl('button', SUBMIT_LABEL);
   await screen.findByText(/ochiq murojaatlaringiz koʻp/);
 
-  await pressControl('button', SUBMIT_LABEL);
+  await pressLastControl('button', SUBMIT_LABEL);
 
   await waitFor(() => expect(listBodies()).toHaveLength(2));
   expect(new Set(listBodies().map(({ id }) => id)).size).toBe(1);

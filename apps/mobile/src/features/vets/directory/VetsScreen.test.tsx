@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { upsertRows, vets } from '../../../database';
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import {
   buildListedVet,
@@ -8,13 +9,12 @@ import {
   buildVetRow,
   FARMER_ID,
 } from '../../../testing/vetFactories';
-import { fillInput, pressControl } from '../../farm/testing/userActions';
 
 const MALIKA = buildListedVet({ profileId: 'malika', name: 'Malika Rahimova', region: 'UZ-JI' });
 
 async function openVetsTab(options) {
   const result = await renderApp(options);
-  await pressControl('tab', 'Shifokor');
+  await pressLastControl('tab', 'Shifokor');
   return result;
 }
 

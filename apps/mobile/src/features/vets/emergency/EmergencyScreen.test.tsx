@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { upsertRows, vets } from '../../../database';
+import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { buildVetRow } from '../../../testing/vetFactories';
-import { fillInput, pressControl } from '../../farm/testing/userActions';
 
 const CALL_LABEL = /^Qoʻngʻiroq qilish: /;
 
@@ -31,11 +31,11 @@ test('does not show a duty that ended while the phone was offline', async () => 
 
 test('dials a number that was entered offline', async () => {
   const { device } = await openEmergency([]);
-  await pressControl('button', 'Raqam kiritish');
+  await pressLastControl('button', 'Raqam kiritish');
   await fillInput('Telefon raqami', '90 555-44-33');
-  await pressControl('button', 'Saqlash');
+  await pressLastControl('button', 'Saqlash');
 
-  await pressControl('button', CALL_LABEL);
+  await pressLastControl('button', CALL_LABEL);
 
   expect(device.state.dialedNumbers).toEqual(['+998905554433']);
 });
@@ -44,7 +44,7 @@ test('shows the number when the device cannot dial', async () => {
   const links = { dial: () => Promise.reject(new Error('No activity handles tel: links.')) };
   await openEmergency([buildVetRow()], { services: { links } });
 
-  await pressControl('button', CALL_LABEL);
+  await pressLastControl('button', CALL_LABEL);
 
   expect(await screen.findByText(/oʻzingiz tering: \+998 90 222 00 01/)).toBeOnTheScreen();
 });
