@@ -10,8 +10,7 @@ import {
 } from '../support/chat';
 import { test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
-
-const VET_NAME = 'Dilshod Yusupov';
+import { VET_NAME } from '../support/vets';
 
 const DIALOGUES = {
   uz: [

@@ -55,6 +55,7 @@ export { CardList } from './lists/CardList';
 export { CardSegment, ListCard } from './lists/ListCard';
 export { KeyValueRow, ListRow, type ListRowProps, SwitchRow } from './lists/ListRow';
 export { type SwipeAction, SwipeList } from './lists/SwipeList';
+export { useShowMore } from './lists/useShowMore';
 export { useActionSheet, useConfirm } from './overlays/dialogs';
 export { SelectSheet } from './overlays/SelectSheet';
 export { Sheet } from './overlays/Sheet';

@@ -13,3 +13,5 @@ export const ANIMAL_LIMITS = {
   maxHeadCountChange: 1_000_000,
   maxYieldQuantity: 1_000_000,
 } as const;
+
+export const WEIGHT_RANGE_KG = { min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg };

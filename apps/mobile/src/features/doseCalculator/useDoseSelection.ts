@@ -1,13 +1,11 @@
 import type { Dosage, Medication, Species } from '@yaylov/api-client';
 import { useState } from 'react';
 
-import { ANIMAL_LIMITS } from '../../database';
+import { WEIGHT_RANGE_KG } from '../../database';
 import { toInputText } from '../../text';
 import { type Animal, useAnimal } from '../farm';
 import { getDosagesForSpecies, useMedication } from '../reference';
 import { type NumberInput, readNumberInput } from './numberInput';
-
-const WEIGHT_LIMITS = { min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg };
 
 export type DoseCalculatorParams = Partial<{
   animalId: string;
@@ -62,7 +60,7 @@ export function useDoseSelection(params: DoseCalculatorParams = {}): DoseSelecti
     medication,
     animal,
     species,
-    weight: readNumberInput(weightText, WEIGHT_LIMITS, 'optionalDecimal'),
+    weight: readNumberInput(weightText, WEIGHT_RANGE_KG, 'optionalDecimal'),
     isWeightTyped: typedWeight !== null,
     dosages,
     dosage: dosage ?? null,

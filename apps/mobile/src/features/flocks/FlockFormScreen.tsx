@@ -14,7 +14,7 @@ import {
   useToast,
   useZodForm,
 } from '../../components';
-import { ANIMAL_LIMITS } from '../../database';
+import { ANIMAL_LIMITS, WEIGHT_RANGE_KG } from '../../database';
 import { fieldSchemas, useToday } from '../../i18n';
 import { useStore } from '../../sync';
 import type { CalendarDate } from '../../text';
@@ -26,10 +26,7 @@ function createSchema(today: CalendarDate) {
     headCount: fieldSchemas.integer({ min: 1, max: ANIMAL_LIMITS.maxHeadCountChange }),
     species: fieldSchemas.choice(SPECIES),
     countedOn: fieldSchemas.date({ max: today }),
-    weightKg: fieldSchemas.optionalDecimal({
-      min: ANIMAL_LIMITS.minWeightKg,
-      max: ANIMAL_LIMITS.maxWeightKg,
-    }),
+    weightKg: fieldSchemas.optionalDecimal(WEIGHT_RANGE_KG),
   });
 }
 

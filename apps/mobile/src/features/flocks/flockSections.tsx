@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   Column,
   EmptyState,
@@ -14,6 +13,7 @@ import {
   QueryView,
   Row,
   Text,
+  useShowMore,
 } from '../../components';
 import type { FlockChange } from '../../database';
 import { useFormat } from '../../i18n';
@@ -83,8 +83,8 @@ function FlockChangeRow({ change, canDelete }: { change: FlockChange; canDelete:
 }
 
 export function FlockChangesSection({ animal }: { animal: Animal }): ReactNode {
-  const { t } = useTranslation(['flocks', 'farm']);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { t } = useTranslation('flocks');
+  const { shownCount, renderShowMoreButton } = useShowMore(PAGE_SIZE);
   return (
     <QueryView
       isCompact
@@ -105,14 +105,7 @@ export function FlockChangesSection({ animal }: { animal: Animal }): ReactNode {
               />
             ))}
           </ListCard>
-          {changes.length > shownCount && (
-            <Button
-              isCompact
-              variant="text"
-              label={t('farm:showMore')}
-              onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-            />
-          )}
+          {renderShowMoreButton(changes.length)}
         </>
       )}
     </QueryView>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useToast, useZodForm } from '../../components';
-import { ANIMAL_LIMITS } from '../../database';
+import { ANIMAL_LIMITS, WEIGHT_RANGE_KG } from '../../database';
 import { fieldSchemas, useFormat, useToday } from '../../i18n';
 import { useLocalQuery, useStore } from '../../sync';
 import { type Animal, ANIMAL_TABLES, getAnimalTitle, joinDetails, recordWeights } from '../farm';
@@ -14,10 +14,7 @@ import { findNextAnimal } from './queue';
 
 const schema = z.object({
   tag: fieldSchemas.text(ANIMAL_LIMITS.tagLength),
-  weightKg: fieldSchemas.decimal({
-    min: ANIMAL_LIMITS.minWeightKg,
-    max: ANIMAL_LIMITS.maxWeightKg,
-  }),
+  weightKg: fieldSchemas.decimal(WEIGHT_RANGE_KG),
 });
 
 type Entry = z.output<typeof schema>;

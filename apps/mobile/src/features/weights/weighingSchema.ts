@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { ANIMAL_LIMITS } from '../../database';
+import { WEIGHT_RANGE_KG } from '../../database';
 import { fieldSchemas, i18n } from '../../i18n';
 import type { CalendarDate } from '../../text';
 import { type Animal, getExactBirthDate } from '../farm';
 import { estimateWeightKg } from './rules';
 
-const WEIGHT_LIMITS = { min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg };
 /** The minimum also catches a measurement typed in metres. */
 const TAPE_LIMITS_CM = { min: 25, max: 300 };
 
@@ -34,7 +33,7 @@ export function createWeighingSchema(
   const scaleSchema = z
     .object({
       method: z.literal('scale'),
-      weightKg: decimal(WEIGHT_LIMITS),
+      weightKg: decimal(WEIGHT_RANGE_KG),
       girthCm: z.string(),
       lengthCm: z.string(),
       weighedOn,
@@ -53,7 +52,7 @@ export function createWeighingSchema(
       weighedOn,
       isEstimated: true,
     }))
-    .refine(({ weightKg }) => weightKg >= WEIGHT_LIMITS.min && weightKg <= WEIGHT_LIMITS.max, {
+    .refine(({ weightKg }) => weightKg >= WEIGHT_RANGE_KG.min && weightKg <= WEIGHT_RANGE_KG.max, {
       path: ['girthCm'],
       error: () => i18n.t('weights:form.implausibleMeasurements'),
     });

@@ -1,9 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BarChart,
-  Button,
   Card,
   IconButton,
   ListCard,
@@ -11,6 +10,7 @@ import {
   SectionLabel,
   Stat,
   StatRow,
+  useShowMore,
 } from '../../components';
 import { useFormat, useToday } from '../../i18n';
 import { toLocalDate } from '../../text';
@@ -58,11 +58,11 @@ function YieldChart({ source, entries }: Omit<YieldHistoryProps, 'animalIds'>) {
 }
 
 export function YieldHistory({ source, animalIds, entries }: YieldHistoryProps): ReactNode {
-  const { t } = useTranslation(['yields', 'farm', 'common']);
+  const { t } = useTranslation(['yields', 'common']);
   const format = useFormat();
   const write = useQuickWrite();
   const formatQuantity = useQuantityText(source.product);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { shownCount, renderShowMoreButton } = useShowMore(PAGE_SIZE);
   const shownEntries = entries.slice(0, shownCount);
   const shownDates = shownEntries.map(({ date }) => date);
   const restrictedDates = useRestrictedDates(animalIds, source.product, shownDates);
@@ -96,14 +96,7 @@ export function YieldHistory({ source, animalIds, entries }: YieldHistoryProps):
           );
         })}
       </ListCard>
-      {entries.length > shownCount && (
-        <Button
-          isCompact
-          variant="text"
-          label={t('farm:showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {renderShowMoreButton(entries.length)}
     </>
   );
 }

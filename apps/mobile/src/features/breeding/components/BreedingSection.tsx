@@ -1,15 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ActionGrid,
   ActionTile,
-  Button,
   IconButton,
   ListCard,
   ListRow,
   SectionLabel,
+  useShowMore,
 } from '../../../components';
 import type { Breeding } from '../../../database';
 import { useFormat, useToday } from '../../../i18n';
@@ -58,8 +58,8 @@ function Parents({ animal }: { animal: Animal }) {
 }
 
 function Offspring({ animal }: { animal: Animal }) {
-  const { t } = useTranslation(['breeding', 'farm']);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { t } = useTranslation('breeding');
+  const { shownCount, renderShowMoreButton } = useShowMore(PAGE_SIZE);
   const allIds = useOffspringIds(animal.id).data ?? [];
   const ids = allIds.slice(0, shownCount);
   const young = useAnimals({ ids, status: 'all' }).data ?? [];
@@ -74,14 +74,7 @@ function Offspring({ animal }: { animal: Animal }) {
             <RelativeRow key={relative.id} relative={relative} />
           ))}
       </ListCard>
-      {allIds.length > shownCount && (
-        <Button
-          isCompact
-          variant="text"
-          label={t('farm:showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {renderShowMoreButton(allIds.length)}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ANIMAL_LIMITS } from '../../../database';
+import { ANIMAL_LIMITS, WEIGHT_RANGE_KG } from '../../../database';
 import { fieldSchemas, i18n } from '../../../i18n';
 import {
   addCalendarMonths,
@@ -86,7 +86,7 @@ export function createAnimalSchema(
       birthDate: optionalDate({ max: today }),
       ageYears: optionalDecimal({ min: 0, max: ANIMAL_LIMITS.maxAgeYears }),
       ageMonths: optionalInteger({ min: 0, max: 60 }),
-      weightKg: optionalDecimal({ min: ANIMAL_LIMITS.minWeightKg, max: ANIMAL_LIMITS.maxWeightKg }),
+      weightKg: optionalDecimal(WEIGHT_RANGE_KG),
       groupId: z.string().nullable(),
       photoId: z.string().nullable(),
       acquiredOn: optionalDate({ max: today }),

@@ -1,8 +1,8 @@
 import type { AnimalHistory } from '@yaylov/api-client';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, EmptyState, ListCard, SectionLabel } from '../../../components';
+import { Column, EmptyState, ListCard, SectionLabel, useShowMore } from '../../../components';
 import { buildTimeline } from '../records/timeline';
 import { useHealthText } from '../useHealthText';
 import { DoseRow } from './DoseRow';
@@ -15,7 +15,7 @@ const PAGE_SIZE = 20;
 export function SharedHistoryView({ history }: { history: AnimalHistory }): ReactNode {
   const { t } = useTranslation('health');
   const { getVaccineName } = useHealthText();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { shownCount, renderShowMoreButton } = useShowMore(PAGE_SIZE);
   const entries = buildTimeline(history.records, history.vaccinations);
   const openDoses = history.vaccinations.filter(({ doneDate }) => !doneDate);
 
@@ -32,14 +32,7 @@ export function SharedHistoryView({ history }: { history: AnimalHistory }): Reac
           ))}
         </ListCard>
       )}
-      {entries.length > shownCount && (
-        <Button
-          isCompact
-          variant="text"
-          label={t('history.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {renderShowMoreButton(entries.length)}
       {openDoses.length > 0 && (
         <>
           <SectionLabel title={t('vaccination.planned')} />

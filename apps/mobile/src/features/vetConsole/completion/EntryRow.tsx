@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { joinDetails } from '../../farm';
-
-/** The smallest doses are hundredths of a millilitre and must not be rounded for review. */
-const DOSE_FRACTION_DIGITS = 4;
+import { useHealthText } from '../../health';
 
 export function EntryRow({
   entry,
@@ -18,6 +16,7 @@ export function EntryRow({
 }): ReactNode {
   const { t } = useTranslation('vetConsole');
   const format = useFormat();
+  const { getDoseText } = useHealthText();
   const { treatment, vaccination } = entry;
   const name = treatment?.diagnosis ?? vaccination?.vaccine ?? '';
   const date = treatment?.date ?? vaccination?.doneDate;
@@ -28,7 +27,7 @@ export function EntryRow({
       title={name}
       subtitle={joinDetails([
         treatment?.medicationName,
-        treatment?.doseMl != null && format.quantity(treatment.doseMl, 'ml', DOSE_FRACTION_DIGITS),
+        getDoseText(treatment?.doseMl ?? null),
         date && format.relativeDate(date),
       ])}
       action={
