@@ -16,7 +16,6 @@ export { inputStyles } from './controls/inputStyles';
 export { OptionCards } from './controls/OptionCards';
 export { SearchField } from './controls/SearchField';
 export { Stepper } from './controls/Stepper';
-export { Toggle } from './controls/Toggle';
 export { Touchable } from './controls/Touchable';
 export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { LoadedScreen } from './feedback/LoadedScreen';
@@ -24,13 +23,7 @@ export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryView } from './feedback/QueryView';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './feedback/Skeleton';
-export {
-  EmptyState,
-  ErrorState,
-  NeedsInternet,
-  NoResults,
-  PermissionDenied,
-} from './feedback/states';
+export { EmptyState, ErrorState, NoResults, PermissionDenied } from './feedback/states';
 export { StatusStrip } from './feedback/StatusStrip';
 export { ChoiceField, SelectField, SwitchField } from './forms/choiceFields';
 export { DateField, DateInput, TimeField } from './forms/dateFields';
@@ -43,7 +36,7 @@ export { PickerInput } from './forms/PickerInput';
 export { SuggestionField } from './forms/SuggestionField';
 export { MoneyField, NumberField, PhoneField, TextField } from './forms/textFields';
 export { UnsavedChangesGuard } from './forms/UnsavedChangesGuard';
-export { type FieldProps, useField } from './forms/useField';
+export { useField } from './forms/useField';
 export { useZodForm } from './forms/useZodForm';
 export { Card, Divider } from './layout/Card';
 export { Hero } from './layout/Hero';

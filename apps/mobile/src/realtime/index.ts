@@ -1,5 +1,4 @@
 export { refetchApiQueries } from './apiQueries';
 export { ConnectionStrip } from './ConnectionStrip';
 export { useSocket, useSocketEvent, useSocketStatus, useSocketSubscription } from './hooks';
-export { SocketRequestError } from './pendingRequests';
 export { SocketProvider } from './SocketProvider';

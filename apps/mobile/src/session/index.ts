@@ -1,5 +1,5 @@
 export { AccountProvider } from './AccountProvider';
 export { getBackgroundSession } from './backgroundSession';
-export { type Session, useAccessToken, useProfile, useServerClock, useSession } from './hooks';
+export { useAccessToken, useProfile, useServerClock, useSession } from './hooks';
 export { SessionProvider } from './SessionProvider';
 export { useDeletedAccountCleanup } from './useDeletedAccountCleanup';

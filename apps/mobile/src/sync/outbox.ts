@@ -23,7 +23,7 @@ export async function hasUnsentChanges(
 }
 
 /** Matches the outbox changes that are not paused by a rejection. */
-export function isSendable(db: Db): SQL {
+function isSendable(db: Db): SQL {
   return notInArray(outbox.entityId, db.select({ id: rejections.entityId }).from(rejections));
 }
 

@@ -2,14 +2,8 @@ import { AnimalFormScreen } from './form/AnimalFormScreen';
 
 export { ANIMAL_TABLES, animalColumns } from './animalColumns';
 export { getExactBirthDate, hasReachedAge } from './animalDates';
-export {
-  countHeads,
-  getAnimal,
-  listAnimalIds,
-  listAnimals,
-  listTargetAnimals,
-} from './animalQueries';
-export { getAnimalTitle, joinDetails, useAnimalSummary, useAnimalText } from './animalText';
+export { getAnimal, listAnimalIds, listAnimals, listTargetAnimals } from './animalQueries';
+export { getAnimalTitle, joinDetails, useAnimalText } from './animalText';
 export { createAnimals, restoreAnimal, updateAnimal } from './animalWrites';
 export { AnimalOptions } from './components/AnimalOptions';
 export { AnimalPickerField, AnimalPickerSheet } from './components/AnimalPicker';
@@ -34,7 +28,7 @@ export {
   usePagedAnimals,
   useSpeciesCounts,
 } from './hooks';
-export { findTakenTags, incrementTag, suggestTags } from './tags';
+export { findTakenTags, suggestTags } from './tags';
 export * from './types';
 export { useMoveAnimals } from './useMoveAnimals';
 export { useSendAnimal } from './useSendAnimal';

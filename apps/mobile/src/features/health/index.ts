@@ -7,7 +7,7 @@ import { VaccinationFormScreen } from './screens/VaccinationFormScreen';
 import { WithdrawalDetailScreen } from './screens/WithdrawalDetailScreen';
 import { WithdrawalFormScreen } from './screens/WithdrawalFormScreen';
 
-export { getWithdrawalEndDate, type WithdrawalPeriod } from '../../database';
+export { getWithdrawalEndDate } from '../../database';
 export { useDeleteRows, useQuickWrite, useRecordTreatments, useUndoableWrite } from './actions';
 export {
   AnimalHealthTiles,
@@ -26,9 +26,7 @@ export { HealthEntryForm } from './forms/HealthEntryForm';
 export { MAX_NAME_LENGTH } from './forms/recordSchema';
 export { WithdrawalFields } from './forms/WithdrawalFields';
 export { getWithdrawalValues, withdrawalSchema } from './forms/withdrawalSchema';
-export { useAnimalWithdrawal } from './hooks';
-export { listTimeline } from './records/queries';
-export { type AnimalDose, recordTreatments, type Treatment } from './records/writes';
+export { recordTreatments, type Treatment } from './records/writes';
 export { BIRTH_REMINDERS } from './reminders/schedule';
 export { useCancelRemindersOnSignOut, useReminders } from './reminders/useReminders';
 export { useReminderSetting } from './reminders/useReminderSetting';
@@ -38,14 +36,8 @@ export { useDueSummary } from './useDueSummary';
 export { useHealthMarks } from './useHealthMarks';
 export { useHealthText } from './useHealthText';
 export { useRestrictedAnimals } from './useRestrictedAnimals';
-export { type NewVaccination, scheduleVaccinations } from './vaccinations/writes';
 export { listRunningWithdrawals } from './withdrawal/queries';
-export {
-  getApplicableProducts,
-  type Product,
-  type Restriction,
-  type Withdrawal,
-} from './withdrawal/rules';
+export { getApplicableProducts, type Product } from './withdrawal/rules';
 
 export const healthScreens = {
   AnimalHistory: AnimalHistoryScreen,

@@ -11,12 +11,10 @@ export {
   calculateDose,
   calculateFlockWaterDose,
   type Dose,
-  type DoseResult,
   getCourseDayCount,
   getDosagesForSpecies,
   isWeightRequired,
   listSpecies,
-  roundDoseMl,
   splitAcrossSites,
 } from '@yaylov/common/dose';
 export {

@@ -6,7 +6,7 @@ import { fieldSchemas, i18n } from '../../../i18n';
 export const MAX_DURATION_DAYS = 14;
 const MAX_DESCRIPTION_LENGTH = 1000;
 
-export const DURATION_HOURS = { hour: 1, day: 24, threeDays: 72, week: 168 } as const;
+const DURATION_HOURS = { hour: 1, day: 24, threeDays: 72, week: 168 } as const;
 export const DURATIONS = ['hour', 'day', 'threeDays', 'week', 'custom'] as const;
 
 export interface LotFormValues {

@@ -18,7 +18,7 @@ export const PRODUCT_ICONS: Record<Product, IconName> = {
 };
 
 /** The product that the farmer would otherwise use soonest. */
-export function getLeadingProduct({ withdrawal }: WithdrawalBatch): Product {
+function getLeadingProduct({ withdrawal }: WithdrawalBatch): Product {
   return listRestrictions(withdrawal)[0]?.[0] ?? 'meat';
 }
 

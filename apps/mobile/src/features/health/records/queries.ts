@@ -6,7 +6,7 @@ import { buildTimeline, type TimelineEntry } from './timeline';
 
 const isVisible = eq(healthRecords.isDeleted, false);
 
-export function listAnimalRecords(db: Db, animalId: string): Promise<HealthRecord[]> {
+function listAnimalRecords(db: Db, animalId: string): Promise<HealthRecord[]> {
   return db
     .select()
     .from(healthRecords)
