@@ -11,13 +11,13 @@ import {
   type Decision,
   DecisionDialog,
   DetailList,
-  FilterTabs,
   OLDEST_FIRST,
   useServerRows,
   useTableState,
 } from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
+import { StatusTabs } from './StatusTabs';
 
 const STATUSES = ['pending', 'approved', 'rejected'] as const;
 
@@ -81,15 +81,7 @@ export function LicencesPage(): ReactNode {
       columns={columns}
       source={source}
       controls={table}
-      filters={
-        <FilterTabs
-          label={t('table.filter')}
-          values={STATUSES}
-          value={table.filter}
-          getLabel={(status) => t(`queues.statuses.${status}`)}
-          onChange={table.setFilter}
-        />
-      }
+      filters={<StatusTabs statuses={STATUSES} value={table.filter} onChange={table.setFilter} />}
       emptyMessage={t(
         table.filter === 'pending' ? 'queues.empty.licences' : 'queues.empty.history',
       )}

@@ -9,13 +9,13 @@ import {
   CellText,
   type Column,
   createTimeColumn,
-  FilterTabs,
   OLDEST_FIRST,
   useServerRows,
   useTableState,
 } from '../../components';
 import { QueuePage } from './QueuePage';
 import { ReportDialog } from './ReportDialog';
+import { StatusTabs } from './StatusTabs';
 
 const STATUSES = ['pending', 'resolved'] as const;
 
@@ -66,15 +66,7 @@ export function ReportsPage(): ReactNode {
       columns={columns}
       source={source}
       controls={table}
-      filters={
-        <FilterTabs
-          label={t('table.filter')}
-          values={STATUSES}
-          value={table.filter}
-          getLabel={(status) => t(`queues.statuses.${status}`)}
-          onChange={table.setFilter}
-        />
-      }
+      filters={<StatusTabs statuses={STATUSES} value={table.filter} onChange={table.setFilter} />}
       emptyMessage={t(isResolved ? 'queues.empty.history' : 'queues.empty.reports')}
       RowDialog={ReportDialog}
     />

@@ -12,13 +12,13 @@ import {
   type Decision,
   DecisionDialog,
   DetailList,
-  FilterTabs,
   OLDEST_FIRST,
   useServerRows,
   useTableState,
 } from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
+import { StatusTabs } from './StatusTabs';
 
 const COORDINATE_FRACTION_DIGITS = 5;
 
@@ -98,13 +98,7 @@ export function VetsPage(): ReactNode {
       source={source}
       controls={table}
       filters={
-        <FilterTabs
-          label={t('table.filter')}
-          values={zVetStatus.options}
-          value={table.filter}
-          getLabel={(status) => t(`queues.statuses.${status}`)}
-          onChange={table.setFilter}
-        />
+        <StatusTabs statuses={zVetStatus.options} value={table.filter} onChange={table.setFilter} />
       }
       emptyMessage={t(table.filter === 'pending' ? 'queues.empty.vets' : 'queues.empty.history')}
       RowDialog={VetDialog}
