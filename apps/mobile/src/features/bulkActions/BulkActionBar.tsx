@@ -13,9 +13,14 @@ import {
   Touchable,
 } from '../../components';
 import { radius, spacing, type Tone } from '../../theme';
-import { GROUP_ICON, GroupNameSheet, useGroups, useMoveAnimals } from '../farm';
+import {
+  GROUP_ICON,
+  GroupNameSheet,
+  NEW_GROUP_VALUE,
+  useGroupOptions,
+  useMoveAnimals,
+} from '../farm';
 
-const NEW_GROUP_VALUE = 'new';
 const NO_GROUP_VALUE = 'none';
 
 interface BulkAction {
@@ -27,9 +32,9 @@ interface BulkAction {
 
 /** The actions that apply to every one of `animalIds`. Each ends with a toast that can undo it. */
 export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElement {
-  const { t } = useTranslation(['bulkActions', 'farm', 'common']);
+  const { t } = useTranslation(['bulkActions', 'farm']);
   const navigation = useNavigation();
-  const { data: groups = [] } = useGroups();
+  const groupOptions = useGroupOptions();
   const moveAnimals = useMoveAnimals();
   const [openSheet, setOpenSheet] = useState<'groups' | 'newGroup' | null>(null);
   const isDisabled = animalIds.length === 0 || moveAnimals.isPending;
@@ -55,14 +60,8 @@ export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElem
       onPress: () => navigation.navigate('DisposalForm', { animalIds }),
     },
   ];
-  const groupOptions: Option<string>[] = [
-    ...groups.map(({ id, name, headCount }): Option<string> => ({
-      value: id,
-      label: name,
-      description: t('common:counts.head', { count: headCount }),
-      icon: GROUP_ICON,
-    })),
-    { value: NEW_GROUP_VALUE, label: t('farm:groups.new'), icon: 'plus' },
+  const moveOptions: Option<string>[] = [
+    ...groupOptions,
     { value: NO_GROUP_VALUE, label: t('farm:groups.none'), icon: 'minus-circle-outline' },
   ];
 
@@ -91,7 +90,7 @@ export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElem
         isOpen={openSheet === 'groups'}
         onClose={() => setOpenSheet(null)}
         title={t('moveTitle')}
-        options={groupOptions}
+        options={moveOptions}
         value={null}
         onSelect={selectGroup}
       />

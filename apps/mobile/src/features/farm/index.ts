@@ -30,6 +30,8 @@ export {
 } from './hooks';
 export { findTakenTags, suggestTags } from './tags';
 export * from './types';
+export { useAddAnimalAction } from './useAddAnimalAction';
+export { NEW_GROUP_VALUE, useGroupOptions } from './useGroupOptions';
 export { useMoveAnimals } from './useMoveAnimals';
 export { useSendAnimal } from './useSendAnimal';
 export { useSpeciesOptions } from './useSpeciesOptions';

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
 import { useSyncStatus } from '../../sync';
-import { type AnimalFilter, useHeadCount } from '../farm';
+import { type AnimalFilter, useAddAnimalAction, useHeadCount } from '../farm';
 import { countActiveFilters } from './FilterSheet';
 
 /** For a farm without any animal. A new phone waits for its first sync before it says so. */
 export function EmptyFarm(): ReactElement {
   const { t } = useTranslation('farm');
   const navigation = useNavigation();
+  const addAnimalAction = useAddAnimalAction();
   const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
   if (isSyncing && !hasCompletedFirstSync) return <ListSkeleton />;
   return (
@@ -18,11 +19,7 @@ export function EmptyFarm(): ReactElement {
       picture="cow"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{
-        label: t('addAnimal'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('AnimalForm'),
-      }}
+      action={addAnimalAction}
     >
       <Button
         isCompact

@@ -1,17 +1,17 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadedScreen, Screen } from '../../components';
-import { type AnimalFilter, useAnimals } from '../farm';
+import { type AnimalFilter, useAddAnimalAction, useAnimals } from '../farm';
 import { WeighingRound } from './WeighingRound';
 
 /** Goes through the tagged active animals that match `filter`, in the order of their tags. */
 export function WeighingModeScreen({
   route,
 }: StaticScreenProps<{ filter: AnimalFilter }>): ReactNode {
-  const { t } = useTranslation(['weighingMode', 'farm']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('weighingMode');
+  const addAnimalAction = useAddAnimalAction();
   const query = useAnimals({ ...route.params.filter, status: 'active', isFlock: false });
   return (
     <LoadedScreen title={t('title')} query={query}>
@@ -24,11 +24,7 @@ export function WeighingModeScreen({
               picture="cow"
               title={t('empty.title')}
               message={t('empty.message')}
-              action={{
-                label: t('farm:addAnimal'),
-                icon: 'plus',
-                onPress: () => navigation.navigate('AnimalForm'),
-              }}
+              action={addAnimalAction}
             />
           </Screen>
         )

@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Option, PickerInput, SelectSheet } from '../../../components';
+import { PickerInput, SelectSheet } from '../../../components';
 import { useGroups } from '../hooks';
+import { NEW_GROUP_VALUE, useGroupOptions } from '../useGroupOptions';
 import { GroupNameSheet } from './GroupNameSheet';
-import { GROUP_ICON } from './GroupRow';
 import type { PickerFieldProps } from './PickerFieldProps';
-
-const NEW_GROUP_VALUE = 'new';
 
 /** Holds a group's id, and can create the group on the spot. */
 export function GroupPickerField({
@@ -15,18 +13,10 @@ export function GroupPickerField({
   onChange,
   ...inputProps
 }: PickerFieldProps<string>): ReactElement {
-  const { t } = useTranslation(['farm', 'common']);
+  const { t } = useTranslation('farm');
   const { data: groups = [] } = useGroups();
   const [openSheet, setOpenSheet] = useState<'groups' | 'newGroup' | null>(null);
-  const options: Option<string>[] = [
-    ...groups.map(({ id, name, headCount }): Option<string> => ({
-      value: id,
-      label: name,
-      description: t('common:counts.head', { count: headCount }),
-      icon: GROUP_ICON,
-    })),
-    { value: NEW_GROUP_VALUE, label: t('groups.new'), icon: 'plus' },
-  ];
+  const options = useGroupOptions();
 
   return (
     <>

@@ -1,23 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
+import { useAddAnimalAction } from '../../farm';
 
 export function NoAnimalsState({ isCompact }: { isCompact?: boolean }): ReactNode {
   const { t } = useTranslation('health');
-  const navigation = useNavigation();
+  const addAnimalAction = useAddAnimalAction();
   return (
     <EmptyState
       isCompact={isCompact}
       picture="cow"
       title={t('noAnimals.title')}
       message={t('noAnimals.message')}
-      action={{
-        label: t('noAnimals.action'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('AnimalForm', {}),
-      }}
+      action={addAnimalAction}
     />
   );
 }

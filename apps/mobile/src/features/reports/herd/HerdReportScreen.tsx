@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +15,7 @@ import {
 import { animals, flockChanges } from '../../../database';
 import { useToday } from '../../../i18n';
 import { useLocalQuery } from '../../../sync';
-import { SPECIES, type Species } from '../../farm';
+import { type Species, SPECIES, useAddAnimalAction } from '../../farm';
 import { useDocumentSharing } from '../documents/useDocumentSharing';
 import { getPresetPeriod } from '../period';
 import { calculateBalance } from './balance';
@@ -79,8 +78,8 @@ function HerdReport({ allMovements }: { allMovements: Movement[] }): ReactElemen
 }
 
 export function HerdReportScreen(): ReactElement {
-  const { t } = useTranslation(['reports', 'farm']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('reports');
+  const addAnimalAction = useAddAnimalAction();
   const query = useLocalQuery({
     queryKey: ['herdMovements'],
     tables: [animals, flockChanges],
@@ -91,11 +90,7 @@ export function HerdReportScreen(): ReactElement {
       picture="chart"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{
-        label: t('farm:addAnimal'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('AnimalForm'),
-      }}
+      action={addAnimalAction}
     />
   );
   return (
