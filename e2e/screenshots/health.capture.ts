@@ -100,7 +100,7 @@ describeInEachLocale(() => {
     await phone.openTab('health');
     await expect(phone.getByText(t('health:noAnimals.title'))).toBeVisible();
     await captureScreen(phone, 'health-tab-no-animals');
-    await phone.pressButton(t('health:noAnimals.action'));
+    await phone.pressButton(t('farm:addAnimal'));
     await fillCowForm(phone, '0001');
     await saveForm(phone);
     await expect(phone.getByText(t('health:tab.empty'))).toBeVisible();
