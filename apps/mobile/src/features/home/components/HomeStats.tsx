@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stat, StatRow } from '../../../components';
+import { useSyncStatus } from '../../../sync';
 import { useHeadCount } from '../../farm';
 import { useDueSummary } from '../../health';
 import { useUpcomingAppointments } from '../../vets';
@@ -12,19 +13,22 @@ export function HomeStats(): ReactNode {
   const navigation = useNavigation();
   const headCount = useHeadCount({});
   const { dueSoonCount } = useDueSummary();
+  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
+  // On a new phone a zero would read as a lost herd.
+  const isRestoring = isSyncing && !hasCompletedFirstSync;
   const appointments = useUpcomingAppointments();
   return (
     <StatRow>
       <Stat
         label={t('statUnits.animals', { count: headCount.data ?? 0 })}
         accessibilityLabel={t('stats.animals')}
-        value={headCount.data}
+        value={isRestoring ? undefined : headCount.data}
         onPress={() => navigation.navigate('Tabs', { screen: 'Farm' })}
       />
       <Stat
         label={t('statUnits.vaccinations', { count: dueSoonCount ?? 0 })}
         accessibilityLabel={t('stats.vaccinations')}
-        value={dueSoonCount}
+        value={isRestoring ? undefined : dueSoonCount}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health' })}
       />
       <Stat
