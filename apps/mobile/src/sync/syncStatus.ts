@@ -22,6 +22,8 @@ export interface SyncStatus extends SyncCounts {
   isSyncing: boolean;
   hasFailed: boolean;
   hasCompletedFirstSync: boolean;
+  /** The first sync is running, so an empty table does not mean an empty farm. */
+  isRestoring: boolean;
   /** The counts are still zero because they have not been read yet. */
   isLoading: boolean;
 }
@@ -62,12 +64,15 @@ export function useSyncStatus(): SyncStatus {
     tables: [outbox, rejections, photos, syncState],
     queryFn: readSyncCounts,
   });
+  const isSyncing = activity.isSyncing || activity.isUploadingPhotos;
+  const hasCompletedFirstSync = counts.lastSyncedAt !== null;
   return {
     ...counts,
     isOnline,
-    isSyncing: activity.isSyncing || activity.isUploadingPhotos,
+    isSyncing,
     hasFailed: activity.hasSyncFailed || activity.hasUploadFailed,
-    hasCompletedFirstSync: counts.lastSyncedAt !== null,
+    hasCompletedFirstSync,
+    isRestoring: isSyncing && !hasCompletedFirstSync,
     isLoading: isPending,
   };
 }

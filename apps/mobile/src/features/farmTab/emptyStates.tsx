@@ -12,8 +12,8 @@ export function EmptyFarm(): ReactElement {
   const { t } = useTranslation('farm');
   const navigation = useNavigation();
   const addAnimalAction = useAddAnimalAction();
-  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
-  if (isSyncing && !hasCompletedFirstSync) return <ListSkeleton />;
+  const { isRestoring } = useSyncStatus();
+  if (isRestoring) return <ListSkeleton />;
   return (
     <EmptyState
       picture="cow"

@@ -12,14 +12,13 @@ import { hasAnyVaccination } from '../vaccinations/queries';
 export function FirstVaccinationCard(): ReactNode {
   const { t } = useTranslation('health');
   const navigation = useNavigation();
-  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
+  const { isRestoring } = useSyncStatus();
   const headCount = useHeadCount().data;
   const hasVaccination = useLocalQuery({
     queryKey: ['hasAnyVaccination'],
     tables: [vaccinations],
     queryFn: hasAnyVaccination,
   }).data;
-  const isRestoring = isSyncing && !hasCompletedFirstSync;
   if (!headCount || hasVaccination !== false || isRestoring) return null;
 
   return (

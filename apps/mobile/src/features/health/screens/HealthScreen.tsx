@@ -97,7 +97,7 @@ export function HealthScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const chooseNewEntry = useChooseNewEntry();
-  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
+  const { isRestoring } = useSyncStatus();
   const headCount = useHeadCount();
   const dueBatches = useDueBatches();
   const withdrawalBatches = useWithdrawalBatches();
@@ -113,7 +113,7 @@ export function HealthScreen(): ReactNode {
     if (failedQuery) {
       return <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />;
     }
-    if (!isLoaded || (isSyncing && !hasCompletedFirstSync)) return <ListSkeleton />;
+    if (!isLoaded || isRestoring) return <ListSkeleton />;
     if (headCount.data === 0) return <NoAnimalsState isCompact />;
     return (
       <EmptyState

@@ -12,12 +12,12 @@ export function FirstAnimalCard(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { role, isSeller } = useProfile();
-  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
+  const { isRestoring } = useSyncStatus();
   const headCount = useHeadCount({ status: 'all' });
 
   if (role !== 'farmer' || isSeller || headCount.data !== 0) return null;
   // On a new phone the herd may still be on its way.
-  if (isSyncing && !hasCompletedFirstSync) return <ListSkeleton rowCount={2} />;
+  if (isRestoring) return <ListSkeleton rowCount={2} />;
   return (
     <Card>
       <Row gap="md">

@@ -13,9 +13,7 @@ export function HomeStats(): ReactNode {
   const navigation = useNavigation();
   const headCount = useHeadCount({});
   const { dueSoonCount } = useDueSummary();
-  const { isSyncing, hasCompletedFirstSync } = useSyncStatus();
-  // On a new phone a zero would read as a lost herd.
-  const isRestoring = isSyncing && !hasCompletedFirstSync;
+  const { isRestoring } = useSyncStatus();
   const appointments = useUpcomingAppointments();
   return (
     <StatRow>
