@@ -53,6 +53,7 @@ describeInEachLocale(() => {
     await phone.getByRole('button', phone.t('farm:fields.groupName')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'farm-form-details');
     await saveForm(phone);
+    await phone.getByRole('button', /^0042/).waitFor();
     await captureScreen(phone, 'farm-list-offline');
     await phone.pressButton(/^0042/);
     await phone.pressButton(phone.t('animalDetail:viewPhoto'));

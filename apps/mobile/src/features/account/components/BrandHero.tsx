@@ -8,7 +8,7 @@ import mark from '../../../../assets/mark.svg';
 import { Hero, Picture, type PictureName, Row, Text } from '../../../components';
 import { radius, spacing, tileSizes } from '../../../theme';
 
-const MARK_TO_SCREEN_RATIO = 0.15;
+const MARK_TO_SCREEN_RATIO = 0.12;
 /** On a shorter screen, a compact hero leaves out the mark. */
 const TALL_SCREEN_HEIGHT = 780;
 
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.md,
   },
 });

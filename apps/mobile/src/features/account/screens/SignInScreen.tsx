@@ -57,7 +57,7 @@ export function SignInScreen(): ReactNode {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <StatusBar style="light" />
         <BrandHero isCompact={notice !== null} />
-        <Column gap="lg" style={styles.sheet}>
+        <Column style={styles.sheet}>
           <Column gap="xs">
             <Text variant="headline">{t('signIn.welcome')}</Text>
             <Text color="textMuted">{t('signIn.chooseLanguage')}</Text>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   sheet: {
     marginTop: -radius.sheet,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.gutter,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.gutter,
     borderTopLeftRadius: radius.sheet,
