@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping
 from typing import Any
 
+import psycopg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -64,6 +65,7 @@ def install_error_handlers(app: FastAPI) -> None:
         return create_error_response(api_error)
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)

@@ -16,7 +16,9 @@ from yaylov.core.errors import InternalError
 logger = structlog.get_logger()
 
 # PostgreSQL and pydantic quote row and input values in their error messages.
-PERSONAL_DATA_PATTERN = re.compile(r"(?<=DETAIL: ).*|(?<=input_value=).*|\+\d{7,}|eyJ[\w.-]{20,}")
+PERSONAL_DATA_PATTERN = re.compile(
+    r"(?<=DETAIL: ).*|(?<=CONTEXT: ).*|(?<=input_value=).*|\+\d{7,}|eyJ[\w.-]{20,}"
+)
 
 
 def redact_traceback(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:

@@ -170,6 +170,7 @@ def parse_batch(
     raw_changes: Sequence[Any], entities: Mapping[str, SyncEntity], now: datetime
 ) -> Batch:
     today = get_local_date(now)
+    now_milliseconds = convert_to_milliseconds(now)
     rows: dict[SyncEntity, dict[UUID, PendingRow]] = {}
     malformed_rejections = []
     for raw_change in raw_changes:
@@ -190,7 +191,7 @@ def parse_batch(
         except ValueError as error:
             row.record_error(ChangeRejectedError(Reason.INVALID_FIELDS, describe_error(error)))
             continue
-        is_verbatim = envelope.updated_at <= now and has_same_text(fields, envelope.fields)
         claimed_time = max(0, convert_to_milliseconds(envelope.updated_at))
+        is_verbatim = claimed_time <= now_milliseconds and has_same_text(fields, envelope.fields)
         row.changes.append(Change(fields, claimed_time, is_verbatim))
     return Batch({e: list(by_id.values()) for e, by_id in rows.items()}, malformed_rejections)

@@ -99,7 +99,7 @@ class SyncEntity:
         return tables
 
     @cached_property
-    def _json_fields(self) -> frozenset[str]:
+    def json_columns(self) -> frozenset[str]:
         return frozenset(c.name for c in self.table.columns if isinstance(c.type, sa.JSON))
 
     @cached_property
@@ -122,7 +122,7 @@ class SyncEntity:
 
     def serialize_json_fields(self, fields: dict[str, Any]) -> dict[str, Any]:
         """Convert nested models to the camelCase JSON that a JSONB column stores."""
-        for name in self._json_fields.intersection(fields):
+        for name in self.json_columns.intersection(fields):
             fields[name] = to_jsonable_python(fields[name], by_alias=True)
         return fields
 

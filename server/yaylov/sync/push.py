@@ -15,7 +15,8 @@ from yaylov.sync.entity import SyncEntity, SyncRegistry, WrittenRow
 from yaylov.sync.errors import ChangeRejectedError
 from yaylov.sync.merge import convert_to_milliseconds
 from yaylov.sync.schemas import SyncRejection, SyncRejectionReason
-from yaylov.sync.store import fetch_states, lock_owners, save_states
+from yaylov.sync.store import fetch_states, lock_owners
+from yaylov.sync.writes import EntityStates, insert_states, save_states
 
 
 @dataclass(frozen=True)
@@ -46,10 +47,11 @@ async def push_changes(
 
     verbatim_rows = [row for row in batch.list_rows() if row.is_created_verbatim]
     echoed_rows = [row for row in batch.list_rows() if not row.is_created_verbatim]
-    written_rows = verbatim_rows + [row for row in echoed_rows if row.is_modified]
-    versions = await save_states(
-        session, owner_id, [(row.entity, row.state) for row in written_rows if row.state]
-    )
+    modified_rows = [row for row in echoed_rows if row.is_modified]
+    # Edits come first, because a new row can take a tag that an edit releases.
+    await save_states(session, owner_id, list_states(modified_rows))
+    verbatim_versions = await insert_states(session, owner_id, list_states(verbatim_rows))
+    written_rows = verbatim_rows + modified_rows
     for hook in registry.after_write_hooks:
         if hook_rows := describe_written_rows(written_rows, hook.entity, owner_id):
             await hook.function(session, context, hook_rows)
@@ -57,7 +59,11 @@ async def push_changes(
     echoed_ids: dict[SyncEntity, list[UUID]] = {}
     for row in echoed_rows:
         echoed_ids.setdefault(row.entity, []).append(row.id)
-    return PushResult(batch.list_rejections(), versions[: len(verbatim_rows)], echoed_ids)
+    return PushResult(batch.list_rejections(), verbatim_versions, echoed_ids)
+
+
+def list_states(rows: Sequence[PendingRow]) -> EntityStates:
+    return [(row.entity, row.state) for row in rows if row.state]
 
 
 async def merge_with_stored_rows(

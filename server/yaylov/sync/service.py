@@ -17,7 +17,8 @@ from yaylov.sync.models import SyncCounter, SyncedModel, SyncEpoch
 from yaylov.sync.pull import PulledPage, pull_page, pull_records_outside_page
 from yaylov.sync.push import push_changes
 from yaylov.sync.schemas import SyncRequest, SyncResponse
-from yaylov.sync.store import fetch_states, lock_owners, save_states
+from yaylov.sync.store import fetch_states, lock_owners
+from yaylov.sync.writes import save_states
 
 __all__ = ["ServerWrite", "exchange_changes", "lock_owners", "rotate_epoch", "write_records"]
 

@@ -1,0 +1,115 @@
+"""Bulk writes of synced rows. Each function returns the versions that the rows got."""
+
+from collections.abc import Sequence
+from functools import cache
+from operator import itemgetter
+from typing import Any, cast
+from uuid import UUID
+
+import orjson
+import psycopg
+import sqlalchemy as sa
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from yaylov.sync.entity import SyncEntity
+from yaylov.sync.errors import RowIdTakenError
+from yaylov.sync.merge import RowState, convert_to_datetime
+from yaylov.sync.store import advance_counter
+
+EntityStates = Sequence[tuple[SyncEntity, RowState]]
+Row = dict[str, Any]
+
+
+@cache
+def list_written_columns(entity: SyncEntity) -> list[str]:
+    names = ["id", "owner_id", "version", "updated_at", "field_times", "clamped_times"]
+    key_names = [entity.unique_field.key_column] if entity.unique_field else []
+    return [*names, *key_names, *entity.default_values]
+
+
+def format_column_list(entity: SyncEntity) -> str:
+    return ", ".join(f'"{name}"' for name in list_written_columns(entity))
+
+
+def build_row(entity: SyncEntity, state: RowState, owner_id: UUID, version: int) -> Row:
+    row = {
+        **state.values,
+        "owner_id": owner_id,
+        "version": version,
+        "updated_at": convert_to_datetime(max(state.field_times.values(), default=0)),
+        "field_times": state.field_times,
+        "clamped_times": state.clamped_times,
+    }
+    if entity.unique_field:
+        row[entity.unique_field.key_column] = entity.unique_field.get_key(state.values)
+    return row
+
+
+async def assign_versions(
+    session: AsyncSession, owner_id: UUID, states: EntityStates
+) -> tuple[range, dict[SyncEntity, list[Row]]]:
+    versions = await advance_counter(session, owner_id, len(states)) if states else range(0)
+    rows_by_entity: dict[SyncEntity, list[Row]] = {}
+    for (entity, state), version in zip(states, versions, strict=True):
+        rows_by_entity.setdefault(entity, []).append(build_row(entity, state, owner_id, version))
+    return versions, rows_by_entity
+
+
+@cache
+def build_upsert(entity: SyncEntity) -> sa.TextClause:
+    """One statement that unnests a JSON array into the table's own row type."""
+    table_name = entity.table.name
+    names = [name for name in list_written_columns(entity) if name not in ("id", "owner_id")]
+    assignments = ", ".join(f'"{name}" = excluded."{name}"' for name in names)
+    return sa.text(
+        f"""
+        INSERT INTO "{table_name}" AS stored ({format_column_list(entity)})
+        SELECT {format_column_list(entity)}
+        FROM json_populate_recordset(CAST(NULL AS "{table_name}"), CAST(:rows AS json))
+        ON CONFLICT (id) DO UPDATE SET {assignments}
+        WHERE stored.owner_id = excluded.owner_id
+        """
+    )
+
+
+async def save_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
+    """Create or update the owner's rows."""
+    versions, rows_by_entity = await assign_versions(session, owner_id, states)
+    connection = await session.connection()
+    for entity, rows in rows_by_entity.items():
+        # An absent key becomes NULL, and PostgreSQL parses the shorter text faster.
+        sparse_rows = [{name: v for name, v in row.items() if v is not None} for row in rows]
+        # `default` serialises Decimal.
+        parameters = {"rows": orjson.dumps(sparse_rows, default=str).decode()}
+        result = await connection.execute(
+            build_upsert(entity), parameters, execution_options={"preserve_rowcount": True}
+        )
+        if result.rowcount != len(rows):
+            raise RowIdTakenError
+    return versions
+
+
+async def copy_rows(cursor: psycopg.AsyncCursor, entity: SyncEntity, rows: list[Row]) -> None:
+    get_values = itemgetter(*list_written_columns(entity))
+    statement = f'COPY "{entity.table.name}" ({format_column_list(entity)}) FROM STDIN'
+    async with cursor.copy(statement) as copy:
+        for row in rows:
+            for name in entity.json_columns:
+                if row[name] is not None:
+                    row[name] = orjson.dumps(row[name]).decode()
+            await copy.write_row(get_values(row))
+
+
+async def insert_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
+    """Create rows with COPY, which stores the first ones while the last are being encoded."""
+    versions, rows_by_entity = await assign_versions(session, owner_id, states)
+    # SQLAlchemy has no interface to COPY.
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast("psycopg.AsyncConnection", pooled_connection.driver_connection)
+    try:
+        async with connection.cursor() as cursor:
+            for entity, rows in rows_by_entity.items():
+                await copy_rows(cursor, entity, rows)
+    except psycopg.errors.UniqueViolation as error:
+        raise RowIdTakenError from error
+    return versions
