@@ -18,6 +18,8 @@ from yaylov.core.schemas import ApiModel
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 INVALID_CURSOR_DETAIL = "cursor must be a nextCursor value of the same list."
+# Raised while binding a value, such as a time that UTC conversion moves before year 1.
+VALUE_ERRORS = (ValueError, OverflowError)
 
 ItemT = TypeVar("ItemT")
 
@@ -96,7 +98,7 @@ async def fetch_page(
     try:
         rows = list(await session.exec(statement.limit(params.limit + 1)))
     except StatementError as error:
-        is_invalid_value = isinstance(error, DataError) or isinstance(error.orig, ValueError)
+        is_invalid_value = isinstance(error, DataError) or isinstance(error.orig, VALUE_ERRORS)
         if params.cursor is not None and is_invalid_value:
             raise InvalidRequestError(INVALID_CURSOR_DETAIL) from error
         raise

@@ -11,6 +11,9 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_JSON_BYTES = 5 * 1024 * 1024
+# Parsing and validation cost memory for each value, and 5 MB can hold millions of them.
+MAX_JSON_VALUE_COUNT = 50_000
+JSON_VALUE_DELIMITERS = (b",", b"[", b"{")
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 GZIP_WINDOW_BITS = zlib.MAX_WBITS | 16
@@ -25,6 +28,7 @@ class BodyReader:
         is_gzip = headers.get("content-encoding", "").lower() == "gzip"
         content_length = headers.get("content-length", "")
         self.receive = receive
+        self.is_multipart = is_multipart
         self.max_bytes = (
             MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES if is_multipart else MAX_JSON_BYTES
         )
@@ -32,6 +36,7 @@ class BodyReader:
         self.declared_bytes = int(content_length) if content_length.isdecimal() else 0
         self.received_bytes = 0
         self.decompressed_bytes = 0
+        self.value_count = 0
 
     async def __call__(self) -> Message:
         self.check_size(self.declared_bytes)
@@ -45,7 +50,10 @@ class BodyReader:
             self.decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
         self.received_bytes += len(chunk)
         self.check_size(self.received_bytes)
-        return {**message, "body": self.decode_chunk(chunk, is_last=not message.get("more_body"))}
+        decoded_chunk = self.decode_chunk(chunk, is_last=not message.get("more_body"))
+        if not self.is_multipart:
+            self.check_value_count(decoded_chunk)
+        return {**message, "body": decoded_chunk}
 
     def decode_chunk(self, chunk: bytes, *, is_last: bool) -> bytes:
         if self.decompressor is None:
@@ -60,6 +68,12 @@ class BodyReader:
         if is_last and not self.decompressor.eof:
             raise HTTPException(422, "The gzip request body is truncated.")
         return decompressed
+
+    def check_value_count(self, chunk: bytes) -> None:
+        """Counts delimiters, those inside strings too, so the count is an upper bound."""
+        self.value_count += sum(map(chunk.count, JSON_VALUE_DELIMITERS))
+        if self.value_count > MAX_JSON_VALUE_COUNT:
+            raise HTTPException(413, f"The request body exceeds {MAX_JSON_VALUE_COUNT} values.")
 
     def check_size(self, byte_count: int) -> None:
         if byte_count > self.max_bytes:

@@ -53,3 +53,6 @@ async def create_report(
         created_at=now,
     )
     await session.exec(insert(Report).values(report.model_dump()).on_conflict_do_nothing())
+    stored_report = await session.get(Report, content.id)
+    if stored_report is not None and stored_report.reporter_id != reporter_id:
+        raise NotFoundError(f"Report {content.id} belongs to another account.")
