@@ -111,6 +111,26 @@ async def test_repeated_upload_restores_missing_files(farmer, settings):
     assert (await farmer.get(f"/photos/{photo_id}")).status_code == 200
 
 
+@pytest.mark.parametrize("settings_overrides", [{"max_photos_per_account": 1}])
+class TestQuota:
+    async def test_photo_past_the_quota_is_refused(self, farmer):
+        await create_photo(farmer)
+
+        response = await put_photo(farmer, uuid4(), build_image())
+
+        assert (response.status_code, response.json()["reason"]) == (409, "photo_quota_exceeded")
+
+    async def test_repeated_upload_at_the_quota_succeeds(self, farmer):
+        photo_id = await create_photo(farmer)
+
+        assert (await put_photo(farmer, photo_id, build_image())).status_code == 200
+
+    async def test_photos_of_another_account_do_not_count(self, farmer, other_farmer):
+        await create_photo(other_farmer)
+
+        assert (await put_photo(farmer, uuid4(), build_image())).status_code == 200
+
+
 async def test_another_account_cannot_read_a_photo(farmer, other_farmer):
     photo_id = await create_photo(farmer)
 

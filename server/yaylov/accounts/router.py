@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from yaylov.accounts import service
 from yaylov.accounts.dependencies import CurrentProfile
@@ -20,12 +20,20 @@ profile_router = APIRouter(prefix="/profile", tags=["profile"])
 
 @auth_router.post("/google")
 async def sign_in_with_google(
-    body: GoogleSignInRequest, session: SessionDep, context: ContextDep, now: NowDep
+    body: GoogleSignInRequest,
+    request: Request,
+    session: SessionDep,
+    context: ContextDep,
+    now: NowDep,
 ) -> AuthResponse:
+    settings, record_hit = context.settings, context.rate_limiter.record_hit
+    if request.client:
+        record_hit(settings.rate_limit_sign_ins_per_address, "sign-in address", request.client.host)
     identity = await context.services.google_verifier.verify_id_token(body.id_token)
     if identity is None:
         raise InvalidIdTokenError
-    return await service.sign_in(session, identity, context.settings, now)
+    record_hit(settings.rate_limit_sign_ins_per_account, "sign-in", identity.subject)
+    return await service.sign_in(session, identity, settings, now)
 
 
 @auth_router.post("/refresh", response_model=AuthResponse)

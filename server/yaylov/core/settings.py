@@ -39,6 +39,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr
     photo_directory: Path
+    max_photos_per_account: int = Field(default=20_000, ge=1)
     google_client_ids: CommaSeparatedList = []
     refresh_token_lifetime_days: int = Field(default=180, ge=1)
 
@@ -47,6 +48,9 @@ class Settings(DatabaseSettings):
 
     rate_limit_per_account: RateLimit = "1200/minute"
     rate_limit_per_address: RateLimit = "30000/minute"
+    rate_limit_sign_ins_per_account: RateLimit = "60/minute"
+    rate_limit_sign_ins_per_address: RateLimit = "3000/minute"
+    rate_limit_uploads: RateLimit = "300/minute"
     rate_limit_chat_messages: RateLimit = "120/minute"
     rate_limit_reports: RateLimit = "30/hour"
     rate_limit_bids: RateLimit = "120/minute"

@@ -1,4 +1,4 @@
-from yaylov.core.errors import ApiError, InvalidRequestError, PayloadTooLargeError
+from yaylov.core.errors import ApiError, ConflictError, InvalidRequestError, PayloadTooLargeError
 
 
 class InvalidPhotoError(InvalidRequestError):
@@ -11,6 +11,12 @@ class PhotoTooLargeError(PayloadTooLargeError):
     """file exceeds 10 MB or 50 megapixels."""
 
     reason = "photo_too_large"
+
+
+class PhotoQuotaExceededError(ConflictError):
+    """The account already stores its maximum number of photos."""
+
+    reason = "photo_quota_exceeded"
 
 
 class StorageFullError(ApiError):

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request, UploadFile
 from fastapi.responses import FileResponse
 
 from yaylov.accounts.dependencies import CurrentProfile
-from yaylov.core.dependencies import NowDep, SessionDep, SettingsDep
+from yaylov.core.dependencies import ContextDep, NowDep, SessionDep, SettingsDep
 from yaylov.core.errors import NotFoundError
 from yaylov.core.request_body import MAX_UPLOAD_BYTES
 from yaylov.photos import service
@@ -29,10 +29,13 @@ async def upload_photo(
     file: UploadFile,
     profile: CurrentProfile,
     session: SessionDep,
-    settings: SettingsDep,
+    context: ContextDep,
     now: NowDep,
 ) -> PhotoResponse:
     """Accepts JPEG, PNG or WebP, up to 10 MB and 50 megapixels. Idempotent."""
+    settings = context.settings
+    context.rate_limiter.record_hit(settings.rate_limit_uploads, "upload", str(profile.id))
+    await service.refuse_photo_past_quota(session, id, profile.id, settings.max_photos_per_account)
     content = await file.read()
     if len(content) > MAX_UPLOAD_BYTES:
         raise PhotoTooLargeError

@@ -6,12 +6,13 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
 from yaylov.core.errors import NotFoundError
 from yaylov.photos import storage
+from yaylov.photos.errors import PhotoQuotaExceededError
 from yaylov.photos.images import process_image
 from yaylov.photos.models import Photo
 
@@ -24,6 +25,15 @@ write an id into their own row before the photo is uploaded.
 
 # Decoding a 50-megapixel PNG takes about 200 MB, so few run at once.
 image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+
+
+async def refuse_photo_past_quota(
+    session: AsyncSession, photo_id: UUID, owner_id: UUID, max_photo_count: int
+) -> None:
+    """A repeated upload passes. Concurrent uploads can exceed the quota by their number."""
+    statement = select(func.count()).where(Photo.owner_id == owner_id, Photo.id != photo_id)
+    if (await session.exec(statement)).one() >= max_photo_count:
+        raise PhotoQuotaExceededError(params={"maxPhotoCount": max_photo_count})
 
 
 async def store_photo(
