@@ -1,47 +1,15 @@
 """Two server processes that share only the database."""
 
-import asyncio
-import os
-import socket
-import sys
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack
 from datetime import UTC, datetime
-from pathlib import Path
 
 import httpx
 import pytest
 
 from tests.support.chat import create_conversation, send_message
+from tests.support.worker import STARTUP_TIMEOUT_SECONDS, run_worker
 from yaylov.accounts.service import revoke_access
 from yaylov.realtime.connection import CloseCode
-
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
-STARTUP_TIMEOUT_SECONDS = 120
-
-
-@asynccontextmanager
-async def run_worker(settings, state_directory):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "PHOTO_DIRECTORY": str(settings.photo_directory),
-        "IS_SCHEDULER_ENABLED": "false",
-        "DEV_STATE_DIRECTORY": str(state_directory),
-        "DEV_IS_EXPOSED": "false",
-    }
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        process = await asyncio.create_subprocess_exec(
-            *(sys.executable, "-m", "uvicorn", "--factory", "dev.server.app:create_dev_app"),
-            *("--fd", str(listener.fileno()), "--log-level", "warning"),
-            pass_fds=[listener.fileno()],
-            cwd=REPOSITORY_DIRECTORY,
-            env=environment,
-        )
-        try:
-            yield f"127.0.0.1:{listener.getsockname()[1]}"
-        finally:
-            process.terminate()
-            await process.wait()
 
 
 @pytest.fixture
@@ -50,7 +18,8 @@ async def worker_addresses(settings, tmp_path, clock):
     clock.advance(seconds=(datetime.now(UTC) - clock.now()).total_seconds())
     async with AsyncExitStack() as stack, httpx.AsyncClient(trust_env=False) as http:
         addresses = [
-            await stack.enter_async_context(run_worker(settings, tmp_path)) for _ in range(2)
+            (await stack.enter_async_context(run_worker(settings, tmp_path))).address
+            for _ in range(2)
         ]
         for address in addresses:
             await http.get(f"http://{address}/healthz", timeout=STARTUP_TIMEOUT_SECONDS)
