@@ -2,6 +2,8 @@ import axios, { type AxiosError, type AxiosInstance, isAxiosError } from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 
 const TIMEOUT_MS = 15_000;
+/** For a response of tens of kilobytes or more: 15 s carry under 90 KB at 50 kbit/s. */
+export const DOWNLOAD_TIMEOUT_MS = 180_000;
 const RETRY_COUNT = 2;
 const RETRY_DELAY_FACTOR_MS = 250;
 const TRANSIENT_STATUSES = [502, 503, 504];

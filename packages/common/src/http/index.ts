@@ -5,5 +5,5 @@ export {
   getErrorStatus,
   isAuthRefusal,
 } from './errors';
-export { createAuthorizedHttpClient, createHttpClient } from './httpClient';
+export { createAuthorizedHttpClient, createHttpClient, DOWNLOAD_TIMEOUT_MS } from './httpClient';
 export { createSingleFlight } from './singleFlight';

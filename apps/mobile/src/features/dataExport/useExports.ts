@@ -1,14 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { exportAccount } from '@yaylov/api-client';
 
+import { DOWNLOAD_TIMEOUT_MS } from '../../api';
 import { useToday } from '../../i18n';
 import { useServices } from '../../services';
 import { useStore, useSyncEngine } from '../../sync';
 import { writeFarmWorkbook } from './workbook/writeFarmWorkbook';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-/** A large farm's export takes minutes on a poor signal. */
-const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 export type ExportMutation = UseMutationResult<void, Error, void>;
 

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getReference, type ReferenceChanges } from '@yaylov/api-client';
 
+import { DOWNLOAD_TIMEOUT_MS } from '../../api';
 import { useProfile } from '../../session';
 import { useStore } from '../../sync';
 import { refreshReference } from './cache';
@@ -9,7 +10,11 @@ const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 const RETRY_INTERVAL_MS = 30 * 1000;
 
 async function fetchChanges(since: string | undefined): Promise<ReferenceChanges> {
-  const response = await getReference({ query: { since }, throwOnError: true });
+  const response = await getReference({
+    query: { since },
+    timeout: DOWNLOAD_TIMEOUT_MS,
+    throwOnError: true,
+  });
   return response.data;
 }
 

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DOWNLOAD_TIMEOUT_MS } from '../../../api';
 import { type Vet, vets } from '../../../database';
 import type { Coordinates } from '../../../services';
 import { useProfile, useServerClock } from '../../../session';
@@ -16,7 +17,8 @@ import type { RankedVet } from './ranking';
 const DIRECTORY_STALE_TIME_MS = 60_000;
 const PAGE_SIZE = 40;
 
-const fetchVetPage: FetchVetPage = async (query) => (await listVets({ query })).data;
+const fetchVetPage: FetchVetPage = async (query) =>
+  (await listVets({ query, timeout: DOWNLOAD_TIMEOUT_MS })).data;
 
 /** Keeps the phone's copy of the directory current while the caller is mounted. */
 export function useDirectoryRefresh(): UseQueryResult<null> {
