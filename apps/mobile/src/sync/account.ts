@@ -47,7 +47,7 @@ export async function openAccount(
     directory: getPhotoDirectory(accountId),
   });
   const recordSync = new RecordSync(database, connection, clock);
-  const engine = new SyncEngine(recordSync, photoQueue, services.crashReporter);
+  const engine = new SyncEngine(recordSync, photoQueue, services.crashReporter, services.clock);
   await photoQueue.deleteExpiredDrafts().catch((error: unknown) => {
     services.crashReporter.recordError(error);
   });

@@ -1,11 +1,17 @@
 import { CanceledError, isAxiosError } from 'axios';
 
-import type { CrashReporter, NetworkStatus, Unsubscribe } from '../services/types';
+import { type ErrorReason, getErrorReason } from '../api';
+import type { Clock, CrashReporter, NetworkStatus, Unsubscribe } from '../services/types';
 import type { PhotoQueue } from './photoQueue';
 import type { RecordSync } from './recordSync';
 import { RetryingTask } from './retryingTask';
 
 const SYNC_INTERVAL_MS = 60_000;
+/** The server refuses a photo only after receiving it, so each attempt costs the user data. */
+const STORAGE_RETRY_INTERVAL_MS = 60 * 60 * 1000;
+const STORAGE_REFUSALS = ['storage_full', 'photo_quota_exceeded'] satisfies ErrorReason[];
+
+export type StorageRefusal = (typeof STORAGE_REFUSALS)[number];
 
 export interface SyncActivity {
   isSyncing: boolean;
@@ -13,6 +19,8 @@ export interface SyncActivity {
   /** The latest record sync, or the latest photo upload, ended with an error. */
   hasSyncFailed: boolean;
   hasUploadFailed: boolean;
+  /** Set when the latest photo upload failed because the server has no room for it. */
+  storageRefusal: StorageRefusal | null;
 }
 
 /** Decides when records and photos are synced. Until `start` is called, only `syncNow` does. */
@@ -22,23 +30,26 @@ export class SyncEngine {
     isUploadingPhotos: false,
     hasSyncFailed: false,
     hasUploadFailed: false,
+    storageRefusal: null,
   };
   private readonly listeners = new Set<() => void>();
   private readonly abortController = new AbortController();
   private readonly recordTask: RetryingTask;
   private readonly photoTask: RetryingTask;
   private isOnline = false;
+  private lastUploadAtMs = 0;
   private stopTriggers: Unsubscribe | undefined;
 
   constructor(
     recordSync: RecordSync,
     photoQueue: PhotoQueue,
     private readonly crashReporter: CrashReporter,
+    private readonly clock: Clock,
   ) {
     const { signal } = this.abortController;
     this.recordTask = this.createTask('isSyncing', 'hasSyncFailed', () => recordSync.run(signal));
     this.photoTask = this.createTask('isUploadingPhotos', 'hasUploadFailed', () =>
-      photoQueue.uploadPending(signal),
+      this.uploadPhotos(photoQueue, signal),
     );
   }
 
@@ -72,7 +83,7 @@ export class SyncEngine {
   /** Starts a sync in the background when online. Its outcome shows in `getActivity`. */
   readonly requestSync = (): void => {
     if (this.isOnline) {
-      this.syncNow().catch((error: unknown) => {
+      this.syncInBackground().catch((error: unknown) => {
         if (!isAxiosError(error)) {
           this.crashReporter.recordError(error);
         }
@@ -86,6 +97,26 @@ export class SyncEngine {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  private async syncInBackground(): Promise<void> {
+    await this.recordTask.run();
+    const elapsedMs = Math.abs(this.clock.getTime() - this.lastUploadAtMs);
+    if (this.activity.storageRefusal === null || elapsedMs >= STORAGE_RETRY_INTERVAL_MS) {
+      await this.photoTask.run();
+    }
+  }
+
+  private async uploadPhotos(photoQueue: PhotoQueue, signal: AbortSignal): Promise<void> {
+    this.lastUploadAtMs = this.clock.getTime();
+    try {
+      await photoQueue.uploadPending(signal);
+      this.updateActivity({ storageRefusal: null });
+    } catch (error) {
+      const storageRefusal = STORAGE_REFUSALS.find((reason) => reason === getErrorReason(error));
+      this.updateActivity({ storageRefusal: storageRefusal ?? null });
+      throw error;
+    }
+  }
 
   private createTask(
     runningFlag: keyof SyncActivity,

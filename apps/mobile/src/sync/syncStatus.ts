@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { useIsOnline } from '../api';
 import { type Db, outbox, photos, rejections, syncState } from '../database';
 import { useAccount } from './AccountContext';
+import type { StorageRefusal } from './engine';
 import { useLocalQuery } from './localQueries';
 import { readSyncState } from './syncState';
 
@@ -21,6 +22,8 @@ export interface SyncStatus extends SyncCounts {
   isOnline: boolean;
   isSyncing: boolean;
   hasFailed: boolean;
+  /** Why photos wait, when that is the only failure. */
+  storageRefusal: StorageRefusal | null;
   hasCompletedFirstSync: boolean;
   /** The first sync is running, so an empty table does not mean an empty farm. */
   isRestoring: boolean;
@@ -71,6 +74,7 @@ export function useSyncStatus(): SyncStatus {
     isOnline,
     isSyncing,
     hasFailed: activity.hasSyncFailed || activity.hasUploadFailed,
+    storageRefusal: activity.hasSyncFailed ? null : activity.storageRefusal,
     hasCompletedFirstSync,
     isRestoring: isSyncing && !hasCompletedFirstSync,
     isLoading: isPending,

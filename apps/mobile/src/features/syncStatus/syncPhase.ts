@@ -1,6 +1,6 @@
 import type { SyncStatus } from '../../sync';
 
-export type SyncPhase = 'offline' | 'failed' | 'sending' | 'restoring' | 'synced';
+export type SyncPhase = keyof typeof PHASE_APPEARANCES;
 
 export function countProblems(status: SyncStatus): number {
   return status.rejectedCount + status.rejectedPhotoCount;
@@ -12,7 +12,7 @@ export function getSyncPhase(status: SyncStatus): SyncPhase {
     return 'offline';
   }
   if (status.hasFailed) {
-    return 'failed';
+    return status.storageRefusal ?? 'failed';
   }
   if (status.isSyncing && status.pendingCount + status.pendingPhotoCount > 0) {
     return 'sending';
@@ -23,6 +23,8 @@ export function getSyncPhase(status: SyncStatus): SyncPhase {
 export const PHASE_APPEARANCES = {
   offline: { tone: 'warning', icon: 'cloud-off-outline' },
   failed: { tone: 'warning', icon: 'cloud-alert-outline' },
+  storage_full: { tone: 'warning', icon: 'cloud-alert-outline' },
+  photo_quota_exceeded: { tone: 'warning', icon: 'cloud-alert-outline' },
   sending: { tone: 'info', icon: 'cloud-upload-outline' },
   restoring: { tone: 'info', icon: 'cloud-download-outline' },
   synced: { tone: 'success', icon: 'cloud-check-outline' },

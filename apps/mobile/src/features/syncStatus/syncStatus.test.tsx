@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { rejections } from '../../database';
-import { StubbedError } from '../../testing/apiStub';
+import { photos, rejections } from '../../database';
+import { createId } from '../../sync';
+import { EMPTY_SYNC_RESPONSE, StubbedError } from '../../testing/apiStub';
 import { renderApp } from '../../testing/renderApp';
 
 const COW = { tag: '0042', species: 'cattle', sex: 'female' };
@@ -47,6 +48,24 @@ test('says on Home that the server failed', async () => {
   await renderApp({ locale: 'ru', api: { 'POST /sync': new StubbedError(500, '') } });
 
   expect(await screen.findByText('Связь прервалась')).toBeOnTheScreen();
+});
+
+test('says that photos stay on the phone once the quota is reached', async () => {
+  const id = createId();
+  await renderApp({
+    locale: 'ru',
+    route: { name: 'SyncStatus' },
+    arrange: (writer) => writer.db.insert(photos).values({ id, status: 'pending', createdAt: 0 }),
+    services: {
+      fileStorage: { getFileUri: async () => 'file:///photo.jpg', appendImage: jest.fn() },
+    },
+    api: {
+      'POST /sync': EMPTY_SYNC_RESPONSE,
+      [`PUT /photos/${id}`]: new StubbedError(409, { reason: 'photo_quota_exceeded' }),
+    },
+  });
+
+  expect(await screen.findByText(/^Новые фото хранятся только в этом телефоне/)).toBeOnTheScreen();
 });
 
 test('names the other animal that has a duplicate tag', async () => {
