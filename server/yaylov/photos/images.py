@@ -1,6 +1,8 @@
 """Decodes an upload and encodes it again, which drops EXIF and every other kind of metadata."""
 
 import io
+import threading
+from contextlib import nullcontext
 from dataclasses import dataclass
 
 from PIL import ExifTags, Image, ImageOps
@@ -14,6 +16,10 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
 JPEG_QUALITY = 80
 # Shrinks by whole factors down to this multiple of the target size, which halves the resize time.
 REDUCING_GAP = 1.5
+LARGE_PIXEL_COUNT = 8_000_000
+
+# Decoding takes up to 12 bytes a pixel whatever the file's size, so large images run serially.
+large_image_lock = threading.Lock()
 
 
 @dataclass(frozen=True)
@@ -38,10 +44,12 @@ def process_image(content: bytes) -> ProcessedImage:
 def decode_image(content: bytes) -> Image.Image:
     """Return upright RGB pixels on white, at most the full size, with no metadata."""
     with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT:
+        pixel_count = source.width * source.height
+        if pixel_count > MAX_PIXEL_COUNT:
             raise PhotoTooLargeError
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
-        source.thumbnail((max_edge, max_edge))
+        with large_image_lock if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
+            source.thumbnail((max_edge, max_edge))
         orientation = source.getexif().get(ExifTags.Base.Orientation)
         image = Image.new("RGB", source.size, "white")
         if source.has_transparency_data:

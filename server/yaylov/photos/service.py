@@ -23,7 +23,7 @@ A rule must compare `photo.owner_id` with the owner of the row that names the ph
 write an id into their own row before the photo is uploaded.
 """
 
-# Decoding a 50-megapixel PNG takes about 200 MB, so few run at once.
+# Decoding is memory-intensive, so few images run at once.
 image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 
