@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 
 import { listenOnLoopback } from './listen';
+import { createTrafficShaper, type LinkSpeed } from './trafficShaper';
 
 /** One phone's connection to the server: a loopback TCP proxy that can be cut or stalled. */
 export interface NetworkLink {
@@ -13,7 +14,13 @@ export interface NetworkLink {
   close(): Promise<void>;
 }
 
-export async function createNetworkLink(serverUrl: string): Promise<NetworkLink> {
+/** Without `speed` the link adds no delay. */
+export async function createNetworkLink(
+  serverUrl: string,
+  speed?: LinkSpeed,
+): Promise<NetworkLink> {
+  const pipeUplink = createTrafficShaper(speed);
+  const pipeDownlink = createTrafficShaper(speed);
   const serverPort = Number(new URL(serverUrl).port);
   const connections = new Set<Socket>();
   const state = { isConnected: true, isStalled: false };
@@ -25,7 +32,8 @@ export async function createNetworkLink(serverUrl: string): Promise<NetworkLink>
     }
     const upstream = connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
     connections.add(downstream);
-    downstream.pipe(upstream).pipe(downstream);
+    pipeUplink(downstream, upstream);
+    pipeDownlink(upstream, downstream);
     if (state.isStalled) {
       downstream.cork();
     }
