@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, listBodies, StubbedError } from '../../testing/apiStub';
+import { buildPage, StubbedError } from '../../testing/apiStub';
 import {
   buildConversation,
   buildMessage,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, listBodies, StubbedError } from '../../../testing/apiStub';
+import { buildPage, StubbedError } from '../../../testing/apiStub';
 import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import {
