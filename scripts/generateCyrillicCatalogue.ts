@@ -14,6 +14,8 @@ const OVERRIDES: Record<string, string | string[]> = {
   'common.dates.dayMonthYear': '{{day}} {{month}} {{year}} йил',
   'common.dates.monthsShort': 'янв фев мар апр май июн июл авг сен окт ноя дек'.split(' '),
   'common.dates.weekdaysShort': 'Як Ду Се Чо Па Жу Ша'.split(' '),
+  // The plural does not fit a quarter of a small screen.
+  'health.tiles.guides': 'Касаллик',
 };
 
 /** Placeholders, references to other keys, and the app's name, which is also a common noun. */

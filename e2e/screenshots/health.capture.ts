@@ -109,7 +109,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'health-home-first-vaccination');
     await phone.pressButton(t('health:vaccination.addFirst'));
     await captureScreen(phone, 'health-vaccination-form');
-    await phone.pressButton(/Kuydirgi|Сибирская язва/);
+    await phone.pressButton(/Kuydirgi|Куйдирги|Сибирская язва/);
     await captureScrolled(phone, 150, 'health-vaccination-form-template');
     await saveForm(phone);
     await phone.setOnline(false);

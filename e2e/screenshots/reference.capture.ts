@@ -66,13 +66,15 @@ describeInEachLocale(() => {
     await openReferenceList(phone, 'guides');
     await captureScreen(phone, 'reference-guides');
     await searchFor(phone, 'kuydirgi');
-    await phone.pressButton(/Kuydirgi \(|Сибирская язва/);
-    await expect(phone.getByText(/^(Sogʻlom koʻringan|Здоровое на вид)/)).toBeInViewport();
+    await phone.pressButton(/(Kuydirgi|Куйдирги) \(|Сибирская язва/);
+    await expect(
+      phone.getByText(/^(Sogʻlom koʻringan|Соғлом кўринган|Здоровое на вид)/),
+    ).toBeInViewport();
     await captureScreen(phone, 'reference-guide-isolation');
     await phone.goBack();
     await searchFor(phone, 'mastit');
     await phone.pressButton(/^(Mastit|Мастит)/);
-    await phone.pressButton(/Oldini olish|Профилактика/);
+    await phone.pressButton(/Oldini olish|Олдини олиш|Профилактика/);
     await captureFromText(phone, t('reference:guides.medications'), 'reference-guide-medications');
   });
 

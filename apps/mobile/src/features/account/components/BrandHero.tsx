@@ -9,8 +9,8 @@ import { Hero, Picture, type PictureName, Row, Text } from '../../../components'
 import { radius, spacing, tileSizes } from '../../../theme';
 
 const MARK_TO_SCREEN_RATIO = 0.12;
-/** On a shorter screen, a compact hero leaves out the mark. */
-const TALL_SCREEN_HEIGHT = 780;
+/** A shorter screen leaves out the mark, so that every language shows without scrolling. */
+const MIN_HEIGHT_FOR_MARK = { regular: 740, compact: 840 };
 
 const HERD: { name: PictureName; size: number }[] = [
   { name: 'cow', size: tileSizes.md },
@@ -25,7 +25,7 @@ export function BrandHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const markSize = height * MARK_TO_SCREEN_RATIO;
-  const hasMark = !isCompact || height >= TALL_SCREEN_HEIGHT;
+  const hasMark = height >= MIN_HEIGHT_FOR_MARK[isCompact ? 'compact' : 'regular'];
   return (
     <Hero style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.brand}>
