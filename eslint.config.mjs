@@ -82,6 +82,17 @@ export default defineConfig(
     files: [...TEST_FILES, '**/*.{js,cjs}', 'dev/mobile/index.ts', 'benchmarks/support/run.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    // Metro bundles every module that an import reaches, used or not.
+    files: ['{apps/mobile,packages/common}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: "Import each function from 'date-fns/<name>'." },
+        { name: '@hookform/resolvers/zod', message: 'Use useZodForm.' },
+      ],
+    },
+  },
   { files: TEST_FILES, rules: { 'max-lines': 'off' } },
   {
     // React Navigation's root route types are declared by merging into its namespace.

@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  differenceInMonths,
-  isExists,
-  lightFormat,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A day as `YYYY-MM-DD`, with no time zone. String order equals date order. */
 export type CalendarDate = string;

@@ -1,4 +1,6 @@
-import { endOfDay, parse, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -105,6 +107,11 @@ export function DateField<Values extends FieldValues, Output>({
   return <DateInput {...inputProps} value={text || null} error={error} onChange={setValue} />;
 }
 
+function setTimeOfDay(date: Date, time: string): Date {
+  const [hours, minutes] = time.split(':').map(Number);
+  return set(startOfDay(date), { hours, minutes });
+}
+
 /** Holds `HH:mm` or null. */
 export function TimeField<Values extends FieldValues, Output>({
   control,
@@ -120,7 +127,7 @@ export function TimeField<Values extends FieldValues, Output>({
       {...frameProps}
       mode="time"
       text={text || null}
-      value={text ? parse(text, 'HH:mm', now) : now}
+      value={text ? setTimeOfDay(now, text) : now}
       error={error}
       onChange={(date) => setValue(date && format.time(date))}
     />

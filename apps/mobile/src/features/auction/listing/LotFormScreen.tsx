@@ -1,6 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { createLot, type LotResponse } from '@yaylov/api-client';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

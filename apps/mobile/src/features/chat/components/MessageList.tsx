@@ -1,6 +1,6 @@
 import type { ConversationResponse, MessageResponse } from '@yaylov/api-client';
 import { listMessagesInfiniteOptions } from '@yaylov/api-client/query';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 
 import type { LocalNotification, LocalNotifications } from '../../../services/types';
 import { addCalendarDays, type CalendarDate, toLocalDate } from '../../../text';

@@ -1,5 +1,5 @@
 import { type OwnVetProfile, setEmergencyAvailability } from '@yaylov/api-client';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 
 /** Returns the first moment after `now` at which the clock shows the time of day of `time`. */
 export function getNextOccurrence(time: Date, now: Date): Date {

@@ -1,5 +1,5 @@
 import type { BookingResponse, Party } from '@yaylov/api-client';
-import { getISODay } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
