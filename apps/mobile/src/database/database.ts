@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlDriver, SqlValue, Unsubscribe } from '../services/types';
+import { type ChangeListener, ChangeNotifier } from './changeNotifier';
 import { migrate } from './migrate';
 import migrations from './migrations/statements.json';
 import { runInTransaction } from './runInTransaction';
@@ -12,14 +13,21 @@ const WRITE_STATEMENT_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 /** drizzle's own `transaction` would not hold the mutex, so it is hidden. */
 export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
-type ChangeListener = (tableNames: ReadonlySet<string>) => void;
 type RunQuery = SqlConnection['query'];
+
+interface TransactionOptions {
+  /** Listeners hear of the commit a few seconds later, together with those that follow it. */
+  isNotificationDeferred?: boolean;
+}
 
 export interface Database {
   /** Each statement waits until no transaction is open. */
   db: Db;
   /** Runs `work` alone and atomically. `work` must use only the `db` that it is given. */
-  transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  transaction: <Result>(
+    work: (db: Db) => Promise<Result>,
+    options?: TransactionOptions,
+  ) => Promise<Result>;
   /** Calls `listener` after each commit, with the names of the tables that were written. */
   subscribe: (listener: ChangeListener) => Unsubscribe;
   close: () => Promise<void>;
@@ -52,10 +60,11 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
   }
 
   const mutex = new Mutex();
-  const listeners = new Set<ChangeListener>();
+  const notifier = new ChangeNotifier();
 
   async function runExclusively<Result>(
     work: (runQuery: RunQuery) => Promise<Result>,
+    { isNotificationDeferred = false }: TransactionOptions = {},
   ): Promise<Result> {
     const tableNames = new Set<string>();
     const result = await mutex.runExclusive(() =>
@@ -67,22 +76,22 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
         return connection.query(sql, parameters);
       }),
     );
-    if (tableNames.size > 0) {
-      for (const listener of listeners) {
-        listener(tableNames);
-      }
-    }
+    notifier.notify(tableNames, isNotificationDeferred);
     return result;
   }
 
   return {
     db: createDb((sql, parameters) => runExclusively((runQuery) => runQuery(sql, parameters))),
-    transaction: (work) =>
-      runExclusively((runQuery) => runInTransaction(connection, () => work(createDb(runQuery)))),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    close: () => mutex.runExclusive(() => connection.close()),
+    transaction: (work, options) =>
+      runExclusively(
+        (runQuery) => runInTransaction(connection, () => work(createDb(runQuery))),
+        options,
+      ),
+    subscribe: notifier.subscribe,
+    close: () =>
+      mutex.runExclusive(() => {
+        notifier.cancelTimer();
+        return connection.close();
+      }),
   };
 }

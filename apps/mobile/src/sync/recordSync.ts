@@ -2,7 +2,7 @@ import { syncRecords, type SyncRequest, type SyncResponse } from '@yaylov/api-cl
 import { gzipSync, strToU8 } from 'fflate';
 
 import { type ApiConnection, getErrorReason, getErrorStatus, type ServerClock } from '../api';
-import type { Database, OutboxChange, SyncState } from '../database';
+import type { Database, Db, OutboxChange, SyncState } from '../database';
 import { applyRecords } from './applyRecords';
 import { correctFutureTimestamps, readBatch } from './outbox';
 import { resumeFreedTags } from './resolveRejections';
@@ -66,7 +66,7 @@ export class RecordSync {
       batch.some((change) => change.updatedAt > nowMs + CLOCK_TOLERANCE_MS);
     const hasMore = response.hasMore || response.isResyncRequired;
 
-    await this.database.transaction(async (db) => {
+    const storeResponse = async (db: Db): Promise<void> => {
       if (hasFutureTimestamps) {
         await correctFutureTimestamps(db, nowMs, clockErrorMs);
       }
@@ -83,7 +83,10 @@ export class RecordSync {
         clockOffsetMs: this.clock.offsetMs,
         lastSyncedAt: hasMore ? state.lastSyncedAt : nowMs,
       });
-    });
+    };
+    // Otherwise every page of a long pull would run each farm-wide query again.
+    const isMiddlePage = response.hasMore && state.cursor > 0;
+    await this.database.transaction(storeResponse, { isNotificationDeferred: isMiddlePage });
     return hasMore;
   }
 
