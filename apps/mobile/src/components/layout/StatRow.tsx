@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   stat: { flex: 1, paddingVertical: spacing.md },
   content: {
     flexGrow: 1,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderLeftWidth: borderWidths.thin,
     borderColor: colors.border,
   },
