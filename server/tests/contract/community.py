@@ -7,8 +7,9 @@ from uuid import uuid4
 import httpx
 
 from tests.support import admin as admin_support
-from tests.support import auction, chat, health, market, vets
+from tests.support import auction, health, market, vets
 from tests.support.factories import create_animal, create_photo, save_record
+from tests.support.responses import list_notifications
 
 # The first stage's booking has started, and its lot has ended, after this time.
 STAGE_INTERVAL = timedelta(days=2)
@@ -87,7 +88,7 @@ async def add_vet_care(community):
         farmer, vet, animalId=ids["animal"], text=community.secret
     )
     ids["consultation"] = get_last_segment(path)
-    ids["notification"] = (await chat.list_notifications(farmer))[0]["id"]
+    ids["notification"] = (await list_notifications(farmer))[0]["id"]
     (await vets.put_application(community.applicant)).raise_for_status()
 
 
