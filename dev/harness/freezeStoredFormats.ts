@@ -43,7 +43,13 @@ async function freezeStoredFormats(version: string | undefined): Promise<void> {
   const server = await startApiServer({ isSeeded: true });
   try {
     await savePhoneDatabase(server.url, phonePath);
-    execFileSync('pg_dump', ['--format=custom', '--no-owner', '--file', dumpPath, server.databaseUrl]);
+    execFileSync('pg_dump', [
+      '--format=custom',
+      '--no-owner',
+      '--file',
+      dumpPath,
+      server.databaseUrl,
+    ]);
   } finally {
     await server.stop();
   }

@@ -18,14 +18,19 @@ afterEach(() => rmSync(directory, { recursive: true }));
 
 function selectRows(fileName, sql) {
   const database = new DatabaseSync(join(directory, fileName));
-  const rows = database.prepare(sql).all().map((row) => ({ ...row }));
+  const rows = database
+    .prepare(sql)
+    .all()
+    .map((row) => ({ ...row }));
   database.close();
   return rows;
 }
 
 function readTables(fileName) {
   const tables = selectRows(fileName, "select name from sqlite_schema where type = 'table'");
-  return Object.fromEntries(tables.map(({ name }) => [name, selectRows(fileName, `select * from "${name}"`)]));
+  return Object.fromEntries(
+    tables.map(({ name }) => [name, selectRows(fileName, `select * from "${name}"`)]),
+  );
 }
 
 function readSchema(fileName) {

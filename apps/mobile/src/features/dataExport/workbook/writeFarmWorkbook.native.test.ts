@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
@@ -149,6 +152,14 @@ describe.each(LOCALES)('in locale %s', (locale) => {
     const { errors } = await importInto(emptyFarm, workbook);
 
     expect(errors).toEqual([]);
+    expect(await listImportedFields(emptyFarm)).toEqual(await listImportedFields(farm));
+  });
+
+  test('the importer reads a workbook of format 1', async () => {
+    const path = join(__dirname, '..', 'testing', `format-1-${locale}.xlsx`);
+
+    await importInto(emptyFarm, new Uint8Array(readFileSync(path)));
+
     expect(await listImportedFields(emptyFarm)).toEqual(await listImportedFields(farm));
   });
 
