@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,7 +21,7 @@ ACCOUNTS = [
 ]
 
 
-def build_profile(subject: str, **fields: object) -> Profile:
+def build_profile(subject: str, **fields: Any) -> Profile:
     """Return the profile that the fake Google sign-in finds for `subject`."""
     return Profile(
         id=get_profile_id(subject), auth_sub=subject, email=get_fake_email(subject), **fields
