@@ -107,3 +107,10 @@ test("closes at the farm's head count after two phones recorded the same loss", 
 
   expect((await readBalance()).closingCount).toBe(await countHeads(farm.db));
 });
+
+test('counts each of two animals with the same dates', async () => {
+  await farm.addAnimal({ tag: '1', birthDate: '2026-03-01', ...soldOn('2026-03-31') });
+  await farm.addAnimal({ tag: '2', birthDate: '2026-03-01', ...soldOn('2026-03-31') });
+
+  expect(await readBalance()).toMatchObject({ changes: { born: 2, sold: -2 }, closingCount: 0 });
+});

@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { count, desc, eq, sql } from 'drizzle-orm';
 
 import { animals, type Db, type FlockChange, flockChanges } from '../../../database';
 import { groupBy } from '../../../sync';
@@ -30,10 +30,10 @@ const animalSelection = {
   disposedOn: animals.disposedOn,
 };
 
-type ReportedAnimal = Pick<Animal, keyof typeof animalSelection>;
+type ReportedAnimal = Pick<Animal, keyof typeof animalSelection> & { animalCount: number };
 
-function getArrival({ species, birthDate, acquiredOn }: ReportedAnimal): Movement {
-  const arrival = { species, headCountChange: 1 };
+function getArrival({ species, birthDate, acquiredOn, animalCount }: ReportedAnimal): Movement {
+  const arrival = { species, headCountChange: animalCount };
   if (acquiredOn) return { ...arrival, reason: 'bought', date: acquiredOn };
   if (birthDate) return { ...arrival, reason: 'born', date: birthDate };
   return { ...arrival, reason: 'initial', date: UNKNOWN_DATE };
@@ -66,7 +66,13 @@ function appendDisposal(animal: ReportedAnimal, movements: Movement[]): Movement
 
 /** A deleted animal was a mistake, so it has no movements. */
 export async function listMovements(db: Db): Promise<Movement[]> {
-  const rows = await db.select(animalSelection).from(animals).where(eq(animals.isDeleted, false));
+  // Tagged animals with the same dates and status share a row, which keeps a large herd's read short.
+  const { id, ...sharedColumns } = animalSelection;
+  const rows = await db
+    .select({ ...animalSelection, animalCount: count() })
+    .from(animals)
+    .where(eq(animals.isDeleted, false))
+    .groupBy(sql`case when ${animals.isFlock} then ${id} end`, ...Object.values(sharedColumns));
   const changes = await db
     .select()
     .from(flockChanges)
