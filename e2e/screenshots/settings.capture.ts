@@ -45,6 +45,7 @@ describeInEachLocale(() => {
   test('home', async ({ openDevice }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
     await expect(phone.getByText(phone.t('vets:booking.title'))).toBeVisible();
+    await expect(phone.getByRole('button', `${phone.t('home:stats.animals')}: 54`)).toBeVisible();
     await captureScreen(phone, 'home');
   });
 });
