@@ -86,6 +86,15 @@ async def test_image_over_50_megapixels_is_refused(farmer):
     assert (response.status_code, response.json()["reason"]) == (413, "photo_too_large")
 
 
+async def test_png_has_a_lower_pixel_limit_than_jpeg(farmer):
+    png, jpeg = (build_image((4000, 3500), name, mode="L", color=0) for name in ("PNG", "JPEG"))
+
+    png_response = await put_photo(farmer, uuid4(), png)
+    jpeg_response = await put_photo(farmer, uuid4(), jpeg)
+
+    assert (png_response.status_code, jpeg_response.status_code) == (413, 200)
+
+
 @pytest.mark.parametrize("excess_bytes", [1, 1024 * 1024])
 async def test_file_over_10_megabytes_is_refused(farmer, excess_bytes):
     response = await put_photo(farmer, uuid4(), bytes(MAX_UPLOAD_BYTES + excess_bytes))

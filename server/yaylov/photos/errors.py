@@ -8,7 +8,7 @@ class InvalidPhotoError(InvalidRequestError):
 
 
 class PhotoTooLargeError(PayloadTooLargeError):
-    """file exceeds 10 MB or 50 megapixels."""
+    """file exceeds 10 MB, or 50 megapixels as JPEG, or 12.5 megapixels as PNG or WebP."""
 
     reason = "photo_too_large"
 

@@ -6,12 +6,15 @@ from contextlib import nullcontext
 from dataclasses import dataclass
 
 from PIL import ExifTags, Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 from yaylov.photos.errors import InvalidPhotoError, PhotoTooLargeError
 from yaylov.photos.models import PhotoSize
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_PIXEL_COUNT = 50_000_000
+MAX_JPEG_PIXEL_COUNT = 50_000_000
+# Only JPEG can be decoded at a reduced scale, so the other formats need far more memory a pixel.
+MAX_OTHER_PIXEL_COUNT = 12_500_000
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
 JPEG_QUALITY = 80
 # Shrinks by whole factors down to this multiple of the target size, which halves the resize time.
@@ -45,7 +48,8 @@ def decode_image(content: bytes) -> Image.Image:
     """Return upright RGB pixels on white, at most the full size, with no metadata."""
     with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
         pixel_count = source.width * source.height
-        if pixel_count > MAX_PIXEL_COUNT:
+        is_jpeg = isinstance(source, JpegImageFile)
+        if pixel_count > (MAX_JPEG_PIXEL_COUNT if is_jpeg else MAX_OTHER_PIXEL_COUNT):
             raise PhotoTooLargeError
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         with large_image_lock if pixel_count > LARGE_PIXEL_COUNT else nullcontext():

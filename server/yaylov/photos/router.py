@@ -32,7 +32,7 @@ async def upload_photo(
     context: ContextDep,
     now: NowDep,
 ) -> PhotoResponse:
-    """Accepts JPEG, PNG or WebP, up to 10 MB and 50 megapixels. Idempotent."""
+    """Accepts up to 10 MB: JPEG of 50 megapixels, PNG or WebP of 12.5. Idempotent."""
     settings = context.settings
     context.rate_limiter.record_hit(settings.rate_limit_uploads, "upload", str(profile.id))
     await service.refuse_photo_past_quota(session, id, profile.id, settings.max_photos_per_account)

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { type ApiServer, startApiServer } from '../../../../../dev/harness/apiServer';
 
 export const IS_FULL_RUN = process.env.FAULT_RUN === 'full';
-export const SEED = Number(process.env.FAULT_SEED ?? 20270111);
+const SEED = Number(process.env.FAULT_SEED ?? 20270111);
 export const TEST_TIMEOUT_MS = IS_FULL_RUN ? 1_800_000 : 240_000;
 
 const UNREACHED_RATE_LIMIT = '100000/minute';

@@ -51,7 +51,7 @@ export function useWeighingRound(animals: Animal[]): WeighingRoundState {
     tables: ANIMAL_TABLES,
     queryFn: (db) => findAnimalByTag(db, tag),
     // The list has the suggested animal already, so it shows without a gap.
-    placeholderData: () => animals.find((animal) => animal.tag === tag),
+    placeholderData: animals.find((animal) => animal.tag === tag),
   });
 
   async function saveEntry({ tag: enteredTag, weightKg }: Entry) {
