@@ -20,6 +20,14 @@ async def test_lot_does_not_show_the_profile_id_of_a_leading_shop(shop, rival, l
     assert str(shop.profile_id) not in (await rival.get(f"/lots/{lot_id}")).text
 
 
+async def test_seller_of_another_lot_leads_under_their_alias(rival, lot_id):
+    await create_lot(rival)
+
+    state = await place_bid(rival, lot_id, 5_000_000)
+
+    assert state["leaderId"] == (await get_lot(rival, lot_id))["myAlias"]
+
+
 async def test_event_names_a_leading_shop_by_its_alias(open_socket, shop, rival, lot_id):
     await place_bid(shop, lot_id, 5_000_000)
     subscriber = await open_socket(rival)

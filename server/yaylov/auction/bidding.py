@@ -67,10 +67,11 @@ def apply_request(lot: Lot, request: BidRequest) -> list[Bid]:
 
 
 async def find_public_profile_ids(session: AsyncSession, profile_ids: set[UUID]) -> set[UUID]:
-    """Return the vets and shops among `profile_ids`, whose ids the directories publish."""
+    """Return the vets, shops and lot sellers among `profile_ids`, whose names are published."""
     is_vet = exists().where(col(Vet.profile_id) == Profile.id)
+    has_lot = exists().where(col(Lot.seller_id) == Profile.id)
     statement = select(Profile.id).where(
-        col(Profile.id).in_(profile_ids), col(Profile.is_seller) | is_vet
+        col(Profile.id).in_(profile_ids), col(Profile.is_seller) | is_vet | has_lot
     )
     return set(await session.exec(statement))
 
