@@ -1,19 +1,12 @@
 import type { Device } from './support/Device';
 import { expect, test as base } from './support/fixtures';
-import { openAnimal } from './support/health';
+import { goOffline, openAnimal } from './support/health';
 import { openReferenceList, pickOption, searchFor } from './support/reference';
 
 const test = base.extend<{ phone: Device }>({
   /** farmer-1's phone on Home, restarted without a network after its first sync. */
   phone: async ({ openDevice }, provide) => {
-    const phone = await openDevice({ subject: 'farmer-1' });
-    await expect(phone.getByRole('button', /: [1-9]/).first()).toBeVisible();
-    await openReferenceList(phone, 'medications');
-    await expect(phone.getByText('Amoksitsillin 15%')).toBeVisible();
-    await phone.setOnline(false);
-    await phone.restart();
-    await phone.waitForHome();
-    await provide(phone);
+    await provide(await goOffline(await openDevice({ subject: 'farmer-1' }), 54));
   },
 });
 

@@ -3,8 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Device } from './support/Device';
 import { saveForm } from './support/farm';
 import { expect, test } from './support/fixtures';
-import { createRow, fillFeedItem, getDateFromToday, openAnimal } from './support/health';
-import { openReferenceList } from './support/reference';
+import { goOffline, createRow, fillFeedItem, getDateFromToday, openAnimal } from './support/health';
 
 const SUBJECT = 'health-farmer';
 const COW = { tag: '0042', species: 'cattle', sex: 'female' };
@@ -14,17 +13,6 @@ async function listServerRows(api: AxiosInstance, entityType: string) {
   return (data.records as { entityType: string; fields: Record<string, unknown> }[])
     .filter((record) => record.entityType === entityType && !record.fields.isDeleted)
     .map(({ fields }) => fields);
-}
-
-/** Waits for the first sync and the reference, then restarts the app without a network. */
-async function goOffline(phone: Device, headCount: number): Promise<Device> {
-  await expect(phone.getByRole('button', `Hayvonlar: ${headCount}`)).toBeVisible();
-  await openReferenceList(phone, 'medications');
-  await expect(phone.getByText('Amoksitsillin 15%').first()).toBeVisible();
-  await phone.setOnline(false);
-  await phone.restart();
-  await phone.waitForHome();
-  return phone;
 }
 
 /** Turns the network on and waits until the server has answered the phone's push. */

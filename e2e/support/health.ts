@@ -5,7 +5,7 @@ import type { AxiosInstance } from 'axios';
 
 import { addCalendarDays } from '../../apps/mobile/src/text';
 import type { Device } from './Device';
-import { searchFor } from './reference';
+import { openReferenceList, searchFor } from './reference';
 
 const TASHKENT_OFFSET_MS = 5 * 60 * 60 * 1000;
 
@@ -42,4 +42,15 @@ export async function fillFeedItem(phone: Device, feed: string, kgPerDay: string
 export async function listReminders(phone: Device): Promise<string[]> {
   const { scheduledNotifications } = await phone.readState();
   return scheduledNotifications.map(({ title, body }) => `${title}: ${body}`);
+}
+
+/** Waits for the first sync and the reference, then restarts the app without a network. */
+export async function goOffline(phone: Device, headCount: number): Promise<Device> {
+  await expect(phone.getByRole('button', `Hayvonlar: ${headCount}`)).toBeVisible();
+  await openReferenceList(phone, 'medications');
+  await expect(phone.getByText('Amoksitsillin 15%').first()).toBeVisible();
+  await phone.setOnline(false);
+  await phone.restart();
+  await phone.waitForHome();
+  return phone;
 }
