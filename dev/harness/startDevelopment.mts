@@ -1,4 +1,5 @@
 // Usage: startDevelopment [--lan]. Runs the API, Metro and the admin console until one exits.
+// An ES module, because concurrently does not load as CommonJS.
 import { concurrently } from 'concurrently';
 
 import { findServerPython, readDevEnvironment, ROOT_DIRECTORY } from './prerequisites';
