@@ -4,13 +4,13 @@ import { gzipSync, strToU8 } from 'fflate';
 import { type ApiConnection, getErrorReason, getErrorStatus, type ServerClock } from '../api';
 import type { Database, Db, OutboxChange, SyncState } from '../database';
 import { applyRecords } from './applyRecords';
+import { growBatchSize, MAX_BATCH_SIZE } from './batchSize';
 import { correctFutureTimestamps, readBatch } from './outbox';
 import { resumeFreedTags } from './resolveRejections';
 import { requeueEverything } from './resync';
 import { settleBatch } from './settleBatch';
 import { readSyncState, saveSyncState } from './syncState';
 
-const MAX_BATCH_SIZE = 1000;
 const CLOCK_TOLERANCE_MS = 60 * 1000;
 const CLOCK_CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
@@ -102,6 +102,7 @@ export class RecordSync {
       fields: change.fields,
     })) as SyncRequest['changes'];
 
+    const startedAtMs = this.clock.deviceClock.getTime();
     try {
       const { data } = await syncRecords({
         ...this.connection,
@@ -114,7 +115,8 @@ export class RecordSync {
         signal,
         throwOnError: true,
       });
-      this.batchSize = Math.min(Math.ceil(this.batchSize * 1.25), MAX_BATCH_SIZE);
+      const durationMs = this.clock.deviceClock.getTime() - startedAtMs;
+      this.batchSize = growBatchSize(this.batchSize, durationMs);
       return data;
     } catch (error) {
       if (getErrorReason(error) === 'timeout' || getErrorStatus(error) === 413) {
