@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Button, Modal, ScrollView, StyleSheet, Text, TextInput } from 'react-native';
 
+import { Emitter } from '@yaylov/common/events';
 import type { GoogleSignIn } from '@yaylov/mobile/src/services';
 
 const SEED_ACCOUNTS = {
@@ -12,16 +13,11 @@ const SEED_ACCOUNTS = {
 };
 
 let resolveSignIn: ((idToken: string | null) => void) | null = null;
-const listeners = new Set<() => void>();
+const signInChanges = new Emitter();
 
 function setPendingSignIn(resolve: typeof resolveSignIn): void {
   resolveSignIn = resolve;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  signInChanges.emit();
 }
 
 function finishSignIn(subject: string | null): void {
@@ -36,7 +32,7 @@ export const googleSignIn: GoogleSignIn = {
 };
 
 export function AccountChooser(): ReactElement {
-  const isOpen = useSyncExternalStore(subscribe, () => resolveSignIn !== null);
+  const isOpen = useSyncExternalStore(signInChanges.subscribe, () => resolveSignIn !== null);
   const [newSubject, setNewSubject] = useState('new-farmer');
   return (
     <Modal visible={isOpen} onRequestClose={() => finishSignIn(null)}>

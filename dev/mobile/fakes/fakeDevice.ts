@@ -1,3 +1,4 @@
+import { Emitter } from '@yaylov/common/events';
 import type { Services } from '@yaylov/mobile/src/services/types';
 
 import { createDeviceState, type DeviceState } from './deviceState';
@@ -15,8 +16,8 @@ export interface FakeDevice {
 
 export function createFakeDevice(initialState: Partial<DeviceState> = {}): FakeDevice {
   const state = createDeviceState(initialState);
-  const networkListeners = new Set<(isOnline: boolean) => void>();
-  const pressListeners = new Set<(data: Record<string, string>) => void>();
+  const networkChanges = new Emitter<boolean>();
+  const notificationPresses = new Emitter<Record<string, string>>();
 
   const hasNotificationPermission = async (): Promise<boolean> =>
     !state.deniedPermissions.includes('notifications');
@@ -28,15 +29,14 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}): FakeD
     state,
     setOnline(isOnline) {
       state.isOnline = isOnline;
-      networkListeners.forEach((listener) => listener(isOnline));
+      networkChanges.emit(isOnline);
     },
-    pressNotification: (data) => pressListeners.forEach((listener) => listener(data)),
+    pressNotification: notificationPresses.emit,
     services: {
       network: {
         subscribe(listener) {
-          networkListeners.add(listener);
           listener(state.isOnline);
-          return () => networkListeners.delete(listener);
+          return networkChanges.subscribe(listener);
         },
       },
       location: { getPosition: async () => state.location },
@@ -50,10 +50,7 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}): FakeD
         },
         getScheduledIds: async () => state.scheduledNotifications.map(({ id }) => id),
         cancel: async (id) => removeScheduledNotification(id),
-        onPress(listener) {
-          pressListeners.add(listener);
-          return () => pressListeners.delete(listener);
-        },
+        onPress: notificationPresses.subscribe,
       },
       calendar: { addEvent: async (event) => void state.calendarEvents.push(event) },
       links: {

@@ -1,5 +1,6 @@
 import { type AuthResponse, refreshSession, signInWithGoogle, signOut } from '@yaylov/api-client';
 import { client } from '@yaylov/api-client/client';
+import { Emitter } from '@yaylov/common/events';
 import {
   createAuthorizedHttpClient,
   createHttpClient,
@@ -17,7 +18,7 @@ type SessionState = SignedOutState | { status: 'signedIn'; auth: AuthResponse };
 /** Holds the admin's tokens, and binds the generated API client to them. */
 export class SessionStore {
   private state: SessionState;
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
   private readonly publicOptions = { axios: createHttpClient() };
 
   constructor(
@@ -37,10 +38,7 @@ export class SessionStore {
 
   readonly getState = (): SessionState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   readonly signIn = async (idToken: string): Promise<void> => {
     const { data: auth } = await signInWithGoogle({ ...this.publicOptions, body: { idToken } });
@@ -92,6 +90,6 @@ export class SessionStore {
     } else {
       this.storage.removeItem(STORAGE_KEY);
     }
-    this.listeners.forEach((listener) => listener());
+    this.changes.emit();
   }
 }

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../services/types';
+import { Emitter } from '@yaylov/common/events';
 
 export const DEFERRED_NOTIFICATION_DELAY_MS = 3000;
 
@@ -6,14 +6,11 @@ export type ChangeListener = (tableNames: ReadonlySet<string>) => void;
 
 /** Tells listeners which tables were written. Deferred notifications are merged into one. */
 export class ChangeNotifier {
-  private readonly listeners = new Set<ChangeListener>();
+  private readonly changes = new Emitter<ReadonlySet<string>>();
   private pendingTableNames = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  readonly subscribe = (listener: ChangeListener): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   notify(tableNames: ReadonlySet<string>, isDeferred: boolean): void {
     if (tableNames.size === 0) {
@@ -36,8 +33,6 @@ export class ChangeNotifier {
     this.cancelTimer();
     const tableNames = this.pendingTableNames;
     this.pendingTableNames = new Set();
-    for (const listener of this.listeners) {
-      listener(tableNames);
-    }
+    this.changes.emit(tableNames);
   }
 }

@@ -1,4 +1,5 @@
 import type { SocketClientMessage, SocketServerEvent } from '@yaylov/api-client';
+import { Emitter } from '@yaylov/common/events';
 import ReconnectingWebSocket from 'reconnecting-websocket';
 
 import type { SocketConstructor, Unsubscribe } from '../services';
@@ -39,29 +40,24 @@ export class SocketClient {
   private heartbeatTimer?: ReturnType<typeof setTimeout>;
   private readonly requests = new PendingRequests();
   private readonly subscriptions = new Map<string, Subscription>();
-  private readonly statusListeners = new Set<() => void>();
-  private readonly eventListeners = new Set<(event: SocketServerEvent) => void>();
+  private readonly statusChanges = new Emitter();
+  private readonly events = new Emitter<SocketServerEvent>();
 
   constructor(private readonly options: SocketClientOptions) {}
 
   readonly getStatus = (): SocketStatus => this.status;
 
-  readonly onStatusChange = (listener: () => void): Unsubscribe => {
-    this.statusListeners.add(listener);
-    return () => this.statusListeners.delete(listener);
-  };
+  readonly onStatusChange = this.statusChanges.subscribe;
 
   onEvent<Type extends SocketEventType>(
     type: Type,
     listener: (event: SocketEvent<Type>) => void,
   ): Unsubscribe {
-    const filteringListener = (event: SocketServerEvent): void => {
+    return this.events.subscribe((event) => {
       if (event.type === type) {
         listener(event as SocketEvent<Type>);
       }
-    };
-    this.eventListeners.add(filteringListener);
-    return () => this.eventListeners.delete(filteringListener);
+    });
   }
 
   start(): void {
@@ -204,9 +200,7 @@ export class SocketClient {
       const error = new SocketRequestError(event.error.reason, event.error);
       this.requests.settle(event.requestId ?? '', error);
     } else {
-      for (const listener of this.eventListeners) {
-        listener(event);
-      }
+      this.events.emit(event);
     }
   }
 
@@ -223,8 +217,6 @@ export class SocketClient {
       return;
     }
     this.status = status;
-    for (const listener of this.statusListeners) {
-      listener();
-    }
+    this.statusChanges.emit();
   }
 }

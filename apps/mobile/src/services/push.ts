@@ -1,19 +1,17 @@
+import { Emitter } from '@yaylov/common/events';
+
 import type { BackgroundTask, PushMessage, PushService } from './types';
 
 /** Push without a vendor: the socket while the app is open, and `inboxPoll` otherwise. */
 export function createPushService(inboxPoll: BackgroundTask): PushService {
-  const listeners = new Set<(message: PushMessage) => void>();
+  const messages = new Emitter<PushMessage>();
 
   return {
     register(liveFeed) {
       // The poll outlives the registration: Android unmounts the app when its window closes.
       inboxPoll.schedule();
-      return liveFeed((message) => listeners.forEach((listener) => listener(message)));
+      return liveFeed(messages.emit);
     },
-
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onMessage: messages.subscribe,
   };
 }

@@ -5,10 +5,11 @@ import {
   signInWithGoogle,
   signOut,
 } from '@yaylov/api-client';
+import { Emitter } from '@yaylov/common/events';
 import { Mutex } from 'async-mutex';
 
 import { type ApiConnection, createHttpClient } from '../api';
-import type { Services, Unsubscribe } from '../services/types';
+import type { Services } from '../services/types';
 import { type Account, type AccountServices, deleteAccountData, openAccount } from '../sync';
 import { ActiveSession } from './activeSession';
 import { addLocalAccountId, listLocalAccountIds, removeLocalAccountId } from './localAccounts';
@@ -32,7 +33,7 @@ export class SessionManager {
   private session: ActiveSession | null = null;
   private account: Account | null = null;
   private readonly publicConnection: ApiConnection;
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
   private readonly storageMutex = new Mutex();
   private readonly accountMutex = new Mutex();
 
@@ -46,10 +47,7 @@ export class SessionManager {
 
   readonly getState = (): SessionState => this.state;
 
-  readonly subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   /** Throws when nobody is signed in. */
   getSession(): ActiveSession {
@@ -200,9 +198,7 @@ export class SessionManager {
 
   private setState(state: SessionState): void {
     this.state = state;
-    for (const listener of this.listeners) {
-      listener();
-    }
+    this.changes.emit();
   }
 
   private persist(data: StoredSession | null): Promise<void> {

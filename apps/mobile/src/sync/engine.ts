@@ -1,3 +1,4 @@
+import { Emitter } from '@yaylov/common/events';
 import { CanceledError, isAxiosError } from 'axios';
 
 import { type ErrorReason, getErrorReason } from '../api';
@@ -32,7 +33,7 @@ export class SyncEngine {
     hasUploadFailed: false,
     storageRefusal: null,
   };
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
   private readonly abortController = new AbortController();
   private readonly recordTask: RetryingTask;
   private readonly photoTask: RetryingTask;
@@ -93,10 +94,7 @@ export class SyncEngine {
 
   readonly getActivity = (): SyncActivity => this.activity;
 
-  readonly subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   private async syncInBackground(): Promise<void> {
     await this.recordTask.run();
@@ -140,8 +138,6 @@ export class SyncEngine {
 
   private updateActivity(patch: Partial<SyncActivity>): void {
     this.activity = { ...this.activity, ...patch };
-    for (const listener of this.listeners) {
-      listener();
-    }
+    this.changes.emit();
   }
 }

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, request, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
+
+import { listenOnLoopback } from '../../../../../dev/harness/listen';
 
 export interface ProxyRequest {
   method: string;
@@ -77,10 +78,10 @@ export async function startFaultProxy(serverUrl: string): Promise<FaultProxy> {
   const server = createServer((incoming, outgoing) => {
     handleRequest(incoming, outgoing).catch(() => outgoing.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
 
   const proxy: FaultProxy = {
-    url: `http://127.0.0.1:${String((server.address() as AddressInfo).port)}`,
+    url: `http://127.0.0.1:${String(port)}`,
     serverUrl,
     requests: [],
     interceptor: null,
