@@ -164,6 +164,26 @@ test('after an offline start, two taps from Home dial the nearest vet on duty', 
   expect((await phone.readState()).dialedNumbers).toEqual([VET_PHONE]);
 });
 
+test("the farmer's own vet, saved offline, is on their next phone", async ({ openDevice }) => {
+  const phone = await openDevice({ subject: 'farmer-2' });
+  const { t } = phone;
+  await phone.pressButton(t('vets:emergency.quickAction'));
+  await expect(phone.getByText(VET_NAME)).toBeVisible();
+  await phone.setOnline(false);
+  await phone.pressButton(t('vets:emergency.saveOwnVet'));
+  await phone.fillField(t('vets:ownVet.phone'), '905554433');
+  await phone.pressButton(t('actions.save'));
+  await expect(phone.getByText('+998 90 555 44 33')).toBeVisible();
+  const syncResponse = phone.page.waitForResponse('**/sync');
+  await phone.setOnline(true);
+  await syncResponse;
+
+  const nextPhone = await openDevice({ subject: 'farmer-2' });
+  await nextPhone.pressButton(t('vets:emergency.quickAction'));
+
+  await expect(nextPhone.getByText('+998 90 555 44 33')).toBeVisible();
+});
+
 test('a confirmed visit is on Home offline and can be added to the calendar', async ({
   openDevice,
 }) => {

@@ -106,6 +106,7 @@ def list_sync_examples(community):
             **{**target, "name": "Winter"},
             "items": [{"feed": "Hay", "kgPerDay": 2, "mealsPerDay": 1}],
         },
+        "vetContact": {"phone": "+998905554433", "vetId": str(community.vet.profile_id)},
     }
     changes = [build_change(farmer, name, **fields) for name, fields in fields_by_type.items()]
     return [

@@ -16,6 +16,7 @@ PUBLIC_IDS = {
     ("listVetSlots", "path"),
     ("createBooking", "slotId"),
     ("createConsultation", "vetId"),
+    ("syncRecords", "vetId"),
     ("openProductConversation", "path"),
     ("placeOrder", "productId"),
     ("getLot", "path"),

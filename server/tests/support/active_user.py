@@ -44,6 +44,7 @@ async def fill_farm(user):
         user, "weighing", animalId=animal_id, weightKg=90, weighedOn=TODAY, recordedAtMs=1
     )
     await save_record(user, "breeding", animalId=animal_id, method="mating", bredOn=TODAY)
+    await save_record(user, "vetContact", name=MARKER, phone=PHONE)
     flock_id = await create_animal(user, tag=None, name=MARKER, isFlock=True, species="poultry")
     await save_record(
         user, "flockChange", animalId=flock_id, date=TODAY, reason="initial", headCountChange=20

@@ -18,7 +18,7 @@ from yaylov.reference.schemas import (
     MedicationContent,
     VaccineTemplateContent,
 )
-from yaylov.vets.models import VetStatus
+from yaylov.vets.schemas import SubmittedVetProfile
 
 Reason = Annotated[str, constrain_text(500)]
 AnyContent = MedicationContent | GuideContent | VaccineTemplateContent | FeedContent
@@ -76,18 +76,8 @@ class DoseCheck(ApiModel):
     mismatches: list[DoseMismatchResponse]
 
 
-class VetReview(ApiModel):
-    profile_id: UUID
+class VetReview(SubmittedVetProfile):
     account: AccountSummary
-    clinic: str
-    address: str | None
-    licence_number: str
-    phone: str
-    lat: float
-    lon: float
-    status: VetStatus
-    status_reason: str | None
-    submitted_at: datetime
 
 
 class VetReviewPage(Page[VetReview]):

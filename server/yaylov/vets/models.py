@@ -6,6 +6,7 @@ import sqlalchemy as sa
 from sqlmodel import Field
 
 from yaylov.core.database import TableModel, create_enum_type, create_modification_time_field
+from yaylov.sync.models import SyncedModel, create_version_index
 
 
 class VetStatus(StrEnum):
@@ -41,3 +42,15 @@ class Vet(TableModel, table=True):
     reviewed_at: datetime | None = None
     emergency_until: datetime | None = None
     modified_at: datetime | None = create_modification_time_field()
+
+
+class VetContact(SyncedModel, table=True):
+    """The vet whom the owner calls first in an emergency."""
+
+    __tablename__ = "vet_contact"
+    __table_args__ = (create_version_index(),)
+
+    name: str | None = None
+    phone: str
+    # Set for a contact saved from the directory. No foreign key: it outlives the vet's account.
+    vet_id: UUID | None = None

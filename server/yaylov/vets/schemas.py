@@ -9,6 +9,7 @@ from yaylov.core.pagination import Page
 from yaylov.core.schemas import ApiModel, Instant, PhoneNumber, Region, constrain_text
 from yaylov.farm.schemas import AnimalProfile
 from yaylov.health.schemas import AnimalHistory
+from yaylov.sync.schemas import SyncFields
 from yaylov.vets.models import VetStatus
 
 # About one metre.
@@ -41,7 +42,9 @@ class EmergencyAvailability(ApiModel):
     until: Instant | None
 
 
-class OwnVetProfile(ApiModel):
+class SubmittedVetProfile(ApiModel):
+    """An application and its review status, which the vet and the admins read."""
+
     profile_id: UUID
     clinic: str
     address: str | None
@@ -52,6 +55,9 @@ class OwnVetProfile(ApiModel):
     status: VetStatus
     status_reason: str | None
     submitted_at: datetime
+
+
+class OwnVetProfile(SubmittedVetProfile):
     emergency_until: datetime | None
 
 
@@ -74,6 +80,12 @@ class VetPage(Page[ListedVet]):
     removed_ids: list[UUID]
     # The first page's value is the `since` of the next refresh.
     next_since: datetime
+
+
+class VetContactFields(SyncFields):
+    name: Annotated[str, constrain_text(80)] | None = None
+    phone: PhoneNumber
+    vet_id: UUID | None = None
 
 
 class AnimalSharing(ApiModel):

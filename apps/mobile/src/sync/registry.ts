@@ -8,6 +8,7 @@ import {
   groups,
   healthRecords,
   vaccinations,
+  vetContacts,
   weighings,
 } from '../database';
 import { normalizeSearchText } from '../text';
@@ -79,4 +80,5 @@ export const registry = {
     fieldGroups: [['targetType', 'targetId']],
     parentFields: ['targetId'],
   }),
+  vetContact: defineEntity({ table: vetContacts }),
 };

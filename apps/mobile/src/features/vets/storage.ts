@@ -4,13 +4,6 @@ import { eq } from 'drizzle-orm';
 import { type Db, upsertRows, vetStorage } from '../../database';
 import type { Coordinates } from '../../services/types';
 
-export interface OwnVetContact {
-  name: string | null;
-  phone: string;
-  /** Set when the contact was saved from the directory. */
-  vetId: string | null;
-}
-
 export interface DirectoryState {
   /** The server's `nextSince`. */
   since: string;
@@ -22,7 +15,6 @@ export interface DirectoryState {
 export interface StoredValues {
   directoryState: DirectoryState;
   lastPosition: Coordinates | null;
-  ownVetContact: OwnVetContact | null;
   openBookings: BookingResponse[];
   ownVetProfile: OwnVetProfile | null;
 }

@@ -18,8 +18,10 @@ import {
 } from './herdSheets';
 import type { BuildSheets, FarmData, WorkbookSheet } from './sheet';
 
+type FarmEntityType = Exclude<EntityType, 'vetContact'>;
+
 /** In sheet order. A new synced entity type does not compile until it has an entry. */
-const SHEET_BUILDERS: Record<EntityType, BuildSheets> = {
+const SHEET_BUILDERS: Record<FarmEntityType, BuildSheets> = {
   animal: buildAnimalSheets,
   group: buildGroupSheets,
   healthRecord: buildHealthRecordSheets,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { upsertRows, vets } from '../../../database';
+import { upsertRows, vetContacts, vets } from '../../../database';
 import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { buildVetRow } from '../../../testing/vetFactories';
@@ -38,6 +38,30 @@ test('dials a number that was entered offline', async () => {
   await pressLastControl('button', CALL_LABEL);
 
   expect(device.state.dialedNumbers).toEqual(['+998905554433']);
+});
+
+async function openWithContacts(...contacts) {
+  const rows = contacts.map((contact) => ({
+    id: contact.name,
+    phone: '+998905554433',
+    ...contact,
+  }));
+  await openEmergency([], { arrange: ({ db }) => upsertRows(db, vetContacts, rows) });
+}
+
+test('lists the later of two contacts that different phones saved', async () => {
+  await openWithContacts({ name: 'Anvar', updatedAt: 1 }, { name: 'Bobur', updatedAt: 2 });
+
+  expect(await screen.findByRole('button', { name: CALL_LABEL })).toHaveAccessibleName(/Bobur/);
+});
+
+test('removing the contact does not bring back an earlier one', async () => {
+  await openWithContacts({ name: 'Anvar', updatedAt: 1 }, { name: 'Bobur', updatedAt: 2 });
+  await pressLastControl('button', /Tahrirlash/);
+
+  await pressLastControl('button', 'Raqamni oʻchirish');
+
+  expect(await screen.findByText('Saqlangan raqam yoʻq')).toBeOnTheScreen();
 });
 
 test('shows the number when the device cannot dial', async () => {

@@ -14,8 +14,7 @@ import {
 } from '../../../components';
 import { fieldSchemas } from '../../../i18n';
 import { formatPhone } from '../../../text';
-import type { OwnVetContact } from '../storage';
-import { useOwnVetContact, useSaveOwnVetContact } from './ownVetContact';
+import { type OwnVetContact, useOwnVetContact, useSaveOwnVetContact } from './ownVetContact';
 
 const schema = z.object({ phone: fieldSchemas.phone(), name: fieldSchemas.optionalText(80) });
 
@@ -30,7 +29,9 @@ function OwnVetForm({ contact }: { contact: OwnVetContact | null }): ReactNode {
   });
 
   async function saveContact(values: z.output<typeof schema>) {
-    await save.mutateAsync({ ...values, vetId: null });
+    // An unedited contact from the directory keeps following that vet's current number.
+    const isUnchanged = values.phone === contact?.phone && values.name === contact.name;
+    await save.mutateAsync(isUnchanged ? contact : { ...values, vetId: null });
     toast.show(t('ownVet.saved'));
     navigation.goBack();
   }
