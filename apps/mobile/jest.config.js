@@ -29,6 +29,11 @@ function createPlatformProject({ watchPlugins, passWithNoTests, ...preset }) {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/**/*.native.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // The entry that Metro bundles. The CommonJS build's worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transformIgnorePatterns,
     setupFiles: [
       ...preset.setupFiles,
