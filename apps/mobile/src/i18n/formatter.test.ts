@@ -34,7 +34,9 @@ test.each([
 test.each([
   [-5, '0:00'],
   [46_001, '0:47'],
-  [7_509_000, '2:05:09'],
+  [7_509_000, '2 soat 5 daq'],
+  [71_871_000, '19 soat'],
+  [259_200_000, '3 kun'],
   [183_600_000, '2 kun 3 soat'],
 ])('writes a countdown of %d ms', (remainingMs, expected) => {
   expect(uzbek.countdown(remainingMs)).toBe(expected);

@@ -48,7 +48,7 @@ export interface Formatter {
   weekday: (input: DateInput) => string;
   /** Days in the first month, months until two years, then years. */
   age: (birthDate: CalendarDate, onDate?: CalendarDate) => string;
-  /** `0:47`, `2:05:09` or `2 kun 3 soat` */
+  /** `0:47`, `2 soat 5 daq`, `19 soat` or `2 kun 3 soat` */
   countdown: (remainingMs: number) => string;
   /** `+998 90 123 45 67` */
   phone: (phone: string) => string;
@@ -103,15 +103,25 @@ export function createFormatter(locale: Locale, getNow: () => Date): Formatter {
     return t('age.days', { count: Math.max(0, countDaysBetween(birthDate, onDate)) });
   }
 
+  /** Hours are named, because `19:57:51` reads as a time of day. */
   function formatCountdown(remainingMs: number): string {
-    const totalSeconds = Math.max(0, Math.ceil(remainingMs / 1000));
-    const hours = Math.floor(totalSeconds / 3600);
-    const minutes = Math.floor(totalSeconds / 60) % 60;
-    const seconds = padTwoDigits(totalSeconds % 60);
-    if (hours >= 24) {
-      return t('dates.daysHours', { days: Math.floor(hours / 24), hours: hours % 24 });
-    }
-    return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+    const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
+    const minutes = Math.floor(seconds / 60);
+    const hours = Math.floor(minutes / 60);
+    const days = Math.floor(hours / 24);
+    if (hours === 0) return `${minutes}:${padTwoDigits(seconds % 60)}`;
+    const [major, minor] =
+      days > 0
+        ? ([
+            { unit: 'days', value: days },
+            { unit: 'hours', value: hours % 24 },
+          ] as const)
+        : ([
+            { unit: 'hours', value: hours },
+            { unit: 'minutes', value: minutes % 60 },
+          ] as const);
+    const parts = minor.value > 0 && major.value < 10 ? [major, minor] : [major];
+    return parts.map(({ unit, value }) => t(`dates.remaining.${unit}`, { value })).join(' ');
   }
 
   return {

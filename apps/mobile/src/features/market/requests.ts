@@ -1,9 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useNavigation } from '@react-navigation/native';
-import { openOrderConversation, openProductConversation } from '@yaylov/api-client';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { type ErrorReason, getErrorBody } from '../../api';
-import { useToast } from '../../components';
 import { refetchApiQueries } from '../../realtime';
 
 type MarketTag = 'orders' | 'products' | 'seller';
@@ -18,26 +15,4 @@ export function getErrorNumber(error: unknown, reason: ErrorReason, name: string
   const body = getErrorBody(error);
   const value = body?.reason === reason ? body.params?.[name] : null;
   return typeof value === 'number' ? value : null;
-}
-
-/** Opens the chat between the buyer and the seller of a product or an order. */
-export function useOpenChat(
-  subjectType: 'product' | 'order',
-  id: string,
-): { openChat: () => void; isOpening: boolean } {
-  const navigation = useNavigation();
-  const toast = useToast();
-  const openConversation =
-    subjectType === 'product' ? openProductConversation : openOrderConversation;
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => openConversation({ path: { id }, throwOnError: true }),
-    onError: toast.showError,
-  });
-  return {
-    isOpening: isPending,
-    openChat: () =>
-      mutate(undefined, {
-        onSuccess: ({ data }) => navigation.navigate('Chat', { conversationId: data.id }),
-      }),
-  };
 }

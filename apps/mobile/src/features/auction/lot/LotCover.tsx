@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, getSpeciesPicture, Picture, PICTURES } from '../../../components';
 import { sizes, spacing, tileSizes, tones } from '../../../theme';
+import { PhotoLink } from '../../chat';
 import { Photo } from '../../photos';
 
 const STATUS_BADGES = {
@@ -19,15 +20,17 @@ export function LotCover({ lot: { animal, status } }: { lot: LotResponse }): Rea
   const picture = getSpeciesPicture(animal.species, animal.sex);
   return (
     <View>
-      <Photo
-        photoId={animal.photoId}
-        size="full"
-        style={{
-          height: animal.photoId ? sizes.cover : sizes.chart,
-          backgroundColor: tones[PICTURES[picture].tone].fill,
-        }}
-        fallback={<Picture name={picture} size={tileSizes.xl} />}
-      />
+      <PhotoLink photoId={animal.photoId}>
+        <Photo
+          photoId={animal.photoId}
+          size="full"
+          style={{
+            height: animal.photoId ? sizes.cover : sizes.chart,
+            backgroundColor: tones[PICTURES[picture].tone].fill,
+          }}
+          fallback={<Picture name={picture} size={tileSizes.xl} />}
+        />
+      </PhotoLink>
       <View style={styles.badge}>
         <Badge {...STATUS_BADGES[status]} label={t(`statuses.${status}`)} />
       </View>

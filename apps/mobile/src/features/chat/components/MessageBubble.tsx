@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text, Touchable } from '../../../components';
+import { Row, Text } from '../../../components';
 import { borderWidths, colors, radius, sizes, spacing } from '../../../theme';
 import { Photo } from '../../photos';
 import type { MessageContent } from '../unsentMessages';
+import { PhotoLink } from './PhotoLink';
 
 interface MessageBubbleProps extends MessageContent {
   isOwn: boolean;
@@ -15,17 +14,12 @@ interface MessageBubbleProps extends MessageContent {
 }
 
 export function MessageBubble({ text, photoId, isOwn, children }: MessageBubbleProps): ReactNode {
-  const { t } = useTranslation('chat');
-  const navigation = useNavigation();
   return (
     <View style={[styles.bubble, isOwn ? styles.own : styles.peer, photoId && styles.withPhoto]}>
       {photoId && (
-        <Touchable
-          aria-label={t('openPhoto')}
-          onPress={() => navigation.navigate('ChatPhoto', { photoId })}
-        >
+        <PhotoLink photoId={photoId}>
           <Photo photoId={photoId} style={styles.photo} />
-        </Touchable>
+        </PhotoLink>
       )}
       <View style={styles.content}>
         {text ? (

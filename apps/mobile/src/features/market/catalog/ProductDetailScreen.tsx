@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ProductResponse } from '@yaylov/api-client';
+import { openProductConversation, type ProductResponse } from '@yaylov/api-client';
 import { getProductOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +19,11 @@ import {
   Screen,
   SectionLabel,
   Text,
-  Touchable,
 } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { ConnectionStrip } from '../../../realtime';
 import { useProfile } from '../../../session';
-import { ContactCard } from '../ContactCard';
+import { ContactCard, PhotoLink } from '../../chat';
 import { ProductBanner } from '../ProductImage';
 import { ReportMenu } from '../ReportMenu';
 import { useMarketText } from '../useMarketText';
@@ -32,22 +31,6 @@ import { ListingStatusNotice } from './ListingStatusNotice';
 
 interface ProductProps {
   product: ProductResponse;
-}
-
-function ProductCover({ product }: ProductProps): ReactNode {
-  const { t } = useTranslation('market');
-  const navigation = useNavigation();
-  const { photoId } = product;
-  const banner = <ProductBanner product={product} variant="cover" />;
-  if (!photoId) return banner;
-  return (
-    <Touchable
-      aria-label={t('product.openPhoto')}
-      onPress={() => navigation.navigate('ChatPhoto', { photoId })}
-    >
-      {banner}
-    </Touchable>
-  );
 }
 
 function PriceCard({ product }: ProductProps): ReactNode {
@@ -145,7 +128,11 @@ function ProductView({
         )
       }
       strip={<ConnectionStrip />}
-      cover={<ProductCover product={product} />}
+      cover={
+        <PhotoLink photoId={product.photoId}>
+          <ProductBanner product={product} variant="cover" />
+        </PhotoLink>
+      }
       footer={footer}
       onRefresh={onRefresh}
     >
@@ -155,12 +142,13 @@ function ProductView({
         <ContactCard
           name={seller.shopName}
           phone={seller.phone}
-          subject={{ type: 'product', id: productId }}
-        >
-          {seller.isLicensed && (
-            <Badge tone="success" icon="check-decagram" label={t('product.licensed')} />
-          )}
-        </ContactCard>
+          openConversation={() => openProductConversation({ path: { id: productId } })}
+          details={
+            seller.isLicensed && (
+              <Badge tone="success" icon="check-decagram" label={t('product.licensed')} />
+            )
+          }
+        />
       )}
       <SectionLabel title={t('delivery.title')} />
       <DeliveryCard product={product} />

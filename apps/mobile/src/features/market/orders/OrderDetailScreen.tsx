@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { OrderResponse } from '@yaylov/api-client';
+import { openOrderConversation, type OrderResponse } from '@yaylov/api-client';
 import { getOrderOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import { ConnectionStrip } from '../../../realtime';
 import { spacing } from '../../../theme';
-import { ContactCard } from '../ContactCard';
+import { ContactCard } from '../../chat';
 import { ProductTile } from '../ProductImage';
 import { ReportMenu } from '../ReportMenu';
 import { useMarketText } from '../useMarketText';
@@ -87,7 +87,7 @@ function OrderView({
         <ContactCard
           name={name}
           phone={counterparty.phone}
-          subject={{ type: 'order', id: order.id }}
+          openConversation={() => openOrderConversation({ path: { id: order.id } })}
         />
       ) : (
         <Notice tone="neutral" icon="account-off-outline" message={t('order.accountDeleted')} />
