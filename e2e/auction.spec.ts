@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import type { AxiosInstance } from 'axios';
 
 import {
   advanceClock,
@@ -8,32 +8,48 @@ import {
   expectStanding,
   openLot,
   placeBid,
-  RAM_BREED,
+  postBid,
+  startCowListing,
 } from './support/auction';
-import { expect, test } from './support/fixtures';
+import type { Device } from './support/Device';
+import { test as base, expect } from './support/fixtures';
+
+interface RamLotFixtures {
+  /** A new lot at 5,000,000 with a step of 100,000. */
+  lotId: string;
+  /** A phone that shows the lot. */
+  bidder: Device;
+  rival: AxiosInstance;
+}
+
+const test = base.extend<RamLotFixtures>({
+  lotId: async ({ server }, provide) => provide(await createRamLot(server.url, 'breeder-1')),
+  rival: async ({ openApi }, provide) => provide(await openApi('breeder-2')),
+  // Depends on `lotId` only so that the lot exists first.
+  bidder: async ({ openDevice, lotId: _lotId }, provide) => {
+    const phone = await openDevice({ subject: 'farmer-2' });
+    await openLot(phone, 'karakul');
+    await provide(phone);
+  },
+});
 
 test('acceptance 7: a bid below the step is rejected, and a valid one reaches another device', async ({
-  openApi,
+  bidder,
+  lotId,
   openDevice,
-  server,
+  rival,
 }) => {
-  const lotId = await createRamLot(server.url, 'breeder-1');
-  const rival = await openApi('breeder-2');
-  await rival.post(`/lots/${lotId}/bids`, { id: randomUUID(), amountUzs: 5_000_000 });
-  const [bidder, watcher] = await Promise.all([
-    openDevice({ subject: 'farmer-2' }),
-    openDevice({ subject: 'seller-1' }),
-  ]);
-  await openLot(bidder, RAM_BREED);
-  await openLot(watcher, RAM_BREED);
+  await postBid(rival, lotId, 5_000_000);
+  const watcher = await openDevice({ subject: 'seller-1' });
+  await openLot(watcher, 'karakul');
 
   await enterBid(bidder, '5 050 000');
 
   const minimum = `5 100 000 ${bidder.t('units.uzs')}`;
   await expect(bidder.getByText(bidder.t('auction:bid.tooLow', { minimum }))).toBeVisible();
-  await expect(
-    rival.post(`/lots/${lotId}/bids`, { id: randomUUID(), amountUzs: 5_050_000 }),
-  ).rejects.toMatchObject({ response: { status: 409, data: { reason: 'bid_too_low' } } });
+  await expect(postBid(rival, lotId, 5_050_000)).rejects.toMatchObject({
+    response: { status: 409, data: { reason: 'bid_too_low' } },
+  });
 
   await placeBid(bidder, '5 100 000');
 
@@ -41,23 +57,20 @@ test('acceptance 7: a bid below the step is rejected, and a valid one reaches an
 });
 
 test('acceptance 8: a bid with 30 seconds left moves the end 60 seconds later', async ({
-  openApi,
-  openDevice,
+  bidder,
+  lotId,
+  rival,
   server,
 }) => {
-  const lotId = await createRamLot(server.url, 'breeder-1');
-  const api = await openApi('breeder-2');
-  const getEndTime = async () => Date.parse((await api.get(`/lots/${lotId}`)).data.endsAt);
+  const getEndTime = async () => Date.parse((await rival.get(`/lots/${lotId}`)).data.endsAt);
   const initialEndTime = await getEndTime();
-  const phone = await openDevice({ subject: 'farmer-2' });
-  await openLot(phone, RAM_BREED);
-  await enterBid(phone, '5 000 000');
+  await enterBid(bidder, '5 000 000');
   const serverTime = await advanceClock(server.url, 0);
   await advanceClock(server.url, (initialEndTime - serverTime) / 1000 - 30);
 
-  await phone.pressButton(phone.t('auction:bid.confirm'));
+  await bidder.pressButton(bidder.t('auction:bid.confirm'));
 
-  await expect(phone.getByText(phone.t('auction:lot.extended.title'))).toBeVisible();
+  await expect(bidder.getByText(bidder.t('auction:lot.extended.title'))).toBeVisible();
   expect((await getEndTime()) - initialEndTime).toBe(60_000);
 });
 
@@ -72,18 +85,15 @@ test('a seller and two bidders: the winner gets the animal and its history', asy
   const { t } = seller;
 
   await test.step('the seller lists a treated cow from its screen', async () => {
-    await seller.openTab('farm');
-    await seller.pressButton(/0042/);
-    await seller.getByRole('button', t('tabs.auction'), true).click();
-    await seller.fillField(t('auction:lot.startPrice'), '12000000');
+    await startCowListing(seller);
     await seller.getByRole('radio', t('auction:form.durations.hour')).click();
     await seller.pressButton(t('auction:form.publish'));
     await expectStanding(seller, 'selling');
   });
 
   await test.step('a maximum bid beats the other bidder', async () => {
-    await openLot(loser, 'Qora-ola');
-    await openLot(winner, 'Qora-ola');
+    await openLot(loser, 'blackPied');
+    await openLot(winner, 'blackPied');
     await placeBid(loser, '12 000 000');
     await expectStanding(loser, 'leading');
     await winner.pressButton(t('auction:maximum.hint'));
@@ -99,8 +109,8 @@ test('a seller and two bidders: the winner gets the animal and its history', asy
     await expectStanding(loser, 'lost');
     await expect(winner.getByText('+998 90 111 00 01')).toBeVisible();
     await expect(seller.getByText('+998 90 111 00 02')).toBeVisible();
-    await confirmHandover(seller);
-    await confirmHandover(winner);
+    await confirmHandover(seller, 'seller');
+    await confirmHandover(winner, 'buyer');
     await expectStanding(seller, 'sold');
   });
 
@@ -114,22 +124,18 @@ test('a seller and two bidders: the winner gets the animal and its history', asy
 });
 
 test('a lot shows the bids that were placed while the connection was down', async ({
-  openApi,
-  openDevice,
-  server,
+  bidder,
+  lotId,
+  rival,
 }) => {
-  const lotId = await createRamLot(server.url, 'breeder-1');
-  const rival = await openApi('breeder-2');
-  const phone = await openDevice({ subject: 'farmer-2' });
-  await openLot(phone, RAM_BREED);
-  await placeBid(phone, '5 000 000');
-  await expectStanding(phone, 'leading');
-  phone.link.setConnected(false);
-  await expect(phone.getByText(phone.t('auction:lot.reconnecting'))).toBeVisible();
-  await rival.post(`/lots/${lotId}/bids`, { id: randomUUID(), amountUzs: 5_400_000 });
+  await placeBid(bidder, '5 000 000');
+  await expectStanding(bidder, 'leading');
+  bidder.link.setConnected(false);
+  await expect(bidder.getByText(bidder.t('auction:lot.reconnecting'))).toBeVisible();
+  await postBid(rival, lotId, 5_400_000);
 
-  phone.link.setConnected(true);
+  bidder.link.setConnected(true);
 
-  await expect(phone.getByText('5 400 000').first()).toBeVisible({ timeout: 30_000 });
-  await expectStanding(phone, 'outbid');
+  await expect(bidder.getByText('5 400 000').first()).toBeVisible({ timeout: 30_000 });
+  await expectStanding(bidder, 'outbid');
 });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   advanceClock,
   confirmHandover,
@@ -7,7 +5,8 @@ import {
   enterBid,
   expectStanding,
   openLot,
-  RAM_BREED,
+  postBid,
+  startCowListing,
 } from '../support/auction';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
@@ -23,7 +22,7 @@ describeInEachLocale(() => {
     await phone.openTab('auction');
     await captureScreen(phone, 'auction-list-loading');
     phone.link.setStalled(false);
-    await expect(phone.getByText('Hisori')).toBeVisible();
+    await expect(phone.getByText(t('farm:breeds.hissar'))).toBeVisible();
     await captureScreen(phone, 'auction-list');
     await phone.getByRole('checkbox', t('speciesPlural.poultry')).click();
     await expect(phone.getByText(t('auction:list.noResults'))).toBeVisible();
@@ -34,8 +33,11 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'auction-list-empty');
     await phone.pressButton(t('auction:list.browse'));
 
-    await openLot(phone, 'Hisori');
+    await openLot(phone, 'hissar');
     await captureScreen(phone, 'auction-lot');
+    await phone.pressButton(t('moderation:report.action'));
+    await captureScreen(phone, 'auction-report');
+    await phone.pressButton(t('actions.close'));
     await enterBid(phone, '5 050 000');
     await captureScreen(phone, 'auction-bid-too-low');
     await enterBid(phone, '51 000 000');
@@ -52,12 +54,11 @@ describeInEachLocale(() => {
     await expect(phone.getByRole('button', t('auction:maximum.change'))).toBeVisible();
 
     const [{ id }] = (await rival.get('/lots')).data.items;
-    const bid = (amountUzs) => rival.post(`/lots/${id}/bids`, { id: randomUUID(), amountUzs });
-    await bid(5_300_000);
-    await bid(5_600_000);
+    await postBid(rival, id, 5_300_000);
+    await postBid(rival, id, 5_600_000);
     await expectStanding(phone, 'outbid');
     await phone.pressButton(t('auction:bid.place'));
-    await bid(5_700_000);
+    await postBid(rival, id, 5_700_000);
     await expect(phone.getByText(t('auction:bid.overtaken'))).toBeVisible();
     await captureScreen(phone, 'auction-bid-overtaken');
     await phone.pressButton(t('actions.close'));
@@ -79,14 +80,34 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'auction-list-offline');
   });
 
+  test('auction of a new account', async ({ openDevice, openApi, server }) => {
+    const phone = await openDevice({ subject: 'new-farmer' });
+    const { t } = phone;
+    await phone.openTab('auction');
+    await phone.getByRole('radio', t('auction:list.scopes.myLots')).click();
+    await expect(phone.getByText(t('auction:list.empty.myLots.title'))).toBeVisible();
+    await captureScreen(phone, 'auction-my-lots-empty');
+    await phone.pressButton(t('auction:list.sell'));
+    await captureScreen(phone, 'auction-form-no-animals');
+    await phone.goBack();
+
+    const lotId = await createRamLot(server.url, 'new-farmer');
+    await postBid(await openApi('breeder-2'), lotId, 5_000_000);
+    await advanceClock(server.url, 600);
+    await expect(phone.getByText(t('auction:standings.buyerFound'), true)).toBeVisible();
+    await captureScreen(phone, 'auction-my-lots');
+    await phone.pressButton(t('farm:breeds.karakul'));
+    await expectStanding(phone, 'buyerFound');
+    await captureScreen(phone, 'auction-lot-buyer-found');
+    await phone.pressButton(t('auction:deal.confirmAs.seller'));
+    await captureScreen(phone, 'auction-deal-confirmation');
+  });
+
   test('auction selling and deal', async ({ openDevice, openApi, server }) => {
     test.slow();
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
-    await phone.openTab('farm');
-    await phone.pressButton(/0042/);
-    await phone.getByRole('button', t('tabs.auction'), true).click();
-    await phone.fillField(t('auction:lot.startPrice'), '12 000 000');
+    await startCowListing(phone);
     await captureScreen(phone, 'auction-form');
     await phone.getByText(t('auction:form.shared.message')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'auction-form-preview');
@@ -109,7 +130,7 @@ describeInEachLocale(() => {
 
     const terms = { durationSeconds: 60, tag: '0114' };
     const lotId = await createRamLot(server.url, 'breeder-1', terms);
-    await openLot(phone, RAM_BREED);
+    await openLot(phone, 'karakul');
     await phone.pressButton(t('auction:bid.place'));
     await captureScreen(phone, 'auction-bid-confirmation');
     await phone.pressButton(t('auction:bid.confirm'));
@@ -118,7 +139,7 @@ describeInEachLocale(() => {
     await advanceClock(server.url, 120);
     await expect(phone.getByText('Bahodir Normatov')).toHaveCount(2);
     await captureScreen(phone, 'auction-lot-won');
-    await confirmHandover(phone);
+    await confirmHandover(phone, 'buyer');
     await phone.getByText(t('auction:deal.confirmed')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'auction-deal-awaiting');
     await (await openApi('breeder-1')).post(`/lots/${lotId}/confirm`);

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
-import axios from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 
 import { createApiUser } from './apiUser';
 import type { Device } from './Device';
-
-export const RAM_BREED = 'Qorakoʻl';
 
 /** Moves the server's clock, runs its jobs and returns its time. */
 export async function advanceClock(serverUrl: string, advanceSeconds: number): Promise<number> {
@@ -14,7 +12,7 @@ export async function advanceClock(serverUrl: string, advanceSeconds: number): P
   return Date.parse(data.now);
 }
 
-/** Lists a new ram of `subject` at 5,000,000 with a step of 100,000, and returns the lot's id. */
+/** Lists a new Karakul ram of `subject` at 5,000,000 with a step of 100,000, and returns the lot's id. */
 export async function createRamLot(
   serverUrl: string,
   subject: string,
@@ -23,7 +21,8 @@ export async function createRamLot(
   const api = await createApiUser(serverUrl, subject);
   const now = await advanceClock(serverUrl, 0);
   const [id, animalId] = [randomUUID(), randomUUID()];
-  const fields = { tag, species: 'sheep', sex: 'male', breed: RAM_BREED, weightKg: 82 };
+  const birthDate = `${new Date(now).getFullYear() - 3}-03-20`;
+  const fields = { tag, species: 'sheep', sex: 'male', breed: 'Qorakoʻl', birthDate, weightKg: 82 };
   const updatedAt = new Date(now).toISOString();
   await api.post('/sync', {
     cursor: 0,
@@ -34,9 +33,17 @@ export async function createRamLot(
   return id;
 }
 
-export async function openLot(phone: Device, text: string | RegExp): Promise<void> {
+export async function postBid(api: AxiosInstance, lotId: string, amountUzs: number): Promise<void> {
+  await api.post(`/lots/${lotId}/bids`, { id: randomUUID(), amountUzs });
+}
+
+/** Opens the first live lot of `breedKey`, a key of the catalogue's `farm:breeds`. */
+export async function openLot(phone: Device, breedKey: string): Promise<void> {
   await phone.openTab('auction');
-  await phone.getByRole('button', text).first().click();
+  await phone
+    .getByRole('button', phone.t(`farm:breeds.${breedKey}`))
+    .first()
+    .click();
   await expect(phone.getByText(phone.t('auction:lot.about'))).toBeVisible();
 }
 
@@ -50,12 +57,17 @@ export async function placeBid(phone: Device, amountText: string): Promise<void>
   await phone.pressButton(phone.t('auction:bid.confirm'));
 }
 
-export async function confirmHandover(phone: Device): Promise<void> {
+export async function confirmHandover(phone: Device, party: 'buyer' | 'seller'): Promise<void> {
+  await phone.pressButton(phone.t(`auction:deal.confirmAs.${party}`));
   await phone.pressButton(phone.t('auction:actions.confirm.label'));
-  await phone
-    .getByRole('dialog', phone.t('auction:actions.confirm.title'))
-    .getByRole('button', { name: phone.t('auction:actions.confirm.label') })
-    .click();
+}
+
+/** Opens the lot form from the screen of farmer-1's treated cow, and fills in the start price. */
+export async function startCowListing(phone: Device): Promise<void> {
+  await phone.openTab('farm');
+  await phone.pressButton(/0042/);
+  await phone.getByRole('button', phone.t('tabs.auction'), true).click();
+  await phone.fillField(phone.t('auction:lot.startPrice'), '12 000 000');
 }
 
 export async function expectStanding(phone: Device, standing: string): Promise<void> {

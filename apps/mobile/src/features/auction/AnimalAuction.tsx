@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Notice } from '../../components';
 import { useFormat } from '../../i18n';
-import { useOpenLot } from './hooks';
+import { useOpenLot } from './lotQueries';
 
 export function AuctionTile({ animalId }: { animalId: string }): ReactNode {
   const { t } = useTranslation();

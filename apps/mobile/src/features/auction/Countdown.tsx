@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../components';
 import { useFormat } from '../../i18n';
 import type { TextVariant } from '../../theme';
-import { useRemainingSeconds } from './hooks';
+import { useRemainingSeconds } from './useRemainingSeconds';
 
 const URGENT_SECONDS = 300;
 

@@ -26,7 +26,7 @@ export function isLotOpen({ status }: LotState): boolean {
   return status === 'live' || status === 'ended';
 }
 
-/** A vet or a shop leads under an alias, because the directories publish their profile ids. */
+/** A vet, a shop or a lot's seller leads under an alias, because their profile id is public. */
 export function isLeader(lot: LotSummary, profileId: string): boolean {
   return lot.leaderId === profileId || lot.leaderId === lot.myAlias;
 }

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Input, Sheet, Stepper } from '../../../components';
 import { useProfile } from '../../../session';
-import { isLeader } from '../lotState';
 import { MAX_MONEY_UZS } from '../../../text';
 import { typography } from '../../../theme';
+import { isLeader } from '../lotState';
 import { BidConfirmation } from './BidConfirmation';
 import { useAmountInput } from './useAmountInput';
 

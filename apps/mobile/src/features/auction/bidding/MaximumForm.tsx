@@ -36,6 +36,9 @@ export function MaximumForm({ lot, onSaved }: MaximumFormProps): ReactNode {
         <AmountSummary amountUzs={amountUzs} minimumBidUzs={lot.minimumBidUzs} />
       )}
       <BidFailure error={error} />
+      <Text variant="caption" align="center">
+        {t('bid.terms')}
+      </Text>
       <Button label={t('maximum.confirm')} isLoading={isPending} onPress={submitMaximum} />
     </>
   );

@@ -17,6 +17,6 @@ export async function sendBid(
     return null;
   } catch (error) {
     if (error instanceof SocketRequestError && error.body) throw error;
-    return (await placeBid({ path: { id: lotId }, body: bid, throwOnError: true })).data;
+    return (await placeBid({ path: { id: lotId }, body: bid })).data;
   }
 }

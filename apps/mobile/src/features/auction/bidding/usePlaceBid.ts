@@ -7,7 +7,7 @@ import { useToast } from '../../../components';
 import { useSocket } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { createId, deriveId } from '../../../sync';
-import { readLotState, storeLotState, useRefetchLots } from '../hooks';
+import { readLotState, storeLotState, useRefetchLots } from '../lotQueries';
 import { isLeader } from '../lotState';
 import { sendBid } from './sendBid';
 

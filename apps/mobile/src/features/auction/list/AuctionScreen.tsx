@@ -12,7 +12,7 @@ import { LiveLotCard, LotListSkeleton } from './LotCard';
 import { LotFilters, type LotFilterValues } from './LotFilters';
 
 const SCOPES = ['live', 'myBids', 'myLots'] as const;
-const EMPTY_PICTURES = { live: 'ram', myBids: 'money', myLots: 'cow' } as const;
+const EMPTY_PICTURES = { live: 'ram', myBids: 'horse', myLots: 'cow' } as const;
 
 export function AuctionScreen(): ReactNode {
   const { t } = useTranslation(['auction', 'common']);
@@ -45,7 +45,7 @@ export function AuctionScreen(): ReactNode {
       isScrollable={false}
       strip={query.data && <ConnectionStrip />}
       actions={<MessagesButton />}
-      floatingAction={query.data?.length ? sellAction : undefined}
+      floatingAction={query.data?.length && scope !== 'myBids' ? sellAction : undefined}
     >
       <ChipRow
         label={t('common:tabs.auction')}

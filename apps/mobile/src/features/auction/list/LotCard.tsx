@@ -19,9 +19,9 @@ import { useProfile } from '../../../session';
 import { tileSizes } from '../../../theme';
 import { AnimalPicture } from '../../farm';
 import { Countdown } from '../Countdown';
-import { useLotState } from '../hooks';
+import { useLotState } from '../lotQueries';
 import { applyNewerState, getDeadline, getStanding } from '../lotState';
-import { STANDING_STYLES } from '../standings';
+import { STANDING_STYLES } from '../standingStyles';
 import { useLotText } from '../useLotText';
 
 interface LotCardProps extends Pick<LotSummary, 'animal' | 'region' | 'bidCount'> {

@@ -52,3 +52,9 @@ test('asks for the end when another time is chosen and left blank', async () => 
 
   expect(await screen.findByText(/1 daqiqadan 14 kungacha/)).toBeOnTheScreen();
 });
+
+test('offers to add an animal when the farm has none to sell', async () => {
+  await renderApp({ route: { name: 'LotForm', params: {} } });
+
+  expect(await screen.findByRole('button', { name: 'Hayvon qoʻshish' })).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 
@@ -34,7 +35,7 @@ type EndValues = Pick<LotFormValues, 'duration' | 'endDate' | 'endTime'>;
 
 /** Null while a custom end lacks its date or time. */
 export function getEndsAt({ duration, endDate, endTime }: EndValues, now: Date): Date | null {
-  if (duration && duration !== 'custom') return addMinutes(now, DURATION_HOURS[duration] * 60);
+  if (duration && duration !== 'custom') return addHours(now, DURATION_HOURS[duration]);
   return endDate && endTime ? new Date(`${endDate}T${endTime}`) : null;
 }
 

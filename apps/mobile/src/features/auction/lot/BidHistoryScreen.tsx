@@ -14,7 +14,7 @@ export function BidHistoryScreen({ route }: StaticScreenProps<{ lotId: string }>
   );
   return (
     <Screen title={t('bids.title')} isScrollable={false}>
-      <QueryView query={query} empty={<EmptyState picture="money" title={t('noBids')} />}>
+      <QueryView query={query} empty={<EmptyState picture="clipboard" title={t('noBids')} />}>
         {(bids) => (
           <CardList
             {...listProps}

@@ -8,14 +8,20 @@ import { BidBar } from '../bidding/BidBar';
 import type { Standing } from '../lotState';
 import { useLotActions } from './useLotActions';
 
-function DecisionButtons({ lot }: { lot: LotResponse }): ReactNode {
+function DecisionButtons({
+  lot,
+  party,
+}: {
+  lot: LotResponse;
+  party: 'buyer' | 'seller';
+}): ReactNode {
   const { t } = useTranslation('auction');
   const { runAction, pendingAction } = useLotActions(lot);
   return (
     <>
       <Button
         icon="handshake-outline"
-        label={t('actions.confirm.label')}
+        label={t(`deal.confirmAs.${party}`)}
         isLoading={pendingAction === 'confirm'}
         isDisabled={pendingAction === 'decline'}
         onPress={() => void runAction('confirm')}
@@ -93,9 +99,9 @@ export function renderLotFooter({
     case 'selling':
       return lot.bidCount === 0 && <WithdrawButton lot={lot} />;
     case 'won':
-      return !lot.buyerConfirmed && <DecisionButtons lot={lot} />;
+      return !lot.buyerConfirmed && <DecisionButtons lot={lot} party="buyer" />;
     case 'buyerFound':
-      return !lot.sellerConfirmed && <DecisionButtons lot={lot} />;
+      return !lot.sellerConfirmed && <DecisionButtons lot={lot} party="seller" />;
     case 'bought':
       return lot.deal?.buyerAnimalId && <OpenAnimalButton animalId={lot.deal.buyerAnimalId} />;
     case 'unsold': {

@@ -22,7 +22,8 @@ async function renderLot(fields, api) {
     api: { [`GET ${PATH}`]: () => server.lot, ...api },
   });
   const { socketServer } = device;
-  const listMessages = (type) => socketServer.receivedMessages.filter((m) => m.type === type);
+  const listMessages = (type) =>
+    socketServer.receivedMessages.filter((message) => message.type === type);
   await screen.findByText('Lot haqida');
   await waitFor(() => expect(listMessages('join')).toHaveLength(1));
   const emitState = (state) => act(() => socketServer.emit(buildLotEvent(state)));
@@ -146,6 +147,15 @@ test('refetches the lot after a reconnect', async () => {
   expect(await screen.findByText('5 900 000 soʻm', {}, { timeout: 20_000 })).toBeOnTheScreen();
 });
 
+test('replaces a lot that a moderator hides while it is watched', async () => {
+  const { server, emitState } = await renderLot();
+  server.lot = new StubbedError(404, { reason: 'not_found' });
+
+  await emitState({ version: 3, status: 'unsold' });
+
+  expect(await screen.findByText('Lot olib tashlangan')).toBeOnTheScreen();
+});
+
 test("shows the winner the seller's phone when the lot ends", async () => {
   const { server, emitState } = await renderLot({ leaderId: OWN_ID });
   server.lot = buildLot({ ...WON_FIELDS, version: 3 });
@@ -158,10 +168,10 @@ test("shows the winner the seller's phone when the lot ends", async () => {
 test('shows why a confirmation was refused', async () => {
   const refusal = new StubbedError(409, { reason: 'deal_closed' });
   await renderLot(WON_FIELDS, { [`POST ${PATH}/confirm`]: refusal });
-  await pressLastControl('button', 'Topshirishni tasdiqlash');
+  await pressLastControl('button', 'Hayvonni oldim');
 
   const dialog = within(await screen.findByLabelText('Hayvon va pul topshirildimi?'));
-  await fireEvent.press(dialog.getByRole('button', { name: 'Topshirishni tasdiqlash' }));
+  await fireEvent.press(dialog.getByRole('button', { name: 'Ha, tasdiqlayman' }));
 
   expect(await screen.findByText('Bu bitim hozir tasdiq kutmayapti.')).toBeOnTheScreen();
 });

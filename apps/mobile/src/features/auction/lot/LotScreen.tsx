@@ -1,13 +1,13 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { LotResponse } from '@yaylov/api-client';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../api';
 import {
+  EmptyState,
   IconButton,
   ListCard,
-  ListRow,
   QueryView,
   Screen,
   Sheet,
@@ -15,7 +15,6 @@ import {
   SkeletonBlock,
   StatusStrip,
 } from '../../../components';
-import { useFormat } from '../../../i18n';
 import { useSocketStatus } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { sizes } from '../../../theme';
@@ -23,12 +22,16 @@ import { WithdrawalNotice } from '../../health';
 import { ReportSheet } from '../../moderation';
 import { useSuppressAlerts } from '../../notifications';
 import { MaximumForm } from '../bidding/MaximumForm';
+import { MaximumRow } from '../bidding/MaximumRow';
 import { getStanding } from '../lotState';
 import { useLotText } from '../useLotText';
 import { DealCard } from './DealCard';
+import { HealthRow } from './HealthRow';
+import { LatestBids } from './LatestBids';
 import { LotCover } from './LotCover';
-import { HealthRow, LatestBids, LotFacts, LotStats } from './LotDetails';
+import { LotFacts } from './LotFacts';
 import { renderLotFooter } from './LotFooter';
+import { LotStats } from './LotStats';
 import { PriceCard } from './PriceCard';
 import { StandingNotices } from './StandingNotices';
 import { useLot } from './useLot';
@@ -57,6 +60,19 @@ function LotSkeleton(): ReactNode {
   );
 }
 
+function RemovedLot(): ReactNode {
+  const { t } = useTranslation(['auction', 'common']);
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      picture="lock"
+      title={t('lot.removed.title')}
+      message={t('lot.removed.message')}
+      action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
 interface LotViewProps {
   lot: LotResponse;
   onRefresh: () => Promise<unknown>;
@@ -64,7 +80,6 @@ interface LotViewProps {
 
 function LotView({ lot, onRefresh }: LotViewProps): ReactNode {
   const { t } = useTranslation(['auction', 'moderation']);
-  const format = useFormat();
   const { getTitle } = useLotText();
   const profileId = useProfile().id;
   const [openSheet, setOpenSheet] = useState<'maximum' | 'report' | null>(null);
@@ -102,20 +117,7 @@ function LotView({ lot, onRefresh }: LotViewProps): ReactNode {
       {lot.history && (
         <ListCard>
           <HealthRow lotId={lot.id} history={lot.history} />
-          {canBid && (
-            <ListRow
-              icon="auto-mode"
-              tone="info"
-              title={t('maximum.title')}
-              subtitle={
-                myMaxBidUzs
-                  ? t('maximum.active', { amount: format.money(myMaxBidUzs) })
-                  : t('maximum.hint')
-              }
-              subtitleTone={myMaxBidUzs ? 'info' : undefined}
-              onPress={onOpenMaximum}
-            />
-          )}
+          {canBid && <MaximumRow maxBidUzs={myMaxBidUzs} onPress={onOpenMaximum} />}
         </ListCard>
       )}
       <LotFacts lot={lot} />
@@ -139,14 +141,18 @@ function LotView({ lot, onRefresh }: LotViewProps): ReactNode {
 export function LotScreen({ route }: StaticScreenProps<{ lotId: string }>): ReactNode {
   const { t } = useTranslation('auction');
   const { lotId } = route.params;
-  const { query, lot } = useLot(lotId);
+  const { query, lot, isRemoved } = useLot(lotId);
   useSuppressAlerts(lotId);
   if (lot) return <LotView key={lotId} lot={lot} onRefresh={query.refetch} />;
   return (
     <Screen title={t('lot.title')}>
-      <QueryView query={query} skeleton={<LotSkeleton />}>
-        {() => null}
-      </QueryView>
+      {isRemoved ? (
+        <RemovedLot />
+      ) : (
+        <QueryView query={query} skeleton={<LotSkeleton />}>
+          {() => null}
+        </QueryView>
+      )}
     </Screen>
   );
 }

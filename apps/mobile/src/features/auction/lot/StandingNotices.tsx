@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
 import { useFormat } from '../../../i18n';
-import { useRemainingSeconds } from '../hooks';
 import type { Standing } from '../lotState';
-import { STANDING_STYLES } from '../standings';
+import { STANDING_STYLES } from '../standingStyles';
+import { useRemainingSeconds } from '../useRemainingSeconds';
 
 interface StandingNoticesProps {
   lot: LotResponse;

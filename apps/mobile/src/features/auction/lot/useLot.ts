@@ -3,7 +3,8 @@ import type { LotResponse } from '@yaylov/api-client';
 import { getLotOptions } from '@yaylov/api-client/query';
 import { useEffect } from 'react';
 
-import { useLotState } from '../hooks';
+import { getErrorReason } from '../../../api';
+import { useLotState } from '../lotQueries';
 import { applyNewerState } from '../lotState';
 
 const BID_HISTORY_DELAY_MS = 1500;
@@ -12,9 +13,13 @@ const BID_HISTORY_DELAY_MS = 1500;
 export function useLot(lotId: string): {
   query: UseQueryResult<LotResponse, unknown>;
   lot: LotResponse | undefined;
+  /** A moderator hid the lot, which only its seller and bidders can still read. */
+  isRemoved: boolean;
 } {
   const query = useQuery(getLotOptions({ path: { id: lotId } }));
-  const { data, refetch, fetchStatus } = query;
+  const { refetch, fetchStatus } = query;
+  const isRemoved = getErrorReason(query.error) === 'not_found';
+  const data = isRemoved ? undefined : query.data;
   const state = useLotState(lotId);
   const lot = data && applyNewerState(data, state);
 
@@ -26,5 +31,5 @@ export function useLot(lotId: string): {
     return () => clearTimeout(timer);
   }, [isOutdated, delayMs, refetch]);
 
-  return { query, lot };
+  return { query, lot, isRemoved };
 }

@@ -6,7 +6,7 @@ import { useConfirm, useToast } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { useProfile } from '../../../session';
 import { useSendAnimal } from '../../farm';
-import { useRefetchLots } from '../hooks';
+import { useRefetchLots } from '../lotQueries';
 
 const REQUESTS = { confirm: confirmDeal, decline: declineDeal, withdraw: withdrawLot };
 
@@ -31,7 +31,7 @@ export function useLotActions(lot: LotResponse): LotActions {
     mutationFn: async (action: LotAction) => {
       // The buyer must also get the treatments that the seller has not sent yet.
       if (action === 'confirm' && isSeller) await sendAnimal(lot.animalId);
-      await REQUESTS[action]({ path: { id: lot.id }, throwOnError: true });
+      await REQUESTS[action]({ path: { id: lot.id } });
     },
     onSuccess: (_, action) => toast.show(t(`actions.${action}.done`)),
     onError: (error) => toast.showError(error),

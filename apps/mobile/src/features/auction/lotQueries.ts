@@ -1,13 +1,9 @@
 import { type QueryClient, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { LotState, LotSummary } from '@yaylov/api-client';
 import { listLotsOptions } from '@yaylov/api-client/query';
-import { useSyncExternalStore } from 'react';
 
 import { refetchApiQueries, useSocketEvent, useSocketSubscription } from '../../realtime';
-import { useServerClock } from '../../session';
 import { applyNewerState, isLotOpen } from './lotState';
-
-const TICK_INTERVAL_MS = 250;
 
 function getStateKey(lotId: string): string[] {
   return ['lotState', lotId];
@@ -45,17 +41,4 @@ export function useOpenLot(animalId: string | null): LotSummary | undefined {
     enabled: animalId !== null,
   });
   return data?.items.find(isLotOpen);
-}
-
-function subscribeToTicks(onTick: () => void): () => void {
-  const intervalId = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
-
-/** Counts down to `deadline` on the server's clock. */
-export function useRemainingSeconds(deadline: string): number {
-  const clock = useServerClock();
-  return useSyncExternalStore(subscribeToTicks, () =>
-    Math.max(0, Math.ceil((Date.parse(deadline) - clock.getTime()) / 1000)),
-  );
 }
