@@ -35,6 +35,7 @@ export function createBrowserServices(defaultApiUrl: string): DeviceServices {
     DatePicker,
     barcodeScanner: createBarcodeScanner(device.state),
     imagePicker: {
+      ...imagePicker,
       pickImage: async (source) =>
         source === 'camera' && device.state.deniedPermissions.includes('camera')
           ? { status: 'denied' }

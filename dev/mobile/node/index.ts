@@ -57,7 +57,10 @@ export function createNodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
       crashReporter: { recordError: (error) => void recordedErrors.push(error) },
       sqlDriver: createSqlDriver(directory),
       fileStorage: createFileStorage(directory),
-      imagePicker: { pickImage: async () => ({ status: 'cancelled' }) },
+      imagePicker: {
+        pickImage: async () => ({ status: 'cancelled' }),
+        getPendingImageUri: async () => null,
+      },
       secureStorage: {
         getItem: async (key) => secrets.get(key) ?? null,
         setItem: async (key, value) => void secrets.set(key, value),

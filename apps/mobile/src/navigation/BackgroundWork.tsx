@@ -4,6 +4,7 @@ import { useBirthReminders } from '../features/breeding';
 import { useChatDelivery } from '../features/chat';
 import { useVaccinationReminders } from '../features/health';
 import { usePushMessages } from '../features/notifications';
+import { useReopenInterruptedScreen } from '../features/photos';
 import { useReferenceRefresh } from '../features/reference';
 
 /** Hosts what runs whichever screen is open. It is inside the navigator, so it can navigate. */
@@ -13,5 +14,6 @@ export function BackgroundWork({ children }: { children: ReactNode }): ReactNode
   useBirthReminders();
   usePushMessages();
   useChatDelivery();
+  useReopenInterruptedScreen();
   return children;
 }

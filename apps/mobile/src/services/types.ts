@@ -81,6 +81,8 @@ export type ImagePickerResult =
 export interface ImagePicker {
   /** A picked image is a resized JPEG in a temporary file. */
   pickImage(source: ImageSource): Promise<ImagePickerResult>;
+  /** Returns, once, the image that was picked while Android had destroyed the app, or null. */
+  getPendingImageUri(): Promise<string | null>;
 }
 
 export interface Coordinates {

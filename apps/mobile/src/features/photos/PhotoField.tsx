@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -11,32 +12,34 @@ import {
   Row,
   Text,
   Touchable,
+  useField,
 } from '../../components';
 import { borderWidths, colors, radius, spacing } from '../../theme';
 import { Photo } from './Photo';
 import { usePhotoPicker } from './usePhotoPicker';
 
-interface PhotoFieldProps {
+interface PhotoFieldProps<Values extends FieldValues, Output> {
+  /** All its values are restored if the app is destroyed while the camera is open. */
+  form: UseFormReturn<Values, unknown, Output>;
+  name: FieldPath<Values>;
   label: string;
-  value: string | null;
-  onChange: (photoId: string | null) => void;
-  hint?: string;
-  error?: string;
   isOptional?: boolean;
 }
 
-/** A form field whose value is the id of a photo from the camera or the gallery. */
-export function PhotoField({ value, onChange, ...frameProps }: PhotoFieldProps): ReactNode {
+/** A form field whose value is the id of a photo from the camera or the gallery, or null. */
+export function PhotoField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...frameProps
+}: PhotoFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation('photos');
-  const { pickPhoto, isPicking } = usePhotoPicker();
-  const actionLabel = t(value ? 'replace' : 'add');
-
-  async function pickAndChange(): Promise<void> {
-    const photoId = await pickPhoto();
-    if (photoId) {
-      onChange(photoId);
-    }
-  }
+  const { text: photoId, error, setValue } = useField(form.control, name);
+  const { pickPhoto, isPicking } = usePhotoPicker({
+    onPick: setValue,
+    getDraft: () => form.getValues(),
+    restoreDraft: (values) => form.reset(values, { keepDefaultValues: true, keepFieldsRef: true }),
+  });
+  const actionLabel = t(photoId ? 'replace' : 'add');
 
   const emptyTile = (
     <View style={[styles.tile, styles.emptyTile]}>
@@ -49,16 +52,16 @@ export function PhotoField({ value, onChange, ...frameProps }: PhotoFieldProps):
   );
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} error={error}>
       <Row gap="xs">
         <Touchable
           aria-label={actionLabel}
           aria-busy={isPicking}
           disabled={isPicking}
-          onPress={() => void pickAndChange()}
+          onPress={() => void pickPhoto()}
           style={styles.picker}
         >
-          {value && !isPicking ? <Photo photoId={value} style={styles.tile} /> : emptyTile}
+          {photoId && !isPicking ? <Photo photoId={photoId} style={styles.tile} /> : emptyTile}
           <Column gap="xxs" isFlexible>
             <Text variant="label" color="primary">
               {actionLabel}
@@ -66,8 +69,8 @@ export function PhotoField({ value, onChange, ...frameProps }: PhotoFieldProps):
             <Text variant="caption">{t('sources')}</Text>
           </Column>
         </Touchable>
-        {value && (
-          <IconButton icon="trash-can-outline" label={t('remove')} onPress={() => onChange(null)} />
+        {photoId !== '' && (
+          <IconButton icon="trash-can-outline" label={t('remove')} onPress={() => setValue(null)} />
         )}
       </Row>
     </FieldFrame>

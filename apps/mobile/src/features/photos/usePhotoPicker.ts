@@ -1,28 +1,43 @@
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActionSheet, useConfirm, useToast } from '../../components';
 import { type ImageSource, useServices } from '../../services';
+import { useProfile } from '../../session';
 import { useAccount } from '../../sync';
+import { deletePick, readInterruptedPick, savePick } from './interruptedPick';
 
-export interface PhotoPicker {
-  /**
-   * Resolves to the id of the stored photo, or to null when the user cancels, denies the permission
-   * or the photo cannot be stored; the last two are explained on screen. Without `source` it asks
-   * for one.
-   */
-  pickPhoto: (source?: ImageSource) => Promise<string | null>;
+interface PhotoPickerOptions<Draft> {
+  /** Receives the id of the stored photo. */
+  onPick: (photoId: string) => void;
+  /** Returns the screen's unsaved input, which must be serialisable as JSON. */
+  getDraft: () => Draft;
+  /** Called on mount when the app was destroyed during this screen's pick. `onPick` follows. */
+  restoreDraft: (draft: Draft) => void;
+}
+
+interface PhotoPicker {
+  /** Asks for the camera or the gallery. A denial or a failure is explained on screen. */
+  pickPhoto: () => Promise<void>;
   isPicking: boolean;
 }
 
-export function usePhotoPicker(): PhotoPicker {
+export function usePhotoPicker<Draft>({
+  onPick,
+  getDraft,
+  restoreDraft,
+}: PhotoPickerOptions<Draft>): PhotoPicker {
   const { t } = useTranslation(['photos', 'common']);
-  const { imagePicker, links } = useServices();
+  const { clock, crashReporter, imagePicker, links } = useServices();
+  const { id: profileId } = useProfile();
+  const { name, params } = useRoute();
   const { photoQueue } = useAccount();
   const openActionSheet = useActionSheet();
   const confirm = useConfirm();
   const toast = useToast();
   const [isPicking, setIsPicking] = useState(false);
+  const route = { name, params };
 
   function askForSource(): Promise<ImageSource | null> {
     return openActionSheet<ImageSource>({
@@ -45,27 +60,42 @@ export function usePhotoPicker(): PhotoPicker {
     }
   }
 
-  async function pickFromSource(source: ImageSource): Promise<string | null> {
+  async function launchPicker(source: ImageSource): Promise<string | null> {
+    await savePick({ profileId, startedAtMs: clock.getTime(), route, draft: getDraft() });
+    const result = await imagePicker.pickImage(source).finally(deletePick);
+    if (result.status === 'denied') void explainDenial(source);
+    return result.status === 'picked' ? result.uri : null;
+  }
+
+  async function storePhoto(getImageUri: () => Promise<string | null>): Promise<void> {
     setIsPicking(true);
     try {
-      const result = await imagePicker.pickImage(source);
-      if (result.status === 'denied') {
-        void explainDenial(source);
-      }
-      return result.status === 'picked' ? await photoQueue.addDraft(result.uri) : null;
+      const uri = await getImageUri();
+      if (uri) onPick(await photoQueue.addDraft(uri));
     } catch {
       toast.showErrorMessage(t('pickFailed'));
-      return null;
     } finally {
       setIsPicking(false);
     }
   }
 
+  const resumeInterruptedPick = useEffectEvent(async () => {
+    const pick = await readInterruptedPick(profileId, clock.getTime());
+    if (!pick || JSON.stringify(pick.route) !== JSON.stringify(route)) return;
+    await deletePick();
+    restoreDraft(pick.draft as Draft);
+    await storePhoto(() => imagePicker.getPendingImageUri());
+  });
+
+  useEffect(() => {
+    resumeInterruptedPick().catch((error: unknown) => crashReporter.recordError(error));
+  }, [crashReporter]);
+
   return {
     isPicking,
-    async pickPhoto(source) {
-      const chosenSource = source ?? (await askForSource());
-      return chosenSource && pickFromSource(chosenSource);
+    async pickPhoto() {
+      const source = await askForSource();
+      if (source) await storePhoto(() => launchPicker(source));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -8,6 +9,7 @@ import {
 import { imagePicker } from './imagePicker';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -67,3 +69,19 @@ test('reports the storage permission that an old Android refused the camera', as
 
   expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
 });
+
+test('resizes the photo that was picked while the app was destroyed', async () => {
+  mockPickedImage({ width: 3000, height: 4000 });
+  getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a.jpg' }] });
+
+  expect(await imagePicker.getPendingImageUri()).toBe('file:///resized.jpg');
+});
+
+test.each([null, { code: 'ERR_CAMERA', message: 'Failed' }])(
+  'has no pending photo when the result is %j',
+  async (result) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await imagePicker.getPendingImageUri()).toBeNull();
+  },
+);

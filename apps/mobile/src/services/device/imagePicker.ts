@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -44,5 +45,11 @@ export const imagePicker: ImagePicker = {
       if (isPermissionError(error)) return { status: 'denied' };
       throw error;
     }
+  },
+
+  async getPendingImageUri() {
+    const result = await getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset ? resizeImage(asset.uri) : null;
   },
 };

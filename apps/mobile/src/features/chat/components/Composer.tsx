@@ -21,9 +21,13 @@ const MAX_MESSAGE_LENGTH = 2000;
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
   const toast = useToast();
-  const { pickPhoto, isPicking } = usePhotoPicker();
   const [text, setText] = useState('');
   const [photoId, setPhotoId] = useState<string | null>(null);
+  const { pickPhoto, isPicking } = usePhotoPicker({
+    onPick: setPhotoId,
+    getDraft: () => text,
+    restoreDraft: setText,
+  });
   const queue = useLocalMutation(
     ({ db }, content: MessageContent) =>
       queueMessage(db, { id: createId(), conversationId, ...content }),
@@ -42,13 +46,6 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
     queue.mutate({ text: text.trim(), photoId });
     setText('');
     setPhotoId(null);
-  }
-
-  async function attachPhoto(): Promise<void> {
-    const pickedPhotoId = await pickPhoto();
-    if (pickedPhotoId) {
-      setPhotoId(pickedPhotoId);
-    }
   }
 
   return (
@@ -89,7 +86,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
             color="primary"
             label={t('composer.addPhoto')}
             isDisabled={isPicking}
-            onPress={() => void attachPhoto()}
+            onPress={() => void pickPhoto()}
           />
         </View>
         <IconButton

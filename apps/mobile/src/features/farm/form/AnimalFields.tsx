@@ -23,7 +23,7 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
   const today = useToday();
   const { control } = form;
   const { field: group } = useController({ control, name: 'groupId' });
-  const { field: photo } = useController({ control, name: 'photoId' });
+
   const speciesOptions = useSpeciesOptions();
   const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`common:sex.${sex}`) }));
 
@@ -63,12 +63,7 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
         />
       </FormCard>
       <FormCard title={t('form.detailsSection')}>
-        <PhotoField
-          label={t('fields.photo')}
-          value={photo.value}
-          onChange={photo.onChange}
-          isOptional
-        />
+        <PhotoField form={form} name="photoId" label={t('fields.photo')} isOptional />
         {!isFlock && (
           <TextField
             control={control}

@@ -44,9 +44,9 @@ export function ProductForm({ product }: { product?: ProductResponse }): ReactNo
   const seller = useQuery(getSellerOptions()).data?.seller;
   const form = useZodForm(productFormSchema, getDefaultValues(product));
   const { control } = form;
-  const [category, unit, photoId, hasDelivery] = useWatch({
+  const [category, unit, hasDelivery] = useWatch({
     control,
-    name: ['category', 'unit', 'photoId', 'hasDelivery'],
+    name: ['category', 'unit', 'hasDelivery'],
   });
   const unitLabel = unit ? t(`market:units.${unit}`) : undefined;
   const lacksLicence = category === 'medicine' && seller?.isLicensed === false;
@@ -96,12 +96,7 @@ export function ProductForm({ product }: { product?: ProductResponse }): ReactNo
           label={t('productForm.title')}
           placeholder={t(`productForm.titlePlaceholders.${category ?? 'feed'}`)}
         />
-        <PhotoField
-          isOptional
-          label={t('productForm.photo')}
-          value={photoId}
-          onChange={(value) => form.setValue('photoId', value, { shouldDirty: true })}
-        />
+        <PhotoField isOptional form={form} name="photoId" label={t('productForm.photo')} />
       </FormCard>
       <FormCard title={t('productForm.priceAndStock')}>
         <ChoiceField
