@@ -1,6 +1,7 @@
 import type { Device } from './support/Device';
 import { expect, test as base } from './support/fixtures';
-import { goOffline, openAnimal } from './support/health';
+import { openAnimal } from './support/farm';
+import { goOffline } from './support/health';
 import { openReferenceList, pickOption, searchFor } from './support/reference';
 
 const test = base.extend<{ phone: Device }>({

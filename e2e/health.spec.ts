@@ -1,9 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Device } from './support/Device';
-import { saveForm } from './support/farm';
+import { openAnimal, saveForm } from './support/farm';
 import { expect, test } from './support/fixtures';
-import { goOffline, createRow, fillFeedItem, getDateFromToday, openAnimal } from './support/health';
+import { goOffline, createRow, fillFeedItem, getDateFromToday } from './support/health';
 
 const SUBJECT = 'health-farmer';
 const COW = { tag: '0042', species: 'cattle', sex: 'female' };

@@ -1,7 +1,7 @@
 import type { Device } from './support/Device';
-import { saveForm } from './support/farm';
+import { chooseMenuAction, chooseOption, openAnimal, pickDate, saveForm } from './support/farm';
 import { expect, test } from './support/fixtures';
-import { chooseMenuAction, chooseOption, openAnimal, pickEventDate } from './support/lifeEvents';
+import { getDateFromToday } from './support/health';
 
 const SUBJECT = 'farmer-1';
 
@@ -10,7 +10,7 @@ async function listReminderBodies(phone: Device): Promise<string[]> {
 }
 
 async function recordFlockLoss(phone: Device, headCount: string): Promise<void> {
-  await phone.pressButton('Boshni kamaytirish');
+  await phone.pressButton('Toʻda kamaydi');
   await chooseOption(phone, 'Nobud boʻldi');
   await phone.fillField('Necha bosh', headCount);
   await saveForm(phone);
@@ -28,7 +28,7 @@ test('a back-dated weight joins the history and leaves the dose weight alone', a
   await phone.pressButton('Vazn tarixi');
   await phone.pressButton('Vazn kiritish');
   await phone.fillField('Vazni', '350');
-  await pickEventDate(phone, `${new Date().getFullYear() - 2}-06-01`);
+  await pickDate(phone, 'farm:fields.date', `${new Date().getFullYear() - 2}-06-01`);
   await saveForm(phone);
 
   await expect(phone.getByRole('img', /350\skg dan 420\skg gacha/)).toBeVisible();
@@ -60,7 +60,7 @@ test('a mating sets a reminder, and a negative check ends it', async ({ openDevi
   const phone = await openDevice({ subject: SUBJECT });
   await openAnimal(phone, '0058');
 
-  await chooseMenuAction(phone, 'Qochirishni yozish');
+  await chooseMenuAction(phone, 'breeding:form.title');
   await saveForm(phone);
   await expect(phone.getByText('283 kun qoldi')).toBeVisible();
   await expect.poll(() => listReminderBodies(phone)).toContain('0058 · Malla');
@@ -68,6 +68,24 @@ test('a mating sets a reminder, and a negative check ends it', async ({ openDevi
   await phone.pressButton('Tekshiruv');
   await phone.pressButton('Boʻgʻoz emas');
   await expect.poll(() => listReminderBodies(phone)).not.toContain('0058 · Malla');
+});
+
+test('a pregnancy check keeps the date on which it was made', async ({ openDevice }) => {
+  const phone = await openDevice({ subject: SUBJECT });
+  await openAnimal(phone, '0051');
+  const checkedOn = getDateFromToday(-20);
+
+  await phone.pressButton('Tekshiruv');
+  await pickDate(phone, 'breeding:check.date', checkedOn);
+  await phone.pressButton('Bola tashladi');
+
+  await chooseOption(phone, 'Nasl');
+  await expect(
+    phone.getByRole(
+      'button',
+      new RegExp(`^Bola tashladi.* ${Number(checkedOn.slice(-2))}-.*Tabiiy`),
+    ),
+  ).toBeVisible();
 });
 
 test("a group's milk names the cow under withdrawal and is charted", async ({ openDevice }) => {
@@ -89,7 +107,7 @@ test('a sale under withdrawal warns first and can be undone', async ({ openDevic
   const phone = await openDevice({ subject: SUBJECT });
   await openAnimal(phone, '0042');
 
-  await chooseMenuAction(phone, 'Fermadan chiqarish');
+  await chooseMenuAction(phone, 'disposal:title');
   await phone.fillField('Narxi', '14 500 000');
   await saveForm(phone);
   await phone.pressButton('Baribir yozish');
@@ -104,7 +122,7 @@ test("an animal's open vaccination ends when it dies", async ({ openDevice }) =>
   await expect(phone.getByRole('checkbox', /0017/)).toBeVisible();
   await openAnimal(phone, '0017');
 
-  await chooseMenuAction(phone, 'Fermadan chiqarish');
+  await chooseMenuAction(phone, 'disposal:title');
   await chooseOption(phone, 'Nobud boʻlgan');
   await saveForm(phone);
   await phone.getByRole('button', 'Fermaga qaytarish').waitFor();
@@ -119,7 +137,7 @@ test('a new flock counts by its heads', async ({ openDevice }) => {
   const phone = await openDevice({ subject: 'new-farmer' });
   await phone.openTab('farm');
 
-  await chooseMenuAction(phone, 'Birkasiz toʻda');
+  await chooseMenuAction(phone, 'flocks:title');
   await phone.fillField('Nomi', 'Broylerlar');
   await phone.fillField('Necha bosh', '120');
   await saveForm(phone);

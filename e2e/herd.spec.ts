@@ -1,13 +1,11 @@
 import type { Device } from './support/Device';
-import { saveForm } from './support/farm';
+import { chooseMenuAction, openAnimal, pickDate, saveForm } from './support/farm';
 import { expect, test } from './support/fixtures';
-import { getDateFromToday, openAnimal } from './support/health';
+import { getDateFromToday } from './support/health';
 import {
   addEweRange,
   enterWeight,
   fillEweRange,
-  pickDate,
-  pressMenuEntry,
   readSharedDocument,
   scanCode,
   selectAllAnimals,
@@ -19,7 +17,7 @@ const YEAR = Number(getDateFromToday(0).slice(0, 4)) - 1;
 
 async function recordTwins(phone: Device, motherTag: string, date: string) {
   await openAnimal(phone, motherTag);
-  await pressMenuEntry(phone, 'breeding:birth.add');
+  await chooseMenuAction(phone, 'breeding:birth.add');
   await pickDate(phone, 'farm:fields.date', date);
   await phone.pressButton(phone.t('actions.increase'));
   await phone.getByRole('radio', phone.t('sex.female'), true).first().click();
@@ -31,7 +29,7 @@ async function recordTwins(phone: Device, motherTag: string, date: string) {
 
 async function recordDisposal(phone: Device, tag: string, reason: string, date: string) {
   await openAnimal(phone, tag);
-  await pressMenuEntry(phone, 'disposal:title');
+  await chooseMenuAction(phone, 'disposal:title');
   await phone.getByRole('radio', phone.t(`farm:disposalReason.${reason}`), true).click();
   await pickDate(phone, 'farm:fields.date', date);
   await saveForm(phone);
@@ -48,7 +46,7 @@ async function expectReportLines(phone: Device, lines: Record<string, string>) {
 
 async function expectYearReport(phone: Device) {
   await phone.openTab('farm');
-  await pressMenuEntry(phone, 'reports:title');
+  await chooseMenuAction(phone, 'reports:title');
   await phone.getByRole('radio', phone.t('reports:period.custom')).click();
   await pickDate(phone, 'reports:period.startDate', `${YEAR}-02-01`);
   await pickDate(phone, 'reports:period.endDate', `${YEAR}-03-31`);
@@ -85,7 +83,7 @@ test('a bulk treatment doses by weight and appears in the register', async ({ op
   const phone = await openDevice({ subject: 'shepherd' });
   await phone.openTab('farm');
   await addEweRange(phone, '0001', '0003');
-  await pressMenuEntry(phone, 'weighingMode:title');
+  await chooseMenuAction(phone, 'weighingMode:title');
   await enterWeight(phone, '40');
   await expect(phone.getByRole('textbox', phone.t('farm:fields.tag'))).toHaveValue('0002');
   await enterWeight(phone, '62,5');
@@ -103,7 +101,7 @@ test('a bulk treatment doses by weight and appears in the register', async ({ op
     phone.getByText(phone.t('bulkActions:review.recorded', { heads: '2 bosh' })),
   ).toBeVisible();
   await phone.goBack();
-  await pressMenuEntry(phone, 'reports:title');
+  await chooseMenuAction(phone, 'reports:title');
   const register = await readSharedDocument(phone, () =>
     phone.pressButton(phone.t('reports:register.title')),
   );

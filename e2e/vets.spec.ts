@@ -2,7 +2,7 @@ import type { BookingResponse } from '../packages/api-client/src';
 import { attachPhoto } from './support/chat';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
-import { openAnimal } from './support/health';
+import { openAnimal } from './support/farm';
 import {
   fillBookingForm,
   getVetId,

@@ -1,10 +1,12 @@
 import {
   addGalleryPhoto,
+  chooseOption,
   confirmImport,
   fillCowForm,
   openImport,
   pickHerdFile,
   saveForm,
+  scrollToCenter,
 } from '../support/farm';
 import { test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
@@ -46,11 +48,11 @@ describeInEachLocale(() => {
     await phone.getByRole('radio', phone.t('farm:form.approximateAge')).click();
     await phone.fillField(phone.t('farm:form.ageYears'), '4');
     await phone.fillField(phone.t('farm:fields.weightKg'), '420');
-    await phone.getByRole('button', phone.t('photos:add')).scrollIntoViewIfNeeded();
+    await scrollToCenter(phone, phone.getByRole('button', phone.t('photos:add')));
     await captureScreen(phone, 'farm-form-age');
     await addGalleryPhoto(phone);
     await phone.fillField(phone.t('farm:fields.name'), 'Targʻil');
-    await phone.getByRole('button', phone.t('farm:fields.groupName')).scrollIntoViewIfNeeded();
+    await scrollToCenter(phone, phone.getByRole('button', phone.t('farm:fields.groupName')));
     await captureScreen(phone, 'farm-form-details');
     await saveForm(phone);
     await phone.getByRole('button', /^0042/).waitFor();
@@ -60,10 +62,25 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'farm-animal-photo');
   });
 
+  test('a farm that is not restored yet', async ({ openDevice }) => {
+    const phone = await openDevice({});
+    await phone.page.route('**/sync', (route) => route.abort());
+    await phone.signIn('farmer-1');
+    await phone.waitForHome();
+    await phone.setOnline(false);
+    await phone.getByText(phone.t('farm:notRestored.title')).waitFor();
+    await captureScreen(phone, 'farm-home-not-restored');
+    await phone.openTab('farm');
+    await captureScreen(phone, 'farm-list-not-restored');
+  });
+
   test('a lived-in farm', async ({ openDevice }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
     await phone.openTab('farm');
     await phone.getByRole('button', /^0042/).waitFor();
+    await phone
+      .getByText(phone.t('syncStatus:summary.restoring.title'))
+      .waitFor({ state: 'hidden' });
     await captureScreen(phone, 'farm-list');
     await phone.pressButton(phone.t('actions.filters'));
     await captureScreen(phone, 'farm-filters');
@@ -75,15 +92,22 @@ describeInEachLocale(() => {
 
     await phone.pressButton(/^0042/);
     await captureScreen(phone, 'farm-animal');
+    await chooseOption(phone, phone.t('animalDetail:about'));
+    await scrollToCenter(phone, phone.getByText(phone.t('farm:fields.birthDate')));
+    await captureScreen(phone, 'farm-animal-about');
     await phone.pressButton(phone.t('actions.more'));
     await captureScreen(phone, 'farm-animal-menu');
     await phone.pressButton(phone.t('animalDetail:delete'));
+    await phone.getByRole('button', phone.t('farm:addAnimal')).waitFor();
+    await phone.getByRole('button', /^0042/).waitFor({ state: 'hidden' });
     await captureScreen(phone, 'farm-animal-deleted');
     await phone.pressButton(phone.t('actions.undo'));
+    await phone.getByRole('button', /^0042/).waitFor();
 
     await phone.pressButton(phone.t('farm:groups.title'));
     await captureScreen(phone, 'farm-groups');
     await phone.pressButton(/^Sogʻin sigirlar/);
+    await phone.getByRole('button', phone.t('yields:milk.title'), true).waitFor();
     await captureScreen(phone, 'farm-group');
     await phone.pressButton(phone.t('farm:groups.addMembers'));
     await phone.getByRole('checkbox', /^0063/).click();
@@ -102,7 +126,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'import-questions');
     await phone.getByRole('radio', /./).first().click();
     await phone.getByRole('radio', phone.t('species.goat'), true).click();
-    await phone.getByRole('button', phone.t('herdImport:columns.showAll')).scrollIntoViewIfNeeded();
+    await scrollToCenter(phone, phone.getByRole('button', phone.t('herdImport:columns.showAll')));
     await captureScreen(phone, 'import-columns');
     await phone.pressButton(new RegExp(`^${phone.t('farm:fields.name')}`));
     await captureScreen(phone, 'import-column-choice');

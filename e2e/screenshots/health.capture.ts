@@ -1,7 +1,7 @@
 import type { Device } from '../support/Device';
-import { fillCowForm, saveForm } from '../support/farm';
+import { fillCowForm, openAnimal, saveForm } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { createRow, fillFeedItem, getDateFromToday, openAnimal } from '../support/health';
+import { createRow, fillFeedItem, getDateFromToday } from '../support/health';
 import { SMALL_PHONE } from '../support/openDevice';
 import { searchFor } from '../support/reference';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';

@@ -2,16 +2,9 @@ import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../dev/harness/prerequisites';
 import type { Device } from '../support/Device';
-import { saveForm } from '../support/farm';
+import { chooseMenuAction, openAnimal, saveForm } from '../support/farm';
 import { test } from '../support/fixtures';
-import { openAnimal } from '../support/health';
-import {
-  enterWeight,
-  fillEweRange,
-  pressMenuEntry,
-  readSharedDocument,
-  scanCode,
-} from '../support/largeHerd';
+import { enterWeight, fillEweRange, readSharedDocument, scanCode } from '../support/largeHerd';
 import { pickOption } from '../support/reference';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
 
@@ -60,10 +53,10 @@ describeInEachLocale(() => {
     await phone.pressButton(t('bulkActions:review.recordOthers'));
     await phone.pressButton(t('bulkActions:actions.move'));
     await captureScreen(phone, 'bulk-move');
-    await phone.page.getByRole('dialog').getByRole('radio').first().click();
+    await phone.pressButton(t('actions.close'));
     await phone.goBack();
 
-    await pressMenuEntry(phone, 'reports:title');
+    await chooseMenuAction(phone, 'reports:title');
     await phone.getByRole('group', t('reports:herd.closing')).waitFor();
     await captureScreen(phone, 'report-herd');
     await captureDocument(phone, 'treatment-register', () =>
@@ -75,7 +68,7 @@ describeInEachLocale(() => {
     await phone.goBack();
     await openAnimal(phone, '0042');
     await captureDocument(phone, 'health-record', () =>
-      pressMenuEntry(phone, 'reports:healthRecord.title'),
+      chooseMenuAction(phone, 'reports:healthRecord.title'),
     );
   });
 
@@ -84,9 +77,10 @@ describeInEachLocale(() => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
     await openFarmTab(phone);
-    await pressMenuEntry(phone, 'weighingMode:title');
+    await chooseMenuAction(phone, 'weighingMode:title');
     await captureScreen(phone, 'weighing-mode');
     await enterWeight(phone, '515');
+    await phone.getByText(t('weighingMode:recent')).waitFor();
     await captureScreen(phone, 'weighing-mode-saved');
     await phone.pressButton(t('scanner:title'));
     await captureScreen(phone, 'weighing-mode-scan');
@@ -121,10 +115,10 @@ describeInEachLocale(() => {
     await phone.pressButton(phone.t('scanner:title'));
     await captureScreen(phone, 'scan-denied');
     await phone.goBack();
-    await pressMenuEntry(phone, 'reports:title');
+    await chooseMenuAction(phone, 'reports:title');
     await captureScreen(phone, 'report-empty');
     await phone.goBack();
-    await pressMenuEntry(phone, 'weighingMode:title');
+    await chooseMenuAction(phone, 'weighingMode:title');
     await captureScreen(phone, 'weighing-mode-empty');
   });
 });

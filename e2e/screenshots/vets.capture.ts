@@ -1,6 +1,6 @@
 import type { Device } from '../support/Device';
 import { test } from '../support/fixtures';
-import { openAnimal } from '../support/health';
+import { openAnimal } from '../support/farm';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
 import {
   fillBookingForm,

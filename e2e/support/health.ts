@@ -5,7 +5,7 @@ import type { AxiosInstance } from 'axios';
 
 import { addCalendarDays } from '../../apps/mobile/src/text';
 import type { Device } from './Device';
-import { openReferenceList, searchFor } from './reference';
+import { openReferenceList } from './reference';
 
 const TASHKENT_OFFSET_MS = 5 * 60 * 60 * 1000;
 
@@ -25,12 +25,6 @@ export async function createRow(
   const { data } = await api.post('/sync', { cursor: 0, changes: [change] });
   expect(data.rejections).toEqual([]);
   return change.id;
-}
-
-export async function openAnimal(phone: Device, tag: string): Promise<void> {
-  await phone.openTab('farm');
-  await searchFor(phone, tag);
-  await phone.pressButton(new RegExp(`^${tag}`));
 }
 
 /** Fills in the last feed of the open plan form. */

@@ -1,21 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Device } from './Device';
-import { saveForm } from './farm';
-
-/** Presses an entry of the open screen's overflow menu. */
-export async function pressMenuEntry(phone: Device, labelKey: string): Promise<void> {
-  await phone.pressButton(phone.t('actions.more'));
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name: phone.t(labelKey) })
-    .click();
-}
-
-export async function pickDate(phone: Device, labelKey: string, date: string): Promise<void> {
-  await phone.pressButton(new RegExp(`^${phone.t(labelKey)}(:|$)`));
-  await phone.answerPicker(date);
-}
+import { chooseMenuAction, saveForm } from './farm';
 
 /** Opens the tag range form from the Farm tab and fills it in for ewes. */
 export async function fillEweRange(
@@ -23,7 +9,7 @@ export async function fillEweRange(
   firstTag: string,
   lastTag: string,
 ): Promise<void> {
-  await pressMenuEntry(phone, 'bulkActions:range.title');
+  await chooseMenuAction(phone, 'bulkActions:range.title');
   await phone.fillField(phone.t('bulkActions:range.firstTag'), firstTag);
   await phone.fillField(phone.t('bulkActions:range.lastTag'), lastTag);
   await phone.getByRole('radio', phone.t('species.sheep'), true).click();
@@ -36,7 +22,7 @@ export async function addEweRange(phone: Device, firstTag: string, lastTag: stri
 }
 
 export async function selectAllAnimals(phone: Device): Promise<void> {
-  await pressMenuEntry(phone, 'bulkActions:selection.menu');
+  await chooseMenuAction(phone, 'bulkActions:selection.menu');
   await phone.getByRole('button', phone.t('bulkActions:selection.selectAll'), true).click();
 }
 

@@ -20,7 +20,7 @@ export function AnimalActions({ animal }: { animal: Animal }): ReactElement {
       <DoseActionTile animal={animal} />
       <BookVetTile animal={animal} />
       <ActionTile
-        icon="scale"
+        icon="weight-kilogram"
         label={t('tile')}
         accessibilityLabel={t('add')}
         onPress={() => navigation.navigate('WeighingForm', { animalId: animal.id })}

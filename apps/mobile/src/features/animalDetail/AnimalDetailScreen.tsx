@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen } from '../../components';
 import { OpenLotNotice } from '../auction';
+import { PregnancyCard, TaggingNotice } from '../breeding';
+import { DisposalCard } from '../disposal';
 import { type Animal, getAnimalTitle, MissingAnimal, useAnimal } from '../farm';
+import { FlockCountCard } from '../flocks';
 import { AnimalWithdrawalNotice } from '../health';
 import { AnimalActions } from './AnimalActions';
 import { AnimalMenu } from './AnimalMenu';
 import { AnimalSections } from './AnimalSections';
 import { ProfileCard } from './ProfileCard';
-import { PregnancyCard, TaggingNotice } from '../breeding';
-import { DisposalCard } from '../disposal';
-import { FlockCountCard } from '../flocks';
 
 function AnimalDetail({ animal }: { animal: Animal }) {
   return (

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, useActionSheet, useToast } from '../../components';
-import { useLocalMutation, useStore } from '../../sync';
-import { type Animal, getAnimalTitle, restoreAnimal } from '../farm';
 import { useToday } from '../../i18n';
+import { useLocalMutation, useStore } from '../../sync';
 import { canBreed } from '../breeding';
+import { type Animal, getAnimalTitle, restoreAnimal } from '../farm';
 import { useDocumentSharing } from '../reports';
 
 export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
@@ -42,7 +42,7 @@ export function AnimalMenu({ animal }: { animal: Animal }): ReactElement {
   const eventActions = [
     {
       label: t('weights:add'),
-      icon: 'scale',
+      icon: 'weight-kilogram',
       value: () => navigation.navigate('WeighingForm', params),
       isShown: isActive,
     },

@@ -2,12 +2,12 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '../../components';
+import { BreedingSection, useHasBreedingSection } from '../breeding';
 import type { Animal } from '../farm';
 import { AnimalFeedingSection } from '../feeding';
+import { FlockChangesSection } from '../flocks';
 import { AnimalHistorySection, AnimalVaccinationsSection } from '../health';
 import { AboutSection } from './AboutSection';
-import { BreedingSection, useHasBreedingSection } from '../breeding';
-import { FlockChangesSection } from '../flocks';
 
 interface Section {
   value: string;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Sheet, Touchable } from '../../components';
-import { radius } from '../../theme';
+import { colors, radius } from '../../theme';
 import { type Animal, AnimalPicture, getAnimalTitle } from '../farm';
 import { Photo } from '../photos';
 
@@ -24,6 +24,7 @@ export function ProfilePicture({ animal }: { animal: Animal }): ReactElement {
         <Photo
           photoId={animal.photoId}
           size="full"
+          contentFit="contain"
           style={styles.photo}
           fallback={picture}
           accessibilityLabel={t('farm:photoOf', { title })}
@@ -34,5 +35,5 @@ export function ProfilePicture({ animal }: { animal: Animal }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.card },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.card, backgroundColor: colors.page },
 });

@@ -169,3 +169,39 @@ test('birth and vaccination reminders together stay within the limit of iOS', as
 
   await waitFor(() => expect(device.state.scheduledNotifications).toHaveLength(60));
 });
+
+test('an animal in its first year is called a calf', async () => {
+  await openScreen('AnimalDetail', (writer) =>
+    writer.create('animal', { ...COW, birthDate: '2026-07-01' }),
+  );
+
+  expect(await screen.findByText('Buzoq')).toBeOnTheScreen();
+});
+
+test("a group's members show their withdrawal", async () => {
+  const arrange = async (writer) => {
+    const groupId = await writer.create('group', { name: 'Sogʻin' });
+    await writer.update('animal', await addTreatedCow(writer), { groupId });
+    return groupId;
+  };
+
+  await openScreen('GroupDetail', arrange, (groupId) => ({ groupId }));
+
+  expect(await screen.findByRole('button', { name: /^0042.*Sut.*18-yanvar/s })).toBeOnTheScreen();
+});
+
+test("Home's prompt takes today's milk and closes", async () => {
+  await renderApp({
+    arrange: async (writer) => {
+      const source = { targetType: 'animal', targetId: await addCow(writer), product: 'milk' };
+      await writer.create('dailyYield', { ...source, date: '2027-01-10', quantity: 12 });
+    },
+  });
+
+  await pressLastControl('button', /^Bugungi sut/);
+  await fillInput('Bir kunlik sut', '11,5');
+  await pressLastControl('button', 'Saqlash');
+
+  expect(await screen.findByText(/Yozildi: 11,5\slitr/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Bir kunlik sut')).toBeNull());
+});

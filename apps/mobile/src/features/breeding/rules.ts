@@ -52,3 +52,27 @@ export function getTaggingDeadline(species: Species, birthDate: CalendarDate): C
   const isRuminant = species === 'cattle' || species === 'sheep' || species === 'goat';
   return isRuminant ? addCalendarDays(birthDate, RUMINANT_TAGGING_DAY_COUNT) : null;
 }
+
+export const CHECK_RESULTS = ['confirmed', 'not_pregnant', 'loss'] as const;
+
+export type CheckResult = (typeof CHECK_RESULTS)[number];
+
+type Progress = Pick<Breeding, 'confirmedOn' | 'outcome' | 'endedOn'>;
+
+/** The state of a breeding without regard to later ones, and the date on which it was reached. */
+export function getBreedingState({ confirmedOn, outcome, endedOn }: Progress): {
+  status: CheckResult | 'birth' | 'unchecked';
+  date: CalendarDate | null;
+} {
+  if (outcome) return { status: outcome, date: endedOn };
+  return { status: confirmedOn ? 'confirmed' : 'unchecked', date: confirmedOn };
+}
+
+/** The fields that record a check. A negative result keeps the date of an earlier positive one. */
+export function getCheckFields(
+  result: CheckResult | 'unchecked',
+  date: CalendarDate | null,
+): Partial<Progress> {
+  if (result === 'not_pregnant' || result === 'loss') return { outcome: result, endedOn: date };
+  return { confirmedOn: result === 'confirmed' ? date : null, outcome: null, endedOn: null };
+}

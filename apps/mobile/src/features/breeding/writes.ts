@@ -1,5 +1,5 @@
 import type { Breeding } from '../../database';
-import type { Undo, Writer } from '../../sync';
+import type { NewRow, RowFields, Undo, Writer } from '../../sync';
 import type { CalendarDate } from '../../text';
 import { type Animal, createAnimals } from '../farm';
 import { listPregnancies } from './queries';
@@ -10,16 +10,22 @@ export interface Birth {
   young: readonly Pick<Animal, 'tag' | 'sex' | 'weightKg'>[];
 }
 
-type Progress = Pick<Breeding, 'confirmedOn' | 'outcome' | 'endedOn'>;
-
-/** Records a pregnancy check or the breeding's outcome. */
+/** The undo restores only the properties of `fields`. */
 export async function updateBreeding(
   writer: Writer,
-  { id, confirmedOn, outcome, endedOn }: Breeding,
-  progress: Partial<Progress>,
+  breeding: Breeding,
+  fields: Partial<RowFields<'breeding'>>,
 ): Promise<Undo> {
-  await writer.update('breeding', id, progress);
-  return (undoWriter) => undoWriter.update('breeding', id, { confirmedOn, outcome, endedOn });
+  await writer.update('breeding', breeding.id, fields);
+  const previousFields = Object.fromEntries(
+    Object.entries(breeding).filter(([name]) => name in fields),
+  );
+  return (undoWriter) => undoWriter.update('breeding', breeding.id, previousFields);
+}
+
+export async function createBreeding(writer: Writer, breeding: NewRow<'breeding'>): Promise<Undo> {
+  const id = await writer.create('breeding', breeding);
+  return (undoWriter) => undoWriter.delete('breeding', [id]);
 }
 
 /** Registers the young and ends the pregnancy that they came from, if any. Throws `duplicate_tag`. */

@@ -3,25 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  type IconName,
-  IconTile,
-  type Option,
-  Row,
-  SelectSheet,
-  Text,
-  Touchable,
-} from '../../components';
+import { type IconName, IconTile, Row, Text, Touchable } from '../../components';
 import { radius, spacing, type Tone } from '../../theme';
-import {
-  GROUP_ICON,
-  GroupNameSheet,
-  NEW_GROUP_VALUE,
-  useGroupOptions,
-  useMoveAnimals,
-} from '../farm';
-
-const NO_GROUP_VALUE = 'none';
+import { GROUP_ICON, GroupPickerSheet, useMoveAnimals } from '../farm';
 
 interface BulkAction {
   name: 'move' | 'treat' | 'vaccinate' | 'sell';
@@ -32,15 +16,14 @@ interface BulkAction {
 
 /** The actions that apply to every one of `animalIds`. Each ends with a toast that can undo it. */
 export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElement {
-  const { t } = useTranslation(['bulkActions', 'farm']);
+  const { t } = useTranslation('bulkActions');
   const navigation = useNavigation();
-  const groupOptions = useGroupOptions();
   const moveAnimals = useMoveAnimals();
-  const [openSheet, setOpenSheet] = useState<'groups' | 'newGroup' | null>(null);
+  const [isGroupSheetOpen, setIsGroupSheetOpen] = useState(false);
   const isDisabled = animalIds.length === 0 || moveAnimals.isPending;
 
   const actions: BulkAction[] = [
-    { name: 'move', icon: GROUP_ICON, tone: 'info', onPress: () => setOpenSheet('groups') },
+    { name: 'move', icon: GROUP_ICON, tone: 'info', onPress: () => setIsGroupSheetOpen(true) },
     {
       name: 'treat',
       icon: 'pill',
@@ -60,16 +43,6 @@ export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElem
       onPress: () => navigation.navigate('DisposalForm', { animalIds }),
     },
   ];
-  const moveOptions: Option<string>[] = [
-    ...groupOptions,
-    { value: NO_GROUP_VALUE, label: t('farm:groups.none'), icon: 'minus-circle-outline' },
-  ];
-
-  function selectGroup(value: string) {
-    if (value === NEW_GROUP_VALUE) setOpenSheet('newGroup');
-    else moveAnimals.mutate({ animalIds, groupId: value === NO_GROUP_VALUE ? null : value });
-  }
-
   return (
     <Row gap="xs" align="flex-start">
       {actions.map(({ name, icon, tone, onPress }) => (
@@ -86,18 +59,12 @@ export function BulkActionBar({ animalIds }: { animalIds: string[] }): ReactElem
           </Text>
         </Touchable>
       ))}
-      <SelectSheet
-        isOpen={openSheet === 'groups'}
-        onClose={() => setOpenSheet(null)}
+      <GroupPickerSheet
+        hasNoGroupOption
+        isOpen={isGroupSheetOpen}
+        onClose={() => setIsGroupSheetOpen(false)}
         title={t('moveTitle')}
-        options={moveOptions}
-        value={null}
-        onSelect={selectGroup}
-      />
-      <GroupNameSheet
-        isOpen={openSheet === 'newGroup'}
-        onClose={() => setOpenSheet(null)}
-        onSaved={selectGroup}
+        onSelect={(groupId) => moveAnimals.mutate({ animalIds, groupId })}
       />
     </Row>
   );

@@ -2,8 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useLocalQuery } from '../../sync';
-import { ANIMAL_TABLES, type AnimalFilter, listAnimalIds } from '../farm';
-import { toggleMember } from './toggleMember';
+import { ANIMAL_TABLES, type AnimalFilter, listAnimalIds, toggleMember } from '../farm';
 
 interface AnimalSelection {
   /** An animal that leaves the farm drops out, and returns when that is undone. */

@@ -19,7 +19,6 @@ import {
 } from '../../components';
 import { ANIMAL_LIMITS } from '../../database';
 import { fieldSchemas, useToday } from '../../i18n';
-import { useLocalQuery } from '../../sync';
 import type { CalendarDate } from '../../text';
 import {
   type Animal,
@@ -29,6 +28,8 @@ import {
   getExactBirthDate,
   joinDetails,
   listAnimals,
+  sumHeadCounts,
+  useSnapshotQuery,
 } from '../farm';
 import { useUndoableWrite } from '../health';
 import { useWithdrawalWarning } from './useWithdrawalWarning';
@@ -67,7 +68,7 @@ function DisposalForm({ animals }: { animals: Animal[] }) {
   const animalIds = animals.map(({ id }) => id);
   const { notice, confirmDisposal } = useWithdrawalWarning(animalIds, reason, date ?? today);
 
-  const headCount = animals.reduce((total, animal) => total + animal.headCount, 0);
+  const headCount = sumHeadCounts(animals);
   const onlyAnimal = animals.length === 1 ? animals[0] : undefined;
   const subject = joinDetails([
     onlyAnimal && getAnimalTitle(onlyAnimal),
@@ -128,13 +129,9 @@ export function DisposalFormScreen({
 }: StaticScreenProps<{ animalIds: readonly string[] }>): ReactNode {
   const { t } = useTranslation('disposal');
   const { animalIds } = route.params;
-  // Read once: the form's own write makes the animals inactive before it closes.
-  const query = useLocalQuery({
-    queryKey: ['disposalCandidates', animalIds],
-    tables: [],
-    queryFn: (db) => listAnimals(db, { ids: animalIds }),
-    gcTime: 0,
-  });
+  const query = useSnapshotQuery(['disposalCandidates', animalIds], (db) =>
+    listAnimals(db, { ids: animalIds }),
+  );
   return (
     <LoadedScreen title={t('title')} query={query}>
       {(animals) =>

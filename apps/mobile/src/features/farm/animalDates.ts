@@ -9,6 +9,10 @@ export function getExactBirthDate(animal: Birth): CalendarDate | null {
 }
 
 /** An animal of unknown age counts as old enough. */
-export function hasReachedAge(animal: Birth, monthCount: number, today: CalendarDate): boolean {
+export function hasReachedAge(
+  animal: Pick<Animal, 'birthDate'>,
+  monthCount: number,
+  today: CalendarDate,
+): boolean {
   return animal.birthDate === null || countMonthsBetween(animal.birthDate, today) >= monthCount;
 }

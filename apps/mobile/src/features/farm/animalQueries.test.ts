@@ -90,3 +90,12 @@ describe('groups', () => {
     await expect(addGroup("sog'in")).rejects.toMatchObject({ reason: 'duplicate_group_name' });
   });
 });
+
+test('leaves out an animal and its descendants, which cannot be its parents', async () => {
+  const motherId = await farm.addAnimal({ tag: '1' });
+  const cowId = await farm.addAnimal({ tag: '2', motherId });
+  const sonId = await farm.addAnimal({ tag: '3', sex: 'male', motherId: cowId });
+  await farm.addAnimal({ tag: '4', fatherId: sonId });
+
+  expect(await listTags({ excludedLineageId: cowId })).toEqual(['1']);
+});

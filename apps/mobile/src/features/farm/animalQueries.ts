@@ -15,6 +15,15 @@ function buildGroupCondition(groupId: AnimalFilter['groupId']): SQL | undefined 
   return groupId === null ? isNull(groups.id) : eq(groups.id, groupId);
 }
 
+function buildLineageExclusion(ancestorId: string): SQL {
+  return sql`${animals.id} not in (
+    with recursive lineage(id) as (
+      select ${ancestorId}
+      union select child.id from ${animals} child
+        join lineage on child.mother_id = lineage.id or child.father_id = lineage.id
+    ) select id from lineage)`;
+}
+
 function buildCondition(filter: AnimalFilter): SQL | undefined {
   const {
     search = '',
@@ -25,6 +34,7 @@ function buildCondition(filter: AnimalFilter): SQL | undefined {
     isFlock,
     ids,
     excludedGroupId,
+    excludedLineageId,
   } = filter;
   const searchWords = normalizeSearchText(search).split(' ').filter(Boolean);
   return and(
@@ -36,6 +46,7 @@ function buildCondition(filter: AnimalFilter): SQL | undefined {
     ids && isOneOf(animals.id, ids),
     buildGroupCondition(groupId),
     excludedGroupId === undefined ? undefined : sql`${groups.id} is not ${excludedGroupId}`,
+    excludedLineageId === undefined ? undefined : buildLineageExclusion(excludedLineageId),
     ...searchWords.map((word) => sql`instr(${animals.searchText}, ${word}) > 0`),
   );
 }
@@ -105,9 +116,12 @@ export function countHeadsBySpecies(db: Db, filter: AnimalFilter = {}): Promise<
     .groupBy(animals.species);
 }
 
+export function sumHeadCounts(entries: readonly { headCount: number }[]): number {
+  return entries.reduce((total, { headCount }) => total + headCount, 0);
+}
+
 export async function countHeads(db: Db, filter: AnimalFilter = {}): Promise<number> {
-  const speciesCounts = await countHeadsBySpecies(db, filter);
-  return speciesCounts.reduce((total, { headCount }) => total + headCount, 0);
+  return sumHeadCounts(await countHeadsBySpecies(db, filter));
 }
 
 /** Returns the breeds already recorded for `species`, the most frequent first. */

@@ -1,7 +1,7 @@
 import type { RowFields, Undo, Writer } from '../../sync';
 import type { CalendarDate } from '../../text';
 import { listAnimals } from './animalQueries';
-import type { Animal, DisposalReason } from './types';
+import type { Animal, AnimalStatus, DisposalReason } from './types';
 
 export interface Disposal {
   reason: DisposalReason;
@@ -18,6 +18,10 @@ const ACTIVE_FIELDS = {
   disposalPriceUzs: null,
   disposalCause: null,
 } as const;
+
+export function getDisposedStatus(reason: DisposalReason): AnimalStatus {
+  return reason === 'sold' ? 'sold' : 'dead';
+}
 
 /** Splits `totalUzs` by head count into whole amounts that add up to it exactly. */
 function splitPrice(totalUzs: number, animals: readonly Animal[]): number[] {
@@ -63,7 +67,7 @@ export async function disposeAnimals(
   const animals = await listAnimals(writer.db, { ids: animalIds });
   const prices = totalPriceUzs === null ? [] : splitPrice(totalPriceUzs, animals);
   return writeDisposalFields(writer, animals, (index) => ({
-    status: reason === 'sold' ? 'sold' : 'dead',
+    status: getDisposedStatus(reason),
     disposalReason: reason,
     disposedOn: date,
     disposalPriceUzs: prices[index] ?? null,

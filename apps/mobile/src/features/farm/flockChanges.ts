@@ -16,6 +16,10 @@ function isFlockAddition(reason: FlockChangeReason): boolean {
   return reason === 'initial' || reason === 'born' || reason === 'bought';
 }
 
+function toRowFields({ headCount, ...fields }: NewFlockChange) {
+  return { ...fields, headCountChange: isFlockAddition(fields.reason) ? headCount : -headCount };
+}
+
 /** Newest first. */
 export function listFlockChanges(db: Db, animalId: string): Promise<FlockChange[]> {
   return db
@@ -25,13 +29,18 @@ export function listFlockChanges(db: Db, animalId: string): Promise<FlockChange[
     .orderBy(desc(flockChanges.date), desc(flockChanges.updatedAt));
 }
 
-export async function recordFlockChange(
-  writer: Writer,
-  { headCount, ...fields }: NewFlockChange,
-): Promise<Undo> {
-  const headCountChange = isFlockAddition(fields.reason) ? headCount : -headCount;
-  const id = await writer.create('flockChange', { ...fields, headCountChange });
+export async function recordFlockChange(writer: Writer, change: NewFlockChange): Promise<Undo> {
+  const id = await writer.create('flockChange', toRowFields(change));
   return (undoWriter) => undoWriter.delete('flockChange', [id]);
+}
+
+export async function updateFlockChange(
+  writer: Writer,
+  { id, date, reason, headCountChange }: FlockChange,
+  correction: NewFlockChange,
+): Promise<Undo> {
+  await writer.update('flockChange', id, toRowFields(correction));
+  return (undoWriter) => undoWriter.update('flockChange', id, { date, reason, headCountChange });
 }
 
 interface NewFlock extends Pick<Animal, 'name' | 'species' | 'weightKg'> {

@@ -5,13 +5,14 @@ import type { Writer } from '../../sync';
 import { normalizeSearchText } from '../../text';
 import { animalColumns } from './animalColumns';
 import { FarmError } from './FarmError';
-import type { AnimalGroup } from './types';
+import type { AnimalGroup, Species } from './types';
 
 export async function listGroups(db: Db): Promise<AnimalGroup[]> {
   const rows = await db
     .select({
       id: groups.id,
       name: groups.name,
+      species: sql<Species | null>`case when min(${animals.species}) != max(${animals.species}) then 'other' else min(${animals.species}) end`,
       animalCount: count(animals.id),
       headCount: sql<number>`total(${animalColumns.headCount}) filter (where ${animals.id} is not null)`,
     })

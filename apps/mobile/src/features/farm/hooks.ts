@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { outbox } from '../../database';
+import { type Db, outbox } from '../../database';
 import { useLocalQuery } from '../../sync';
 import { ANIMAL_TABLES } from './animalColumns';
 import {
@@ -80,4 +80,12 @@ export function useGroup(groupId: string | null | undefined): UseQueryResult<Ani
     queryFn: async (db) =>
       groupId ? ((await listGroups(db)).find(({ id }) => id === groupId) ?? null) : null,
   });
+}
+
+/** Reads once per mount, for a form whose own write would change or remove what it starts from. */
+export function useSnapshotQuery<Data>(
+  queryKey: readonly unknown[],
+  queryFn: (db: Db) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useLocalQuery({ queryKey, queryFn, tables: [], gcTime: 0 });
 }

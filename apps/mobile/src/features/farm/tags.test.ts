@@ -1,5 +1,5 @@
 import { restoreAnimal, updateAnimal } from './animalWrites';
-import { incrementTag, suggestTags } from './tags';
+import { suggestTags } from './tags';
 import { openFarm, type TestFarm } from './testing/openFarm';
 
 let farm: TestFarm;
@@ -13,8 +13,10 @@ test.each([
   ['999', '1000'],
   ['UZ-7-009b', 'UZ-7-010b'],
   ['86000031234100199', '86000031234100200'],
-])('increments %s to %s', (tag, expectedTag) => {
-  expect(incrementTag(tag)).toBe(expectedTag);
+])('suggests the tag after %s: %s', async (tag, expectedTag) => {
+  await farm.addAnimal({ tag });
+
+  expect(await suggestTags(farm.db)).toEqual([expectedTag]);
 });
 
 test('suggests 0001 on an empty farm', async () => {

@@ -3,19 +3,12 @@ import { and, desc, eq, isNotNull, ne } from 'drizzle-orm';
 import { animals, type Db, isOneOf } from '../../database';
 import { getTagKey } from '../../sync';
 import { FarmError } from './FarmError';
+import { type NumberedTag, offsetTag, parseNumberedTag } from './tagSeries';
 
-const TAG_BEFORE_FIRST = '0000';
-const NUMBERED_TAG_PATTERN = /^(.*?)(\d+)(\D*)$/;
+const TAG_BEFORE_FIRST: NumberedTag = { prefix: '', digits: '0000', suffix: '' };
 /** How many recent animals are searched for a tag that has a number. */
 const RECENT_ANIMAL_COUNT = 20;
 const CANDIDATES_PER_QUERY = 500;
-
-/** Increments the last number of `tag`, keeping its width: `UZ-0099` gives `UZ-0100`. */
-export function incrementTag(tag: string): string {
-  const [, prefix = tag, digits = '0', suffix = ''] = NUMBERED_TAG_PATTERN.exec(tag) ?? [];
-  // BigInt, because a tag may have more digits than a double holds.
-  return prefix + String(BigInt(digits) + BigInt(1)).padStart(digits.length, '0') + suffix;
-}
 
 /** Returns the members of `tags` that an undeleted animal other than `exceptAnimalId` wears. */
 export async function findTakenTags(
@@ -53,24 +46,23 @@ export async function assertTagsAreFree(
   }
 }
 
-async function findLatestNumberedTag(db: Db): Promise<string> {
+async function findLatestNumberedTag(db: Db): Promise<NumberedTag> {
   const rows = await db
     .select({ tag: animals.tag })
     .from(animals)
     .where(and(eq(animals.isDeleted, false), isNotNull(animals.tag)))
     .orderBy(desc(animals.registeredOn), desc(animals.updatedAt), desc(animals.tagKey))
     .limit(RECENT_ANIMAL_COUNT);
-  return rows.find(({ tag }) => NUMBERED_TAG_PATTERN.test(tag ?? ''))?.tag ?? TAG_BEFORE_FIRST;
+  return rows.map(({ tag }) => parseNumberedTag(tag ?? '')).find(Boolean) ?? TAG_BEFORE_FIRST;
 }
 
 /** Returns `count` free tags that continue the series of the most recently registered animal. */
 export async function suggestTags(db: Db, count = 1): Promise<string[]> {
   const freeTags: string[] = [];
-  let tag = await findLatestNumberedTag(db);
-  while (freeTags.length < count) {
-    const candidates = Array.from(
-      { length: CANDIDATES_PER_QUERY },
-      () => (tag = incrementTag(tag)),
+  const latestTag = await findLatestNumberedTag(db);
+  for (let offset = 1; freeTags.length < count; offset += CANDIDATES_PER_QUERY) {
+    const candidates = Array.from({ length: CANDIDATES_PER_QUERY }, (_, index) =>
+      offsetTag(latestTag, offset + index),
     );
     const takenTags = new Set(await findTakenTags(db, candidates));
     freeTags.push(...candidates.filter((candidate) => !takenTags.has(candidate)));

@@ -30,6 +30,8 @@ export interface AnimalFilter {
   /** Null selects the animals without a group. */
   groupId?: string | null;
   excludedGroupId?: string;
+  /** Leaves out this animal and all its descendants. */
+  excludedLineageId?: string;
   /** Defaults to `'active'`. */
   status?: AnimalStatus | 'all';
   isFlock?: boolean;
@@ -41,6 +43,8 @@ export interface AnimalFilter {
 export interface AnimalGroup {
   id: string;
   name: string;
+  /** `other` for mixed members, and null for none. */
+  species: Species | null;
   animalCount: number;
   headCount: number;
 }

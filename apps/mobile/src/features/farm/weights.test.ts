@@ -1,6 +1,6 @@
 import { setUpFarm } from '../health/testing/setUpFarm';
 import { getAnimal } from './animalQueries';
-import { clearWeight, deleteWeight, listWeights, recordWeights } from './weights';
+import { clearWeight, deleteWeight, listWeights, recordWeights, updateWeight } from './weights';
 
 const farm = setUpFarm();
 let animalId;
@@ -73,4 +73,27 @@ test('an undone deletion does not make a corrected entry current', async () => {
   await farm.write(await farm.write((writer) => deleteWeight(writer, mistypedWeight)));
 
   expect(await getCurrentWeightKg()).toBe(431);
+});
+
+test('a corrected earlier entry of a day does not become the current weight', async () => {
+  for (const weightKg of [42, 425]) await recordWeight(weightKg, '2027-01-10');
+  const [, mistypedWeight] = await listWeights(farm.db, [animalId]);
+
+  await farm.write((writer) =>
+    updateWeight(writer, mistypedWeight, { weightKg: 424, weighedOn: '2027-01-10' }),
+  );
+
+  expect(await getCurrentWeightKg()).toBe(425);
+});
+
+test('undo reverts a correction of the weight at registration', async () => {
+  const [weight] = await listWeights(farm.db, [animalId]);
+  const undo = await farm.write((writer) =>
+    updateWeight(writer, weight, { weightKg: 402, weighedOn: '2027-01-02' }),
+  );
+  expect(await getCurrentWeightKg()).toBe(402);
+
+  await farm.write(undo);
+
+  expect(await listWeights(farm.db, [animalId])).toEqual([weight]);
 });

@@ -72,6 +72,19 @@ export async function recordWeights(writer: Writer, weights: readonly NewWeight[
   return (undoWriter) => undoWriter.delete('weighing', ids);
 }
 
+/** Corrects an entry in place, so it keeps its order among the entries of a day. */
+export async function updateWeight(
+  writer: Writer,
+  weight: DatedWeight,
+  { weightKg, weighedOn }: Pick<NewWeight, 'weightKg' | 'weighedOn'>,
+): Promise<Undo> {
+  const entityType = weight.weighingId === null ? 'animal' : 'weighing';
+  const id = weight.weighingId ?? weight.animalId;
+  await writer.update(entityType, id, { weightKg, weighedOn });
+  return (undoWriter) =>
+    undoWriter.update(entityType, id, { weightKg: weight.weightKg, weighedOn: weight.weighedOn });
+}
+
 export async function deleteWeight(writer: Writer, weight: DatedWeight): Promise<Undo> {
   const { weighingId, animalId, weightKg, weighedOn, isEstimated } = weight;
   if (weighingId !== null) {

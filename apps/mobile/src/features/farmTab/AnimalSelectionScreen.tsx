@@ -2,12 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, NoResults, QueryView, Screen } from '../../components';
+import { Button, NoResults, Screen } from '../../components';
 import { useFormat } from '../../i18n';
 import { BulkActionBar, useAnimalSelection } from '../bulkActions';
-import { type AnimalFilter, AnimalRow, usePagedAnimals } from '../farm';
+import { type AnimalFilter, AnimalRow } from '../farm';
 import { useHealthMarks } from '../health';
-import { FilterBar } from './FilterBar';
+import { FilteredAnimalList } from './FilteredAnimalList';
 
 type Props = StaticScreenProps<{ filter: AnimalFilter; selectedIds?: readonly string[] }>;
 
@@ -16,7 +16,6 @@ export function AnimalSelectionScreen({ route: { params } }: Props): ReactElemen
   const { t } = useTranslation('bulkActions');
   const format = useFormat();
   const [filter, setFilter] = useState(params.filter);
-  const { query, loadMore } = usePagedAnimals(filter);
   const selection = useAnimalSelection(filter, params.selectedIds);
   const getHealthMarks = useHealthMarks();
   const { selectedIds, matchCount, areAllMatchesSelected } = selection;
@@ -37,30 +36,24 @@ export function AnimalSelectionScreen({ route: { params } }: Props): ReactElemen
       }
       footer={<BulkActionBar animalIds={selectedIds} />}
     >
-      <QueryView query={query}>
-        {(animals) => (
-          <CardList
-            data={animals}
-            keyExtractor={({ id }) => id}
-            header={<FilterBar filter={filter} onChange={setFilter} />}
-            empty={<NoResults isCompact onReset={() => setFilter({})} />}
-            onEndReached={loadMore}
-            renderItem={(animal) =>
-              animal.status === 'active' ? (
-                <AnimalRow
-                  animal={animal}
-                  isSelected={selection.isSelected(animal.id)}
-                  onPress={() => selection.toggleAnimal(animal.id)}
-                >
-                  {getHealthMarks(animal).children}
-                </AnimalRow>
-              ) : (
-                <AnimalRow animal={animal} />
-              )
-            }
-          />
-        )}
-      </QueryView>
+      <FilteredAnimalList
+        filter={filter}
+        onFilterChange={setFilter}
+        empty={<NoResults isCompact onReset={() => setFilter({})} />}
+        renderAnimal={(animal) =>
+          animal.status === 'active' ? (
+            <AnimalRow
+              animal={animal}
+              isSelected={selection.isSelected(animal.id)}
+              onPress={() => selection.toggleAnimal(animal.id)}
+            >
+              {getHealthMarks(animal).children}
+            </AnimalRow>
+          ) : (
+            <AnimalRow animal={animal} />
+          )
+        }
+      />
     </Screen>
   );
 }

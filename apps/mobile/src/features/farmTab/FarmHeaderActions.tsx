@@ -32,7 +32,7 @@ export function FarmHeaderActions({ filter }: { filter: AnimalFilter }): ReactEl
         {
           label: t('weighingMode:title'),
           description: t('weighingMode:menuHint'),
-          icon: 'scale',
+          icon: 'weight-kilogram',
           value: () => navigation.navigate('WeighingMode', { filter }),
         },
         {

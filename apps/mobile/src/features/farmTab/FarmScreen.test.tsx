@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { markAsSynced } from '../../sync/testing/markAsSynced';
 import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
@@ -24,9 +25,16 @@ function waitForTitles(expectedTitles) {
 }
 
 test('shows the empty state for a new account', async () => {
-  await openFarmTab(async () => {});
+  await openFarmTab(markAsSynced);
 
   expect(await screen.findByText('Birinchi hayvoningizni qoʻshing')).toBeOnTheScreen();
+});
+
+test('does not call the farm empty before the first sync', async () => {
+  await openFarmTab(async () => {});
+
+  expect(await screen.findAllByText('Fermangiz hali yuklanmadi')).not.toHaveLength(0);
+  expect(screen.queryByText('Birinchi hayvoningizni qoʻshing')).toBeNull();
 });
 
 test('lists the animals that are on the farm', async () => {

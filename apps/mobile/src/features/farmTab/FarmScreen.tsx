@@ -2,20 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, QueryView, Screen } from '../../components';
-import { type AnimalFilter, AnimalRow, useAnimals, useHeadCount, usePagedAnimals } from '../farm';
+import { Screen } from '../../components';
+import { type AnimalFilter, AnimalRow, useAnimals, useHeadCount } from '../farm';
 import { useHealthMarks } from '../health';
 import { SyncStrip } from '../syncStatus';
 import { EmptyFarm, NoMatches } from './emptyStates';
 import { FarmHeaderActions } from './FarmHeaderActions';
-import { FilterBar } from './FilterBar';
+import { FilteredAnimalList } from './FilteredAnimalList';
 
 /** The Farm tab. It sits above the farm feature, so that other features can add to its rows and header. */
 export function FarmScreen(): ReactElement {
   const { t } = useTranslation(['common', 'farm']);
   const navigation = useNavigation();
   const [filter, setFilter] = useState<AnimalFilter>({});
-  const { query, loadMore } = usePagedAnimals(filter);
   const { data: headCount } = useHeadCount();
   const getHealthMarks = useHealthMarks();
   const isFarmEmpty = useAnimals({ status: 'all', limit: 1 }).data?.length === 0;
@@ -39,27 +38,21 @@ export function FarmScreen(): ReactElement {
       {isFarmEmpty ? (
         <EmptyFarm />
       ) : (
-        <QueryView query={query}>
-          {(animals) => (
-            <CardList
-              data={animals}
-              keyExtractor={({ id }) => id}
-              header={<FilterBar filter={filter} onChange={setFilter} />}
-              empty={<NoMatches filter={filter} onChange={setFilter} />}
-              onEndReached={loadMore}
-              renderItem={(animal) => (
-                <AnimalRow
-                  animal={animal}
-                  {...getHealthMarks(animal)}
-                  onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
-                  onLongPress={() =>
-                    navigation.navigate('AnimalSelection', { filter, selectedIds: [animal.id] })
-                  }
-                />
-              )}
+        <FilteredAnimalList
+          filter={filter}
+          onFilterChange={setFilter}
+          empty={<NoMatches filter={filter} onChange={setFilter} />}
+          renderAnimal={(animal) => (
+            <AnimalRow
+              animal={animal}
+              {...getHealthMarks(animal)}
+              onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+              onLongPress={() =>
+                navigation.navigate('AnimalSelection', { filter, selectedIds: [animal.id] })
+              }
             />
           )}
-        </QueryView>
+        />
       )}
     </Screen>
   );

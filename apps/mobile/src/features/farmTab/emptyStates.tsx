@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
 import { useSyncStatus } from '../../sync';
-import { type AnimalFilter, useAddAnimalAction, useHeadCount } from '../farm';
+import { type AnimalFilter, FarmNotRestored, useAddAnimalAction, useHeadCount } from '../farm';
 import { countActiveFilters } from './FilterSheet';
 
-/** For a farm without any animal. A new phone waits for its first sync before it says so. */
+/** For a phone without any animal. Only a completed sync shows that the farm has none. */
 export function EmptyFarm(): ReactElement {
   const { t } = useTranslation('farm');
   const navigation = useNavigation();
   const addAnimalAction = useAddAnimalAction();
-  const { isRestoring } = useSyncStatus();
-  if (isRestoring) return <ListSkeleton />;
+  const { isLoading, isRestoring, hasFailed, hasCompletedFirstSync } = useSyncStatus();
+  if (isLoading || (isRestoring && !hasFailed)) return <ListSkeleton />;
+  if (!hasCompletedFirstSync) return <FarmNotRestored />;
   return (
     <EmptyState
       picture="cow"

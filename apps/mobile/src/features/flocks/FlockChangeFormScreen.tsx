@@ -9,37 +9,58 @@ import {
   DateField,
   FormCard,
   FormScreen,
+  LoadedScreen,
   NumberField,
   useZodForm,
 } from '../../components';
-import { ANIMAL_LIMITS } from '../../database';
+import { type FlockChange, flockChanges } from '../../database';
 import { fieldSchemas, useToday } from '../../i18n';
 import { useWithdrawalWarning } from '../disposal';
-import { type Animal, getAnimalTitle, LoadedAnimal, recordFlockChange } from '../farm';
-import { useUndoableWrite } from '../health';
-import { useFlockChanges } from './useFlockChanges';
+import {
+  type Animal,
+  DeleteEntryButton,
+  getAnimalTitle,
+  listFlockChanges,
+  LoadedAnimal,
+  recordFlockChange,
+  updateFlockChange,
+  useSnapshotQuery,
+} from '../farm';
+import { useDeleteRows, useUndoableWrite } from '../health';
+import { type ChangeKind, getFlockChangeLimits } from './flockChangeLimits';
 
 const REASONS = {
   addition: ['bought', 'born'],
   loss: ['sold', 'slaughtered', 'died', 'lost'],
 } as const;
 
-type ChangeKind = keyof typeof REASONS;
+interface FlockChangeFormProps {
+  flock: Animal;
+  kind: ChangeKind;
+  /** Undefined for a new change. */
+  editedChange: FlockChange | undefined;
+  otherChanges: FlockChange[];
+}
 
-function FlockChangeForm({ flock, kind }: { flock: Animal; kind: ChangeKind }) {
+function FlockChangeForm({ flock, kind, editedChange, otherChanges }: FlockChangeFormProps) {
   const { t } = useTranslation(['flocks', 'farm', 'common']);
   const navigation = useNavigation();
   const today = useToday();
   const write = useUndoableWrite();
-  const minDate = useFlockChanges(flock.id).data?.find(({ reason }) => reason === 'initial')?.date;
-  const maxHeadCount = kind === 'loss' ? flock.headCount : ANIMAL_LIMITS.maxHeadCountChange;
+  const deleteRows = useDeleteRows();
+  const isFirstCount = editedChange?.reason === 'initial';
+  const limits = getFlockChangeLimits(kind, otherChanges, isFirstCount, today);
   const form = useZodForm(
     z.object({
-      reason: fieldSchemas.choice(REASONS[kind]),
-      headCount: fieldSchemas.integer({ min: 1, max: maxHeadCount }),
-      date: fieldSchemas.date({ min: minDate, max: today }),
+      reason: fieldSchemas.choice(flockChanges.reason.enumValues),
+      headCount: fieldSchemas.integer(limits.headCount),
+      date: fieldSchemas.date(limits.date),
     }),
-    { reason: null, headCount: '', date: today },
+    {
+      reason: editedChange?.reason ?? null,
+      headCount: editedChange ? String(Math.abs(editedChange.headCountChange)) : '',
+      date: editedChange?.date ?? today,
+    },
   );
   const { control } = form;
   const [reason, date] = useWatch({ control, name: ['reason', 'date'] });
@@ -48,25 +69,39 @@ function FlockChangeForm({ flock, kind }: { flock: Animal; kind: ChangeKind }) {
 
   return (
     <FormScreen
-      title={t(`${kind}.title`)}
+      title={t(isFirstCount ? 'reasons.initial' : `${kind}.title`)}
       subtitle={getAnimalTitle(flock)}
+      actions={
+        editedChange && (
+          <DeleteEntryButton
+            form={form}
+            onDelete={() => deleteRows('flockChange', [editedChange.id])}
+          />
+        )
+      }
       form={form}
-      onSubmit={async (change) => {
+      onSubmit={async (values) => {
         if (!(await confirmDisposal())) return;
+        const change = { ...values, animalId: flock.id };
         await write(
           `${t(`reasons.${change.reason}`)}: ${formatHeads(change.headCount)}`,
-          (writer) => recordFlockChange(writer, { ...change, animalId: flock.id }),
+          (writer) =>
+            editedChange
+              ? updateFlockChange(writer, editedChange, change)
+              : recordFlockChange(writer, change),
         );
         navigation.goBack();
       }}
     >
       <FormCard>
-        <ChoiceField
-          control={control}
-          name="reason"
-          label={t('reason')}
-          options={REASONS[kind].map((value) => ({ value, label: t(`reasons.${value}`) }))}
-        />
+        {!isFirstCount && (
+          <ChoiceField
+            control={control}
+            name="reason"
+            label={t('reason')}
+            options={REASONS[kind].map((value) => ({ value, label: t(`reasons.${value}`) }))}
+          />
+        )}
         {notice}
         <NumberField
           control={control}
@@ -79,22 +114,39 @@ function FlockChangeForm({ flock, kind }: { flock: Animal; kind: ChangeKind }) {
           control={control}
           name="date"
           label={t('farm:fields.date')}
-          minDate={minDate}
-          maxDate={today}
+          minDate={limits.date.min}
+          maxDate={limits.date.max}
         />
       </FormCard>
     </FormScreen>
   );
 }
 
+/** Edits the change `changeId`, or adds one. */
 export function FlockChangeFormScreen({
   route,
-}: StaticScreenProps<{ animalId: string; kind: ChangeKind }>): ReactNode {
+}: StaticScreenProps<{ animalId: string; kind: ChangeKind; changeId?: string }>): ReactNode {
   const { t } = useTranslation('flocks');
-  const { animalId, kind } = route.params;
+  const { animalId, kind, changeId } = route.params;
+  const title = t(`${kind}.title`);
+  const query = useSnapshotQuery(['flockChangeForm', animalId], (db) =>
+    listFlockChanges(db, animalId),
+  );
+
   return (
-    <LoadedAnimal title={t(`${kind}.title`)} animalId={animalId}>
-      {(flock) => <FlockChangeForm flock={flock} kind={kind} />}
+    <LoadedAnimal title={title} animalId={animalId}>
+      {(flock) => (
+        <LoadedScreen title={title} query={query}>
+          {(changes) => (
+            <FlockChangeForm
+              flock={flock}
+              kind={kind}
+              editedChange={changes.find(({ id }) => id === changeId)}
+              otherChanges={changes.filter(({ id }) => id !== changeId)}
+            />
+          )}
+        </LoadedScreen>
+      )}
     </LoadedAnimal>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  ChoiceField,
   DateField,
   FormCard,
   FormScreen,
@@ -18,7 +17,7 @@ import { ANIMAL_LIMITS, WEIGHT_RANGE_KG } from '../../database';
 import { fieldSchemas, useToday } from '../../i18n';
 import { useStore } from '../../sync';
 import type { CalendarDate } from '../../text';
-import { createFlock, SPECIES, useSpeciesOptions } from '../farm';
+import { createFlock, SPECIES, SpeciesField, WeightField } from '../farm';
 
 function createSchema(today: CalendarDate) {
   return z.object({
@@ -31,12 +30,11 @@ function createSchema(today: CalendarDate) {
 }
 
 export function FlockFormScreen(): ReactNode {
-  const { t } = useTranslation(['flocks', 'farm', 'common']);
+  const { t } = useTranslation(['flocks', 'farm']);
   const navigation = useNavigation();
   const store = useStore();
   const toast = useToast();
   const today = useToday();
-  const speciesOptions = useSpeciesOptions();
   const form = useZodForm(createSchema(today), {
     name: '',
     headCount: '',
@@ -65,21 +63,9 @@ export function FlockFormScreen(): ReactNode {
           placeholder={t('namePlaceholder')}
         />
         <NumberField control={control} name="headCount" label={t('headCount')} isInteger />
-        <ChoiceField
-          control={control}
-          name="species"
-          label={t('farm:fields.species')}
-          options={speciesOptions}
-          variant="pictures"
-        />
+        <SpeciesField control={control} name="species" />
         <DateField control={control} name="countedOn" label={t('countedOn')} maxDate={today} />
-        <NumberField
-          control={control}
-          name="weightKg"
-          label={t('farm:fields.flockWeightKg')}
-          unit={t('common:units.kg')}
-          isOptional
-        />
+        <WeightField control={control} name="weightKg" isFlock isOptional />
       </FormCard>
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { FlockChangeFormScreen } from './FlockChangeFormScreen';
 import { FlockFormScreen } from './FlockFormScreen';
 
-export { FlockChangesSection, FlockCountCard } from './flockSections';
+export { FlockChangesSection } from './FlockChangesSection';
+export { FlockCountCard } from './FlockCountCard';
 
 export const flocksScreens = { FlockChangeForm: FlockChangeFormScreen, FlockForm: FlockFormScreen };

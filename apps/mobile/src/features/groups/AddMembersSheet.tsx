@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Sheet } from '../../components';
 import { spacing } from '../../theme';
-import { AnimalOptions, useMoveAnimals } from '../farm';
+import { AnimalOptions, toggleMember, useMoveAnimals } from '../farm';
 
 interface AddMembersSheetProps {
   groupId: string;
@@ -13,28 +13,26 @@ interface AddMembersSheetProps {
 
 function MemberSelection({ groupId, onClose }: Omit<AddMembersSheetProps, 'isOpen'>) {
   const { t } = useTranslation('farm');
-  const [animalIds, setAnimalIds] = useState<string[]>([]);
+  const [animalIds, setAnimalIds] = useState<ReadonlySet<string>>(new Set());
   const moveAnimals = useMoveAnimals();
-  const count = animalIds.length;
+  const count = animalIds.size;
 
   return (
     <>
       <AnimalOptions
         role="checkbox"
         filter={{ excludedGroupId: groupId }}
-        isSelected={({ id }) => animalIds.includes(id)}
-        onPress={({ id }) =>
-          setAnimalIds(
-            animalIds.includes(id) ? animalIds.filter((other) => other !== id) : [...animalIds, id],
-          )
-        }
+        isSelected={({ id }) => animalIds.has(id)}
+        onPress={({ id }) => setAnimalIds(toggleMember(animalIds, id))}
       />
       <Column style={{ paddingBottom: spacing.md }}>
         <Button
           label={t('groups.addSelected', { count })}
           isDisabled={count === 0}
           isLoading={moveAnimals.isPending}
-          onPress={() => moveAnimals.mutate({ animalIds, groupId }, { onSuccess: onClose })}
+          onPress={() =>
+            moveAnimals.mutate({ animalIds: [...animalIds], groupId }, { onSuccess: onClose })
+          }
         />
       </Column>
     </>

@@ -12,6 +12,7 @@ import {
   useMoveAnimals,
   usePagedAnimals,
 } from '../farm';
+import { useHealthMarks } from '../health';
 import { AddMembersSheet } from './AddMembersSheet';
 import { GroupMenu } from './GroupMenu';
 import { GroupOverview } from './GroupOverview';
@@ -21,6 +22,7 @@ function MemberList({ group }: { group: AnimalGroup }) {
   const navigation = useNavigation();
   const { query, loadMore } = usePagedAnimals({ groupId: group.id });
   const moveAnimals = useMoveAnimals();
+  const getHealthMarks = useHealthMarks();
 
   const renderMember = (animal: Animal) => (
     <AnimalRow
@@ -33,7 +35,9 @@ function MemberList({ group }: { group: AnimalGroup }) {
           onPress={() => moveAnimals.mutate({ animalIds: [animal.id], groupId: null })}
         />
       }
-    />
+    >
+      {getHealthMarks(animal).children}
+    </AnimalRow>
   );
 
   return (
@@ -45,13 +49,6 @@ function MemberList({ group }: { group: AnimalGroup }) {
           renderItem={renderMember}
           onEndReached={loadMore}
           header={<GroupOverview group={group} />}
-          empty={
-            <EmptyState
-              picture="ewe"
-              title={t('groups.noMembersTitle')}
-              message={t('groups.noMembersMessage')}
-            />
-          }
         />
       )}
     </QueryView>
@@ -64,6 +61,12 @@ export function GroupDetailScreen({ route }: StaticScreenProps<{ groupId: string
   const query = useGroup(groupId);
   const group = query.data ?? undefined;
   const [isAddingMembers, setIsAddingMembers] = useState(false);
+  const addAction = {
+    label: t('groups.addMembers'),
+    icon: 'plus',
+    onPress: () => setIsAddingMembers(true),
+  } as const;
+  const hasMembers = Boolean(group?.animalCount);
 
   return (
     <Screen
@@ -72,11 +75,9 @@ export function GroupDetailScreen({ route }: StaticScreenProps<{ groupId: string
       subtitle={group && t('common:counts.head', { count: group.headCount })}
       actions={group && <GroupMenu group={group} />}
       floatingAction={
-        group && {
-          label: t('common:actions.add'),
-          accessibilityLabel: t('groups.addMembers'),
-          onPress: () => setIsAddingMembers(true),
-        }
+        hasMembers
+          ? { ...addAction, label: t('common:actions.add'), accessibilityLabel: addAction.label }
+          : undefined
       }
     >
       <QueryView
@@ -89,7 +90,18 @@ export function GroupDetailScreen({ route }: StaticScreenProps<{ groupId: string
           />
         }
       >
-        {(loadedGroup) => <MemberList group={loadedGroup} />}
+        {(loadedGroup) =>
+          hasMembers ? (
+            <MemberList group={loadedGroup} />
+          ) : (
+            <EmptyState
+              picture="ewe"
+              title={t('groups.noMembersTitle')}
+              message={t('groups.noMembersMessage')}
+              action={addAction}
+            />
+          )
+        }
       </QueryView>
       <AddMembersSheet
         groupId={groupId}

@@ -10,12 +10,12 @@ import { GroupVaccinationTile } from '../health';
 import { YieldTiles } from '../yields';
 
 /** What a group shows above its members: the actions that apply to all of them. */
-export function GroupOverview({ group }: { group: AnimalGroup }): ReactElement | null {
+export function GroupOverview({ group }: { group: AnimalGroup }): ReactElement {
   const { t } = useTranslation(['farm', 'bulkActions']);
   const navigation = useNavigation();
   const store = useStore();
   const toast = useToast();
-  if (group.animalCount === 0) return null;
+
   const filter = { groupId: group.id };
 
   async function selectMembers() {

@@ -73,11 +73,28 @@ test('keeps every weighing of an animal once, also after a second import', async
   ]);
 });
 
-test('imports a sold animal as sold', async () => {
-  await importFile('Birka;Turi;Holati\n1;buqa;sotilgan');
+test.each([
+  ['sotilgan', 'sold', 'sold'],
+  ['забита', 'dead', 'slaughtered'],
+  ['нобуд бўлган', 'dead', 'died'],
+  ['lost', 'dead', 'lost'],
+])('imports the status "%s" as %s, %s', async (text, status, disposalReason) => {
+  await importFile(`Birka;Turi;Holati\n1;buqa;${text}`);
 
-  expect(await listAnimals(farm.db, { status: 'sold' })).toMatchObject([
-    { disposalReason: 'sold' },
+  expect(await listAnimals(farm.db, { status: 'all' })).toMatchObject([
+    { status, disposalReason, disposedOn: TODAY },
+  ]);
+});
+
+test.each([
+  'Birka;Turi;Holati;Fermaga kelgan sana;Chiqqan sanasi',
+  'Бирка;Тури;Ҳолати;Фермага келган сана;Чиққан санаси',
+  'Бирка;Вид;Статус;Дата поступления;Дата выбытия',
+])('reads the dates of arrival and disposal under "%s"', async (header) => {
+  await importFile(`${header}\n1;buqa;sotilgan;05.03.2025;07.09.2026`);
+
+  expect(await listAnimals(farm.db, { status: 'all' })).toMatchObject([
+    { acquiredOn: '2025-03-05', disposedOn: '2026-09-07' },
   ]);
 });
 

@@ -1,7 +1,14 @@
 import type { Db } from '../../database';
 import { createId, getTagKey, type RowFields, type Writer } from '../../sync';
 import { type CalendarDate, normalizeSearchText } from '../../text';
-import { createAnimals, listAnimals, listGroups, listWeights, recordWeights } from '../farm';
+import {
+  createAnimals,
+  getDisposedStatus,
+  listAnimals,
+  listGroups,
+  listWeights,
+  recordWeights,
+} from '../farm';
 import {
   type AnimalValues,
   findLatestWeighings,
@@ -13,7 +20,6 @@ import {
 } from './parser';
 
 const ROWS_PER_BATCH = 1000;
-const DISPOSAL_REASONS = { sold: 'sold', dead: 'died' } as const;
 
 export async function readHerd(db: Db): Promise<Herd> {
   const allAnimals = await listAnimals(db, { status: 'all' });
@@ -48,14 +54,18 @@ async function createMissingGroups(writer: Writer, plan: ImportPlan): Promise<Ma
 }
 
 function getRowFields(
-  { groupName, status, ...values }: AnimalValues,
+  { groupName, disposalReason, disposedOn, ...values }: AnimalValues,
   groupIdsByName: Map<string, string>,
   today: CalendarDate,
 ): Partial<RowFields<'animal'>> {
   return {
     ...values,
     groupId: groupName === undefined ? undefined : groupIdsByName.get(groupName),
-    ...(status && { status, disposalReason: DISPOSAL_REASONS[status], disposedOn: today }),
+    ...(disposalReason && {
+      status: getDisposedStatus(disposalReason),
+      disposalReason,
+      disposedOn: disposedOn ?? today,
+    }),
   };
 }
 

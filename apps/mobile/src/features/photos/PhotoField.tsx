@@ -66,7 +66,7 @@ export function PhotoField<Values extends FieldValues, Output>({
             <Text variant="label" color="primary">
               {actionLabel}
             </Text>
-            <Text variant="caption">{t('sources')}</Text>
+            {photoId === '' && <Text variant="caption">{t('sources')}</Text>}
           </Column>
         </Touchable>
         {photoId !== '' && (

@@ -8,7 +8,7 @@ const LIFETIME_MS = 60 * 60 * 1000;
  * Android may destroy the app while the camera is open. This record is stored for the duration of
  * a pick, so one that exists at start-up belongs to a pick that never returned.
  */
-interface InterruptedPick {
+export interface InterruptedPick {
   profileId: string;
   startedAtMs: number;
   route: { name: string; params?: object };

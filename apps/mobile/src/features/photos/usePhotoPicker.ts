@@ -6,7 +6,7 @@ import { useActionSheet, useConfirm, useToast } from '../../components';
 import { type ImageSource, useServices } from '../../services';
 import { useProfile } from '../../session';
 import { useAccount } from '../../sync';
-import { deletePick, readInterruptedPick, savePick } from './interruptedPick';
+import { deletePick, type InterruptedPick, readInterruptedPick, savePick } from './interruptedPick';
 
 interface PhotoPickerOptions<Draft> {
   /** Receives the id of the stored photo. */
@@ -79,8 +79,7 @@ export function usePhotoPicker<Draft>({
     }
   }
 
-  const resumeInterruptedPick = useEffectEvent(async () => {
-    const pick = await readInterruptedPick(profileId, clock.getTime());
+  const resumePick = useEffectEvent(async (pick: InterruptedPick | null) => {
     if (!pick || JSON.stringify(pick.route) !== JSON.stringify(route)) return;
     await deletePick();
     restoreDraft(pick.draft as Draft);
@@ -88,8 +87,10 @@ export function usePhotoPicker<Draft>({
   });
 
   useEffect(() => {
-    resumeInterruptedPick().catch((error: unknown) => crashReporter.recordError(error));
-  }, [crashReporter]);
+    readInterruptedPick(profileId, clock.getTime())
+      .then((pick) => resumePick(pick))
+      .catch((error: unknown) => crashReporter.recordError(error));
+  }, [profileId, clock, crashReporter]);
 
   return {
     isPicking,

@@ -9,7 +9,7 @@ import type { SavedWeighing } from './useWeighingRound';
 
 const MAX_SHOWN_COUNT = 10;
 
-/** The latest weighings of this round. A row opens the history, where a mistake can be deleted. */
+/** The latest weighings of this round. A row opens the history, where a mistake can be corrected. */
 export function SavedWeighings({ weighings }: { weighings: SavedWeighing[] }): ReactNode {
   const { t } = useTranslation('weighingMode');
   const navigation = useNavigation();

@@ -8,14 +8,12 @@ import {
   FormScreen,
   IconButton,
   Notice,
-  NumberField,
   ProgressBar,
   Row,
   Sheet,
-  TextField,
 } from '../../components';
 import { useFormat, useToday } from '../../i18n';
-import type { Animal } from '../farm';
+import { type Animal, TagField, WeightField } from '../farm';
 import { TagScanner } from '../scanner';
 import { CurrentAnimal } from './CurrentAnimal';
 import { SavedWeighings } from './SavedWeighings';
@@ -23,7 +21,7 @@ import { useWeighingRound } from './useWeighingRound';
 
 /** Suggests the next tag after each save. The user may type or scan any other one. */
 export function WeighingRound({ animals }: { animals: Animal[] }): ReactElement {
-  const { t } = useTranslation(['weighingMode', 'scanner', 'farm', 'common']);
+  const { t } = useTranslation(['weighingMode', 'scanner']);
   const today = useToday();
   const format = useFormat();
   const [isScanning, setIsScanning] = useState(false);
@@ -56,26 +54,17 @@ export function WeighingRound({ animals }: { animals: Animal[] }): ReactElement 
         <CurrentAnimal animal={animal} />
         <Row gap="md" align="flex-start">
           <Column isFlexible>
-            <TextField
+            <TagField
               control={form.control}
               name="tag"
-              label={t('farm:fields.tag')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              selectTextOnFocus
+
               enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('weightKg')}
             />
           </Column>
           <Column isFlexible>
-            <NumberField
-              control={form.control}
-              name="weightKg"
-              label={t('farm:fields.weightKg')}
-              unit={t('common:units.kg')}
-              autoFocus={!isComplete}
-            />
+            <WeightField control={form.control} name="weightKg" autoFocus={!isComplete} />
           </Column>
         </Row>
         {!isComplete && (

@@ -19,6 +19,7 @@ import {
   getExactBirthDate,
   LoadedAnimal,
   recordWeights,
+  WeightField,
 } from '../farm';
 import { useUndoableWrite } from '../health';
 import { MeasurementDrawing } from './MeasurementDrawing';
@@ -46,7 +47,7 @@ function TapeFields({ control }: { control: Control<WeighingValues, unknown, Wei
 }
 
 function WeighingForm({ animal }: { animal: Animal }) {
-  const { t } = useTranslation(['weights', 'farm', 'common']);
+  const { t } = useTranslation(['weights', 'farm']);
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
@@ -117,12 +118,12 @@ function WeighingForm({ animal }: { animal: Animal }) {
         {values.method === 'tape' ? (
           <TapeFields control={control} />
         ) : (
-          <NumberField
+          <WeightField
             control={control}
             name="weightKg"
-            label={t(animal.isFlock ? 'farm:fields.flockWeightKg' : 'farm:fields.weightKg')}
+            isFlock={animal.isFlock}
             hint={currentText ?? undefined}
-            unit={t('common:units.kg')}
+            autoFocus
           />
         )}
         <DateField

@@ -6,7 +6,6 @@ import {
   Card,
   CardList,
   EmptyState,
-  IconButton,
   ListRow,
   QueryView,
   Screen,
@@ -16,15 +15,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../i18n';
-import {
-  type DatedWeight,
-  deleteWeight,
-  getAnimalTitle,
-  joinDetails,
-  useAnimal,
-  useAnimalText,
-} from '../farm';
-import { useQuickWrite } from '../health';
+import { type DatedWeight, getAnimalTitle, joinDetails, useAnimal, useAnimalText } from '../farm';
 import { useWeightChangeText, useWeights } from './hooks';
 import { getDailyWeights, getRecentChange, getWeightChange } from './rules';
 import { WeightChart } from './WeightChart';
@@ -50,28 +41,21 @@ function WeightTrend({ dailyWeights }: { dailyWeights: DatedWeight[] }) {
 }
 
 function WeightRow({ weight, previous }: { weight: DatedWeight; previous?: DatedWeight }) {
-  const { t } = useTranslation(['weights', 'common']);
+  const { t } = useTranslation('weights');
+  const navigation = useNavigation();
   const format = useFormat();
-  const write = useQuickWrite();
   const { getDailyGain } = useWeightChangeText();
-  const { weightKg, weighedOn, isEstimated } = weight;
+  const { animalId, weighingId, weightKg, weighedOn, isEstimated } = weight;
   const title = useAnimalText().getWeight({ weightKg, isWeightEstimated: isEstimated }) ?? '';
   const change = getWeightChange(previous, weight);
-  const removeWeight = () => write(t('common:deleted'), (writer) => deleteWeight(writer, weight));
 
   return (
     <ListRow
-      icon={isEstimated ? 'tape-measure' : 'scale'}
+      icon={isEstimated ? 'tape-measure' : 'weight-kilogram'}
       tone={isEstimated ? 'warning' : 'primary'}
       title={title}
       subtitle={joinDetails([format.date(weighedOn), isEstimated && t('estimate')])}
-      action={
-        <IconButton
-          icon="trash-can-outline"
-          label={t('deleteLabel', { weight: title, date: format.date(weighedOn) })}
-          onPress={() => void removeWeight()}
-        />
-      }
+      onPress={() => navigation.navigate('WeighingEdit', { animalId, weighingId })}
     >
       {change && (
         <Text

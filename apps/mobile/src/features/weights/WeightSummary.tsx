@@ -29,7 +29,7 @@ export function WeightSummary({ animal }: { animal: Animal }): ReactNode {
       <Button
         isCompact
         variant="secondary"
-        icon="scale"
+        icon="weight-kilogram"
         label={t('add')}
         onPress={() => navigation.navigate('WeighingForm', params)}
       />
@@ -54,7 +54,7 @@ export function WeightSummary({ animal }: { animal: Animal }): ReactNode {
       style={styles.summary}
     >
       <Row>
-        <Column gap="xxs" style={styles.texts}>
+        <Column gap="xxs" style={change ? styles.textsBesideChart : styles.texts}>
           <Text variant="title">{weightText}</Text>
           {animal.isFlock && <Text variant="caption">{t('perHead')}</Text>}
           <Text variant="caption">{caption}</Text>
@@ -70,5 +70,6 @@ export function WeightSummary({ animal }: { animal: Animal }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { minHeight: sizes.touchTarget },
-  texts: { maxWidth: '65%' },
+  texts: { flexShrink: 1 },
+  textsBesideChart: { maxWidth: '65%' },
 });

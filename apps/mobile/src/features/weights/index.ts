@@ -1,3 +1,4 @@
+import { WeighingEditScreen } from './WeighingEditScreen';
 import { WeighingFormScreen } from './WeighingFormScreen';
 import { WeightHistoryScreen } from './WeightHistoryScreen';
 
@@ -5,6 +6,7 @@ export { useConfirmWeight } from './useConfirmWeight';
 export { WeightSummary } from './WeightSummary';
 
 export const weightsScreens = {
+  WeighingEdit: WeighingEditScreen,
   WeighingForm: WeighingFormScreen,
   WeightHistory: WeightHistoryScreen,
 };

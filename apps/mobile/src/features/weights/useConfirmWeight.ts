@@ -7,11 +7,11 @@ import type { Animal } from '../farm';
 import { isSuspiciousWeight } from './rules';
 
 type ConfirmWeight = (
-  animal: Animal,
+  reference: Pick<Animal, 'weightKg' | 'weighedOn'>,
   entered: { weightKg: number; weighedOn: CalendarDate },
 ) => Promise<boolean>;
 
-/** The returned function asks about a suspicious weight, and resolves to whether to save it. */
+/** The returned function asks about a weight far from `reference`, and resolves to whether to save it. */
 export function useConfirmWeight(): ConfirmWeight {
   const { t } = useTranslation('weights');
   const format = useFormat();
@@ -19,14 +19,15 @@ export function useConfirmWeight(): ConfirmWeight {
   return async ({ weightKg, weighedOn }, entered) => {
     if (weightKg === null || weighedOn === null) return true;
     if (!isSuspiciousWeight({ weightKg, weighedOn }, entered)) return true;
-    const currentText = t('form.current', {
+    const referenceText = t('form.other', {
       weight: format.quantity(weightKg, 'kg'),
       date: format.date(weighedOn),
     });
     return confirm({
       title: t('form.suspiciousTitle', { weight: format.quantity(entered.weightKg, 'kg') }),
-      message: `${currentText}. ${t('form.suspiciousMessage')}`,
+      message: `${referenceText}. ${t('form.suspiciousMessage')}`,
       confirmLabel: t('form.suspiciousConfirm'),
+      cancelLabel: t('form.suspiciousCancel'),
     });
   };
 }

@@ -23,17 +23,30 @@ export interface WeighingDraft {
   isEstimated: boolean;
 }
 
+export function createWeightSchema(
+  animal: Animal,
+  today: CalendarDate,
+): z.ZodObject<{
+  weightKg: z.ZodType<number, string>;
+  weighedOn: z.ZodType<CalendarDate, string | null>;
+}> {
+  return z.object({
+    weightKg: fieldSchemas.decimal(WEIGHT_RANGE_KG),
+    weighedOn: fieldSchemas.date({ min: getExactBirthDate(animal), max: today }),
+  });
+}
+
 /** Only the inputs of the chosen method are validated. */
 export function createWeighingSchema(
   animal: Animal,
   today: CalendarDate,
 ): z.ZodType<WeighingDraft, WeighingValues> {
-  const { decimal, date } = fieldSchemas;
-  const weighedOn = date({ min: getExactBirthDate(animal), max: today });
+  const { decimal } = fieldSchemas;
+  const { weightKg, weighedOn } = createWeightSchema(animal, today).shape;
   const scaleSchema = z
     .object({
       method: z.literal('scale'),
-      weightKg: decimal(WEIGHT_RANGE_KG),
+      weightKg,
       girthCm: z.string(),
       lengthCm: z.string(),
       weighedOn,

@@ -42,7 +42,14 @@ export function DailyYieldPrompts(): ReactNode {
             picture={product}
             title={t(`${product}.prompt`)}
             subtitle={getAnimalTitle({ tag, name })}
-            onPress={() => navigation.navigate('YieldDetail', { targetType, targetId, product })}
+            onPress={() =>
+              navigation.navigate('YieldDetail', {
+                targetType,
+                targetId,
+                product,
+                isQuickEntry: true,
+              })
+            }
           />
         ))}
       </ListCard>

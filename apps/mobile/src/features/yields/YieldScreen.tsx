@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,9 +39,17 @@ function getSourceName({ targetType }: YieldSource, [animal]: Animal[]): string 
   return targetType === 'group' ? (animal.groupName ?? undefined) : getAnimalTitle(animal);
 }
 
-function YieldForm({ source, animals }: { source: YieldSource; animals: Animal[] }) {
+interface YieldFormProps {
+  source: YieldSource;
+  animals: Animal[];
+  /** Opens the keyboard at once and closes the screen after the save. */
+  isQuickEntry?: boolean;
+}
+
+function YieldForm({ source, animals, isQuickEntry }: YieldFormProps) {
   const { t } = useTranslation(['yields', 'farm']);
   const { product } = source;
+  const navigation = useNavigation();
   const today = useToday();
   const write = useUndoableWrite();
   const formatQuantity = useQuantityText(product);
@@ -58,6 +66,7 @@ function YieldForm({ source, animals }: { source: YieldSource; animals: Animal[]
     await write(t('saved', { quantity: formatQuantity(entry.quantity) }), (writer) =>
       saveDayTotal(writer, source, entry),
     );
+    if (isQuickEntry) return navigation.goBack();
     form.reset(emptyValues);
     Keyboard.dismiss();
   }
@@ -86,6 +95,7 @@ function YieldForm({ source, animals }: { source: YieldSource; animals: Animal[]
           unit={t(`${product}.unit`)}
           hint={savedEntry && t('replaces', { quantity: formatQuantity(savedEntry.quantity) })}
           isInteger={product === 'egg'}
+          autoFocus={isQuickEntry}
         />
         <DateField control={control} name="date" label={t('farm:fields.date')} maxDate={today} />
       </FormCard>
@@ -100,12 +110,14 @@ function YieldForm({ source, animals }: { source: YieldSource; animals: Animal[]
   );
 }
 
-export function YieldScreen({ route }: StaticScreenProps<YieldSource>): ReactNode {
+export function YieldScreen({
+  route,
+}: StaticScreenProps<YieldSource & Pick<YieldFormProps, 'isQuickEntry'>>): ReactNode {
   const { t } = useTranslation('yields');
-  const source = route.params;
+  const { isQuickEntry, ...source } = route.params;
   return (
     <LoadedScreen title={t(`${source.product}.title`)} query={useTargetAnimals(source)}>
-      {(animals) => <YieldForm source={source} animals={animals} />}
+      {(animals) => <YieldForm source={source} animals={animals} isQuickEntry={isQuickEntry} />}
     </LoadedScreen>
   );
 }

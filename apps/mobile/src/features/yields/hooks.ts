@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { dailyYields, healthRecords } from '../../database';
 import { useFormat } from '../../i18n';
 import { useLocalQuery } from '../../sync';
-import type { CalendarDate } from '../../text';
+import { type CalendarDate, NO_BREAK_SPACE } from '../../text';
 import { type Animal, ANIMAL_TABLES, type AnimalTarget, listTargetAnimals } from '../farm';
 import { listRunningWithdrawals } from '../health';
 import { listDayTotals } from './queries';
@@ -47,12 +47,10 @@ export function useRestrictedDates(
   return data;
 }
 
-/** Returns a function that gives `12,5 l` or `24 dona`. */
+/** Returns a function that gives `12,5 litr` or `24 dona`. */
 export function useQuantityText(product: YieldProduct): (quantity: number) => string {
   const { t } = useTranslation('yields');
   const format = useFormat();
   return (quantity) =>
-    product === 'milk'
-      ? format.quantity(quantity, 'l', 1)
-      : t('eggCount', { number: format.number(quantity, 0) });
+    format.number(quantity, product === 'milk' ? 1 : 0) + NO_BREAK_SPACE + t(`${product}.unit`);
 }

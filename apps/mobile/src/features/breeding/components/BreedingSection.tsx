@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionGrid,
   ActionTile,
-  IconButton,
   ListCard,
   ListRow,
   SectionLabel,
@@ -21,9 +20,9 @@ import {
   useAnimal,
   useAnimals,
 } from '../../farm';
-import { useDeleteRows } from '../../health';
 import { useBreedings, useOffspringIds } from '../hooks';
-import { canBreed } from '../rules';
+import { canBreed, getBreedingState } from '../rules';
+import { STATUS_APPEARANCES } from './statusAppearances';
 
 const PAGE_SIZE = 10;
 
@@ -42,7 +41,7 @@ function RelativeRow({ relative, role }: { relative: Animal; role?: string }) {
 }
 
 function Parents({ animal }: { animal: Animal }) {
-  const { t } = useTranslation('breeding');
+  const { t } = useTranslation(['breeding', 'farm']);
   const mother = useAnimal(animal.motherId).data;
   const father = useAnimal(animal.fatherId).data;
   if (!mother && !father) return null;
@@ -50,8 +49,8 @@ function Parents({ animal }: { animal: Animal }) {
     <>
       <SectionLabel title={t('family.parents')} />
       <ListCard>
-        {mother && <RelativeRow relative={mother} role={t('family.mother')} />}
-        {father && <RelativeRow relative={father} role={t('family.father')} />}
+        {mother && <RelativeRow relative={mother} role={t('farm:fields.motherId')} />}
+        {father && <RelativeRow relative={father} role={t('farm:fields.fatherId')} />}
       </ListCard>
     </>
   );
@@ -80,31 +79,26 @@ function Offspring({ animal }: { animal: Animal }) {
 }
 
 function BreedingRow({ breeding, isLatest }: { breeding: Breeding; isLatest: boolean }) {
-  const { t } = useTranslation(['breeding', 'common']);
+  const { t } = useTranslation('breeding');
+  const navigation = useNavigation();
   const format = useFormat();
-  const deleteRows = useDeleteRows();
   const sire = useAnimal(breeding.sireId).data;
-  const { id, method, bredOn, sireName, confirmedOn, outcome, endedOn } = breeding;
-  const openStatus = confirmedOn ? 'confirmed' : 'unchecked';
-  const status = outcome ?? (isLatest ? openStatus : 'repeated');
-  const statusDate = endedOn ?? (isLatest ? confirmedOn : null);
-  const title = joinDetails([t(`method.${method}`), format.date(bredOn)]);
+  const { id, animalId, method, bredOn, sireName, outcome } = breeding;
+  const { status, date } =
+    outcome || isLatest
+      ? getBreedingState(breeding)
+      : ({ status: 'repeated', date: null } as const);
 
   return (
     <ListRow
-      title={title}
+      {...STATUS_APPEARANCES[status]}
+      title={joinDetails([t(`status.${status}`), date && format.date(date)])}
       subtitle={joinDetails([
-        t(`status.${status}`),
-        statusDate && format.date(statusDate),
+        t(`method.${method}`),
+        format.date(bredOn),
         sire ? getAnimalTitle(sire) : sireName,
       ])}
-      action={
-        <IconButton
-          icon="trash-can-outline"
-          label={`${t('common:actions.delete')}: ${title}`}
-          onPress={() => void deleteRows('breeding', [id])}
-        />
-      }
+      onPress={() => navigation.navigate('BreedingForm', { animalId, breedingId: id })}
     />
   );
 }

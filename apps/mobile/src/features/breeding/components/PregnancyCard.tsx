@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +8,8 @@ import { useToday } from '../../../i18n';
 import type { Animal } from '../../farm';
 import { usePregnancy } from '../hooks';
 import { getGestationProgress } from '../rules';
-import { usePregnancyCheck } from '../usePregnancyCheck';
 import { useDueText } from '../useDueText';
+import { PregnancyCheckSheet } from './PregnancyCheckSheet';
 
 /** Renders nothing unless the animal has a breeding without an outcome. */
 export function PregnancyCard({ animal }: { animal: Animal }): ReactNode {
@@ -17,7 +17,7 @@ export function PregnancyCard({ animal }: { animal: Animal }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const getDueText = useDueText();
-  const recordCheck = usePregnancyCheck();
+  const [isChecking, setIsChecking] = useState(false);
   const pregnancy = usePregnancy(animal.id).data;
   if (!pregnancy) return null;
 
@@ -41,7 +41,7 @@ export function PregnancyCard({ animal }: { animal: Animal }): ReactNode {
           variant="outline"
           label={t('check.title')}
           style={styles.button}
-          onPress={() => void recordCheck(pregnancy)}
+          onPress={() => setIsChecking(true)}
         />
         <Button
           isCompact
@@ -51,6 +51,11 @@ export function PregnancyCard({ animal }: { animal: Animal }): ReactNode {
           onPress={() => navigation.navigate('BirthForm', { animalId: animal.id })}
         />
       </Row>
+      <PregnancyCheckSheet
+        breeding={pregnancy}
+        isOpen={isChecking}
+        onClose={() => setIsChecking(false)}
+      />
     </Card>
   );
 }

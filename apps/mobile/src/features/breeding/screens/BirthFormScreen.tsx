@@ -5,20 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  ChoiceField,
   DateField,
   FieldFrame,
   FormCard,
   FormScreen,
   LoadedScreen,
-  NumberField,
   Stepper,
-  TextField,
   useZodForm,
 } from '../../../components';
 import { ANIMAL_LIMITS } from '../../../database';
 import { fieldSchemas, getErrorMessage, useToday } from '../../../i18n';
-import { getTagKey, useLocalQuery } from '../../../sync';
+import { getTagKey } from '../../../sync';
 import type { CalendarDate } from '../../../text';
 import {
   type Animal,
@@ -27,7 +24,11 @@ import {
   getExactBirthDate,
   LoadedAnimal,
   SEXES,
+  SexField,
   suggestTags,
+  TagField,
+  useSnapshotQuery,
+  WeightField,
 } from '../../farm';
 import { useUndoableWrite } from '../../health';
 import { type Birth, recordBirth } from '../writes';
@@ -56,7 +57,7 @@ function buildNewbornValues(tag = '') {
 }
 
 function BirthForm({ mother, suggestedTags }: { mother: Animal; suggestedTags: string[] }) {
-  const { t } = useTranslation(['breeding', 'farm', 'common']);
+  const { t } = useTranslation(['breeding', 'farm']);
   const navigation = useNavigation();
   const today = useToday();
   const write = useUndoableWrite();
@@ -119,31 +120,9 @@ function BirthForm({ mother, suggestedTags }: { mother: Animal; suggestedTags: s
           key={id}
           title={fields.length > 1 ? t('birth.newborn', { number: index + 1 }) : undefined}
         >
-          <ChoiceField
-            control={control}
-            name={`young.${index}.sex`}
-            label={t('farm:fields.sex')}
-            options={(['female', 'male'] as const).map((value) => ({
-              value,
-              label: t(`common:sex.${value}`),
-            }))}
-          />
-          <TextField
-            control={control}
-            name={`young.${index}.tag`}
-            label={t('farm:fields.tag')}
-            hint={t('birth.tagHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            selectTextOnFocus
-          />
-          <NumberField
-            control={control}
-            name={`young.${index}.weightKg`}
-            label={t('farm:fields.weightKg')}
-            unit={t('common:units.kg')}
-            isOptional
-          />
+          <SexField control={control} name={`young.${index}.sex`} sexes={['female', 'male']} />
+          <TagField control={control} name={`young.${index}.tag`} hint={t('birth.tagHint')} />
+          <WeightField control={control} name={`young.${index}.weightKg`} isOptional />
         </FormCard>
       ))}
     </FormScreen>
@@ -152,12 +131,9 @@ function BirthForm({ mother, suggestedTags }: { mother: Animal; suggestedTags: s
 
 export function BirthFormScreen({ route }: StaticScreenProps<{ animalId: string }>): ReactNode {
   const { t } = useTranslation('breeding');
-  const tagsQuery = useLocalQuery({
-    queryKey: ['suggestedNewbornTags'],
-    tables: [],
-    queryFn: (db) => suggestTags(db, MAX_YOUNG_COUNT),
-    gcTime: 0,
-  });
+  const tagsQuery = useSnapshotQuery(['suggestedNewbornTags'], (db) =>
+    suggestTags(db, MAX_YOUNG_COUNT),
+  );
   return (
     <LoadedAnimal title={t('birth.title')} animalId={route.params.animalId}>
       {(mother) => (

@@ -2,55 +2,51 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import {
   ChoiceField,
   DateField,
   FormCard,
   FormScreen,
+  LoadedScreen,
   Notice,
   TextField,
   useToast,
   useZodForm,
 } from '../../../components';
-import { ANIMAL_LIMITS, breedings } from '../../../database';
-import { fieldSchemas, i18n, useFormat, useToday } from '../../../i18n';
-import { type CalendarDate, countDaysBetween } from '../../../text';
+import type { Breeding } from '../../../database';
+import { useFormat, useToday } from '../../../i18n';
+import { countDaysBetween } from '../../../text';
 import {
   type Animal,
   AnimalPickerField,
+  DeleteEntryButton,
   getAnimalTitle,
   getExactBirthDate,
   LoadedAnimal,
   useHeadCount,
+  useSnapshotQuery,
 } from '../../farm';
-import { BIRTH_REMINDERS, useReminderSetting, useUndoableWrite } from '../../health';
+import { BIRTH_REMINDERS, useDeleteRows, useReminderSetting, useUndoableWrite } from '../../health';
+import {
+  type BreedingDraft,
+  createBreedingSchema,
+  EDITABLE_STATUSES,
+  getBreedingValues,
+  METHODS,
+} from '../breedingForm';
+import { listBreedings } from '../queries';
 import { getExpectedBirthDate } from '../rules';
+import { createBreeding, updateBreeding } from '../writes';
 
-const METHODS = breedings.method.enumValues;
-
-function createSchema(animal: Animal, today: CalendarDate) {
-  return z
-    .object({
-      method: fieldSchemas.choice(METHODS),
-      bredOn: fieldSchemas.date({ min: getExactBirthDate(animal), max: today }),
-      sireId: z.string().nullable(),
-      sireName: fieldSchemas.optionalText(ANIMAL_LIMITS.sireNameLength),
-      expectedBirthOn: fieldSchemas.optionalDate(),
-    })
-    .refine(({ bredOn, expectedBirthOn }) => !expectedBirthOn || expectedBirthOn > bredOn, {
-      path: ['expectedBirthOn'],
-      error: () => i18n.t('breeding:form.birthBeforeBreeding'),
-    })
-    .transform(({ sireId, sireName, expectedBirthOn, ...fields }) => ({
-      ...fields,
-      ...(fields.method === 'mating' && sireId ? { sireId } : { sireName }),
-      expectedBirthOn: getExpectedBirthDate(animal.species, fields.bredOn) ?? expectedBirthOn,
-    }));
+interface BreedingFormProps {
+  title: string;
+  animal: Animal;
+  /** Undefined for a new breeding. */
+  breeding: Breeding | undefined;
 }
 
-function BreedingForm({ animal }: { animal: Animal }) {
+function BreedingForm({ title, animal, breeding }: BreedingFormProps) {
   const { t } = useTranslation(['breeding', 'farm']);
   const navigation = useNavigation();
   const format = useFormat();
@@ -58,18 +54,15 @@ function BreedingForm({ animal }: { animal: Animal }) {
   const toast = useToast();
   const write = useUndoableWrite();
   const reminderSetting = useReminderSetting();
-  const form = useZodForm(createSchema(animal, today), {
-    method: 'mating',
-    bredOn: today,
-    sireId: null,
-    sireName: '',
-    expectedBirthOn: null,
-  });
+  const deleteRows = useDeleteRows();
+  const form = useZodForm(createBreedingSchema(animal, today), getBreedingValues(breeding, today));
   const { control } = form;
-  const [method, bredOn] = useWatch({ control, name: ['method', 'bredOn'] });
+  const [method, bredOn, status] = useWatch({ control, name: ['method', 'bredOn', 'status'] });
   const { field: sire } = useController({ control, name: 'sireId' });
   const sireFilter = { species: animal.species, sex: 'male', isFlock: false } as const;
-  const canPickSire = Boolean(useHeadCount(sireFilter).data) && method === 'mating';
+  const hasSires = Boolean(useHeadCount(sireFilter).data);
+  const canPickSire = method === 'mating' && (hasSires || sire.value !== null);
+  const isOpen = status === 'unchecked' || status === 'confirmed';
   const expectedDate = getExpectedBirthDate(animal.species, bredOn ?? today);
   const { leadDayCount } = BIRTH_REMINDERS;
   const willRemind =
@@ -77,19 +70,27 @@ function BreedingForm({ animal }: { animal: Animal }) {
     expectedDate !== null &&
     countDaysBetween(today, expectedDate) > leadDayCount;
 
+  async function submitForm(draft: BreedingDraft) {
+    await write(t('form.saved'), (writer) =>
+      breeding
+        ? updateBreeding(writer, breeding, draft)
+        : createBreeding(writer, { ...draft, animalId: animal.id }),
+    );
+    navigation.goBack();
+    reminderSetting.requestPermission().catch(toast.showError);
+  }
+
   return (
     <FormScreen
-      title={t('form.title')}
+      title={title}
       subtitle={getAnimalTitle(animal)}
+      actions={
+        breeding && (
+          <DeleteEntryButton form={form} onDelete={() => deleteRows('breeding', [breeding.id])} />
+        )
+      }
       form={form}
-      onSubmit={async (breeding) => {
-        await write(t('form.saved'), async (writer) => {
-          const id = await writer.create('breeding', { ...breeding, animalId: animal.id });
-          return (undoWriter) => undoWriter.delete('breeding', [id]);
-        });
-        navigation.goBack();
-        reminderSetting.requestPermission().catch(toast.showError);
-      }}
+      onSubmit={submitForm}
     >
       <FormCard>
         <ChoiceField
@@ -105,13 +106,14 @@ function BreedingForm({ animal }: { animal: Animal }) {
           minDate={getExactBirthDate(animal)}
           maxDate={today}
         />
-        {expectedDate ? (
+        {expectedDate !== null && isOpen && (
           <Notice
             icon="calendar-heart"
             title={t('expectedOn', { date: format.date(expectedDate) })}
             message={willRemind ? t('form.reminderHint', { count: leadDayCount }) : null}
           />
-        ) : (
+        )}
+        {expectedDate === null && (
           <DateField
             control={control}
             name="expectedBirthOn"
@@ -138,15 +140,51 @@ function BreedingForm({ animal }: { animal: Animal }) {
           />
         )}
       </FormCard>
+      {breeding && status !== 'birth' && (
+        <FormCard>
+          <ChoiceField
+            control={control}
+            name="status"
+            label={t('check.question')}
+            options={EDITABLE_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+          />
+          {status !== 'unchecked' && (
+            <DateField
+              control={control}
+              name="statusDate"
+              label={t('check.date')}
+              minDate={bredOn}
+              maxDate={today}
+            />
+          )}
+        </FormCard>
+      )}
     </FormScreen>
   );
 }
 
-export function BreedingFormScreen({ route }: StaticScreenProps<{ animalId: string }>): ReactNode {
+/** Edits the breeding `breedingId`, or adds one. */
+export function BreedingFormScreen({
+  route,
+}: StaticScreenProps<{ animalId: string; breedingId?: string }>): ReactNode {
   const { t } = useTranslation('breeding');
+  const { animalId, breedingId } = route.params;
+  const title = t(breedingId ? 'form.editTitle' : 'form.title');
+  const query = useSnapshotQuery(['breedingForm', animalId], (db) => listBreedings(db, animalId));
+
   return (
-    <LoadedAnimal title={t('form.title')} animalId={route.params.animalId}>
-      {(animal) => <BreedingForm animal={animal} />}
+    <LoadedAnimal title={title} animalId={animalId}>
+      {(animal) => (
+        <LoadedScreen title={title} query={query}>
+          {(breedings) => (
+            <BreedingForm
+              title={title}
+              animal={animal}
+              breeding={breedings.find(({ id }) => id === breedingId)}
+            />
+          )}
+        </LoadedScreen>
+      )}
     </LoadedAnimal>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../../components';
 import { animals } from '../../../database';
 import { useLocalQuery } from '../../../sync';
-import { findTakenTags } from '../../farm';
+import { expandTagRange, findTakenTags } from '../../farm';
 import { useShortList } from '../useShortList';
-import { expandTagRange } from './expandTagRange';
 
 /** Says how many animals the range adds, and names the tags that it skips. */
 export function RangePreview({

@@ -1,22 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ChoiceField,
   Column,
   DateField,
   FormCard,
   FormScreen,
   Row,
-  TextField,
   useToast,
   useZodForm,
 } from '../../../components';
 import { useToday } from '../../../i18n';
 import { useStore } from '../../../sync';
-import { GroupPickerField, SEXES, useSpeciesOptions } from '../../farm';
+import {
+  AcquiredOnField,
+  BreedField,
+  GroupField,
+  SexField,
+  SpeciesField,
+  TagField,
+} from '../../farm';
 import { createTagRange } from './createTagRange';
 import { RangePreview } from './RangePreview';
 import { createTagRangeSchema, type TagRangeDraft, type TagRangeValues } from './tagRangeSchema';
@@ -39,11 +44,12 @@ export function TagRangeScreen(): ReactElement {
   const today = useToday();
   const store = useStore();
   const toast = useToast();
-  const speciesOptions = useSpeciesOptions();
   const form = useZodForm(createTagRangeSchema(today), EMPTY_VALUES);
   const { control } = form;
-  const { field: group } = useController({ control, name: 'groupId' });
-  const [firstTag, lastTag] = useWatch({ control, name: ['firstTag', 'lastTag'] });
+  const [firstTag, lastTag, species] = useWatch({
+    control,
+    name: ['firstTag', 'lastTag', 'species'],
+  });
 
   async function saveRange(draft: TagRangeDraft) {
     const ids = await store.write((writer) => createTagRange(writer, draft, today));
@@ -63,13 +69,11 @@ export function TagRangeScreen(): ReactElement {
         <Row gap="md" align="flex-start">
           {(['firstTag', 'lastTag'] as const).map((name) => (
             <Column key={name} isFlexible>
-              <TextField
+              <TagField
                 control={control}
                 name={name}
                 label={t(`range.${name}`)}
                 placeholder={EXAMPLE_TAGS[name]}
-                autoCapitalize="characters"
-                autoCorrect={false}
               />
             </Column>
           ))}
@@ -77,26 +81,10 @@ export function TagRangeScreen(): ReactElement {
         <RangePreview firstTag={firstTag} lastTag={lastTag} />
       </FormCard>
       <FormCard title={t('range.sharedSection')}>
-        <ChoiceField
-          control={control}
-          name="species"
-          label={t('farm:fields.species')}
-          options={speciesOptions}
-          variant="pictures"
-        />
-        <ChoiceField
-          control={control}
-          name="sex"
-          label={t('farm:fields.sex')}
-          options={SEXES.map((value) => ({ value, label: t(`common:sex.${value}`) }))}
-        />
-        <GroupPickerField
-          label={t('farm:fields.groupName')}
-          value={group.value}
-          onChange={group.onChange}
-          isOptional
-        />
-        <TextField control={control} name="breed" label={t('farm:fields.breed')} isOptional />
+        <SpeciesField control={control} name="species" />
+        <SexField control={control} name="sex" />
+        <GroupField control={control} name="groupId" />
+        <BreedField control={control} name="breed" species={species} />
         <DateField
           control={control}
           name="birthDate"
@@ -104,14 +92,7 @@ export function TagRangeScreen(): ReactElement {
           maxDate={today}
           isOptional
         />
-        <DateField
-          control={control}
-          name="acquiredOn"
-          label={t('farm:fields.acquiredOn')}
-          hint={t('farm:form.acquiredHint')}
-          maxDate={today}
-          isOptional
-        />
+        <AcquiredOnField control={control} name="acquiredOn" />
       </FormCard>
     </FormScreen>
   );

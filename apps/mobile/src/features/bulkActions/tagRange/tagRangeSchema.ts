@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { ANIMAL_LIMITS } from '../../../database';
 import { fieldSchemas, i18n } from '../../../i18n';
 import { type CalendarDate, formatNumber } from '../../../text';
-import { type Animal, SEXES, SPECIES } from '../../farm';
-import { expandTagRange, MAX_RANGE_SIZE } from './expandTagRange';
+import { type Animal, expandTagRange, MAX_RANGE_SIZE, SEXES, SPECIES } from '../../farm';
 
 type SharedFields = Pick<
   Animal,

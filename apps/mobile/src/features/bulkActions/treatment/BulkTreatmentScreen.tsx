@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { FormScreen, ListCard, ListRow, LoadedScreen, Text, useZodForm } from '../../../components';
 import { fieldSchemas, useFormat, useToday } from '../../../i18n';
-import { type Animal, type AnimalFilter, useAnimals } from '../../farm';
+import { type Animal, type AnimalFilter, sumHeadCounts, useAnimals } from '../../farm';
 import { MAX_NAME_LENGTH, type Treatment } from '../../health';
 import {
   MedicationPickerSheet,
@@ -42,7 +42,7 @@ function BulkTreatment({ animals }: { animals: Animal[] }): ReactNode {
   const [medicationId, date] = useWatch({ control, name: ['medicationId', 'date'] });
   const medication = useMedication(medicationId).data ?? null;
   const { choices, regimens } = useRegimens(medication, animals);
-  const headCount = animals.reduce((total, animal) => total + animal.headCount, 0);
+  const headCount = sumHeadCounts(animals);
   const openPicker = () => setIsPickerOpen(true);
 
   if (isMedicineTyped) return <TypedMedicineForm animals={animals} />;
@@ -93,11 +93,11 @@ function BulkTreatment({ animals }: { animals: Animal[] }): ReactNode {
       {choices.map((choice) => (
         <SpeciesSection key={choice.species} choice={choice} date={date ?? today} />
       ))}
-      <FormProvider {...form}>
-        <RecordCard />
-      </FormProvider>
       {medication && (
         <>
+          <FormProvider {...form}>
+            <RecordCard />
+          </FormProvider>
           <MedicationWarnings medication={medication} />
           <Text variant="caption">
             {t('doseCalculator:source', { name: medication.sourceName })}

@@ -16,9 +16,8 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { matchesSearch } from '../../../text';
-import { type Animal, getAnimalTitle } from '../../farm';
+import { type Animal, getAnimalTitle, toggleMember } from '../../farm';
 import { type Treatment, useUndoableWrite } from '../../health';
-import { toggleMember } from '../toggleMember';
 import { useShortList } from '../useShortList';
 import { DoseRow, SkippedRow } from './doseRows';
 import { planDoses, type Regimens } from './planDoses';

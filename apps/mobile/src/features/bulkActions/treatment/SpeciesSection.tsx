@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Input, ListCard, ListRow, Notice, SectionLabel, Text } from '../../../components';
 import type { CalendarDate } from '../../../text';
 import { CourseCard, ProhibitionNotices, WithdrawalPreview } from '../../doseCalculator';
-import { joinDetails } from '../../farm';
+import { joinDetails, sumHeadCounts } from '../../farm';
 import { getCourseDayCount, useMedicationText } from '../../reference';
 import { getRateLimits } from './planDoses';
 import type { SpeciesChoice } from './useRegimens';
@@ -72,7 +72,7 @@ function RegimenDetails({ choice, date }: SpeciesSectionProps): ReactNode {
 /** One species' dosage, course and withdrawal periods. */
 export function SpeciesSection({ choice, date }: SpeciesSectionProps): ReactNode {
   const { t } = useTranslation(['bulkActions', 'doseCalculator', 'common']);
-  const headCount = choice.animals.reduce((total, animal) => total + animal.headCount, 0);
+  const headCount = sumHeadCounts(choice.animals);
   return (
     <>
       <SectionLabel

@@ -70,6 +70,8 @@ const IMPORTED_FIELDS = [
   'weighedOn',
   'groupName',
   'status',
+  'disposalReason',
+  'disposedOn',
   'notes',
 ];
 

@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, type ListRowProps } from '../../../components';
+import {
+  getSpeciesPicture,
+  ListRow,
+  type ListRowProps,
+  type PictureName,
+} from '../../../components';
 import type { AnimalGroup } from '../types';
 
 export const GROUP_ICON = 'folder-outline';
+
+export function getGroupPicture({ species }: AnimalGroup): PictureName {
+  return getSpeciesPicture(species ?? 'other');
+}
 
 export function GroupRow({
   group,
@@ -13,7 +22,7 @@ export function GroupRow({
   const { t } = useTranslation();
   return (
     <ListRow
-      icon={GROUP_ICON}
+      picture={getGroupPicture(group)}
       title={group.name}
       subtitle={t('counts.head', { count: group.headCount })}
       {...rowProps}

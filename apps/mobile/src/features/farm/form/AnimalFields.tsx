@@ -1,31 +1,35 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, FormCard, NumberField, TextField } from '../../../components';
-import { useToday } from '../../../i18n';
+import { FormCard, TextField } from '../../../components';
 import { PhotoField } from '../../photos';
-import { GroupPickerField } from '../components/GroupPickerField';
-import { SEXES } from '../types';
-import { useSpeciesOptions } from '../useSpeciesOptions';
+import type { Animal } from '../types';
 import type { AnimalDraft, AnimalFormValues } from './animalForm';
 import { BirthFields } from './BirthFields';
 import { BreedField } from './BreedField';
+import {
+  AcquiredOnField,
+  GroupField,
+  SexField,
+  SpeciesField,
+  TagField,
+  WeightField,
+} from './fields';
+import { ParentField } from './ParentField';
 
 interface AnimalFieldsProps {
   form: UseFormReturn<AnimalFormValues, unknown, AnimalDraft>;
-  isFlock?: boolean;
+  /** Undefined for a new animal. */
+  animal?: Pick<Animal, 'id' | 'isFlock'>;
   tagHint?: string;
 }
 
-export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): ReactElement {
-  const { t } = useTranslation(['farm', 'common']);
-  const today = useToday();
+export function AnimalFields({ form, animal, tagHint }: AnimalFieldsProps): ReactElement {
+  const { t } = useTranslation('farm');
   const { control } = form;
-  const { field: group } = useController({ control, name: 'groupId' });
-
-  const speciesOptions = useSpeciesOptions();
-  const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`common:sex.${sex}`) }));
+  const species = useWatch({ control, name: 'species' });
+  const isFlock = animal?.isFlock ?? false;
 
   return (
     <>
@@ -33,34 +37,14 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
         {isFlock ? (
           <TextField control={control} name="name" label={t('fields.flockName')} />
         ) : (
-          <TextField
-            control={control}
-            name="tag"
-            label={t('fields.tag')}
-            hint={tagHint}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            selectTextOnFocus
-          />
+          <TagField control={control} name="tag" hint={tagHint} />
         )}
-        <ChoiceField
-          control={control}
-          name="species"
-          label={t('fields.species')}
-          options={speciesOptions}
-          variant="pictures"
-        />
-        <ChoiceField control={control} name="sex" label={t('fields.sex')} options={sexOptions} />
+        <SpeciesField control={control} name="species" />
+        <SexField control={control} name="sex" />
       </FormCard>
       <FormCard title={t('form.ageSection')}>
         <BirthFields form={form} />
-        <NumberField
-          control={control}
-          name="weightKg"
-          label={t(isFlock ? 'fields.flockWeightKg' : 'fields.weightKg')}
-          unit={t('common:units.kg')}
-          isOptional
-        />
+        <WeightField control={control} name="weightKg" isFlock={isFlock} isOptional />
       </FormCard>
       <FormCard title={t('form.detailsSection')}>
         <PhotoField form={form} name="photoId" label={t('fields.photo')} isOptional />
@@ -73,21 +57,15 @@ export function AnimalFields({ form, isFlock, tagHint }: AnimalFieldsProps): Rea
             isOptional
           />
         )}
-        <BreedField control={control} />
-        <GroupPickerField
-          label={t('fields.groupName')}
-          value={group.value}
-          onChange={group.onChange}
-          isOptional
-        />
-        <DateField
-          control={control}
-          name="acquiredOn"
-          label={t('fields.acquiredOn')}
-          hint={t('form.acquiredHint')}
-          maxDate={today}
-          isOptional
-        />
+        <BreedField control={control} name="breed" species={species} />
+        <GroupField control={control} name="groupId" />
+        {!isFlock && (
+          <>
+            <ParentField control={control} name="motherId" childId={animal?.id} />
+            <ParentField control={control} name="fatherId" childId={animal?.id} />
+          </>
+        )}
+        <AcquiredOnField control={control} name="acquiredOn" />
         <TextField control={control} name="notes" label={t('fields.notes')} multiline isOptional />
       </FormCard>
     </>

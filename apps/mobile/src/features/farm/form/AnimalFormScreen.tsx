@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, LoadedScreen, useToast, useZodForm } from '../../../components';
 import { getErrorMessage, useToday } from '../../../i18n';
-import { useLocalQuery, useStore, type Writer } from '../../../sync';
+import { useStore, type Writer } from '../../../sync';
 import { getAnimalTitle } from '../animalText';
+import { LoadedAnimal } from '../components/LoadedAnimal';
 import { FarmError } from '../FarmError';
-import { useAnimal } from '../hooks';
+import { useSnapshotQuery } from '../hooks';
 import { suggestTags } from '../tags';
 import type { Animal, Species } from '../types';
 import { AnimalFields } from './AnimalFields';
@@ -96,12 +97,7 @@ function NewAnimalScreen({ tag, species, groupId }: AnimalFormParams) {
     formIndex: 0,
     presets: { tag, species: species ?? null, groupId: groupId ?? null },
   });
-  const tagQuery = useLocalQuery({
-    queryKey: ['suggestedTag', formIndex],
-    tables: [],
-    queryFn: (db) => suggestTags(db),
-    gcTime: 0,
-  });
+  const tagQuery = useSnapshotQuery(['suggestedTag', formIndex], (db) => suggestTags(db));
 
   return (
     <LoadedScreen title={t('form.newTitle')} query={tagQuery}>
@@ -138,18 +134,17 @@ function EditAnimalForm({ animal }: { animal: Animal }) {
 
   return (
     <FormScreen title={t('form.editTitle')} form={form} onSubmit={submitForm}>
-      <AnimalFields form={form} isFlock={animal.isFlock} />
+      <AnimalFields form={form} animal={animal} />
     </FormScreen>
   );
 }
 
 function EditAnimalScreen({ animalId }: { animalId: string }) {
   const { t } = useTranslation('farm');
-  const query = useAnimal(animalId);
   return (
-    <LoadedScreen title={t('form.editTitle')} query={query}>
+    <LoadedAnimal title={t('form.editTitle')} animalId={animalId}>
       {(animal) => <EditAnimalForm animal={animal} />}
-    </LoadedScreen>
+    </LoadedAnimal>
   );
 }
 

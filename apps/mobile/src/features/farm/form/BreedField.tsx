@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SuggestionField } from '../../../components';
+import { SuggestionField, useField } from '../../../components';
 import { animals } from '../../../database';
 import { useLocalQuery } from '../../../sync';
 import { normalizeSearchText } from '../../../text';
 import { listUsedBreeds } from '../animalQueries';
 import type { Species } from '../types';
-import type { AnimalDraft, AnimalFormValues } from './animalForm';
+import type { BoundFieldProps } from './fields';
 
 /** Catalogue keys of the breeds kept in Uzbekistan. */
 const LOCAL_BREEDS = {
@@ -47,19 +47,19 @@ function useBreeds(species: Species | null): string[] {
   return [...breedsByKey.values()];
 }
 
-export function BreedField({
+export function BreedField<Values extends FieldValues, Output>({
   control,
-}: {
-  control: Control<AnimalFormValues, unknown, AnimalDraft>;
-}): ReactElement {
+  name,
+  species,
+}: BoundFieldProps<Values, Output> & { species: Species | null }): ReactElement {
   const { t } = useTranslation('farm');
-  const [species, breed] = useWatch({ control, name: ['species', 'breed'] });
+  const { text: breed } = useField(control, name);
   const breeds = useBreeds(species);
 
   return (
     <SuggestionField
       control={control}
-      name="breed"
+      name={name}
       label={t('fields.breed')}
       listLabel={t('form.chooseBreed')}
       options={breeds.map((label) => ({ value: label, label }))}

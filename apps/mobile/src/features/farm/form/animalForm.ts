@@ -25,6 +25,8 @@ export interface AnimalFormValues {
   ageMonths: string;
   weightKg: string;
   groupId: string | null;
+  motherId: string | null;
+  fatherId: string | null;
   photoId: string | null;
   acquiredOn: CalendarDate | null;
   notes: string;
@@ -42,6 +44,8 @@ export type AnimalDraft = Pick<
   | 'isBirthDateApproximate'
   | 'weightKg'
   | 'groupId'
+  | 'motherId'
+  | 'fatherId'
   | 'photoId'
   | 'acquiredOn'
   | 'notes'
@@ -59,6 +63,8 @@ export const EMPTY_FORM_VALUES: AnimalFormValues = {
   ageMonths: '',
   weightKg: '',
   groupId: null,
+  motherId: null,
+  fatherId: null,
   photoId: null,
   acquiredOn: null,
   notes: '',
@@ -88,6 +94,8 @@ export function createAnimalSchema(
       ageMonths: optionalInteger({ min: 0, max: 60 }),
       weightKg: optionalDecimal(WEIGHT_RANGE_KG),
       groupId: z.string().nullable(),
+      motherId: z.string().nullable(),
+      fatherId: z.string().nullable(),
       photoId: z.string().nullable(),
       acquiredOn: optionalDate({ max: today }),
       notes: optionalText(ANIMAL_LIMITS.notesLength),
@@ -126,13 +134,15 @@ function getBirthValues(
 }
 
 export function toFormValues(animal: Animal, today: CalendarDate): AnimalFormValues {
-  const { species, sex, groupId, photoId, acquiredOn } = animal;
+  const { species, sex, groupId, motherId, fatherId, photoId, acquiredOn } = animal;
   return {
     ...EMPTY_FORM_VALUES,
     ...getBirthValues(animal, today),
     species,
     sex,
     groupId,
+    motherId,
+    fatherId,
     photoId,
     acquiredOn,
     tag: animal.tag ?? '',

@@ -12,7 +12,9 @@ export const IMPORT_FIELDS = [
   'weightKg',
   'weighedOn',
   'groupName',
+  'acquiredOn',
   'status',
+  'disposedOn',
   'notes',
 ] as const;
 
@@ -42,6 +44,16 @@ const COLUMN_RULES: readonly ColumnRule[] = [
     keywords:
       'weighed*, weigh date, weighing date, weight date, date of weigh*, tortilgan, olchangan, vazn sana*, дата взвеш*',
     exclusions: 'kg, кг',
+  },
+  {
+    field: 'acquiredOn',
+    keywords:
+      'kelgan sana*, sotib olingan sana*, дата поступ*, дата покуп*, arrival date, purchase date, date of purchase',
+  },
+  {
+    field: 'disposedOn',
+    keywords:
+      'chiqqan sana*, sotilgan sana*, дата выбыт*, дата продаж*, disposal date, sale date, date of sale',
   },
   {
     field: 'weightKg',

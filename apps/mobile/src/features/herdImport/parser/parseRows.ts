@@ -6,7 +6,7 @@ import { type DateOrder, type DateOrderInference, inferDateOrder, parseDateText 
 import type { HerdTable, TableRow } from './readHerdTable';
 import { CellError, type RowError } from './rowErrors';
 import { parseAgeAsBirthDate, parseTag, parseWeightKg } from './values';
-import { findAnimalKind, findSex, findStatus } from './vocabulary';
+import { findAnimalKind, findDisposalReason, findSex } from './vocabulary';
 
 /** The values of one row. A blank cell gives `undefined`. */
 export interface ParsedRow {
@@ -21,7 +21,9 @@ export interface ParsedRow {
   weightKg?: number;
   weighedOn?: string;
   groupName?: string;
-  status?: 'sold' | 'dead';
+  acquiredOn?: string;
+  disposalReason?: NonNullable<Animal['disposalReason']>;
+  disposedOn?: string;
   notes?: string;
 }
 
@@ -37,11 +39,13 @@ export interface ParseResult {
   errors: RowError[];
 }
 
-type DateField = 'birthDate' | 'weighedOn';
+const DATE_FIELDS = ['birthDate', 'weighedOn', 'acquiredOn', 'disposedOn'] as const;
+
+type DateField = (typeof DATE_FIELDS)[number];
 
 interface RowContext extends ParseOptions {
   headers: string[];
-  dateOrders: Record<DateField, DateOrder | null>;
+  dateOrders: Map<DateField, DateOrder | null>;
 }
 
 /** The app's own export writes it before an approximate birth date. */
@@ -74,10 +78,7 @@ function inferColumnOrder(
 
 /** Returns a date such as 03/05/2022 when the file does not settle how to read it, else null. */
 export function findAmbiguousDate(table: HerdTable, mapping: ColumnMapping): string | null {
-  const inferences = [
-    inferColumnOrder(table, mapping, 'birthDate'),
-    inferColumnOrder(table, mapping, 'weighedOn'),
-  ];
+  const inferences = DATE_FIELDS.map((field) => inferColumnOrder(table, mapping, field));
   return (
     inferences.find(({ order, example }) => order === null && example !== null)?.example ?? null
   );
@@ -94,9 +95,9 @@ export function hasBlankCell(
 
 function parseDate(text: string, field: DateField, context: RowContext) {
   if (text === '') return undefined;
-  const result = parseDateText(text, context.dateOrders[field], context.today);
+  const result = parseDateText(text, context.dateOrders.get(field) ?? null, context.today);
   if (result === 'ambiguous') throw new CellError('ambiguous_date', field);
-  if (result === 'invalid' || (field === 'weighedOn' && result.isApproximate)) {
+  if (result === 'invalid' || (field !== 'birthDate' && result.isApproximate)) {
     throw new CellError('invalid_date', field);
   }
   if (result.date > context.today) throw new CellError('future_date', field);
@@ -131,6 +132,7 @@ function checkLength(text: string, field: keyof typeof MAX_TEXT_LENGTHS): string
 function parseRow(row: TableRow, context: RowContext): ParsedRow {
   const { mapping, headers } = context;
   const readText = (field: ImportField) => getCellValueText(getCell(row, mapping, field));
+  const readDate = (field: DateField) => parseDate(readText(field), field, context)?.date;
   const readLine = (field: 'name' | 'breed' | 'groupName') =>
     checkLength(readText(field).replace(/\s+/g, ' '), field) || undefined;
 
@@ -142,7 +144,7 @@ function parseRow(row: TableRow, context: RowContext): ParsedRow {
   const { species, sex } = parseKind(readText('species'), readText('sex'));
   const birth = parseBirth(readText('birthDate'), readText('age'), context);
   const weightKg = parseWeightKg(getCell(row, mapping, 'weightKg'));
-  const weighedOn = parseDate(readText('weighedOn'), 'weighedOn', context)?.date;
+  const weighedOn = readDate('weighedOn');
   if (isWeighingList(mapping)) {
     if (weightKg === undefined) throw new CellError('missing_weight', 'weightKg');
     if (weighedOn === undefined) throw new CellError('missing_weighing_date', 'weighedOn');
@@ -160,8 +162,10 @@ function parseRow(row: TableRow, context: RowContext): ParsedRow {
     weightKg,
     weighedOn,
     groupName: readLine('groupName'),
+    acquiredOn: readDate('acquiredOn'),
     // Status columns also hold words such as "pregnant", which leave the animal in the herd.
-    status: findStatus(readText('status')),
+    disposalReason: findDisposalReason(readText('status')),
+    disposedOn: readDate('disposedOn'),
     notes: checkLength(readText('notes'), 'notes') || undefined,
   };
 }
@@ -177,7 +181,7 @@ export async function parseRows(
   const context: RowContext = {
     ...options,
     headers: table.headers,
-    dateOrders: { birthDate: getOrder('birthDate'), weighedOn: getOrder('weighedOn') },
+    dateOrders: new Map(DATE_FIELDS.map((field) => [field, getOrder(field)])),
   };
 
   const result: ParseResult = { rows: [], errors: [] };

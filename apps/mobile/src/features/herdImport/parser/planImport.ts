@@ -14,6 +14,7 @@ export type HerdAnimal = Pick<
   | 'breed'
   | 'birthDate'
   | 'isBirthDateApproximate'
+  | 'acquiredOn'
   | 'status'
   | 'notes'
 > & { tag: string; groupName: string | null };
@@ -55,11 +56,14 @@ export interface PlanOptions {
 /** Blank cells change nothing, and a vaguer value never replaces a known one. */
 function findChanges(row: ParsedRow, animal: HerdAnimal): AnimalValues {
   const changes: AnimalValues = {};
-  for (const field of ['name', 'breed', 'notes'] as const) {
+  for (const field of ['name', 'breed', 'acquiredOn', 'notes'] as const) {
     if (row[field] !== undefined && row[field] !== animal[field]) changes[field] = row[field];
   }
   if (row.sex && row.sex !== 'unknown' && row.sex !== animal.sex) changes.sex = row.sex;
-  if (row.status && animal.status === 'active') changes.status = row.status;
+  if (row.disposalReason && animal.status === 'active') {
+    changes.disposalReason = row.disposalReason;
+    changes.disposedOn = row.disposedOn;
+  }
   if (
     row.groupName &&
     normalizeSearchText(row.groupName) !== normalizeSearchText(animal.groupName ?? '')
@@ -76,9 +80,15 @@ function findChanges(row: ParsedRow, animal: HerdAnimal): AnimalValues {
   return changes;
 }
 
-function getAnimalValues(row: ParsedRow): AnimalValues {
-  const { name, breed, birthDate, isBirthDateApproximate, groupName, status, notes } = row;
-  return { name, breed, birthDate, isBirthDateApproximate, groupName, status, notes };
+function getAnimalValues({
+  rowNumber,
+  tag,
+  species,
+  weightKg,
+  weighedOn,
+  ...values
+}: ParsedRow): AnimalValues {
+  return values;
 }
 
 function getWeighingKey(tag: string, weightKg: number, weighedOn: string | undefined): string {
@@ -151,8 +161,8 @@ export function planImport(parsed: ParseResult, herd: Herd, options: PlanOptions
       plan.newAnimals.push({
         tag: row.tag,
         species,
-        sex: row.sex ?? 'unknown',
         ...getAnimalValues(row),
+        sex: row.sex ?? 'unknown',
       });
       return true;
     }

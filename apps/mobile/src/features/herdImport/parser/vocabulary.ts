@@ -51,10 +51,12 @@ export const findSex = createPhraseLookup<Animal['sex']>([
   ['unknown', 'nomaʼlum, неизвестно, неизвестен, не указан, unknown'],
 ]);
 
-export const findStatus = createPhraseLookup<'sold' | 'dead'>([
+export const findDisposalReason = createPhraseLookup<NonNullable<Animal['disposalReason']>>([
   ['sold', 'sotilgan, sotildi, продан, продана, продано, sold'],
+  ['slaughtered', 'soʻyilgan, soʻyildi, забит, забита, забито, забой, slaughtered'],
   [
-    'dead',
-    'oʻlgan, oʻldi, soʻyilgan, yoʻqolgan, забито, потеряно, slaughtered, lost, nobud, nobud boʻlgan, пал, пала, пало, падёж, погиб, погибла, dead, died',
+    'died',
+    'oʻlgan, oʻldi, nobud, nobud boʻlgan, nobud boʻldi, пал, пала, пало, падёж, погиб, погибла, dead, died',
   ],
+  ['lost', 'yoʻqolgan, yoʻqoldi, потерян, потеряна, потеряно, пропал, пропала, lost'],
 ]);

@@ -33,7 +33,7 @@ export function PickStep({ error, onPick }: { error: unknown; onPick: () => void
           subtitle={t('pick.updateHint')}
         />
         <ListRow
-          icon="scale"
+          icon="weight-kilogram"
           tone="success"
           title={t('pick.weighingsTitle')}
           subtitle={t('pick.weighingsHint')}

@@ -40,7 +40,8 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
       ['breed', changes.breed],
       ['birthDate', describeBirth(changes)],
       ['groupName', changes.groupName],
-      ['status', changes.status && t(`farm:status.${changes.status}`)],
+      ['acquiredOn', changes.acquiredOn && format.numericDate(changes.acquiredOn)],
+      ['status', changes.disposalReason && t(`farm:disposalReason.${changes.disposalReason}`)],
       ['notes', changes.notes?.slice(0, MAX_SHOWN_VALUE_LENGTH)],
     ] as const;
     return joinDetails(
@@ -85,7 +86,9 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
             describeBirth(animal),
             animal.groupName,
           ])}
-          badge={animal.status && { label: t(`farm:status.${animal.status}`) }}
+          badge={
+            animal.disposalReason && { label: t(`farm:disposalReason.${animal.disposalReason}`) }
+          }
         />
       );
     }
@@ -93,7 +96,7 @@ export function PreviewRow({ item }: { item: PreviewItem }): ReactElement {
       const { tag, weightKg, weighedOn } = item.weighing;
       return (
         <ListRow
-          icon="scale"
+          icon="weight-kilogram"
           tone="success"
           title={tag}
           subtitle={joinDetails([format.quantity(weightKg, 'kg'), format.numericDate(weighedOn)])}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { markAsSynced } from '../../../sync/testing/markAsSynced';
 import { renderApp } from '../../../testing/renderApp';
 
 const SHEEP = { species: 'sheep', sex: 'female' };
@@ -11,7 +12,7 @@ test('greets the user by first name', async () => {
 });
 
 test('invites a farmer with no animals to add one', async () => {
-  await renderApp();
+  await renderApp({ arrange: markAsSynced });
 
   expect(await screen.findByRole('button', { name: /Birinchi hayvonni/ })).toBeOnTheScreen();
 });

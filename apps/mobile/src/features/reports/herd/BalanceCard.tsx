@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Divider, Icon, type IconName, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
-import { type CalendarDate, formatNumber } from '../../../text';
+import { type CalendarDate, formatNumber, formatSigned } from '../../../text';
 import { spacing } from '../../../theme';
 import type { HerdBalance } from './balance';
 import type { MovementReason } from './movements';
@@ -21,8 +21,7 @@ const CHANGE_LINES: { reason: MovementReason; icon: IconName; isRare?: boolean }
 ];
 
 function formatChange(change: number): string {
-  const sign = change > 0 ? '+' : '−';
-  return change === 0 ? '0' : sign + formatNumber(Math.abs(change));
+  return formatSigned(change, (count) => formatNumber(count));
 }
 
 function CountLine({ label, date, count }: { label: string; date: CalendarDate; count: number }) {

@@ -1,4 +1,4 @@
-import { expandTagRange } from './expandTagRange';
+import { expandTagRange } from './tagSeries';
 
 test.each([
   ['keeps the zero padding', '0098', '0101', ['0098', '0099', '0100', '0101']],
