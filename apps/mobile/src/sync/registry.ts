@@ -33,8 +33,16 @@ export const registry = {
       searchText: ({ tag, name }) => normalizeSearchText(`${tag ?? ''} ${name ?? ''}`),
     },
   }),
-  weighing: defineEntity({ table: weighings, parentFields: ['animalId'] }),
-  flockChange: defineEntity({ table: flockChanges, parentFields: ['animalId'] }),
+  weighing: defineEntity({
+    table: weighings,
+    fieldGroups: [['weightKg', 'weighedOn', 'isEstimated']],
+    parentFields: ['animalId'],
+  }),
+  flockChange: defineEntity({
+    table: flockChanges,
+    fieldGroups: [['reason', 'headCountChange']],
+    parentFields: ['animalId'],
+  }),
   breeding: defineEntity({
     table: breedings,
     fieldGroups: [
