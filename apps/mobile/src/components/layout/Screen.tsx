@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { StatusBar, type StatusBarStyle } from 'expo-status-bar';
 import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -38,6 +38,18 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+interface FocusEffectsProps {
+  statusBarStyle: StatusBarStyle;
+  toastOffset: number;
+}
+
+/** Separate from `Screen`, so that a change of focus re-renders only this component. */
+function FocusEffects({ statusBarStyle, toastOffset }: FocusEffectsProps): ReactNode {
+  const isFocused = useIsScreenFocused();
+  useToastOffset(toastOffset, isFocused);
+  return isFocused && <StatusBar style={statusBarStyle} />;
+}
+
 export function Screen({
   title,
   subtitle,
@@ -53,7 +65,6 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const navigation = use(NavigationContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const isFocused = useIsScreenFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -62,7 +73,7 @@ export function Screen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const floatingHeight = floatingAction ? sizes.button + spacing.lg : 0;
   const contentInset = (footer ? 0 : bottomInset) + floatingHeight + spacing.gutter;
-  useToastOffset((isTab ? sizes.tabBar : 0) + footerHeight + floatingHeight, isFocused);
+  const toastOffset = (isTab ? sizes.tabBar : 0) + footerHeight + floatingHeight;
 
   const goBack = !isTab && navigation?.canGoBack() ? () => navigation.goBack() : undefined;
 
@@ -86,7 +97,10 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style={title === undefined ? 'light' : 'dark'} />}
+      <FocusEffects
+        statusBarStyle={title === undefined ? 'light' : 'dark'}
+        toastOffset={toastOffset}
+      />
       {title === undefined ? (
         <View style={{ height: insets.top, backgroundColor: colors.primary }} />
       ) : (

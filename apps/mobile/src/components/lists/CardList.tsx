@@ -7,6 +7,9 @@ import { SectionLabel } from '../layout/SectionLabel';
 import { CardSegment } from './ListCard';
 import { type ListProps, listStyles, useListProps } from './useListProps';
 
+/** FlashList's default on a phone. Its default in a browser is twice as far. */
+const DRAW_DISTANCE = 250;
+
 interface CardListProps<Item> extends ListProps<Item> {
   /** `rows` share one card; `cards` are spaced apart; `grid` is two columns of cards. */
   variant?: 'rows' | 'cards' | 'grid';
@@ -62,6 +65,7 @@ export function CardList<Item>({
         {...listProps}
         numColumns={variant === 'grid' ? 2 : 1}
         renderItem={renderCell}
+        drawDistance={DRAW_DISTANCE}
         // Anchoring would hide a row that was just added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
       />
