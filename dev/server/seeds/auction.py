@@ -4,6 +4,7 @@ from typing import NamedTuple
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.server.seeds.accounts import build_profile
+from dev.server.seeds.daytime import add_daytime
 from dev.server.seeds.farm import SeedAnimal, create_animal_write
 from dev.server.seeds.health import ANTHRAX, FOOT_AND_MOUTH, OXYTETRACYCLINE, list_course_writes
 from dev.server.seeds.ids import get_animal_id, get_profile_id, get_seed_id
@@ -18,8 +19,9 @@ from yaylov.farm.models import Sex, Species
 from yaylov.health.entities import HEALTH_RECORD
 from yaylov.sync.service import ServerWrite, write_records
 
-BID_INTERVAL = timedelta(minutes=37)
+# Durations count daytime only.
 LISTING_AGE = timedelta(hours=9)
+BID_DELAYS = [timedelta(minutes=minutes) for minutes in (47, 138, 163, 331, 342, 496)]
 
 # subject, name, phone, region
 BREEDERS = [
@@ -34,7 +36,7 @@ class SeedLot(NamedTuple):
     animal: SeedAnimal
     start_price_uzs: int
     step_uzs: int
-    remaining_hours: float
+    remaining_daytime_hours: int
     # Each bids the minimum, in this order.
     bidders: list[str]
     description: str | None = None
@@ -43,25 +45,25 @@ class SeedLot(NamedTuple):
 LIVE_LOTS = [
     SeedLot(
         "breeder-1", SeedAnimal("7014", None, Species.SHEEP, "Hisori", Sex.MALE, 26, 96),
-        4_500_000, 100_000, 3.5, ["breeder-2", "breeder-3"] * 3,
+        4_500_000, 100_000, 4, ["breeder-2", "breeder-3"] * 3,
         "Nasldor qoʻchqor, Boysun yaylovida boqilgan. Kelib koʻrishingiz mumkin.",
     ),
     SeedLot(
         "breeder-2", SeedAnimal("5208", "Zebo", Species.CATTLE, "Golshtin", Sex.FEMALE, 44, 540),
-        18_000_000, 500_000, 20, ["breeder-1", "breeder-3", "breeder-1"],
+        18_000_000, 500_000, 11, ["breeder-1", "breeder-3", "breeder-1"],
         "Kuniga 22 litr sut beradi. Ikkinchi tugʻishi, yuvosh.",
     ),
     SeedLot(
         "breeder-3", SeedAnimal("3105", "Lochin", Species.HORSE, "Qorabayir", Sex.MALE, 62, 420),
-        32_000_000, 1_000_000, 52, ["breeder-1", "breeder-2"], "Koʻpkariga oʻrgatilgan.",
+        32_000_000, 1_000_000, 27, ["breeder-1", "breeder-2"], "Koʻpkariga oʻrgatilgan.",
     ),
     SeedLot(
         "breeder-2", SeedAnimal("5311", None, Species.GOAT, "Zaanen", Sex.FEMALE, 25, 48),
-        2_400_000, 50_000, 75, [],
+        2_400_000, 50_000, 38, [], "Kuniga 3 litr sut beradi. Ikkita uloq tuqqan.",
     ),
     SeedLot(
         "breeder-3", SeedAnimal("3220", None, Species.CATTLE, "Simmental", Sex.MALE, 19, 470),
-        21_000_000, 500_000, 140, ["breeder-2"],
+        21_000_000, 500_000, 69, ["breeder-2"], "Olti oy boʻrdoqida turgan.",
     ),
 ]  # fmt: skip
 SOLD_LOT = SeedLot(
@@ -94,21 +96,22 @@ async def write_animal(session: AsyncSession, seed: SeedLot, now: datetime) -> N
 
 
 async def create_lot_with_bids(session: AsyncSession, seed: SeedLot, now: datetime) -> Lot:
-    listed_at = now - LISTING_AGE
+    listed_at = add_daytime(now, -LISTING_AGE)
+    ends_at = add_daytime(now, timedelta(hours=seed.remaining_daytime_hours))
     await write_animal(session, seed, listed_at)
     content = LotCreate(
         id=get_seed_id("lot", seed.seller, seed.animal.tag),
         animal_id=get_animal_id(seed.seller, seed.animal.tag),
         start_price_uzs=seed.start_price_uzs,
         step_uzs=seed.step_uzs,
-        ends_at=now + timedelta(hours=seed.remaining_hours),
+        ends_at=ends_at.replace(minute=0, second=0, microsecond=0),
         description=seed.description,
     )
     seller = await session.get_one(Profile, get_profile_id(seed.seller))
     lot = await service.create_lot(session, seller, content, listed_at)
-    for number, bidder in enumerate(seed.bidders, start=1):
-        bid = BidCreate(id=get_seed_id("bid", str(number)), amount_uzs=lot.minimum_bid_uzs)
-        placed_at = listed_at + number * BID_INTERVAL
+    for index, bidder in enumerate(seed.bidders):
+        bid = BidCreate(id=get_seed_id("bid", str(index)), amount_uzs=lot.minimum_bid_uzs)
+        placed_at = add_daytime(listed_at, BID_DELAYS[index])
         request = bidding.create_bid_request(lot.id, get_profile_id(bidder), bid, placed_at)
         await bidding.place_bids(session, lot.id, [request])
     return lot
@@ -130,14 +133,13 @@ async def seed_auction(session: AsyncSession, context: AppContext) -> None:
     for seed in LIVE_LOTS:
         await create_lot_with_bids(session, seed, now)
 
-    ended_at = now - timedelta(days=6)
-    lot = await create_lot_with_bids(session, SOLD_LOT, ended_at)
-    await jobs.start_deal(session, lot, ended_at)
+    lot = await create_lot_with_bids(session, SOLD_LOT, now - timedelta(days=6))
+    await jobs.start_deal(session, lot, lot.ends_at)
     for subject in (SOLD_LOT.seller, SOLD_LOT.bidders[-1]):
         await deals.confirm_deal(
             session,
             context.settings.photo_directory,
             lot.id,
             get_profile_id(subject),
-            ended_at + timedelta(days=1),
+            lot.ends_at + timedelta(days=1),
         )

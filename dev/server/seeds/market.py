@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.server.seeds.accounts import build_profile
+from dev.server.seeds.daytime import add_daytime
 from dev.server.seeds.ids import get_profile_id, get_seed_id
 from dev.server.seeds.market_catalog import PRODUCTS, SHOPS, SeedShop
 from yaylov.accounts.models import Profile
@@ -15,19 +16,26 @@ from yaylov.market.order_states import TRANSITIONS, OrderRole
 from yaylov.market.schemas import OrderCreate, ProductCreate, SellerUpdate
 from yaylov.notifications.service import mark_all_read
 
-FARMER_1_ADDRESS = "Tayloq tumani, Bogʻizagʻon qishlogʻi, 14-uy"
+FARMER_1_ADDRESS = "Tayloq tumani, Bogʻizagʻon qishlogʻi, guzar yonida"
 FARMER_2_ADDRESS = "Kitob tumani, Sevaz qishlogʻi, maktab yonida"
 DECLINE_REASON = "Manzil juda uzoq"
+ACTION_DELAYS = {
+    OrderAction.ACCEPT: timedelta(minutes=42),
+    OrderAction.DECLINE: timedelta(hours=1, minutes=18),
+    OrderAction.CANCEL: timedelta(minutes=26),
+    OrderAction.SHIP: timedelta(hours=9, minutes=35),
+    OrderAction.RECEIVE: timedelta(hours=5, minutes=9),
+}
 
-# buyer, product title, qty, delivery address, age in hours, actions
+# buyer, product title, qty, delivery address, age in daytime hours, actions
 ORDERS = [
-    ("farmer-1", "Tuz yalama, 5 kg", 4, None, 400, "accept ship receive"),
-    ("farmer-1", "Bugʻdoy somoni", 50, FARMER_1_ADDRESS, 300, "decline"),
-    ("farmer-2", "Sut uchun flyaga, 40 l", 1, None, 200, "cancel"),
-    ("farmer-1", "Kunjara", 200, FARMER_1_ADDRESS, 50, "accept ship"),
-    ("farmer-1", "Omuxta yem, sogʻin sigir uchun", 3, None, 26, "accept"),
-    ("farmer-2", "Beda pichani", 20, FARMER_2_ADDRESS, 3, ""),
-    ("farmer-1", "Ivermektin 1%", 2, None, 1, ""),
+    ("farmer-1", "Tuz yalama, 5 kg", 4, None, 200.6, "accept ship receive"),
+    ("farmer-1", "Bugʻdoy somoni", 50, FARMER_1_ADDRESS, 149.3, "decline"),
+    ("farmer-2", "Sut bidoni, 40 litr", 1, None, 100.9, "cancel"),
+    ("farmer-1", "Kunjara", 200, FARMER_1_ADDRESS, 19.2, "accept ship"),
+    ("farmer-1", "Omuxta yem, sogʻin sigir uchun", 3, None, 9.7, "accept"),
+    ("farmer-2", "Beda pichani", 20, FARMER_2_ADDRESS, 2.3, ""),
+    ("farmer-1", "Ivermektin 1%", 2, None, 0.6, ""),
 ]
 
 
@@ -52,7 +60,7 @@ async def create_shop(session: AsyncSession, shop: SeedShop, now: datetime) -> N
 
 async def create_orders(session: AsyncSession, now: datetime) -> None:
     for buyer, title, qty, address, age_hours, actions in ORDERS:
-        buyer_id, time = get_profile_id(buyer), now - timedelta(hours=age_hours)
+        buyer_id, time = get_profile_id(buyer), add_daytime(now, -timedelta(hours=age_hours))
         product = await session.get_one(Product, get_seed_id("product", title))
         content = OrderCreate(
             id=get_seed_id("order", buyer, title),
@@ -64,7 +72,7 @@ async def create_orders(session: AsyncSession, now: datetime) -> None:
         )
         await orders.place_order(session, buyer_id, content, time)
         for action in map(OrderAction, actions.split()):
-            time += timedelta(hours=9, minutes=25)
+            time = add_daytime(time, ACTION_DELAYS[action])
             actor_id = (
                 buyer_id if TRANSITIONS[action].role is OrderRole.BUYER else product.seller_id
             )
