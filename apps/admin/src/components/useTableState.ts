@@ -5,7 +5,8 @@ import {
   type SkipToken,
   useInfiniteQuery,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '@yaylov/common/hooks';
+import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -40,15 +41,6 @@ export interface RowSource<Row> {
   server?: { isLoading: boolean; hasMore: boolean; fetchMore: () => Promise<unknown> };
 }
 
-function useDebouncedValue(value: string): string {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
-
 /** The filter is kept in the URL, and defaults to the first of `filters`. */
 export function useTableState<Filter extends string = never>(
   initialSort: Sort,
@@ -63,7 +55,10 @@ export function useTableState<Filter extends string = never>(
     ...state,
     filter:
       filters.find((filter) => filter === searchParams.get('filter')) ?? (filters[0] as Filter),
-    listParams: { search: useDebouncedValue(state.search), isDescending: state.sort.desc },
+    listParams: {
+      search: useDebouncedValue(state.search, SEARCH_DEBOUNCE_MS),
+      isDescending: state.sort.desc,
+    },
     setSearch: (search) => updateState({ search }),
     setSort: (sort) => updateState({ sort }),
     setPageIndex: (pageIndex) => updateState({ pageIndex }),

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { searchProductsInfiniteOptions } from '@yaylov/api-client/query';
+import { useDebouncedValue } from '@yaylov/common/hooks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,9 +23,8 @@ import { CATEGORIES } from '../constants';
 import { countSheetFilters, DEFAULT_FILTERS } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { ProductCard, ProductGridSkeleton } from './ProductCard';
-import { useDebouncedValue } from './useDebouncedValue';
 
-const SEARCH_DELAY_MS = 300;
+const SEARCH_DEBOUNCE_MS = 300;
 
 export function MarketScreen(): ReactNode {
   const { t } = useTranslation(['market', 'common']);
@@ -33,10 +33,11 @@ export function MarketScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const parameters = { ...filters, search };
   const { query, listProps } = usePagedQuery(searchProductsInfiniteOptions({ query: parameters }));
   const isFiltered = Boolean(search || filters.category || filters.region);
+  const hasNoResults = isFiltered && query.data?.length === 0;
 
   function resetSearch(): void {
     setSearchText('');
@@ -68,17 +69,18 @@ export function MarketScreen(): ReactNode {
           <Chip
             icon="package-variant-closed"
             label={t('myOrders.short')}
-
             onPress={() => navigation.navigate('MyOrders')}
           />
         </>
       }
       floatingAction={
-        query.data && {
-          label: t(isSeller ? 'catalog.openShop' : 'catalog.sell'),
-          icon: isSeller ? 'storefront-outline' : 'plus',
-          onPress: () => navigation.navigate('SellerConsole', {}),
-        }
+        query.data && !hasNoResults
+          ? {
+              label: t(isSeller ? 'catalog.openShop' : 'catalog.sell'),
+              icon: isSeller ? 'storefront-outline' : 'plus',
+              onPress: () => navigation.navigate('SellerConsole', {}),
+            }
+          : undefined
       }
     >
       <SearchField
