@@ -6,6 +6,7 @@ import {
   chooseOption,
   confirmAction,
   fillShopForm,
+  openOrder,
   openProduct,
   PAIL_TITLE,
   searchMarket,
@@ -26,16 +27,16 @@ test('a product goes from listing to received on two devices', async ({ openDevi
   await test.step('a farmer opens a shop and lists a product', async () => {
     await seller.openTab('market');
     await seller.pressButton('Sotish');
-    await seller.pressButton('Doʻkon ochish');
     await fillShopForm(seller, 'Kitob yemlari');
-    await seller.pressButton('Saqlash');
+    await seller.pressButton('Doʻkon ochish');
     await seller.getByRole('textbox', 'Nomi', true).fill(title);
     await addGalleryPhoto(seller);
     await chooseOption(seller, 'toy');
     await seller.fillField('Narxi', '30 000');
     await seller.fillField('Qoldiq', '10');
+    await seller.getByRole('switch', 'Yetkazib beraman').click();
     await seller.pressButton('Bozorga chiqarish');
-    await expect(seller.getByRole('button', title)).toContainText('10 toy');
+    await expect(seller.getByRole('button', title).first()).toContainText('10 toy');
     await chooseOption(seller, 'Buyurtma');
   });
 
@@ -93,9 +94,7 @@ test('acceptance 9: an order of 4 from a stock of 3 is refused with a stock mess
 test('a seller declines with a swipe, and the buyer reads the reason', async ({ openDevice }) => {
   const seller = await openDevice({ subject: 'seller-1' });
   const buyer = await openDevice({ subject: 'farmer-1' });
-  await buyer.openTab('market');
-  await buyer.pressButton('Buyurtmalar');
-  await buyer.pressButton('Ivermektin 1%');
+  await openOrder(buyer, 'Ivermektin 1%');
   await seller.openTab('market');
   await seller.pressButton('Doʻkonim');
   await expect(seller.getByText('Gulnora Ergasheva')).toBeVisible();
@@ -111,9 +110,7 @@ test('a seller declines with a swipe, and the buyer reads the reason', async ({ 
 
 test('a buyer cancels a placed order, and the stock returns', async ({ openDevice, openApi }) => {
   const phone = await openDevice({ subject: 'farmer-1' });
-  await phone.openTab('market');
-  await phone.pressButton('Buyurtmalar');
-  await phone.pressButton('Ivermektin 1%');
+  await openOrder(phone, 'Ivermektin 1%');
 
   await confirmAction(phone, 'cancel');
 

@@ -12,6 +12,12 @@ export async function openProduct(phone: Device, title: string): Promise<void> {
   await phone.pressButton(title);
 }
 
+export async function openOrder(phone: Device, title: string): Promise<void> {
+  await phone.openTab('market');
+  await phone.pressButton(phone.t('market:myOrders.short'));
+  await phone.pressButton(title);
+}
+
 export async function chooseOption(phone: Device, label: string): Promise<void> {
   await phone.getByRole('radio', label).last().click();
 }

@@ -24,6 +24,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
   isSubmitDisabled?: boolean;
+  /** Replaces "Not saved" above the reason of a failure. */
+  failureTitle?: string;
   /** A second way to submit, such as "save and add another". Hidden while typing, for space. */
   secondarySubmit?: { label: string; onSubmit: SubmitHandler<Output> };
   /** Pinned above the buttons, such as an order's total. */
@@ -36,6 +38,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   submitVariant,
   isSubmitDisabled,
+  failureTitle,
   secondarySubmit,
   summary,
   children,
@@ -78,7 +81,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         <Notice
           isAlert
           tone="danger"
-          title={t('form.saveFailed')}
+          title={failureTitle ?? t('form.saveFailed')}
           message={getErrorMessage(failure.error)}
         />
       )}

@@ -1,6 +1,5 @@
 import type {
   OrderResponse,
-  OrderStatus,
   ProductResponse,
   ProductSummary,
   ProductUnit,
@@ -16,8 +15,6 @@ interface MarketText {
   formatQuantity: (count: number, unit: ProductUnit) => string;
   /** "45 000 сум / тюк". */
   formatUnitPrice: (product: Pick<ProductSummary, 'priceUzs' | 'unit'>) => string;
-  /** A shipped pickup order reads "ready for pickup". */
-  formatStatus: (status: OrderStatus, delivery: OrderResponse['delivery']) => string;
 }
 
 export function useMarketText(): MarketText {
@@ -31,7 +28,5 @@ export function useMarketText(): MarketText {
     formatQuantity: (count, unit) =>
       t(`quantities.${unit}`, { count, amount: format.number(count) }),
     formatUnitPrice: ({ priceUzs, unit }) => `${format.money(priceUzs)} / ${t(`units.${unit}`)}`,
-    formatStatus: (status, delivery) =>
-      t(`statuses.${status === 'shipped' && delivery === 'pickup' ? 'readyForPickup' : status}`),
   };
 }

@@ -1,6 +1,7 @@
 import { BlockedUsersScreen } from './screens/BlockedUsersScreen';
 
 export { BlockedUsersRow } from './components/BlockedUsersRow';
+export { ReportMenu } from './components/ReportMenu';
 export { ReportSheet } from './components/ReportSheet';
 export { useBlocking } from './useBlocking';
 

@@ -28,7 +28,7 @@ export function getDefaultValues(product?: ProductResponse): z.input<typeof prod
     priceUzs: product ? formatNumber(product.priceUzs) : '',
     stock: toInputText(product?.stock),
     description: product?.description ?? '',
-    hasDelivery: product?.hasDelivery ?? true,
+    hasDelivery: product?.hasDelivery ?? false,
     deliveryTerms: product?.deliveryTerms ?? '',
   };
 }

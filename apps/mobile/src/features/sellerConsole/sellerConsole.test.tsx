@@ -32,7 +32,6 @@ test('Settings leads a farmer to the shop form, which explains the licence', asy
   await renderApp({ route: { name: 'Settings' }, api: { 'GET /seller': { seller: null } } });
 
   await pressButton(/Sotuvchi boʻlish/);
-  await pressButton('Doʻkon ochish');
 
   expect(await screen.findByText(/Oʻzbekiston qonuni talab qiladi/)).toBeOnTheScreen();
 });
@@ -44,6 +43,12 @@ test('choosing medicine shows why the licence was rejected', async () => {
   await pressControl('radio', 'Dori');
 
   expect(await screen.findByText('Sababi: Muddati oʻtgan')).toBeOnTheScreen();
+});
+
+test('a new product offers no delivery unless the seller turns it on', async () => {
+  await renderSeller({ name: 'ProductForm', params: {} });
+
+  expect(await screen.findByRole('switch', { name: 'Yetkazib beraman' })).not.toBeChecked();
 });
 
 test('an edit sends only the changed fields', async () => {
@@ -82,7 +87,7 @@ test('a deleted product leaves the list', async () => {
     },
   );
 
-  await pressButton(/Beda pichani/);
+  await pressButton('Boshqa amallar: Beda pichani');
   await pressButton(/Oʻchirish/);
   await screen.findByText('«Beda pichani» oʻchirilsinmi?');
   await pressButton('Oʻchirish');

@@ -29,7 +29,7 @@ export function ProductCard({ product }: { product: ProductSummary }): ReactNode
       <ProductBanner product={product} variant="grid" />
       {soldOutLabel && (
         <View style={styles.badge}>
-          <Badge label={soldOutLabel} tone="neutral" />
+          <Badge label={soldOutLabel} tone="danger" />
         </View>
       )}
       <View style={styles.texts}>

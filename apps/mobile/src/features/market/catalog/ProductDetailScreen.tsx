@@ -24,8 +24,8 @@ import { useFormat } from '../../../i18n';
 import { ConnectionStrip } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { ContactCard, PhotoLink } from '../../chat';
+import { ReportMenu } from '../../moderation';
 import { ProductBanner } from '../ProductImage';
-import { ReportMenu } from '../ReportMenu';
 import { useMarketText } from '../useMarketText';
 import { ListingStatusNotice } from './ListingStatusNotice';
 
@@ -144,6 +144,7 @@ function ProductView({
           phone={seller.phone}
           openConversation={() => openProductConversation({ path: { id: productId } })}
           details={
+            product.category === 'medicine' &&
             seller.isLicensed && (
               <Badge tone="success" icon="check-decagram" label={t('product.licensed')} />
             )
@@ -159,7 +160,8 @@ function ProductView({
 export function ProductDetailScreen({
   route,
 }: StaticScreenProps<{ productId: string }>): ReactNode {
-  const { t } = useTranslation('market');
+  const { t } = useTranslation(['market', 'common']);
+  const navigation = useNavigation();
   const query = useQuery(getProductOptions({ path: { id: route.params.productId } }));
 
   if (getErrorReason(query.error) === 'not_found') {
@@ -169,6 +171,7 @@ export function ProductDetailScreen({
           picture="parcel"
           title={t('product.goneTitle')}
           message={t('product.goneMessage')}
+          action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

@@ -19,6 +19,11 @@ function openProduct(product, options = {}) {
   });
 }
 
+async function openListingReport() {
+  await pressButton('Boshqa amallar');
+  await pressButton(/Eʼlon ustidan shikoyat/);
+}
+
 test('the market needs internet', async () => {
   await openMarket();
 
@@ -91,8 +96,7 @@ test('a removed product says so', async () => {
 test('a listing can be reported', async () => {
   const { requests } = await openProduct(buildProduct(), { api: { 'POST /reports': {} } });
 
-  await pressButton('Boshqa amallar');
-  await pressButton(/Eʼlon ustidan shikoyat/);
+  await openListingReport();
   await pressControl('radio', 'Firibgarlik');
   await pressButton('Yuborish');
 
@@ -100,6 +104,17 @@ test('a listing can be reported', async () => {
   expect(listBodies(requests, 'POST /reports')).toMatchObject([
     { targetType: 'product', targetId: 'hay' },
   ]);
+});
+
+test('a report keeps its text when its sheet is closed and opened again', async () => {
+  await openProduct(buildProduct());
+  await openListingReport();
+  await fillInput(/Nima boʻldi/, 'Narxi boshqa');
+
+  await pressButton('Yopish');
+  await openListingReport();
+
+  expect(await screen.findByDisplayValue('Narxi boshqa')).toBeOnTheScreen();
 });
 
 test('a seller can be blocked from their listing', async () => {

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Divider,
+  IconTile,
   ListCard,
   ListRow,
   LoadedScreen,
@@ -18,8 +19,8 @@ import {
 import { ConnectionStrip } from '../../../realtime';
 import { spacing } from '../../../theme';
 import { ContactCard } from '../../chat';
+import { ReportMenu } from '../../moderation';
 import { ProductTile } from '../ProductImage';
-import { ReportMenu } from '../ReportMenu';
 import { useMarketText } from '../useMarketText';
 import { OrderActionButtons } from './OrderActionButtons';
 import { OrderStatusNotice } from './OrderStatusNotice';
@@ -41,8 +42,13 @@ function OrderContents({ order }: { order: OrderResponse }): ReactNode {
         onPress={productId ? () => navigation.navigate('ProductDetail', { productId }) : undefined}
       />
       <ListRow
-        icon={delivery === 'delivery' ? 'truck-outline' : 'storefront-outline'}
-        tone="info"
+        leading={
+          <IconTile
+            size="md"
+            tone="info"
+            icon={delivery === 'delivery' ? 'truck-outline' : 'storefront-outline'}
+          />
+        }
         title={t(`delivery.${delivery}`)}
         subtitle={order.address ?? order.pickupAddress}
       />
@@ -81,7 +87,6 @@ function OrderView({
     >
       <OrderStatusNotice order={order} />
       <OrderContents order={order} />
-      <OrderTimeline order={order} />
       <SectionLabel title={counterpartyLabel} />
       {counterparty ? (
         <ContactCard
@@ -92,6 +97,8 @@ function OrderView({
       ) : (
         <Notice tone="neutral" icon="account-off-outline" message={t('order.accountDeleted')} />
       )}
+      <SectionLabel title={t('order.history')} />
+      <OrderTimeline order={order} />
       {orderActions.declineSheet}
     </Screen>
   );

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import {
-  ChoiceField,
   FormCard,
   FormScreen,
   ListCard,
@@ -16,20 +15,17 @@ import {
   Notice,
   NumberField,
   Stepper,
-  TextField,
   useToast,
   useZodForm,
 } from '../../../components';
 import { ConnectionStrip } from '../../../realtime';
 import { createId } from '../../../sync';
-import { MAX_ADDRESS_LENGTH } from '../constants';
 import { ProductTile } from '../ProductImage';
 import { getErrorNumber, useRefetchMarket } from '../requests';
 import { useMarketText } from '../useMarketText';
+import { DeliveryFields } from './DeliveryFields';
 import { orderFormSchema, quantitySchema } from './orderFormSchema';
 import { OrderTotal } from './OrderTotal';
-
-const DELIVERY_METHODS = ['delivery', 'pickup'] as const;
 
 interface OrderFormProps {
   product: ProductResponse;
@@ -43,7 +39,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
   const toast = useToast();
   const queryClient = useQueryClient();
   const refetchMarket = useRefetchMarket();
-  const { describeDelivery, formatQuantity, formatUnitPrice } = useMarketText();
+  const { formatQuantity, formatUnitPrice } = useMarketText();
   // One id for every attempt, so that a retry after a lost response makes no second order.
   const [orderId] = useState(createId);
   // The price changes only through a refusal, never silently through a refetch.
@@ -54,7 +50,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
     address: '',
   });
   const { control } = form;
-  const [qtyText, delivery] = useWatch({ control, name: ['qty', 'delivery'] });
+  const qtyText = useWatch({ control, name: 'qty' });
   const qty = quantitySchema.safeParse(qtyText).data ?? 0;
   const { unit } = product;
   const unitPrice = formatUnitPrice({ priceUzs: price.priceUzs, unit });
@@ -96,9 +92,6 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
     }
   }
 
-  const deliveryMethods = product.hasDelivery ? DELIVERY_METHODS : (['pickup'] as const);
-  const methodDetails = describeDelivery(product, delivery ?? 'pickup');
-
   return (
     <FormScreen
       title={t('orderForm.title')}
@@ -106,6 +99,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
       form={form}
       onSubmit={submitOrder}
       submitLabel={t('orderForm.submit')}
+      failureTitle={t('orderForm.notSent')}
       summary={
         <>
           {price.hasChanged && (
@@ -149,27 +143,7 @@ export function OrderForm({ product, lastAddress }: OrderFormProps): ReactNode {
           />
         </Stepper>
       </FormCard>
-      <FormCard title={t('delivery.title')}>
-        <ChoiceField
-          isLabelHidden
-          hint={methodDetails}
-          control={control}
-          name="delivery"
-          label={t('delivery.title')}
-          options={deliveryMethods.map((value) => ({ value, label: t(`delivery.${value}`) }))}
-        />
-        {delivery === 'delivery' && (
-          <TextField
-            multiline
-            control={control}
-            name="address"
-            maxLength={MAX_ADDRESS_LENGTH}
-            label={t('fields.address')}
-            placeholder={t('fields.addressPlaceholder')}
-            autoComplete="street-address"
-          />
-        )}
-      </FormCard>
+      <DeliveryFields control={control} product={product} />
       <Notice tone="neutral" icon="cash" message={t('orderForm.paymentNote')} />
     </FormScreen>
   );

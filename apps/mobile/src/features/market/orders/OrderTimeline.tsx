@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Row, Text } from '../../../components';
+import { Card, Icon, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { borderWidths, colors, spacing, tones } from '../../../theme';
-import { useMarketText } from '../useMarketText';
+import { getStatusKey } from './orderStatus';
 import { listTimelineSteps, type TimelineStep } from './timeline';
 
 function StepIcon({ status, occurredAt }: TimelineStep): ReactNode {
@@ -18,12 +18,12 @@ function StepIcon({ status, occurredAt }: TimelineStep): ReactNode {
 export function OrderTimeline({ order }: { order: OrderResponse }): ReactNode {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const { formatStatus } = useMarketText();
   const steps = listTimelineSteps(order);
 
   function renderStep(step: TimelineStep, index: number): ReactNode {
     const nextStep = steps[index + 1];
-    const label = formatStatus(step.status, order.delivery);
+    const statusKey = getStatusKey(order, step.status);
+    const label = t(statusKey === 'placed' ? 'order.placed' : `statuses.${statusKey}`);
     const time = step.occurredAt && format.dateTime(step.occurredAt);
     return (
       <View
@@ -40,16 +40,14 @@ export function OrderTimeline({ order }: { order: OrderResponse }): ReactNode {
           )}
         </View>
         <View style={[styles.texts, nextStep && styles.textsBeforeNext]}>
-          <Row isWrapping justify="space-between" gap="xxs">
-            <Text
-              variant="label"
-              color={time ? 'text' : 'textMuted'}
-              weight={time ? 'bold' : 'regular'}
-            >
-              {label}
-            </Text>
-            {time && <Text variant="caption">{time}</Text>}
-          </Row>
+          <Text
+            variant="label"
+            color={time ? 'text' : 'textMuted'}
+            weight={time ? 'bold' : 'regular'}
+          >
+            {label}
+          </Text>
+          {time && <Text variant="caption">{time}</Text>}
         </View>
       </View>
     );
@@ -68,5 +66,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2 * borderWidths.thin, backgroundColor: colors.border },
   pastLine: { backgroundColor: tones.success.border },
   texts: { flex: 1, paddingTop: borderWidths.thin },
-  textsBeforeNext: { paddingBottom: spacing.lg },
+  textsBeforeNext: { paddingBottom: spacing.md },
 });

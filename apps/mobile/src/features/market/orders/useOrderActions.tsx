@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { type SwipeAction, useConfirm, useToast } from '../../../components';
 import { useRefetchMarket } from '../requests';
 import { DeclineSheet } from './DeclineSheet';
+import { getActionKey } from './orderStatus';
 
 const MUTATION_KEY = ['orderAction'];
 const REQUESTS = {
@@ -47,14 +48,6 @@ function isPartyAction(action: OrderAction): action is PartyAction {
   return action in APPEARANCES;
 }
 
-/** Shipping a pickup order is worded as "ready". */
-function getTextKey<Action extends PartyAction>(
-  order: OrderResponse,
-  action: Action,
-): Action | 'ready' {
-  return action === 'ship' && order.delivery === 'pickup' ? 'ready' : action;
-}
-
 export function useOrderActions(): OrderActions {
   const { t } = useTranslation('market');
   const toast = useToast();
@@ -65,7 +58,7 @@ export function useOrderActions(): OrderActions {
     mutationKey: MUTATION_KEY,
     mutationFn: ({ order, action }: ActionRequest) => REQUESTS[action]({ path: { id: order.id } }),
     onSuccess: (_response, { order, action }) =>
-      toast.show(t(`actions.${getTextKey(order, action)}.done`)),
+      toast.show(t(`actions.${getActionKey(order, action)}.done`)),
     onError: toast.showError,
     // A refusal means that the other party acted first, so it needs a refetch too.
     onSettled: () => {
@@ -80,7 +73,7 @@ export function useOrderActions(): OrderActions {
 
   async function startAction(order: OrderResponse, action: PartyAction): Promise<void> {
     if (action === 'decline') return setOrderToDecline(order);
-    const key = getTextKey(order, action);
+    const key = getActionKey(order, action);
     // Every action but accepting is irreversible.
     const isConfirmed =
       key === 'accept' ||
@@ -101,7 +94,7 @@ export function useOrderActions(): OrderActions {
         .reverse()
         .map((action) => ({
           ...APPEARANCES[action],
-          label: t(`actions.${getTextKey(order, action)}.label`),
+          label: t(`actions.${getActionKey(order, action)}.label`),
           isPending: pendingRequests.some(
             (request) => request.order.id === order.id && request.action === action,
           ),

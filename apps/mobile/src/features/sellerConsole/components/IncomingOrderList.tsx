@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { OrderResponse } from '@yaylov/api-client';
 import { listOrdersInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
@@ -59,15 +60,22 @@ function BuyerPanel({
 
 export function IncomingOrderList({ stage }: { stage: 'open' | 'closed' }): ReactNode {
   const { t } = useTranslation('sellerConsole');
+  const navigation = useNavigation();
   const orderActions = useOrderActions();
   const { query, listProps } = usePagedQuery(
     listOrdersInfiniteOptions({ query: { role: 'seller', stage } }),
   );
+  const addProduct = {
+    label: t('products.add'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('ProductForm', {}),
+  } as const;
   const emptyState = (
     <EmptyState
       picture={stage === 'open' ? 'parcel' : 'clipboard'}
       title={t(`orders.${stage}.emptyTitle`)}
       message={t(`orders.${stage}.emptyMessage`)}
+      action={stage === 'open' ? addProduct : undefined}
     />
   );
 

@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePagedQuery } from '../../../api';
-import { Badge, EmptyState, Icon, ListRow, QueryView, Row, SwipeList } from '../../../components';
+import {
+  Badge,
+  EmptyState,
+  IconButton,
+  ListRow,
+  QueryView,
+  Row,
+  SwipeList,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { ProductTile, useMarketText } from '../../market';
 import { useProductActions } from '../useProductActions';
@@ -14,12 +22,13 @@ import { LicenceNotice } from './LicenceNotice';
 
 function ProductRow({
   product,
-  onPress,
+  onOpenMenu,
 }: {
   product: ProductResponse;
-  onPress: () => void;
+  onOpenMenu: () => void;
 }): ReactNode {
-  const { t } = useTranslation('market');
+  const { t } = useTranslation(['market', 'common']);
+  const navigation = useNavigation();
   const { formatQuantity, formatUnitPrice } = useMarketText();
   const { status, stock, unit } = product;
   return (
@@ -27,8 +36,14 @@ function ProductRow({
       leading={<ProductTile product={product} />}
       title={product.title}
       subtitle={formatUnitPrice(product)}
-      trailing={<Icon name="dots-vertical" />}
-      onPress={onPress}
+      action={
+        <IconButton
+          icon="dots-vertical"
+          label={`${t('common:actions.more')}: ${product.title}`}
+          onPress={onOpenMenu}
+        />
+      }
+      onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
     >
       <Row isWrapping gap="xs" style={styles.badges}>
         {stock > 0 ? (
@@ -61,7 +76,7 @@ export function OwnProductList({ seller }: { seller: SellerResponse }): ReactNod
           data={products}
           keyExtractor={(product) => product.id}
           renderItem={(product) => (
-            <ProductRow product={product} onPress={() => void openMenu(product)} />
+            <ProductRow product={product} onOpenMenu={() => void openMenu(product)} />
           )}
           getActions={listSwipeActions}
           header={

@@ -5,53 +5,14 @@ import { getOrderOverviewOptions, getSellerOptions } from '@yaylov/api-client/qu
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ChipRow,
-  EmptyState,
-  IconButton,
-  ListCard,
-  ListRow,
-  LoadedScreen,
-  Screen,
-} from '../../../components';
+import { ChipRow, IconButton, LoadedScreen, Screen } from '../../../components';
 import { ConnectionStrip } from '../../../realtime';
 import { MessagesButton } from '../../chat';
 import { IncomingOrderList } from '../components/IncomingOrderList';
 import { OwnProductList } from '../components/OwnProductList';
+import { SellerForm } from '../components/SellerForm';
 
 type Section = 'open' | 'products' | 'closed';
-
-function SellerIntro({ onStart }: { onStart: () => void }): ReactNode {
-  const { t } = useTranslation('sellerConsole');
-  return (
-    <Screen
-      title={t('intro.becomeSeller')}
-      footer={<Button label={t('intro.start')} onPress={onStart} />}
-    >
-      <EmptyState isCompact picture="grain" title={t('intro.title')} />
-      <ListCard>
-        <ListRow
-          icon="camera-outline"
-          title={t('intro.list.title')}
-          subtitle={t('intro.list.message')}
-        />
-        <ListRow
-          icon="bell-outline"
-          tone="info"
-          title={t('intro.orders.title')}
-          subtitle={t('intro.orders.message')}
-        />
-        <ListRow
-          icon="cash"
-          tone="success"
-          title={t('intro.payment.title')}
-          subtitle={t('intro.payment.message')}
-        />
-      </ListCard>
-    </Screen>
-  );
-}
 
 interface ConsoleProps {
   seller: SellerResponse;
@@ -108,10 +69,10 @@ export function SellerConsoleScreen({
   const query = useQuery(getSellerOptions());
   const showSection = (section: Section): void => navigation.navigate('SellerConsole', { section });
 
-  function startSelling(): void {
+  function addFirstProduct(): void {
     // A new shop has no orders, so its first product's form returns to the products.
     showSection('products');
-    navigation.navigate('SellerForm');
+    navigation.navigate('ProductForm', {});
   }
 
   return (
@@ -124,7 +85,7 @@ export function SellerConsoleScreen({
             onSectionChange={showSection}
           />
         ) : (
-          <SellerIntro onStart={startSelling} />
+          <SellerForm seller={null} onSaved={addFirstProduct} />
         )
       }
     </LoadedScreen>
