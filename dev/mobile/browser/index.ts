@@ -11,6 +11,14 @@ import { documents } from './documents';
 import { fileStorage } from './fileStorage';
 import { PREVIEW_OPTIONS_KEY, type PreviewOptions } from './previewGlobals';
 
+/**
+ * On a phone, a multiline input grows with its text, and a covered screen keeps its layout. The
+ * browser's stack sets `display: none` instead, under which a list of zero-height rows mounts all.
+ */
+const PHONE_LAYOUT_CSS = `
+  textarea { field-sizing: content }
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }`;
+
 /** The real services that work in a browser, and fakes for the rest. */
 export function createBrowserServices(defaultApiUrl: string): DeviceServices {
   const options = JSON.parse(
@@ -20,8 +28,7 @@ export function createBrowserServices(defaultApiUrl: string): DeviceServices {
   window.fakeDevice = device;
   window.addEventListener('online', () => device.setOnline(true));
   window.addEventListener('offline', () => device.setOnline(false));
-  // On a phone, a multiline input grows with its text.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_LAYOUT_CSS}</style>`);
 
   return {
     ...device.services,

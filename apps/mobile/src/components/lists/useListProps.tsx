@@ -3,7 +3,6 @@ import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-nativ
 
 import { colors, spacing } from '../../theme';
 import { ScreenInsetContext } from '../layout/ScreenInsetContext';
-import { useIsScreenFocused } from '../layout/useIsScreenFocused';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 
 export interface ListProps<Item> {
@@ -37,14 +36,12 @@ interface VirtualListProps<Item> extends Pick<
 export function useListProps<Item>(props: ListProps<Item>): VirtualListProps<Item> {
   const { data, keyExtractor, header, footer, empty, onEndReached, isLoadingMore } = props;
   const bottomInset = use(ScreenInsetContext) ?? 0;
-  const isFocused = useIsScreenFocused();
   const refreshControl = usePullToRefresh(props.onRefresh);
   return {
     data,
     keyExtractor,
     refreshControl,
-    // A covered list may have no height, and would then reach its end after every page.
-    onEndReached: isFocused ? onEndReached : undefined,
+    onEndReached,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     contentContainerStyle: {
