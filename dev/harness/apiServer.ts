@@ -77,6 +77,7 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void>
 /** Starts the dev entry of the API on a free loopback port, with a database of its own. */
 export async function startApiServer(options: ApiServerOptions = {}): Promise<ApiServer> {
   const data = await createServerData(options.template);
+  const journalDirectory = await mkdtemp(join(tmpdir(), 'yaylov-deletions-'));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const databaseUrl = getDatabaseUrl(data.databaseName);
@@ -96,6 +97,7 @@ export async function startApiServer(options: ApiServerOptions = {}): Promise<Ap
         ...process.env,
         DATABASE_URL: databaseUrl,
         PHOTO_DIRECTORY: data.photoDirectory,
+        DELETION_JOURNAL_DIRECTORY: journalDirectory,
         API_PORT: String(port),
         ...options.environment,
       },
@@ -124,6 +126,7 @@ export async function startApiServer(options: ApiServerOptions = {}): Promise<Ap
     await kill();
     await runStatement(`DROP DATABASE IF EXISTS ${data.databaseName} WITH (FORCE)`);
     await rm(data.photoDirectory, { force: true, recursive: true });
+    await rm(journalDirectory, { force: true, recursive: true });
   }
 
   process.once('exit', killProcessGroup);

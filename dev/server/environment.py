@@ -33,4 +33,5 @@ def load_dev_environment() -> None:
     load_env_file()
     os.environ.setdefault("JWT_SECRET", load_jwt_secret())
     os.environ.setdefault("PHOTO_DIRECTORY", str(DATA_DIRECTORY / "photos"))
+    os.environ.setdefault("DELETION_JOURNAL_DIRECTORY", str(DATA_DIRECTORY / "deletions"))
     os.environ.setdefault("CORS_ORIGIN_REGEX", LOOPBACK_ORIGIN_REGEX)

@@ -85,6 +85,7 @@ def settings(database_url, tmp_path, settings_overrides):
         "database_url": database_url,
         "jwt_secret": secrets.token_hex(32),
         "photo_directory": tmp_path / "photos",
+        "deletion_journal_directory": tmp_path / "deletions",
         "is_scheduler_enabled": False,
     }
     return Settings(**defaults | settings_overrides)

@@ -39,6 +39,7 @@ async def worker(migrated_database_url, tmp_path_factory):
         database_url=migrated_database_url,
         jwt_secret=secrets.token_hex(32),
         photo_directory=directory / "photos",
+        deletion_journal_directory=directory / "deletions",
     )
     async with run_worker(settings, directory) as worker:
         yield worker

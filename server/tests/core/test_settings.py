@@ -12,6 +12,7 @@ from yaylov.main import create_production_services
 def valid_environment(monkeypatch, tmp_path, postgres_url):
     monkeypatch.setenv("JWT_SECRET", secrets.token_hex(32))
     monkeypatch.setenv("PHOTO_DIRECTORY", str(tmp_path))
+    monkeypatch.setenv("DELETION_JOURNAL_DIRECTORY", str(tmp_path))
     monkeypatch.setenv("GOOGLE_CLIENT_IDS", "android-id, ios-id")
 
 
@@ -19,7 +20,9 @@ def test_lists_are_comma_separated():
     assert load_settings(Settings).google_client_ids == ["android-id", "ios-id"]
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET", "PHOTO_DIRECTORY"])
+@pytest.mark.parametrize(
+    "name", ["DATABASE_URL", "JWT_SECRET", "PHOTO_DIRECTORY", "DELETION_JOURNAL_DIRECTORY"]
+)
 def test_missing_variable_is_named(monkeypatch, name):
     monkeypatch.delenv(name)
 

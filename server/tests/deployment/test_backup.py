@@ -1,31 +1,16 @@
 """Runs infra/backup.sh and infra/restore.sh on real databases."""
 
 import os
-import subprocess
-import sys
-from pathlib import Path
 
 import psycopg
 import pytest
 from psycopg import sql
 from sqlmodel import SQLModel
 
-from dev.server.databases import create_temporary_database
-from tests.support.deployment import INFRA_DIRECTORY
+from tests.support.deployment import restore_backup, run_script
 from tests.support.factories import create_animal, create_photo
 
 SECONDS_PER_DAY = 24 * 60 * 60
-
-
-def run_script(name, argument, database_url, photo_directory):
-    environment = os.environ | {
-        "DATABASE_URL": database_url,
-        "PHOTO_DIRECTORY": str(photo_directory),
-        "PATH": f"{Path(sys.executable).parent}:{os.environ['PATH']}",
-    }
-    return subprocess.run(
-        [INFRA_DIRECTORY / name, argument], env=environment, capture_output=True, text=True
-    )
 
 
 def read_table(database_url, name):
@@ -39,34 +24,15 @@ def read_files(directory):
 
 
 @pytest.fixture
-def create_backup(settings, tmp_path):
-    def create_backup():
-        result = run_script(
-            "backup.sh", tmp_path / "backups", settings.database_url, settings.photo_directory
-        )
-        assert result.returncode == 0, result.stderr
-        return Path(result.stdout.strip())
-
-    return create_backup
-
-
-@pytest.fixture
 async def backup_directory(farmer, create_backup):
     await create_animal(farmer, photoId=await create_photo(farmer))
     return create_backup()
 
 
 @pytest.fixture
-def empty_database_url(postgres_url):
-    with create_temporary_database(postgres_url) as database_url:
-        yield database_url
-
-
-@pytest.fixture
-def restored_url(backup_directory, empty_database_url, tmp_path):
-    result = run_script("restore.sh", backup_directory, empty_database_url, tmp_path / "restored")
-    assert result.returncode == 0, result.stderr
-    return empty_database_url
+def restored_url(backup_directory, restored_settings):
+    restore_backup(backup_directory, restored_settings)
+    return restored_settings.database_url
 
 
 async def test_restore_brings_back_every_row(restored_url, database_url):
@@ -75,8 +41,8 @@ async def test_restore_brings_back_every_row(restored_url, database_url):
         assert read_table(restored_url, name) == read_table(database_url, name)
 
 
-async def test_restore_brings_back_the_photos(restored_url, settings, tmp_path):
-    restored_files = read_files(tmp_path / "restored")
+async def test_restore_brings_back_the_photos(restored_url, settings, restored_settings):
+    restored_files = read_files(restored_settings.photo_directory)
 
     assert len(restored_files) == 2
     assert restored_files == read_files(settings.photo_directory)
@@ -86,20 +52,29 @@ async def test_restore_rotates_the_sync_epoch(restored_url, database_url):
     assert read_table(restored_url, "sync_epoch") != read_table(database_url, "sync_epoch")
 
 
-async def test_restore_refuses_a_database_with_tables(backup_directory, database_url, tmp_path):
-    result = run_script("restore.sh", backup_directory, database_url, tmp_path / "restored")
+async def test_restore_refuses_a_database_with_tables(backup_directory, settings):
+    result = run_script("restore.sh", backup_directory, settings)
 
     assert result.returncode == 1
     assert "restore into an empty one" in result.stderr
 
 
-async def test_restore_refuses_a_damaged_backup(backup_directory, empty_database_url, tmp_path):
+async def test_restore_refuses_a_damaged_backup(backup_directory, restored_settings):
     (backup_directory / "photos.tar").write_bytes(b"")
 
-    result = run_script("restore.sh", backup_directory, empty_database_url, tmp_path / "restored")
+    result = run_script("restore.sh", backup_directory, restored_settings)
 
     assert result.returncode == 1
     assert "photos.tar: FAILED" in result.stdout
+
+
+async def test_restore_refuses_to_run_without_the_journal(backup_directory, restored_settings):
+    restored_settings.deletion_journal_directory.rmdir()
+
+    result = run_script("restore.sh", backup_directory, restored_settings)
+
+    assert result.returncode == 1
+    assert "erased accounts would return" in result.stderr
 
 
 def test_backup_deletes_backups_past_the_retention_period(create_backup, tmp_path):

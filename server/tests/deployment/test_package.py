@@ -36,6 +36,7 @@ async def deployed_client(package_directory, postgres_url):
             "DATABASE_URL": database_url,
             "JWT_SECRET": secrets.token_hex(32),
             "PHOTO_DIRECTORY": str(package_directory.parent / "photos"),
+            "DELETION_JOURNAL_DIRECTORY": str(package_directory.parent / "deletions"),
             "GOOGLE_CLIENT_IDS": "example.apps.googleusercontent.com",
         }
 

@@ -1,5 +1,8 @@
 import asyncio
+import os
 import socket
+import subprocess
+import sys
 from pathlib import Path
 
 import httpx
@@ -24,3 +27,20 @@ async def wait_until_listening(client, process):
             except httpx.TransportError:
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
     raise AssertionError(f"The process exited with status {process.returncode}.")
+
+
+def run_script(name, argument, settings):
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "PHOTO_DIRECTORY": str(settings.photo_directory),
+        "DELETION_JOURNAL_DIRECTORY": str(settings.deletion_journal_directory),
+        "PATH": f"{Path(sys.executable).parent}:{os.environ['PATH']}",
+    }
+    return subprocess.run(
+        [INFRA_DIRECTORY / name, argument], env=environment, capture_output=True, text=True
+    )
+
+
+def restore_backup(backup_directory, settings):
+    result = run_script("restore.sh", backup_directory, settings)
+    assert result.returncode == 0, result.stderr

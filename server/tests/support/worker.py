@@ -24,6 +24,7 @@ async def run_worker(settings, state_directory):
         "DATABASE_URL": settings.database_url,
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
         "PHOTO_DIRECTORY": str(settings.photo_directory),
+        "DELETION_JOURNAL_DIRECTORY": str(settings.deletion_journal_directory),
         "IS_SCHEDULER_ENABLED": "false",
         "DEV_STATE_DIRECTORY": str(state_directory),
         "DEV_IS_EXPOSED": "false",

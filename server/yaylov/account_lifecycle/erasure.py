@@ -7,12 +7,14 @@ import structlog
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from yaylov.account_lifecycle.journal import DeletionEvent, record_event
 from yaylov.account_lifecycle.mail_templates import DELETION_COMPLETED
 from yaylov.account_lifecycle.settlement import settle_open_business
 from yaylov.accounts.models import Profile
 from yaylov.accounts.profile_ids import retire_profile_id
 from yaylov.auction.service import anonymize_auctions
 from yaylov.core.context import AppContext
+from yaylov.core.settings import StorageSettings
 from yaylov.health.entities import HEALTH_RECORD, VACCINATION
 from yaylov.mail.service import build_mail
 from yaylov.market.administration import erase_market_data
@@ -27,30 +29,37 @@ logger = structlog.get_logger()
 
 async def erase_due_accounts(session: AsyncSession, context: AppContext) -> None:
     """Each account has its own transaction, so one failure does not delay the others."""
-    is_due = col(Profile.deletion_due_at) <= context.services.clock.now()
+    now = context.services.clock.now()
+    is_due = col(Profile.deletion_due_at) <= now
     for profile_id in (await session.exec(select(Profile.id).where(is_due))).all():
         claim = select(Profile).where(Profile.id == profile_id, is_due)
         try:
             async with context.begin_session() as account_session:
                 profiles = await account_session.exec(claim.with_for_update(skip_locked=True))
                 if profile := profiles.first():
-                    await erase_account(account_session, context, profile)
+                    queue_completion_mail(account_session, profile, now)
+                    await erase_account(account_session, context.settings, profile, now)
         except Exception:
             logger.exception("erasure_failed", profile_id=str(profile_id))
 
 
-async def erase_account(session: AsyncSession, context: AppContext, profile: Profile) -> None:
-    now = context.services.clock.now()
+def queue_completion_mail(session: AsyncSession, profile: Profile, now: datetime) -> None:
+    if mail := build_mail(profile, DELETION_COMPLETED, now):
+        mail.profile_id = None
+        session.add(mail)
+
+
+async def erase_account(
+    session: AsyncSession, settings: StorageSettings, profile: Profile, now: datetime
+) -> None:
     await anonymize_vet_entries(session, profile.id, now)
     # A request that overlapped the deletion request may have opened something new.
     await settle_open_business(session, profile.id, now)
     await erase_market_data(session, profile.id, now)
     await anonymize_auctions(session, profile.id, now)
     retire_profile_id(session, profile.id)
-    if mail := build_mail(profile, DELETION_COMPLETED, now):
-        mail.profile_id = None
-        session.add(mail)
-    await delete_owner_photos(session, context.settings.photo_directory, profile.id)
+    await record_event(settings.deletion_journal_directory, profile.id, DeletionEvent.ERASED, now)
+    await delete_owner_photos(session, settings.photo_directory, profile.id)
     await session.delete(profile)
 
 

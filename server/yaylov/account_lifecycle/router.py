@@ -5,22 +5,28 @@ from yaylov.account_lifecycle.schemas import ErasureCheckRequest, ErasureCheckRe
 from yaylov.accounts.dependencies import SignedInProfile
 from yaylov.accounts.profile_ids import list_retired_ids
 from yaylov.accounts.schemas import ProfileResponse
-from yaylov.core.dependencies import NowDep, SessionDep
+from yaylov.core.dependencies import NowDep, SessionDep, SettingsDep
 
 router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.post("/deletion")
 async def request_account_deletion(
-    profile: SignedInProfile, session: SessionDep, now: NowDep
+    profile: SignedInProfile, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> ProfileResponse:
     """Signs the account out everywhere and schedules its erasure for `deletionDueAt`."""
-    return ProfileResponse.model_validate(await service.request_deletion(session, profile.id, now))
+    journal_directory = settings.deletion_journal_directory
+    profile = await service.request_deletion(session, profile.id, journal_directory, now)
+    return ProfileResponse.model_validate(profile)
 
 
 @router.delete("/deletion")
-async def cancel_account_deletion(profile: SignedInProfile, session: SessionDep) -> ProfileResponse:
-    return ProfileResponse.model_validate(await service.cancel_deletion(session, profile.id))
+async def cancel_account_deletion(
+    profile: SignedInProfile, session: SessionDep, settings: SettingsDep, now: NowDep
+) -> ProfileResponse:
+    journal_directory = settings.deletion_journal_directory
+    profile = await service.cancel_deletion(session, profile.id, journal_directory, now)
+    return ProfileResponse.model_validate(profile)
 
 
 @router.post("/erasure-check")

@@ -1,8 +1,10 @@
 from datetime import datetime, timedelta
+from pathlib import Path
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from yaylov.account_lifecycle.journal import DeletionEvent, record_event
 from yaylov.account_lifecycle.mail_templates import DELETION_REQUESTED
 from yaylov.account_lifecycle.settlement import resume_listings, settle_open_business
 from yaylov.accounts.models import Profile
@@ -25,23 +27,42 @@ async def lock_own_profile(session: AsyncSession, profile_id: UUID) -> Profile:
     return profile
 
 
-async def request_deletion(session: AsyncSession, profile_id: UUID, now: datetime) -> Profile:
+async def request_deletion(
+    session: AsyncSession, profile_id: UUID, journal_directory: Path, now: datetime
+) -> Profile:
     """Repeating the request signs the account out again and keeps the due date."""
     profile = await lock_own_profile(session, profile_id)
     if profile.deletion_due_at is None:
-        profile.deletion_requested_at = now
-        profile.deletion_due_at = now + DELETION_GRACE_PERIOD
-        await settle_open_business(session, profile_id, now)
-        due_date = f"{get_local_date(profile.deletion_due_at):%d.%m.%Y}"
-        queue_mail(session, profile, DELETION_REQUESTED, now, due_date=due_date)
-    await revoke_access(session, profile_id)
+        await schedule_deletion(session, profile, now, now)
+        await record_event(journal_directory, profile_id, DeletionEvent.REQUESTED, now)
+    else:
+        await revoke_access(session, profile_id)
     return profile
 
 
-async def cancel_deletion(session: AsyncSession, profile_id: UUID) -> Profile:
-    """Restore the account and its listings. What the request settled stays settled."""
+async def cancel_deletion(
+    session: AsyncSession, profile_id: UUID, journal_directory: Path, now: datetime
+) -> Profile:
     profile = await lock_own_profile(session, profile_id)
+    if profile.deletion_due_at is not None:
+        await clear_deletion(session, profile)
+        await record_event(journal_directory, profile_id, DeletionEvent.CANCELLED, now)
+    return profile
+
+
+async def schedule_deletion(
+    session: AsyncSession, profile: Profile, requested_at: datetime, now: datetime
+) -> None:
+    profile.deletion_requested_at = requested_at
+    profile.deletion_due_at = requested_at + DELETION_GRACE_PERIOD
+    await settle_open_business(session, profile.id, now)
+    due_date = f"{get_local_date(profile.deletion_due_at):%d.%m.%Y}"
+    queue_mail(session, profile, DELETION_REQUESTED, now, due_date=due_date)
+    await revoke_access(session, profile.id)
+
+
+async def clear_deletion(session: AsyncSession, profile: Profile) -> None:
+    """Restore the account and its listings. What the request settled stays settled."""
     profile.deletion_requested_at = None
     profile.deletion_due_at = None
     await resume_listings(session, profile)
-    return profile

@@ -36,9 +36,15 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
 
 
-class Settings(DatabaseSettings):
-    jwt_secret: SecretStr
+class StorageSettings(DatabaseSettings):
+    """Every location of stored data."""
+
     photo_directory: Path
+    deletion_journal_directory: Path
+
+
+class Settings(StorageSettings):
+    jwt_secret: SecretStr
     max_photos_per_account: int = Field(default=20_000, ge=1)
     google_client_ids: CommaSeparatedList = []
     refresh_token_lifetime_days: int = Field(default=180, ge=1)
