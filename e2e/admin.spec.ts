@@ -123,6 +123,27 @@ test.describe('editor', () => {
     await expect(colleague.getInput(admin.text.fields.dosePerKgMl)).toHaveValue('0,03');
   });
 
+  test('a rule between two fields is shown at its input', async ({ admin }) => {
+    await admin.openItem('medication', IVERMECTIN);
+    const upperDose = admin.getInput(admin.text.fields.dosePerKgMlUpper);
+    await upperDose.fill('0,01');
+
+    await admin.pressButton(admin.text.editor.saveDraft);
+
+    await expect(upperDose).toHaveAccessibleDescription(admin.text.validation.range);
+  });
+
+  test('going back keeps the filter of the list', async ({ admin }) => {
+    const filter = { name: admin.text.items.filters.unreviewed };
+    await admin.openSection('feed');
+    await admin.pressButton(filter.name);
+    await admin.getRow('Beda pichani').getByRole('link').click();
+
+    await admin.page.getByRole('link', { name: admin.text.actions.back }).click();
+
+    await expect(admin.page.getByRole('button', { ...filter, pressed: true })).toBeVisible();
+  });
+
   test('a failed save keeps the typed values', async ({ admin }) => {
     await correctDose(admin);
     admin.link.setConnected(false);

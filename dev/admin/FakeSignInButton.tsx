@@ -2,7 +2,7 @@ import type { GoogleSignInButtonProps } from '@yaylov/admin';
 import { useState } from 'react';
 
 /** Stands in for Google's button. The dev server accepts `dev:<subject>` as an ID token. */
-export function FakeSignInButton({ onIdToken }: GoogleSignInButtonProps) {
+export function FakeSignInButton({ language, onIdToken }: GoogleSignInButtonProps) {
   const [subject, setSubject] = useState('admin');
   return (
     <form className="grid gap-2" action={() => onIdToken(`dev:${subject}`)}>
@@ -12,7 +12,9 @@ export function FakeSignInButton({ onIdToken }: GoogleSignInButtonProps) {
         value={subject}
         onChange={(event) => setSubject(event.target.value)}
       />
-      <button className="control font-semibold">Sign in with the fake Google</button>
+      <button className="h-10 rounded-full bg-primary font-semibold text-white">
+        {language === 'ru' ? 'Войти через Google (тест)' : 'Google orqali kirish (sinov)'}
+      </button>
     </form>
   );
 }

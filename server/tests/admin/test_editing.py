@@ -88,6 +88,20 @@ async def test_dose_check_gives_the_expected_dose(admin):
     ]
 
 
+async def test_rule_check_locates_each_violation_in_an_incomplete_form(admin):
+    dosage = {"doseBasis": "per_kg", "doseMgPerKgUpper": 2, "meatWithdrawal": {"status": "period"}}
+    body = {"kind": "medication", "content": {"nameRu": None, "dosages": [dosage]}}
+
+    response = await admin.post("/admin/reference/rule-check", json=body)
+
+    assert response.json()["violations"] == [
+        {"path": "nameRu", "rule": "oneLanguage"},
+        {"path": "dosages.0.dosePerKgMl", "rule": "required"},
+        {"path": "dosages.0.doseMgPerKgUpper", "rule": "range"},
+        {"path": "dosages.0.meatWithdrawal.days", "rule": "required"},
+    ]
+
+
 async def test_content_of_another_kind_is_refused(admin):
     response = await post_publication(admin, build_new_item(), GUIDE_CONTENT, "medication")
 

@@ -224,6 +224,7 @@ def list_admin_examples(community):
         build_example("listVetReviews", admin, status="pending"),
         build_example("listLicenceReviews", admin, status="pending"),
         build_example("listReportReviews", admin, isResolved=False),
+        build_example("checkContentRules", admin, body={"kind": "feed", "content": {}}),
         build_example("checkDoses", admin, body=build_content()),
         build_example("getEditableItem", admin, ids["item"]),
         build_example("verifyVet", admin, applicant_id, verification),

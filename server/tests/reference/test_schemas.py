@@ -18,6 +18,7 @@ def test_omitted_withdrawal_is_unknown():
         ({"dose_ml": 5}, "no doseMl"),
         ({"dose_basis": "per_head"}, "requires doseMl"),
         ({"dose_per_kg_ml_upper": 0.01}, "requires a smaller dosePerKgMl"),
+        ({"min_weight_kg": 100, "max_weight_kg": 50}, "must exceed minWeightKg"),
         ({"milk_withdrawal": {"status": "period"}}, "days must be set"),
     ],
 )

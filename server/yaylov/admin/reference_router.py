@@ -4,11 +4,20 @@ from fastapi import APIRouter
 
 from yaylov.admin import editing
 from yaylov.admin.audit import AdminContextDep
-from yaylov.admin.schemas import DoseCheck, EditableItem, EditableItemList, ItemVersion, ItemWrite
+from yaylov.admin.schemas import (
+    DoseCheck,
+    EditableItem,
+    EditableItemList,
+    ItemVersion,
+    ItemWrite,
+    RuleCheck,
+    RuleCheckRequest,
+)
 from yaylov.core.dependencies import SessionDep
 from yaylov.reference.dose_check import find_dose_mismatches
 from yaylov.reference.models import ReferenceKind
-from yaylov.reference.schemas import MedicationContent
+from yaylov.reference.rules import find_rule_violations
+from yaylov.reference.schemas import CONTENT_SCHEMAS, MedicationContent
 
 router = APIRouter(prefix="/reference")
 
@@ -17,6 +26,12 @@ router = APIRouter(prefix="/reference")
 async def list_editable_items(kind: ReferenceKind, session: SessionDep) -> EditableItemList:
     """Every item of `kind`, unpaged: the reference is small enough for a phone to hold."""
     return EditableItemList.model_validate({"items": await editing.list_items(session, kind)})
+
+
+@router.post("/rule-check")
+async def check_content_rules(body: RuleCheckRequest) -> RuleCheck:
+    """Returns the rules between fields that `content` violates. Stores nothing."""
+    return RuleCheck(violations=find_rule_violations(CONTENT_SCHEMAS[body.kind], body.content))
 
 
 @router.post("/dose-check")

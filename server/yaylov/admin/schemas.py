@@ -11,6 +11,7 @@ from yaylov.core.schemas import ApiModel, Instant, Region, constrain_text
 from yaylov.market.models import LicenceStatus
 from yaylov.moderation.models import ReportReason, ReportTargetType
 from yaylov.reference.models import ReferenceKind, ReferenceStatus
+from yaylov.reference.rules import RuleViolation
 from yaylov.reference.schemas import (
     CONTENT_SCHEMAS,
     FeedContent,
@@ -64,6 +65,16 @@ class ItemWrite(ItemVersion):
     def parse_content(cls, value: Any, info: ValidationInfo) -> Any:
         kind = info.data.get("kind")
         return CONTENT_SCHEMAS[kind].model_validate(value) if kind else value
+
+
+class RuleCheckRequest(ApiModel):
+    kind: ReferenceKind
+    # A form's content, which may be invalid in any way.
+    content: dict[str, Any]
+
+
+class RuleCheck(ApiModel):
+    violations: list[RuleViolation]
 
 
 class DoseMismatchResponse(ApiModel):

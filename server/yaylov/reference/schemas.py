@@ -5,12 +5,21 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, StringConstraints, model_validator
+from pydantic import (
+    ConfigDict,
+    Field,
+    StringConstraints,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
+from pydantic.alias_generators import to_camel
 
 from yaylov.core.schemas import ApiModel, constrain_text, require_all_properties
 from yaylov.farm.models import Species
 from yaylov.farm.schemas import WeightKg
 from yaylov.reference.models import ReferenceKind
+from yaylov.reference.rules import ContentRule, RuleError
 
 MAX_LIST_LENGTH = 50
 MAX_DAY_COUNT = 3650
@@ -32,7 +41,15 @@ SpeciesList = Annotated[list[Species], Field(min_length=1, max_length=len(Specie
 class ReferenceModel(ApiModel):
     """Defaults let content files omit unknown values; JSON always carries every field."""
 
-    model_config = ConfigDict(json_schema_extra=require_all_properties)
+    model_config = ConfigDict(json_schema_extra=require_all_properties, validate_default=True)
+
+    @field_validator("name_ru", "title_ru", "body_ru", check_fields=False)
+    @classmethod
+    def validate_one_language(cls, russian_text: str | None, info: ValidationInfo) -> str | None:
+        base_name = str(info.field_name).removesuffix("_ru")
+        if russian_text is None and info.data.get(f"{base_name}_uz", "") is None:
+            raise RuleError(ContentRule.ONE_LANGUAGE, f"{base_name}Uz or {base_name}Ru is required")
+        return russian_text
 
 
 class WithdrawalStatus(StrEnum):
@@ -44,13 +61,17 @@ class WithdrawalStatus(StrEnum):
 class WithdrawalPeriod(ApiModel):
     status: WithdrawalStatus
     # May be 0 or fractional: 60 hours is 2.5.
-    days: Annotated[float, Field(ge=0, le=MAX_DAY_COUNT)] | None = None
+    days: Annotated[float, Field(ge=0, le=MAX_DAY_COUNT)] | None = Field(
+        default=None, validate_default=True
+    )
 
-    @model_validator(mode="after")
-    def validate_days(self) -> Self:
-        if (self.status is WithdrawalStatus.PERIOD) != (self.days is not None):
-            raise ValueError("days must be set if and only if status is 'period'")
-        return self
+    @field_validator("days")
+    @classmethod
+    def validate_days(cls, days: float | None, info: ValidationInfo) -> float | None:
+        if (info.data.get("status") is WithdrawalStatus.PERIOD) != (days is not None):
+            rule = ContentRule.REQUIRED if days is None else ContentRule.INVALID
+            raise RuleError(rule, "days must be set if and only if status is 'period'")
+        return days
 
 
 UNKNOWN_WITHDRAWAL = WithdrawalPeriod(status=WithdrawalStatus.UNKNOWN)
@@ -62,6 +83,14 @@ class DoseBasis(StrEnum):
     PER_QUARTER = "per_quarter"
     # `dose_per_kg_ml` is then the amount per day.
     DRINKING_WATER = "drinking_water"
+
+
+VOLUME_FIELDS = {
+    DoseBasis.PER_KG: "dose_per_kg_ml",
+    DoseBasis.PER_HEAD: "dose_ml",
+    DoseBasis.PER_QUARTER: "dose_ml",
+    DoseBasis.DRINKING_WATER: "dose_per_kg_ml",
+}
 
 
 class AdministrationRoute(StrEnum):
@@ -101,25 +130,34 @@ class Dosage(ReferenceModel):
     milk_withdrawal: WithdrawalPeriod = UNKNOWN_WITHDRAWAL
     egg_withdrawal: WithdrawalPeriod = UNKNOWN_WITHDRAWAL
 
-    @model_validator(mode="after")
-    def validate_volume_field(self) -> Self:
-        is_per_kg = self.dose_basis in (DoseBasis.PER_KG, DoseBasis.DRINKING_WATER)
-        if (self.dose_per_kg_ml is not None, self.dose_ml is None) != (is_per_kg, is_per_kg):
-            required = "dosePerKgMl and no doseMl" if is_per_kg else "doseMl and no dosePerKgMl"
-            raise ValueError(f"doseBasis '{self.dose_basis}' requires {required}")
-        return self
+    @field_validator("dose_per_kg_ml", "dose_ml")
+    @classmethod
+    def validate_volume(cls, volume: float | None, info: ValidationInfo) -> float | None:
+        if basis := info.data.get("dose_basis"):
+            name = to_camel(str(info.field_name))
+            is_required = VOLUME_FIELDS[basis] == info.field_name
+            if is_required and volume is None:
+                raise RuleError(ContentRule.REQUIRED, f"doseBasis '{basis}' requires {name}")
+            if not is_required and volume is not None:
+                raise RuleError(ContentRule.INVALID, f"doseBasis '{basis}' takes no {name}")
+        return volume
 
-    @model_validator(mode="after")
-    def validate_ranges(self) -> Self:
-        ranges = {
-            "dosePerKgMl": (self.dose_per_kg_ml, self.dose_per_kg_ml_upper),
-            "doseMl": (self.dose_ml, self.dose_ml_upper),
-            "doseMgPerKg": (self.dose_mg_per_kg, self.dose_mg_per_kg_upper),
-        }
-        for name, (lower, upper) in ranges.items():
-            if upper is not None and (lower is None or upper <= lower):
-                raise ValueError(f"{name}Upper requires a smaller {name}")
-        return self
+    @field_validator("dose_per_kg_ml_upper", "dose_ml_upper", "dose_mg_per_kg_upper")
+    @classmethod
+    def validate_dose_range(cls, upper: float | None, info: ValidationInfo) -> float | None:
+        lower_field = str(info.field_name).removesuffix("_upper")
+        lower = info.data.get(lower_field, 0)
+        if upper is not None and (lower is None or upper <= lower):
+            name = to_camel(lower_field)
+            raise RuleError(ContentRule.RANGE, f"{name}Upper requires a smaller {name}")
+        return upper
+
+    @field_validator("max_weight_kg")
+    @classmethod
+    def validate_weight_range(cls, maximum: float | None, info: ValidationInfo) -> float | None:
+        if maximum is not None and maximum <= (info.data.get("min_weight_kg") or 0):
+            raise RuleError(ContentRule.RANGE, "maxWeightKg must exceed minWeightKg")
+        return maximum
 
 
 class ReferenceContent(ReferenceModel):
@@ -135,12 +173,6 @@ class NamedContent(ReferenceContent):
     name_ru: Name | None = None
     notes_uz: Notes | None = None
     notes_ru: Notes | None = None
-
-    @model_validator(mode="after")
-    def validate_name(self) -> Self:
-        if not (self.name_uz or self.name_ru):
-            raise ValueError("nameUz or nameRu is required")
-        return self
 
 
 class MedicationCategory(StrEnum):
@@ -188,12 +220,6 @@ class GuideContent(ReferenceContent):
     requires_isolation: bool = False
     is_emergency: bool = False
     is_zoonotic: bool = False
-
-    @model_validator(mode="after")
-    def validate_text(self) -> Self:
-        if not ((self.title_uz or self.title_ru) and (self.body_uz or self.body_ru)):
-            raise ValueError("a title and a body are required, each in at least one language")
-        return self
 
     @model_validator(mode="after")
     def validate_medications(self) -> Self:

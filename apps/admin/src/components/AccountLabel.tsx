@@ -2,23 +2,9 @@ import type { AccountSummary } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-const MAX_INITIAL_COUNT = 2;
+import { CellText } from './CellText';
 
-/** A bold line above a quiet one. */
-export function CellText({
-  title,
-  subtitle,
-}: {
-  title: ReactNode;
-  subtitle?: ReactNode;
-}): ReactNode {
-  return (
-    <div className="min-w-0 wrap-anywhere">
-      <div className="line-clamp-2 font-semibold text-ink">{title}</div>
-      {subtitle && <div className="line-clamp-2 text-[13px] text-muted">{subtitle}</div>}
-    </div>
-  );
-}
+const MAX_INITIAL_COUNT = 2;
 
 export function AccountLabel({ account }: { account: AccountSummary }): ReactNode {
   const { t } = useTranslation();

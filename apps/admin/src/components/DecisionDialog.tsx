@@ -25,6 +25,8 @@ interface DecisionDialogProps {
   title: string;
   subtitle?: string;
   decisions: Decision[];
+  /** Shows the facts beside the decisions instead of above them. */
+  isWide?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -38,6 +40,7 @@ export function DecisionDialog({
   title,
   subtitle,
   decisions,
+  isWide = false,
   onClose,
   children,
 }: DecisionDialogProps): ReactNode {
@@ -84,55 +87,62 @@ export function DecisionDialog({
       title={title}
       subtitle={subtitle}
       onClose={onClose}
+      isWide={isWide}
       footer={footer}
       isEscapeIgnored={reason !== ''}
       notice={mutation.error && <ErrorNotice error={mutation.error} />}
     >
-      {children}
-      {isChoice && (
-        <div role="radiogroup" aria-label={t('actions.chooseDecision')} className="grid gap-2">
-          {decisions.map(({ name }) => (
-            <label
-              key={name}
-              className="flex cursor-pointer gap-3 rounded-xl border border-border px-4 py-3 hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint"
-            >
-              <input
-                type="radio"
-                name="decision"
-                checked={name === chosenName}
-                onChange={() => setChosenName(name)}
-                className="mt-0.5 size-4 shrink-0 accent-primary"
-              />
-              <span>
-                <span className="block font-semibold">{t(`decisions.${name}.label`)}</span>
-                <span className="text-[13px] text-muted">{t(`decisions.${name}.consequence`)}</span>
-              </span>
-            </label>
-          ))}
-        </div>
-      )}
-      {!isChoice && decision && (
-        <p className="text-body">{t(`decisions.${decision.name}.consequence`)}</p>
-      )}
-      {decision?.reasonAudience && (
-        <Field
-          label={t('reason.label')}
-          hint={t(`reason.hints.${decision.reasonAudience}`)}
-          error={hasSubmitted && isReasonMissing ? t('validation.required') : undefined}
-        >
-          {(controlProps) => (
-            <textarea
-              {...controlProps}
-              ref={revealElement}
-              rows={2}
-              maxLength={MAX_REASON_LENGTH}
-              value={reason}
-              onChange={(event) => setReason(event.target.value)}
-              className="control"
-            />
+      <div className={`grid items-start gap-5 *:empty:hidden ${isWide ? 'md:grid-cols-2' : ''}`}>
+        <div className="grid gap-5">{children}</div>
+        <div className="grid gap-5 *:scroll-mb-6">
+          {isChoice && (
+            <div role="radiogroup" aria-label={t('actions.chooseDecision')} className="grid gap-2">
+              {decisions.map(({ name }) => (
+                <label
+                  key={name}
+                  className="flex cursor-pointer gap-3 rounded-xl border border-border px-4 py-3 hover:bg-subtle has-checked:border-primary has-checked:bg-primary-tint"
+                >
+                  <input
+                    type="radio"
+                    name="decision"
+                    checked={name === chosenName}
+                    onChange={() => setChosenName(name)}
+                    className="mt-0.5 size-4 shrink-0 accent-primary"
+                  />
+                  <span>
+                    <span className="block font-semibold">{t(`decisions.${name}.label`)}</span>
+                    <span className="text-[13px] text-muted">
+                      {t(`decisions.${name}.consequence`)}
+                    </span>
+                  </span>
+                </label>
+              ))}
+            </div>
           )}
-        </Field>
-      )}
+          {!isChoice && decision && (
+            <p className="text-body">{t(`decisions.${decision.name}.consequence`)}</p>
+          )}
+          {decision?.reasonAudience && (
+            <Field
+              label={t('reason.label')}
+              hint={t(`reason.hints.${decision.reasonAudience}`)}
+              error={hasSubmitted && isReasonMissing ? t('validation.required') : undefined}
+            >
+              {(controlProps) => (
+                <textarea
+                  {...controlProps}
+                  ref={revealElement}
+                  rows={2}
+                  maxLength={MAX_REASON_LENGTH}
+                  value={reason}
+                  onChange={(event) => setReason(event.target.value)}
+                  className="control"
+                />
+              )}
+            </Field>
+          )}
+        </div>
+      </div>{' '}
     </Dialog>
   );
 }

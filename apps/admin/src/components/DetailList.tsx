@@ -11,7 +11,7 @@ export function DetailList({
       {details
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <div key={label} className="grid grid-cols-[2fr_3fr] items-center gap-4 py-2.5">
+          <div key={label} className="grid grid-cols-[1fr_2fr] items-center gap-4 py-2.5">
             <dt className="text-muted">{label}</dt>
             <dd className="font-medium wrap-anywhere whitespace-pre-line">{value}</dd>
           </div>

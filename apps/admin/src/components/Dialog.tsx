@@ -47,7 +47,7 @@ export function Dialog({
       aria-labelledby={titleId}
       onClose={onClose}
       closedby={isEscapeIgnored ? 'none' : 'closerequest'}
-      className={`m-auto max-h-[90vh] w-[calc(100vw-2rem)] flex-col rounded-2xl bg-white text-ink shadow-2xl outline-none backdrop:bg-navy/60 open:flex ${isWide ? 'max-w-3xl' : 'max-w-xl'}`}
+      className={`m-auto max-h-[90vh] w-[calc(100vw-2rem)] flex-col rounded-2xl bg-white text-ink shadow-2xl outline-none backdrop:bg-navy/60 open:flex ${isWide ? 'max-w-4xl' : 'max-w-xl'}`}
     >
       <div className="flex items-center justify-between gap-4 border-b border-border py-4 pr-4 pl-6">
         <div className="min-w-0 wrap-anywhere">
@@ -61,7 +61,7 @@ export function Dialog({
       <div tabIndex={0} className="grid gap-5 overflow-y-auto p-6 -outline-offset-2">
         {children}
       </div>
-      {notice && <div className="px-6 py-3">{notice}</div>}
+      {notice && <div className="border-t border-border px-6 py-4">{notice}</div>}
       {footer && (
         <div className="flex flex-wrap justify-end gap-3 border-t border-border bg-subtle px-6 py-4">
           {footer}

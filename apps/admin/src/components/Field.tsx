@@ -18,7 +18,7 @@ interface FieldProps {
 export function Field({ label, hint, warning, error, children }: FieldProps): ReactNode {
   const id = useId();
   const messageId = useId();
-  const quietClass = warning ? 'font-medium text-warning' : 'text-muted';
+  const hintClass = warning ? 'font-medium text-warning' : 'text-muted';
   return (
     <div className="flex min-w-0 flex-col gap-1.5">
       <label htmlFor={id} className="text-[13px] font-semibold text-body">
@@ -27,7 +27,7 @@ export function Field({ label, hint, warning, error, children }: FieldProps): Re
       {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': messageId })}
       <p
         id={messageId}
-        className={`text-xs empty:hidden ${error ? 'font-medium text-danger' : quietClass}`}
+        className={`text-xs empty:hidden ${error ? 'font-medium text-danger' : hintClass}`}
       >
         {error ?? warning ?? hint}
       </p>

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorKey } from '../i18n';
-import { Notice, type Tone, TONE_CLASSES } from './Badge';
 import { Button } from './Button';
+import { Notice } from './Notice';
+import { type Tone, TONE_CLASSES } from './tones';
 
 const ERROR_ICONS: Partial<Record<string, LucideIcon>> = { network: WifiOff, forbidden: Lock };
 

@@ -49,18 +49,22 @@ export function Pager({ pageIndex, loadedRowCount, hasMore, onChange }: PagerPro
   return (
     <div className="flex items-center gap-2 border-t border-border px-5 py-3">
       <p className="mr-auto text-[13px] text-muted">{t('table.range', range)}</p>
-      <Button
-        icon={ChevronLeft}
-        aria-label={t('table.previousPage')}
-        disabled={pageIndex === 0}
-        onClick={() => onChange(pageIndex - 1)}
-      />
-      <Button
-        icon={ChevronRight}
-        aria-label={t('table.nextPage')}
-        disabled={lastRowNumber === loadedRowCount && !hasMore}
-        onClick={() => onChange(pageIndex + 1)}
-      />
+      {(hasMore || loadedRowCount > PAGE_SIZE) && (
+        <>
+          <Button
+            icon={ChevronLeft}
+            aria-label={t('table.previousPage')}
+            disabled={pageIndex === 0}
+            onClick={() => onChange(pageIndex - 1)}
+          />
+          <Button
+            icon={ChevronRight}
+            aria-label={t('table.nextPage')}
+            disabled={lastRowNumber === loadedRowCount && !hasMore}
+            onClick={() => onChange(pageIndex + 1)}
+          />
+        </>
+      )}
     </div>
   );
 }

@@ -25,11 +25,16 @@ export interface TableControls {
   setPageIndex: (pageIndex: number) => void;
 }
 
+export interface ListParams {
+  search: string;
+  isDescending: boolean;
+}
+
 interface TableState<Filter> extends TableControls {
   filter: Filter;
   setFilter: (filter: Filter) => void;
   /** The query parameters of a server list. `search` lags behind typing. */
-  listParams: { search: string; isDescending: boolean };
+  listParams: ListParams;
 }
 
 export interface RowSource<Row> {
@@ -69,7 +74,7 @@ export function useTableState<Filter extends string = never>(
   };
 }
 
-interface ListOptions<Row, Key extends QueryKey, PageParam> {
+export interface ListOptions<Row, Key extends QueryKey, PageParam> {
   queryKey: Key;
   queryFn?: QueryFunction<{ items: Row[]; nextCursor: string | null }, Key, PageParam> | SkipToken;
 }

@@ -12,14 +12,12 @@ import {
   createTimeColumn,
   DetailList,
   Dialog,
-  NEWEST_FIRST,
   type Tone,
-  useServerRows,
-  useTableState,
 } from '../../components';
 import { formatDateTime } from '../../i18n';
 import { ChangeTable } from '../reference/components/ChangeTable';
 import { listNames } from '../reference/content/kinds';
+import { ActionSelect } from './filterControls';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
 const FILTERS = ['all', ...zAuditAction.options] as const;
@@ -87,11 +85,6 @@ function RecordDialog({ row: record, onClose }: RowDialogProps<AuditRecord>): Re
 
 export function AuditLogPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(NEWEST_FIRST, FILTERS);
-  const action = table.filter === 'all' ? undefined : table.filter;
-  const source = useServerRows(
-    listAuditRecordsInfiniteOptions({ query: { ...table.listParams, action } }),
-  );
   const columns: Column<AuditRecord>[] = [
     createTimeColumn(t('columns.time'), (record) => record.createdAt),
     { id: 'actor', header: t('columns.actor'), renderCell: (record) => <Actor record={record} /> },
@@ -108,28 +101,17 @@ export function AuditLogPage(): ReactNode {
       renderCell: (record) => <Target record={record} />,
     },
   ];
-  const filters = (
-    <select
-      aria-label={t('columns.action')}
-      value={table.filter}
-      onChange={(event) => table.setFilter(event.target.value as typeof table.filter)}
-      className="control max-w-72"
-    >
-      {FILTERS.map((filter) => (
-        <option key={filter} value={filter}>
-          {t(`audit.actions.${filter}`)}
-        </option>
-      ))}
-    </select>
-  );
   return (
     <QueuePage
       section="auditLog"
       columns={columns}
-      source={source}
-      controls={table}
-      filters={filters}
-      emptyMessage={t('audit.empty')}
+      isNewestFirst
+      filter={{ values: FILTERS, Control: ActionSelect }}
+      getListOptions={(params, action) =>
+        listAuditRecordsInfiniteOptions({
+          query: { ...params, action: action === 'all' ? undefined : action },
+        })
+      }
       RowDialog={RecordDialog}
     />
   );

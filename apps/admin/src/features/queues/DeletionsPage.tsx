@@ -3,22 +3,13 @@ import { listPendingDeletionsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  type Column,
-  createTimeColumn,
-  OLDEST_FIRST,
-  useServerRows,
-  useTableState,
-} from '../../components';
+import { Badge, type Column, createTimeColumn } from '../../components';
 import { formatDateTime } from '../../i18n';
 import { createAccountColumns } from './accountColumns';
 import { QueuePage } from './QueuePage';
 
 export function DeletionsPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(OLDEST_FIRST);
-  const source = useServerRows(listPendingDeletionsInfiniteOptions({ query: table.listParams }));
   const columns: Column<PendingDeletion>[] = [
     ...createAccountColumns(t),
     createTimeColumn(t('columns.submittedAt'), (row) => row.deletionRequestedAt),
@@ -32,9 +23,7 @@ export function DeletionsPage(): ReactNode {
     <QueuePage
       section="deletions"
       columns={columns}
-      source={source}
-      controls={table}
-      emptyMessage={t('queues.empty.deletions')}
+      getListOptions={(query) => listPendingDeletionsInfiniteOptions({ query })}
     />
   );
 }

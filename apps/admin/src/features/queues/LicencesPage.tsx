@@ -11,13 +11,10 @@ import {
   type Decision,
   DecisionDialog,
   DetailList,
-  OLDEST_FIRST,
-  useServerRows,
-  useTableState,
 } from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
+import { StatusTabs } from './filterControls';
 import { QueuePage, type RowDialogProps } from './QueuePage';
-import { StatusTabs } from './StatusTabs';
 
 const STATUSES = ['pending', 'approved', 'rejected'] as const;
 
@@ -60,10 +57,6 @@ function LicenceDialog({ row: licence, onClose }: RowDialogProps<LicenceReview>)
 
 export function LicencesPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(OLDEST_FIRST, STATUSES);
-  const source = useServerRows(
-    listLicenceReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }),
-  );
   const columns: Column<LicenceReview>[] = [
     ...createAccountColumns(t),
     {
@@ -79,12 +72,10 @@ export function LicencesPage(): ReactNode {
     <QueuePage
       section="licences"
       columns={columns}
-      source={source}
-      controls={table}
-      filters={<StatusTabs statuses={STATUSES} value={table.filter} onChange={table.setFilter} />}
-      emptyMessage={t(
-        table.filter === 'pending' ? 'queues.empty.licences' : 'queues.empty.history',
-      )}
+      filter={{ values: STATUSES, Control: StatusTabs }}
+      getListOptions={(params, status) =>
+        listLicenceReviewsInfiniteOptions({ query: { ...params, status } })
+      }
       RowDialog={LicenceDialog}
     />
   );

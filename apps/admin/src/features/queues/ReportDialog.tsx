@@ -12,7 +12,7 @@ import { formatNumber } from '@yaylov/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountLabel, type Decision, DecisionDialog, DetailList } from '../../components';
+import { AccountLabel, type Decision, DecisionDialog, DetailList, Notice } from '../../components';
 import type { RowDialogProps } from './QueuePage';
 
 function listDecisions(report: ReportReview): Decision[] {
@@ -53,9 +53,9 @@ function ListingPhoto({ photoId, title }: { photoId: string; title: string }): R
   });
   if (isError) return <p className="text-muted">{t('reports.photoUnavailable')}</p>;
   return url ? (
-    <img src={url} alt={title} className="h-48 w-full rounded-xl bg-neutral-fill object-contain" />
+    <img src={url} alt={title} className="h-40 w-full rounded-xl bg-neutral-fill object-contain" />
   ) : (
-    <div className="skeleton h-48" />
+    <div className="skeleton h-40" />
   );
 }
 
@@ -75,14 +75,18 @@ export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportRevi
   const lotAnimal = useLotAnimal(report);
   const photoId = report.photoId ?? lotAnimal?.photoId;
   const title = report.title ?? report.owner.name ?? t('common.unnamed');
-  const subtitle = `${t(`reports.targetTypes.${report.targetType}`)} · ${t(`reports.reasons.${report.reason}`)}`;
+  const decisions = listDecisions(report);
   return (
     <DecisionDialog
       title={title}
-      subtitle={subtitle}
-      decisions={listDecisions(report)}
+      subtitle={t(`reports.targetTypes.${report.targetType}`)}
+      decisions={decisions}
+      isWide={decisions.length > 1}
       onClose={onClose}
     >
+      <Notice tone="warning" title={t(`reports.reasons.${report.reason}`)}>
+        {report.comment}
+      </Notice>
       {photoId && <ListingPhoto photoId={photoId} title={title} />}
       <DetailList
         details={[
@@ -94,7 +98,6 @@ export function ReportDialog({ row: report, onClose }: RowDialogProps<ReportRevi
           ],
           [t('columns.owner'), <AccountLabel account={report.owner} />],
           [t('columns.reporter'), <AccountLabel account={report.reporter} />],
-          [t('columns.comment'), report.comment],
         ]}
       />
     </DecisionDialog>

@@ -3,19 +3,10 @@ import { listReportReviewsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AccountLabel,
-  Badge,
-  CellText,
-  type Column,
-  createTimeColumn,
-  OLDEST_FIRST,
-  useServerRows,
-  useTableState,
-} from '../../components';
+import { AccountLabel, Badge, CellText, type Column, createTimeColumn } from '../../components';
+import { StatusTabs } from './filterControls';
 import { QueuePage } from './QueuePage';
 import { ReportDialog } from './ReportDialog';
-import { StatusTabs } from './StatusTabs';
 
 const STATUSES = ['pending', 'resolved'] as const;
 
@@ -35,11 +26,6 @@ function TargetCell({ report }: { report: ReportReview }): ReactNode {
 
 export function ReportsPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(OLDEST_FIRST, STATUSES);
-  const isResolved = table.filter === 'resolved';
-  const source = useServerRows(
-    listReportReviewsInfiniteOptions({ query: { ...table.listParams, isResolved } }),
-  );
   const columns: Column<ReportReview>[] = [
     {
       id: 'target',
@@ -64,10 +50,12 @@ export function ReportsPage(): ReactNode {
     <QueuePage
       section="reports"
       columns={columns}
-      source={source}
-      controls={table}
-      filters={<StatusTabs statuses={STATUSES} value={table.filter} onChange={table.setFilter} />}
-      emptyMessage={t(isResolved ? 'queues.empty.history' : 'queues.empty.reports')}
+      filter={{ values: STATUSES, Control: StatusTabs }}
+      getListOptions={(params, status) =>
+        listReportReviewsInfiniteOptions({
+          query: { ...params, isResolved: status === 'resolved' },
+        })
+      }
       RowDialog={ReportDialog}
     />
   );

@@ -3,15 +3,7 @@ import { listSuspensionsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AccountLabel,
-  type Column,
-  createTimeColumn,
-  DecisionDialog,
-  NEWEST_FIRST,
-  useServerRows,
-  useTableState,
-} from '../../components';
+import { AccountLabel, type Column, createTimeColumn, DecisionDialog } from '../../components';
 import { createAccountColumns } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
@@ -33,8 +25,6 @@ function SuspensionDialog({
 
 export function SuspensionsPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(NEWEST_FIRST);
-  const source = useServerRows(listSuspensionsInfiniteOptions({ query: table.listParams }));
   const columns: Column<Suspension>[] = [
     ...createAccountColumns(t),
     createTimeColumn(t('columns.suspendedAt'), (row) => row.suspendedAt),
@@ -43,9 +33,8 @@ export function SuspensionsPage(): ReactNode {
     <QueuePage
       section="suspensions"
       columns={columns}
-      source={source}
-      controls={table}
-      emptyMessage={t('queues.empty.suspensions')}
+      isNewestFirst
+      getListOptions={(query) => listSuspensionsInfiniteOptions({ query })}
       RowDialog={SuspensionDialog}
     />
   );

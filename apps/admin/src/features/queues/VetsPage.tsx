@@ -12,13 +12,11 @@ import {
   type Decision,
   DecisionDialog,
   DetailList,
-  OLDEST_FIRST,
-  useServerRows,
-  useTableState,
+  ExternalLink,
 } from '../../components';
 import { createAccountColumns, formatRegion } from './accountColumns';
+import { StatusTabs } from './filterControls';
 import { QueuePage, type RowDialogProps } from './QueuePage';
-import { StatusTabs } from './StatusTabs';
 
 const COORDINATE_FRACTION_DIGITS = 5;
 
@@ -55,6 +53,7 @@ function listDecisions({ profileId, status, submittedAt }: VetReview): Decision[
 function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode {
   const { t } = useTranslation();
   const coordinates = [vet.lat, vet.lon].map((value) => value.toFixed(COORDINATE_FRACTION_DIGITS));
+  const mapUrl = `https://www.google.com/maps/search/?api=1&query=${coordinates.join(',')}`;
   return (
     <DecisionDialog
       title={vet.account.name ?? t('common.unnamed')}
@@ -67,7 +66,10 @@ function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode 
           [t('columns.licenceNumber'), vet.licenceNumber],
           [t('columns.clinic'), vet.clinic],
           [t('columns.address'), vet.address ?? formatRegion(t, vet.account)],
-          [t('columns.coordinates'), coordinates.join(', ')],
+          [
+            t('columns.coordinates'),
+            <ExternalLink href={mapUrl}>{coordinates.join(', ')}</ExternalLink>,
+          ],
           [t('columns.phone'), formatPhone(vet.phone)],
           [t('reason.previous'), vet.statusReason],
         ]}
@@ -78,10 +80,6 @@ function VetDialog({ row: vet, onClose }: RowDialogProps<VetReview>): ReactNode 
 
 export function VetsPage(): ReactNode {
   const { t } = useTranslation();
-  const table = useTableState(OLDEST_FIRST, zVetStatus.options);
-  const source = useServerRows(
-    listVetReviewsInfiniteOptions({ query: { ...table.listParams, status: table.filter } }),
-  );
   const columns: Column<VetReview>[] = [
     ...createAccountColumns(t),
     {
@@ -95,12 +93,10 @@ export function VetsPage(): ReactNode {
     <QueuePage
       section="vets"
       columns={columns}
-      source={source}
-      controls={table}
-      filters={
-        <StatusTabs statuses={zVetStatus.options} value={table.filter} onChange={table.setFilter} />
+      filter={{ values: zVetStatus.options, Control: StatusTabs }}
+      getListOptions={(params, status) =>
+        listVetReviewsInfiniteOptions({ query: { ...params, status } })
       }
-      emptyMessage={t(table.filter === 'pending' ? 'queues.empty.vets' : 'queues.empty.history')}
       RowDialog={VetDialog}
     />
   );

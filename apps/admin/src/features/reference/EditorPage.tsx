@@ -25,8 +25,10 @@ function createUnsavedItem(id: string, kind: ReferenceKind): EditableItem {
 
 function ItemLoader({ id, kind }: { id: string; kind: ReferenceKind }): ReactNode {
   const { t } = useTranslation();
+  const [searchParams] = useSearchParams();
   // A new item has its final URL from the start, so reloading after a save finds it.
-  const isNew = useSearchParams()[0].has('new');
+  const isNew = searchParams.has('new');
+  const listPath = `${SECTIONS[kind].path}?filter=${searchParams.get('filter') ?? 'all'}`;
   const [item, setItem] = useState<EditableItem>();
   // Loaded once, and never from the cache: the editor keeps its own copy from then on.
   const query = useQuery({
@@ -38,9 +40,9 @@ function ItemLoader({ id, kind }: { id: string; kind: ReferenceKind }): ReactNod
   const loadedItem = isUnsaved ? createUnsavedItem(id, kind) : query.data;
   if (!item && loadedItem) setItem(loadedItem);
 
-  if (item) return <ItemEditor initialItem={item} />;
+  if (item) return <ItemEditor initialItem={item} listPath={listPath} />;
   return (
-    <Page title={t(`pages.${kind}.title`)} backPath={SECTIONS[kind].path}>
+    <Page title={t(`pages.${kind}.title`)} backPath={listPath}>
       {query.error ? (
         <div className="card">
           <ErrorState error={query.error} onRetry={query.refetch} />

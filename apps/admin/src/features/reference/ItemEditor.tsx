@@ -12,7 +12,6 @@ import { useNavigate } from 'react-router';
 
 import { Badge, Button, DecisionDialog, ErrorNotice, Notice } from '../../components';
 import { Page } from '../../layout/Page';
-import { SECTIONS } from '../../layout/sections';
 import { ConflictDialog } from './components/ConflictDialog';
 import { ContentForm } from './components/ContentForm';
 import { PublishDialog } from './components/PublishDialog';
@@ -22,14 +21,18 @@ import { toContent } from './content/formValues';
 import { type Content, getLatestContent, listNames } from './content/kinds';
 import { useItemEditor } from './useItemEditor';
 
-export function ItemEditor({ initialItem }: { initialItem: EditableItem }): ReactNode {
+interface ItemEditorProps {
+  initialItem: EditableItem;
+  listPath: string;
+}
+
+export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNode {
   const { t, i18n } = useTranslation();
   const navigate = useNavigate();
   const { item, form, saveDraft, publish, conflictingItem, ...editor } = useItemEditor(initialItem);
   const [reviewedContent, setReviewedContent] = useState<Content | null>(null);
   const [pendingDecision, setPendingDecision] = useState<'retire' | 'discardDraft' | null>(null);
   const { isDirty, errors } = form.formState;
-  const listPath = SECTIONS[item.kind].path;
   const title = listNames(getLatestContent(item), i18n.language)[0] ?? t(`items.new.${item.kind}`);
   const request = { path: { id: item.id }, body: { version: item.version } };
 
@@ -55,25 +58,25 @@ export function ItemEditor({ initialItem }: { initialItem: EditableItem }): Reac
 
   const actions = (
     <>
-      {item.draftContent && (
-        <Button
-          icon={Trash2}
-          aria-label={t('decisions.discardDraft.label')}
-          onClick={() => setPendingDecision('discardDraft')}
-        />
-      )}
       {item.status === 'published' && (
         <Button icon={Archive} onClick={() => setPendingDecision('retire')}>
           {t('decisions.retire.label')}
         </Button>
       )}
-      <Button
-        disabled={!isDirty}
-        isPending={saveDraft.isPending}
-        onClick={form.handleSubmit((content) => saveDraft.mutate(content))}
-      >
-        {t('editor.saveDraft')}
-      </Button>
+      {item.draftContent && !isDirty ? (
+        <Button key="discard" icon={Trash2} onClick={() => setPendingDecision('discardDraft')}>
+          {t('decisions.discardDraft.label')}
+        </Button>
+      ) : (
+        <Button
+          key="save"
+          disabled={!isDirty}
+          isPending={saveDraft.isPending}
+          onClick={form.handleSubmit((content) => saveDraft.mutate(content))}
+        >
+          {t('editor.saveDraft')}
+        </Button>
+      )}
       <Button
         variant="primary"
         icon={Send}

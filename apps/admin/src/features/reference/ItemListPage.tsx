@@ -60,7 +60,10 @@ export function ItemListPage({ kind }: { kind: ReferenceKind }): ReactNode {
       renderCell: (item) => {
         const [name, otherName] = getNames(item);
         const link = (
-          <Link to={item.id} className="after:absolute after:inset-0 hover:text-primary">
+          <Link
+            to={`${item.id}?filter=${filter}`}
+            className="after:absolute after:inset-0 hover:text-primary"
+          >
             {name}
           </Link>
         );
@@ -78,8 +81,9 @@ export function ItemListPage({ kind }: { kind: ReferenceKind }): ReactNode {
       header: t('columns.translation'),
       renderCell: (item) => {
         const suffixes = listIncompleteLanguages(getLatestContent(item) ?? {});
-        if (suffixes.length === 0)
+        if (suffixes.length === 0) {
           return <span className="text-muted">{t('items.translated')}</span>;
+        }
         return suffixes.map((suffix) => (
           <Badge key={suffix} tone="warning">
             {t(`items.incomplete${suffix}`)}

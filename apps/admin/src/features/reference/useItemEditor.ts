@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { type FormValues, toContent, toFormValues } from './content/formValues';
 import { type Content, type ContentFields, getLatestContent } from './content/kinds';
-import { findContentIssues } from './content/validation';
+import { fetchRuleIssues, findSchemaIssues } from './content/validation';
 import { formatFigure } from './labels';
 
 const CONFLICT_STATUS = 409;
@@ -31,9 +31,9 @@ function createResolver(
   { kind }: EditableItem,
   t: TFunction,
 ): Resolver<FormValues, unknown, Content> {
-  return (values) => {
+  return async (values) => {
     const content = toContent(values);
-    const issues = findContentIssues(kind, content);
+    const issues = [...findSchemaIssues(kind, content), ...(await fetchRuleIssues(kind, content))];
     if (issues.length === 0) return { values: content as Content, errors: {} };
     const errors = {};
     for (const { path, rule, limit = 0 } of issues.reverse()) {

@@ -9,7 +9,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components';
+import { Card, ExternalLink } from '../../../components';
+import { CONTENT_SCHEMAS } from '../content/kinds';
 import { DosageCards } from './DosageCards';
 import {
   BilingualInput,
@@ -95,7 +96,9 @@ function FeedCards(): ReactNode {
     <>
       <Card title={t('editor.sections.general')}>
         <BilingualInput name="name" />
-        <SelectInput name="category" options={zFeedCategory.options} />
+        <div className="grid gap-4 md:grid-cols-2">
+          <SelectInput name="category" options={zFeedCategory.options} />
+        </div>
         <BilingualInput name="notes" rowCount={2} />
       </Card>
       <Card title={t('editor.sections.nutrition')} description={t('editor.hints.nutrition')}>
@@ -116,20 +119,33 @@ const CARDS_BY_KIND: Record<ReferenceKind, ComponentType> = {
   feed: FeedCards,
 };
 
-export function ContentForm({ kind }: { kind: ReferenceKind }): ReactNode {
+function SourceCard({ kind }: { kind: ReferenceKind }): ReactNode {
   const { t } = useTranslation();
+  const sourceUrl = CONTENT_SCHEMAS[kind].shape.sourceUrl.safeParse(
+    useWatch({ name: 'sourceUrl' }),
+  ).data;
+  return (
+    <Card
+      title={t('editor.sections.source')}
+      description={t('editor.hints.source')}
+      action={sourceUrl && <ExternalLink href={sourceUrl}>{t('editor.openSource')}</ExternalLink>}
+    >
+      <div className="grid gap-4 md:grid-cols-2">
+        <TextInput name="sourceName" />
+        <TextInput name="reviewedBy" hint={t('editor.hints.reviewedBy')} />
+      </div>
+      <TextInput name="sourceUrl" inputMode="url" />
+      <TextInput name="additionalSourceUrls" rowCount={2} hint={t('editor.hints.lines')} />
+    </Card>
+  );
+}
+
+export function ContentForm({ kind }: { kind: ReferenceKind }): ReactNode {
   const Cards = CARDS_BY_KIND[kind];
   return (
     <>
       <Cards />
-      <Card title={t('editor.sections.source')} description={t('editor.hints.source')}>
-        <div className="grid gap-4 md:grid-cols-2">
-          <TextInput name="sourceName" />
-          <TextInput name="reviewedBy" hint={t('editor.hints.reviewedBy')} />
-        </div>
-        <TextInput name="sourceUrl" inputMode="url" />
-        <TextInput name="additionalSourceUrls" rowCount={2} hint={t('editor.hints.lines')} />
-      </Card>
+      <SourceCard kind={kind} />
     </>
   );
 }

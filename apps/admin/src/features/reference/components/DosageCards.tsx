@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card } from '../../../components';
 import { BLANK_DOSAGE, type FormValues, isDosedPerKg, toContent } from '../content/formValues';
-import { WITHDRAWAL_FIELDS } from '../content/validation';
 import { BilingualInput, ChipsInput, NumberInput, SelectInput } from './inputs';
 import { WorkedDose } from './WorkedDose';
 
@@ -57,6 +56,8 @@ function DosageCard({ index, onRemove }: { index: number; onRemove?: () => void 
   const path = `dosages.${index}`;
   const values: FormValues = useWatch({ name: path }) ?? BLANK_DOSAGE;
   const volumeField = isDosedPerKg(values.doseBasis) ? 'dosePerKgMl' : 'doseMl';
+  const productField = values.species === 'poultry' ? 'eggWithdrawal' : 'milkWithdrawal';
+  const withdrawalFields = ['meatWithdrawal', productField] as const;
   const dosage: Dosage | undefined = zDosage.safeParse(toContent(values)).data;
   const removeButton = onRemove && (
     <Button variant="plain" icon={Trash2} onClick={onRemove} className="-my-2">
@@ -89,8 +90,8 @@ function DosageCard({ index, onRemove }: { index: number; onRemove?: () => void 
         </div>
       </InputGroup>
       <InputGroup title={t('editor.sections.withdrawal')}>
-        <div className="grid gap-4 md:grid-cols-3">
-          {WITHDRAWAL_FIELDS.map((field) => (
+        <div className="grid gap-4 md:grid-cols-2">
+          {withdrawalFields.map((field) => (
             <WithdrawalInput key={field} name={`${path}.${field}`} label={t(`fields.${field}`)} />
           ))}
         </div>

@@ -86,20 +86,23 @@ function getHiddenFields(values: FormValues): ContentFields {
   if (values.isOnceInLife) return { repeatIntervalMonths: null };
   if ('status' in values && values.status !== 'period') return { days: null };
   if (!('doseBasis' in values)) return {};
-  return isDosedPerKg(values.doseBasis)
-    ? { doseMl: null, doseMlUpper: null }
-    : { dosePerKgMl: null, dosePerKgMlUpper: null };
+  const volumeField = isDosedPerKg(values.doseBasis) ? 'doseMl' : 'dosePerKgMl';
+  const withdrawalField = values.species === 'poultry' ? 'milkWithdrawal' : 'eggWithdrawal';
+  return {
+    [volumeField]: null,
+    [`${volumeField}Upper`]: null,
+    [withdrawalField]: { status: 'unknown', days: null },
+  };
 }
 
 function parseValue(value: unknown, field: string): unknown {
   if (Array.isArray(value)) return value.map((item) => parseValue(item, field));
   if (isRecord(value)) return toContent(value);
   if (typeof value !== 'string') return value;
-  if (isLineList(field))
-    return value
-      .split('\n')
-      .map((line) => line.trim())
-      .filter(Boolean);
+  if (isLineList(field)) {
+    const lines = value.split('\n').map((line) => line.trim());
+    return lines.filter(Boolean);
+  }
   if (isBlank(value)) return null;
   return NUMBER_FIELDS.has(field) ? (parseDecimal(value) ?? NaN) : value.trim();
 }

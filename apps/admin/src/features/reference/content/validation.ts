@@ -1,13 +1,8 @@
-import type { ReferenceKind } from '@yaylov/api-client';
+import { checkContentRules, type ReferenceKind } from '@yaylov/api-client';
 import type { z } from 'zod';
 
 import type { Catalogue } from '../../../i18n';
-import { isDosedPerKg } from './formValues';
 import { CONTENT_SCHEMAS, type ContentFields } from './kinds';
-
-const RANGE_FIELDS = ['dosePerKgMl', 'doseMl', 'doseMgPerKg'];
-export const WITHDRAWAL_FIELDS = ['meatWithdrawal', 'milkWithdrawal', 'eggWithdrawal'] as const;
-const REQUIRED_TEXT_FIELDS = ['name', 'title', 'body'];
 
 export interface ContentIssue {
   /** The name of the input: `dosages.0.doseMl`. */
@@ -38,7 +33,7 @@ function describeSchemaIssue(issue: z.core.$ZodIssue): Omit<ContentIssue, 'path'
 }
 
 /** The limits of single fields, generated from the server's schemas. */
-function findSchemaIssues(kind: ReferenceKind, content: ContentFields): ContentIssue[] {
+export function findSchemaIssues(kind: ReferenceKind, content: ContentFields): ContentIssue[] {
   const issues =
     CONTENT_SCHEMAS[kind].safeParse(content, { reportInput: true }).error?.issues ?? [];
   // All lines of a list share one input, so a line's index is dropped from the path.
@@ -48,38 +43,18 @@ function findSchemaIssues(kind: ReferenceKind, content: ContentFields): ContentI
   }));
 }
 
-function findDosageIssues(dosage: ContentFields): ContentIssue[] {
-  const issues: ContentIssue[] = [];
-  const volumeField = isDosedPerKg(dosage.doseBasis) ? 'dosePerKgMl' : 'doseMl';
-  if (dosage[volumeField] === null) issues.push({ path: volumeField, rule: 'required' });
-  for (const field of RANGE_FIELDS) {
-    const [lower, upper] = [dosage[field], dosage[`${field}Upper`]];
-    if (upper !== null && (lower === null || Number(upper) <= Number(lower))) {
-      issues.push({ path: `${field}Upper`, rule: 'range' });
-    }
-  }
-  for (const field of WITHDRAWAL_FIELDS) {
-    const { status, days } = dosage[field] as ContentFields;
-    if (status === 'period' && days === null)
-      issues.push({ path: `${field}.days`, rule: 'required' });
-  }
-  return issues;
-}
-
-/** Adds the rules between fields, which OpenAPI cannot express, so each is shown at its input. */
-export function findContentIssues(kind: ReferenceKind, content: ContentFields): ContentIssue[] {
-  const missingTexts = REQUIRED_TEXT_FIELDS.filter(
-    (field) => content[`${field}Uz`] === null && content[`${field}Ru`] === null,
-  );
-  const dosages = (content.dosages as ContentFields[] | undefined) ?? [];
-  return [
-    ...findSchemaIssues(kind, content),
-    ...missingTexts.map((field): ContentIssue => ({ path: `${field}Uz`, rule: 'oneLanguage' })),
-    ...dosages.flatMap((dosage, index) =>
-      findDosageIssues(dosage).map((issue) => ({
-        ...issue,
-        path: `dosages.${index}.${issue.path}`,
-      })),
-    ),
-  ];
+/**
+ * The rules between fields, which only the server knows. A failed request gives no issue: the
+ * write that follows is validated too, and reports its own failure.
+ */
+export async function fetchRuleIssues(
+  kind: ReferenceKind,
+  content: ContentFields,
+): Promise<ContentIssue[]> {
+  const response = await checkContentRules({ body: { kind, content } }).catch(() => null);
+  return (response?.data.violations ?? []).map(({ path, rule }) => ({
+    // A text that both languages lack is flagged at the first of its two inputs.
+    path: rule === 'oneLanguage' ? path.replace(/Ru$/, 'Uz') : path,
+    rule,
+  }));
 }
