@@ -44,6 +44,16 @@ async def test_deletion_mail_is_in_the_users_language(
     assert list_subjects(smtp) == expected_subjects
 
 
+async def test_mail_is_in_the_users_script(farmer, run_jobs, smtp):
+    await farmer.patch("/profile", json={"uzbekScript": "cyrillic"})
+
+    await request_deletion(farmer)
+    await run_jobs()
+
+    assert list_subjects(smtp) == ["Yaylov ҳисобингиз ўчирилади"]
+    assert "Ассалому алайкум!" in smtp.messages[0].get_body().get_content()
+
+
 async def test_request_mail_tells_the_user_the_due_date(farmer, run_jobs, smtp):
     await request_deletion(farmer)
     await run_jobs()

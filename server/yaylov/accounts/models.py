@@ -19,6 +19,11 @@ class Role(StrEnum):
     VET = "vet"
 
 
+class UzbekScript(StrEnum):
+    LATIN = "latin"
+    CYRILLIC = "cyrillic"
+
+
 class Profile(TableModel, table=True):
     __tablename__ = "profile"
     __table_args__ = (
@@ -36,6 +41,11 @@ class Profile(TableModel, table=True):
     region: Region | None = Field(default=None, sa_type=create_enum_type(Region))
     role: Role = Field(default=Role.FARMER, sa_type=create_enum_type(Role))
     language: Language = Field(default=Language.UZ, sa_type=create_enum_type(Language))
+    uzbek_script: UzbekScript = Field(
+        default=UzbekScript.LATIN,
+        sa_type=create_enum_type(UzbekScript),
+        sa_column_kwargs={"server_default": UzbekScript.LATIN},
+    )
     is_seller: bool = False
     is_admin: bool = False
     suspended_at: datetime | None = None

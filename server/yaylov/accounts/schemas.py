@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from yaylov.accounts.models import Role
+from yaylov.accounts.models import Role, UzbekScript
 from yaylov.core.schemas import ApiModel, Language, PhoneNumber, Region, constrain_text
 
 Token = Annotated[str, constrain_text(8192)]
@@ -24,6 +24,7 @@ class ProfileUpdate(ApiModel):
     region: Region | None = None
     role: Role | None = None
     language: Language | None = None
+    uzbek_script: UzbekScript | None = None
     is_seller: bool | None = None
 
 
@@ -35,6 +36,7 @@ class ProfileResponse(ApiModel):
     region: Region | None
     role: Role
     language: Language
+    uzbek_script: UzbekScript
     is_seller: bool
     is_admin: bool
     is_complete: bool

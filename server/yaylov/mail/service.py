@@ -10,7 +10,7 @@ from yaylov.accounts.models import Profile
 from yaylov.core.context import AppContext
 from yaylov.core.services import Mail
 from yaylov.mail.models import QueuedMail
-from yaylov.mail.templates import LETTER_LAYOUTS, MailTemplate
+from yaylov.mail.templates import LETTER_LAYOUT, MailTemplate
 
 BATCH_SIZE = 20
 FIRST_RETRY_DELAY = timedelta(minutes=1)
@@ -26,12 +26,11 @@ def build_mail(
     """Render `template` in the profile's language. Return None when it has no verified address."""
     if profile.email is None:
         return None
-    text = template.texts[profile.language]
     return QueuedMail(
         profile_id=profile.id,
         recipient=profile.email,
-        subject=text.subject,
-        text=LETTER_LAYOUTS[profile.language].format(body=text.body.format(**values)),
+        subject=template.subject.render(profile),
+        text=LETTER_LAYOUT.render(profile, body=template.body.render(profile, **values)),
         next_attempt_at=now,
         expires_at=now + template.retry_period,
     )

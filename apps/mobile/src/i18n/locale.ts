@@ -1,3 +1,5 @@
+import type { ProfileResponse } from '@yaylov/api-client';
+
 import { transliterateToCyrillic } from '../text';
 import { ru } from './locales/ru';
 import { uz } from './locales/uz';
@@ -24,6 +26,20 @@ export function isLocale(value: unknown): value is Locale {
 
 export function getLanguage(locale: Locale): Language {
   return LOCALE_DEFINITIONS[locale].language;
+}
+
+/** A locale as the server stores it. */
+export type ProfileLanguage = Pick<ProfileResponse, 'language' | 'uzbekScript'>;
+
+export function getProfileLanguage(locale: Locale): ProfileLanguage {
+  return {
+    language: getLanguage(locale),
+    uzbekScript: locale === 'uz-Cyrl' ? 'cyrillic' : 'latin',
+  };
+}
+
+export function getProfileLocale({ language, uzbekScript }: ProfileLanguage): Locale {
+  return language === 'uz' && uzbekScript === 'cyrillic' ? 'uz-Cyrl' : language;
 }
 
 export type LocalizedFields<Field extends string> = Partial<

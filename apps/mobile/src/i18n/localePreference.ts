@@ -14,10 +14,15 @@ function getDeviceLocale(): Locale {
   return candidates.find(isLocale) ?? DEFAULT_LOCALE;
 }
 
+/** Resolves to null when no locale was chosen on this phone, or the choice is unreadable. */
+export async function readStoredLocale(): Promise<Locale | null> {
+  const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  return isLocale(storedLocale) ? storedLocale : null;
+}
+
 /** Applies the stored locale, or the phone's language when none is stored or readable. */
 export async function restoreLocale(): Promise<void> {
-  const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
-  await i18n.changeLanguage(isLocale(storedLocale) ? storedLocale : getDeviceLocale());
+  await i18n.changeLanguage((await readStoredLocale()) ?? getDeviceLocale());
 }
 
 /** Re-renders every screen in `locale` and stores it for the next start. */

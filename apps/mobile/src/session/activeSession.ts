@@ -13,6 +13,7 @@ import {
   createSingleFlight,
   isAuthRefusal,
 } from '../api';
+import type { ProfileLanguage } from '../i18n';
 import type { Clock } from '../services/types';
 import type { StoredSession } from './storedSession';
 
@@ -52,10 +53,10 @@ export class ActiveSession {
   async updateProfile(patch: ProfileUpdate): Promise<ProfileResponse> {
     const { data: profile } = await updateProfile({ ...this.connection, body: patch });
     const { unsentLanguage } = this.data;
-    await this.save({
-      profile,
-      unsentLanguage: unsentLanguage === profile.language ? null : unsentLanguage,
-    });
+    const isSent =
+      unsentLanguage?.language === profile.language &&
+      unsentLanguage.uzbekScript === profile.uzbekScript;
+    await this.save({ profile, unsentLanguage: isSent ? null : unsentLanguage });
     return profile;
   }
 
@@ -67,7 +68,7 @@ export class ActiveSession {
   /** Sends an unsent language, if any, and caches the server's current profile. */
   async refreshProfile(): Promise<void> {
     if (this.data.unsentLanguage) {
-      await this.updateProfile({ language: this.data.unsentLanguage });
+      await this.updateProfile(this.data.unsentLanguage);
       return;
     }
     const profileBeforeRequest = this.data.profile;
@@ -78,7 +79,7 @@ export class ActiveSession {
     }
   }
 
-  async saveLanguage(language: ProfileResponse['language']): Promise<void> {
+  async saveLanguage(language: ProfileLanguage): Promise<void> {
     await this.save({ unsentLanguage: language });
     // After a failure the language stays unsent, and the next `refreshProfile` sends it.
     this.refreshProfile().catch(() => undefined);

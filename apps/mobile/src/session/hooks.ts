@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 
 import type { ServerClock } from '../api';
+import type { ProfileLanguage } from '../i18n';
 import { useAccount } from '../sync';
 import type { ActiveSession } from './activeSession';
 import type { SessionManager, SessionState } from './sessionManager';
@@ -13,7 +14,7 @@ interface SessionActions extends Pick<SessionManager, 'signIn' | 'signOut'> {
   updateProfile: (patch: ProfileUpdate) => Promise<ProfileResponse>;
   refreshProfile: () => Promise<void>;
   /** Works offline: the language reaches the profile later. Does nothing while signed out. */
-  saveLanguage: (language: ProfileResponse['language']) => Promise<void>;
+  saveLanguage: (language: ProfileLanguage) => Promise<void>;
   /** Schedules the deletion on the server, signs out, and erases the account from this phone. */
   requestDeletion: () => Promise<void>;
   cancelDeletion: () => Promise<void>;

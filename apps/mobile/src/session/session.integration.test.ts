@@ -68,17 +68,17 @@ test('stays signed out when a refresh completes after the sign-out', async () =>
   expect(first.manager.getState().status).toBe('signedOut');
 });
 
-test('sends a language that was chosen offline after a restart', async () => {
+test('sends a script that was chosen offline after a restart', async () => {
   const { first, second } = phones;
   first.proxy.interceptor = async () => ({ status: 500 });
-  await first.manager.getSession().saveLanguage('ru');
+  await first.manager.getSession().saveLanguage({ language: 'uz', uzbekScript: 'cyrillic' });
   await first.restart();
   first.proxy.interceptor = null;
 
   await first.manager.getSession().refreshProfile();
 
   await second.manager.getSession().refreshProfile();
-  expect(second.manager.getState().profile.language).toBe('ru');
+  expect(second.manager.getState().profile.uzbekScript).toBe('cyrillic');
 });
 
 test('shows none of the previous account to the next one', async () => {

@@ -67,21 +67,21 @@ export class SessionManager {
     this.setSession(storedSession && this.createSession(storedSession));
   }
 
-  /** Resolves to false when the user cancels Google's account chooser. */
-  readonly signIn = async (language: ProfileResponse['language']): Promise<boolean> => {
+  /** Resolves to null when the user cancels Google's account chooser. */
+  readonly signIn = async (): Promise<ProfileResponse | null> => {
     const idToken = await this.services.googleSignIn.signIn();
     if (idToken === null) {
-      return false;
+      return null;
     }
     const { data } = await signInWithGoogle({ ...this.publicConnection, body: { idToken } });
     const session = this.createSession({
       ...data,
       refreshedAt: this.services.clock.getTime(),
-      unsentLanguage: data.profile.language === language ? null : language,
+      unsentLanguage: null,
     });
     await this.persist(session.data);
     this.setSession(session);
-    return true;
+    return data.profile;
   };
 
   /** Works offline. Unsent changes stay in the account's database for its next sign-in. */

@@ -1,5 +1,6 @@
 import type { ProfileResponse } from '@yaylov/api-client';
 
+import type { ProfileLanguage } from '../i18n';
 import type { SecureStorage } from '../services/types';
 
 /** One key holds everything, so an interrupted write cannot pair tokens with another profile. */
@@ -12,7 +13,7 @@ export interface StoredSession {
   refreshedAt: number;
   profile: ProfileResponse;
   /** A language that was chosen on this phone and has not reached the server. */
-  unsentLanguage: ProfileResponse['language'] | null;
+  unsentLanguage: ProfileLanguage | null;
 }
 
 export async function readStoredSession(storage: SecureStorage): Promise<StoredSession | null> {

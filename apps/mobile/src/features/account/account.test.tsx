@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { StubbedError } from '../../testing/apiStub';
+import { listBodies, StubbedError } from '../../testing/apiStub';
 import { pressControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
@@ -30,6 +31,39 @@ test('explains a refused sign-in', async () => {
   await pressControl('button', /Google/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/hisobingizni tasdiqlamadi/);
+});
+
+describe('signing in to a profile in Cyrillic', () => {
+  const profile = {
+    id: '00000000-0000-4000-8000-000000000001',
+    name: 'Aziz',
+    role: 'farmer',
+    language: 'uz',
+    uzbekScript: 'cyrillic',
+    isComplete: true,
+  };
+
+  function renderSignIn() {
+    return renderApp({ profile: null, api: { 'POST /auth/google': { profile } } });
+  }
+
+  test('switches a new phone to Cyrillic', async () => {
+    await renderSignIn();
+    await AsyncStorage.clear();
+
+    await pressControl('button', /Google/);
+
+    expect(await screen.findByRole('tab', { name: /Бозор/ })).toBeOnTheScreen();
+  });
+
+  test('sends the language that was chosen on this phone', async () => {
+    const { requests } = await renderSignIn();
+    await pressControl('radio', 'Русский');
+
+    await pressControl('button', /Google/);
+
+    await waitFor(() => expect(listBodies(requests, 'PATCH /profile')[0]?.language).toBe('ru'));
+  });
 });
 
 test('the first run refuses an incomplete phone number', async () => {

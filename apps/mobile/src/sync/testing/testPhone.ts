@@ -40,7 +40,7 @@ export class TestPhone {
 
   async signIn(subject: string): Promise<void> {
     this.device.services.googleSignIn.signIn = () => Promise.resolve(`dev:${subject}`);
-    await this.manager.signIn('uz');
+    await this.manager.signIn();
     this.account = await this.manager.openAccount();
   }
 

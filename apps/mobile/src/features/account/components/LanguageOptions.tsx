@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionCards, useToast } from '../../../components';
 import {
   changeLocale,
-  getLanguage,
+  getProfileLanguage,
   type Locale,
   LOCALE_DEFINITIONS,
   LOCALES,
@@ -26,9 +26,10 @@ export function LanguageOptions({ onSelect }: { onSelect?: () => void }): ReactN
 
   function selectLocale(selectedLocale: Locale) {
     onSelect?.();
-    Promise.all([changeLocale(selectedLocale), saveLanguage(getLanguage(selectedLocale))]).catch(
-      toast.showError,
-    );
+    Promise.all([
+      changeLocale(selectedLocale),
+      saveLanguage(getProfileLanguage(selectedLocale)),
+    ]).catch(toast.showError);
   }
 
   return (

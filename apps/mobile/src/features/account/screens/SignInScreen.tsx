@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../../api';
 import { Button, Column, Notice, Text } from '../../../components';
-import { getErrorMessage, getLanguage, useFormat, useLocale } from '../../../i18n';
+import { getErrorMessage, useFormat } from '../../../i18n';
 import { useSession } from '../../../session';
 import { colors, radius, spacing } from '../../../theme';
 import { PrivacyLink } from '../../privacy';
 import { BrandHero } from '../components/BrandHero';
 import { LanguageOptions } from '../components/LanguageOptions';
+import { useSignIn } from '../useSignIn';
 
 function useSignInNotice(error: Error | null): ReactNode {
   const { t } = useTranslation('account');
@@ -46,10 +46,8 @@ function useSignInNotice(error: Error | null): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('account');
-  const locale = useLocale();
   const insets = useSafeAreaInsets();
-  const session = useSession();
-  const signIn = useMutation({ mutationFn: () => session.signIn(getLanguage(locale)) });
+  const signIn = useSignIn();
   const notice = useSignInNotice(signIn.error);
 
   return (
