@@ -17,6 +17,7 @@ const inboxPoll = defineBackgroundTask('inbox-poll', () => pollInbox(services), 
 
 const services: Services = {
   ...createDeviceServices(settings.apiUrl),
+  operator: settings.operator,
   googleSignIn: createGoogleSignIn(settings.googleWebClientId),
   crashReporter,
   push: createPushService(inboxPoll),

@@ -28,6 +28,8 @@ export function runReleaseExpo(...expoArguments: string[]): string {
         EXPO_OFFLINE: '1',
         EXPO_PUBLIC_API_URL: 'https://api.example.com',
         EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'example.apps.googleusercontent.com',
+        EXPO_PUBLIC_OPERATOR_NAME: 'Example LLC',
+        EXPO_PUBLIC_OPERATOR_EMAIL: 'help@example.com',
         GOOGLE_MAPS_ANDROID_API_KEY: 'example-key',
         FIREBASE_CONFIG_DIRECTORY: firebaseDirectory,
       },

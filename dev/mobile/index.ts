@@ -9,6 +9,7 @@ import type * as DeviceModule from '@yaylov/mobile/src/services/device';
 
 import { AccountChooser, googleSignIn } from './AccountChooser';
 import type * as BrowserModule from './browser';
+import { FAKE_OPERATOR } from './fakes/operator';
 import { createFakePushService } from './fakes/push';
 
 const push = createFakePushService();
@@ -31,6 +32,7 @@ function createPlatformServices(): DeviceModule.DeviceServices {
 
 const services: Services = {
   ...createPlatformServices(),
+  operator: FAKE_OPERATOR,
   googleSignIn,
   push,
   crashReporter: { recordError: (error) => console.error(error) },

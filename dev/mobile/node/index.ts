@@ -6,6 +6,7 @@ import type { Services } from '@yaylov/mobile/src/services/types';
 
 import type { DeviceState } from '../fakes/deviceState';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
+import { FAKE_OPERATOR } from '../fakes/operator';
 import { createFakePushService, type FakePushService } from '../fakes/push';
 import { createFileStorage } from './fileStorage';
 import { createFakeSocketServer, type FakeSocketServer } from './socketServer';
@@ -50,6 +51,7 @@ export function createNodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
     services: {
       ...device.services,
       apiUrl,
+      operator: FAKE_OPERATOR,
       push: createFakePushService(),
       WebSocket: socketServer.WebSocket,
       clock: { getTime: () => fixedTime ?? Date.now() },

@@ -214,10 +214,17 @@ export interface Haptics {
   notifyError(): void;
 }
 
+/** Who runs the service and answers for its users' data. */
+export interface Operator {
+  name: string;
+  email: string;
+}
+
 /** Every device or vendor capability. The entry point passes the implementations to `App`. */
 export interface Services {
   /** Base address of the API, without a trailing slash. */
   apiUrl: string;
+  operator: Operator;
   clock: Clock;
   googleSignIn: GoogleSignIn;
   secureStorage: SecureStorage;

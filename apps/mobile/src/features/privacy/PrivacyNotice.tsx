@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconTile, Notice, Row, Screen, Text } from '../../components';
+import { Card, Column, IconTile, Notice, Row, Screen, SectionLabel, Text } from '../../components';
+import { OperatorCard } from './OperatorCard';
 
 const SECTIONS = [
   { key: 'profile', icon: 'account-outline', tone: 'primary' },
@@ -48,6 +49,8 @@ export function PrivacyNotice({ onBack }: { onBack?: () => void }): ReactNode {
           </Column>
         </Card>
       ))}
+      <SectionLabel title={t('operator')} />
+      <OperatorCard />
     </Screen>
   );
 }

@@ -12,3 +12,11 @@ test.each([
 
   expect(await screen.findByRole('heading', { name: 'Ferma yozuvlari' })).toBeVisible();
 });
+
+test("starts a mail to the operator's address", async () => {
+  const { device } = await renderApp({ route: { name: 'Privacy' } });
+
+  await userEvent.press(await screen.findByRole('button', { name: /«Yaylov» MChJ/ }));
+
+  expect(device.state.openedUrls).toEqual(['mailto:yordam@example.com']);
+});

@@ -18,7 +18,7 @@ import { secureStorage } from './secureStorage';
 import { sqlDriver } from './sqlDriver';
 
 /** The services that a development build shares with a release. */
-export type DeviceServices = Omit<Services, 'googleSignIn' | 'crashReporter' | 'push'>;
+export type DeviceServices = Omit<Services, 'operator' | 'googleSignIn' | 'crashReporter' | 'push'>;
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
