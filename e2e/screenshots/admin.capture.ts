@@ -7,7 +7,7 @@ const SETTLE_DELAY_MS = 500;
 const IVERMECTIN = 'Ivermektin 1% (qoramol uchun)';
 
 /** Writes screenshots/<language>/console/<name>.png. */
-async function capture({ page, language }: AdminConsole, name: string, isFullPage = false) {
+async function captureConsole({ page, language }: AdminConsole, name: string, isFullPage = false) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (isFullPage) await page.evaluate(() => scrollTo(0, 0));
   const path = join(ROOT_DIRECTORY, 'screenshots', language, 'console', `${name}.png`);
@@ -20,32 +20,32 @@ for (const language of ['uz', 'ru'] as const) {
 
     test('admin sign-in and states', async ({ openConsole }) => {
       const admin = await openConsole();
-      await capture(admin, 'sign-in');
+      await captureConsole(admin, 'sign-in');
       await admin.signIn('farmer-1');
       await admin.page.getByText(admin.text.signIn.notAdminTitle).waitFor();
-      await capture(admin, 'sign-in-refused');
+      await captureConsole(admin, 'sign-in-refused');
       await admin.signIn('admin');
       await admin.page.getByText(admin.text.overview.series.orders, { exact: true }).waitFor();
-      await capture(admin, 'overview');
+      await captureConsole(admin, 'overview');
       await admin.page.setViewportSize({ width: 768, height: 1024 });
-      await capture(admin, 'overview-tablet');
+      await captureConsole(admin, 'overview-tablet');
       await admin.page.setViewportSize(DESKTOP);
       admin.link.setStalled(true);
       await admin.openSection('licences');
-      await capture(admin, 'table-loading');
+      await captureConsole(admin, 'table-loading');
       admin.link.setStalled(false);
       admin.link.setConnected(false);
       await admin.openSection('vets');
       await admin.page.getByText(admin.text.errors.network).waitFor();
-      await capture(admin, 'table-offline');
+      await captureConsole(admin, 'table-offline');
       admin.link.setConnected(true);
       await admin.openSection('suspensions');
-      await capture(admin, 'table-empty');
+      await captureConsole(admin, 'table-empty');
       await admin.openSection('guide');
       await admin.search('qwerty');
-      await capture(admin, 'table-no-results');
+      await captureConsole(admin, 'table-no-results');
       await admin.page.goto(new URL('/missing', admin.page.url()).href);
-      await capture(admin, 'not-found');
+      await captureConsole(admin, 'not-found');
     });
 
     test('admin editors', async ({ admin, openConsole }) => {
@@ -56,9 +56,9 @@ for (const language of ['uz', 'ru'] as const) {
         ['feed', 'Beda'],
       ] as const) {
         await admin.openSection(kind);
-        await capture(admin, `${kind}-list`);
+        await captureConsole(admin, `${kind}-list`);
         await admin.openItem(kind, name);
-        await capture(admin, `${kind}-editor`, true);
+        await captureConsole(admin, `${kind}-editor`, true);
       }
       const colleague = await openConsole();
       await colleague.signIn('admin');
@@ -66,79 +66,79 @@ for (const language of ['uz', 'ru'] as const) {
       await admin.openItem('medication', IVERMECTIN);
       await admin.getTranslatedInput(fields.notes, 'Ru').fill('');
       await admin.getInput(fields.dosePerKgMl).fill('0,3');
-      await capture(admin, 'medication-editor', true);
+      await captureConsole(admin, 'medication-editor', true);
       await admin.pressButton(editor.review);
-      await capture(admin, 'publish-refused');
+      await captureConsole(admin, 'publish-refused');
       await admin.pressButton(editor.keepEditing);
       await admin.getInput(fields.dosePerKgMl).fill('0,03');
       await admin.getInput(fields.doseMgPerKg).fill('0,3');
       await admin.pressButton(editor.review);
-      await capture(admin, 'publish');
+      await captureConsole(admin, 'publish');
       await admin.pressButton(editor.keepEditing);
       await colleague.getInput(fields.maxMlPerSite).fill('8');
       await colleague.getInput(fields.dosePerKgMl).fill('0,021');
       await colleague.getInput(fields.reviewedBy).fill('Dilshod Yusupov');
       await colleague.publish();
       await admin.pressButton(editor.saveDraft);
-      await capture(admin, 'conflict');
+      await captureConsole(admin, 'conflict');
       await admin.pressButton(conflict.merge);
       await admin.pressButton(editor.saveDraft);
       await admin.waitForToast(editor.draftSaved);
-      await capture(admin, 'draft-saved');
+      await captureConsole(admin, 'draft-saved');
       await admin.pressButton(admin.text.decisions.retire.label);
-      await capture(admin, 'retire');
+      await captureConsole(admin, 'retire');
       await admin.pressButton(admin.text.actions.cancel);
       await admin.openSection('medication');
       await admin.search('iverm');
-      await capture(admin, 'medication-list');
+      await captureConsole(admin, 'medication-list');
       await admin.openSection('auditLog');
       await admin.openRow('Kamola');
-      await capture(admin, 'audit-entry');
+      await captureConsole(admin, 'audit-entry');
       await admin.pressButton(admin.text.actions.close);
       await admin.openSection('medication');
       await admin.pressButton(items.new.medication);
       await admin.getInput(fields.strengthMgPerMl).fill('10 mg');
       await admin.pressButton(editor.saveDraft);
-      await capture(admin, 'editor-errors');
+      await captureConsole(admin, 'editor-errors');
       await admin.page.getByRole('link', { name: admin.text.actions.back }).click();
-      await capture(admin, 'editor-leave');
+      await captureConsole(admin, 'editor-leave');
     });
 
     test('admin queues', async ({ admin, openApi }) => {
       await admin.openSection('vets');
       await admin.openRow('Nodira');
       await admin.chooseDecision('rejectVet');
-      await capture(admin, 'vet-decision');
+      await captureConsole(admin, 'vet-decision');
       await admin.chooseDecision('verifyVet');
       await admin.submitDecision('verifyVet');
       await admin.pressButton(admin.text.queues.statuses.verified);
-      await capture(admin, 'vets');
+      await captureConsole(admin, 'vets');
       await admin.openSection('licences');
-      await capture(admin, 'licences');
+      await captureConsole(admin, 'licences');
       await admin.openRow('seller-2@');
       await admin.chooseDecision('approveLicence');
-      await capture(admin, 'licence-decision');
+      await captureConsole(admin, 'licence-decision');
       await admin.submitDecision('approveLicence');
       await admin.openSection('reports');
-      await capture(admin, 'reports');
+      await captureConsole(admin, 'reports');
       await admin.openRow('breeder-');
       await admin.chooseDecision('hideLot');
-      await capture(admin, 'report-decision');
+      await captureConsole(admin, 'report-decision');
       await admin.submitDecision('hideLot', 'Hayvon sotuvchiniki emas');
       await admin.openRow('Buzoq emizgichi');
       await admin.chooseDecision('suspendAccount');
       await admin.submitDecision('suspendAccount', 'Oldindan pul olib, yubormagan');
       await admin.pressButton(admin.text.queues.statuses.resolved);
-      await capture(admin, 'reports-resolved');
+      await captureConsole(admin, 'reports-resolved');
       await admin.openSection('suspensions');
       await admin.openRow('seller-4@');
-      await capture(admin, 'suspensions');
+      await captureConsole(admin, 'suspensions');
       await admin.pressButton(admin.text.actions.cancel);
       await admin.openSection('auditLog');
-      await capture(admin, 'audit-log');
+      await captureConsole(admin, 'audit-log');
       await (await openApi('farmer-2')).post('/account/deletion');
       await admin.openSection('deletions');
-      await capture(admin, 'deletions');
+      await captureConsole(admin, 'deletions');
     });
   });
 }

@@ -125,9 +125,9 @@ async def seed_auction(session: AsyncSession, context: AppContext) -> None:
             name=name,
             phone=phone,
             region=region,
-            created_at=now - timedelta(days=300),
+            created_at=now - timedelta(days=12 + 4 * index),
         )
-        for subject, name, phone, region in BREEDERS
+        for index, (subject, name, phone, region) in enumerate(BREEDERS)
     )
     await session.flush()
     for seed in LIVE_LOTS:

@@ -43,7 +43,7 @@ SHOPS = [
     ),
     SeedShop(
         "seller-3",
-        "Елена Ким",
+        "Ольга Пак",
         "Зооветснаб",
         "+998977403316",
         Region.TASHKENT_CITY,
