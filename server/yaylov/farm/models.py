@@ -5,7 +5,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlmodel import Field
 
-from yaylov.core.database import create_enum_type
+from yaylov.core.database import create_enum_type, create_sparse_index
 from yaylov.sync.models import SyncedModel, create_reference_field, create_version_index
 
 MIN_WEIGHT_KG = 0.1
@@ -51,6 +51,9 @@ class Animal(SyncedModel, table=True):
     __tablename__ = "animal"
     __table_args__ = (
         create_version_index(),
+        create_sparse_index("group_id"),
+        create_sparse_index("mother_id"),
+        create_sparse_index("father_id"),
         # Deferrable, so that one statement can swap two tags.
         sa.UniqueConstraint("owner_id", "tag_key", deferrable=True),
         sa.CheckConstraint("tag IS NOT NULL OR is_flock", name="tag_required"),

@@ -1,26 +1,17 @@
-"""Parses a request's changes and folds them into one new state per row. Pure."""
+"""Folds a request's changes into one new state per row. Pure."""
 
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 
-from yaylov.core.dates import get_local_date
-from yaylov.core.error_handlers import describe_validation_errors
 from yaylov.sync.entity import SyncEntity
 from yaylov.sync.errors import ChangeRejectedError
-from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, merge_change
-from yaylov.sync.schemas import SyncChange, SyncRejection
+from yaylov.sync.merge import RowState, RowValues, merge_change
+from yaylov.sync.schemas import SyncRejection
 from yaylov.sync.schemas import SyncRejectionReason as Reason
-
-MAX_ECHO_LENGTH = 100
-
-get_json_name = cache(to_camel)
 
 
 @dataclass(slots=True, eq=False)
@@ -93,11 +84,11 @@ class PendingRow:
 
     def _apply_change(self, change: Change, now: int) -> RowState:
         entity = self.entity
-        if self.state is None and (missing := entity.required_fields - change.fields.keys()):
+        if self.state is None and (missing := entity.required_fields.difference(change.fields)):
             detail = f"The row does not exist, and creating it needs {format_names(missing)}."
             raise ChangeRejectedError(Reason.NOT_FOUND, detail)
 
-        current = self.state or RowState({**entity.default_values, "id": self.id})
+        current = self.state or entity.build_initial_state(self.id)
         merged = merge_change(current, change.fields, change.claimed_time, now)
         if self.stored_state and entity.get_read_only_fields:
             read_only_fields = entity.get_read_only_fields(self.stored_state.values)
@@ -135,63 +126,4 @@ class Batch:
 
 
 def format_names(field_names: Collection[str]) -> str:
-    return ", ".join(sorted(map(get_json_name, field_names)))
-
-
-def describe_error(error: ValueError) -> str:
-    if isinstance(error, ValidationError):
-        return describe_validation_errors(error.errors())
-    return "fields holds text that is not valid Unicode, or is nested too deeply."
-
-
-def reject_malformed_change(raw_change: object, detail: str) -> SyncRejection:
-    def echo_field(name: str) -> str:
-        value = raw_change.get(name, "") if isinstance(raw_change, dict) else ""
-        return str(value)[:MAX_ECHO_LENGTH].encode(errors="replace").decode()
-
-    return SyncRejection(
-        entity_type=echo_field("entityType"),
-        id=echo_field("id"),
-        reason=Reason.INVALID_FIELDS,
-        detail=detail,
-    )
-
-
-def has_same_text(fields: RowValues, raw_fields: RowValues) -> bool:
-    """Whether validation left every top-level text and nested value as it was sent."""
-    return all(
-        value == raw_fields[get_json_name(name)]
-        for name, value in fields.items()
-        if type(value) in (str, list, dict)
-    )
-
-
-def parse_batch(
-    raw_changes: Sequence[Any], entities: Mapping[str, SyncEntity], now: datetime
-) -> Batch:
-    today = get_local_date(now)
-    now_milliseconds = convert_to_milliseconds(now)
-    rows: dict[SyncEntity, dict[UUID, PendingRow]] = {}
-    malformed_rejections = []
-    for raw_change in raw_changes:
-        try:
-            envelope = SyncChange.model_validate(raw_change)
-        except ValidationError as error:
-            malformed_rejections.append(reject_malformed_change(raw_change, describe_error(error)))
-            continue
-        entity = entities.get(envelope.entity_type)
-        if entity is None:
-            malformed_rejections.append(reject_malformed_change(raw_change, "Unknown entityType."))
-            continue
-
-        new_row = PendingRow(entity, envelope.id, raw_change["id"])
-        row = rows.setdefault(entity, {}).setdefault(envelope.id, new_row)
-        try:
-            fields = entity.parse_fields(envelope.fields, today)
-        except ValueError as error:
-            row.record_error(ChangeRejectedError(Reason.INVALID_FIELDS, describe_error(error)))
-            continue
-        claimed_time = max(0, convert_to_milliseconds(envelope.updated_at))
-        is_verbatim = claimed_time <= now_milliseconds and has_same_text(fields, envelope.fields)
-        row.changes.append(Change(fields, claimed_time, is_verbatim))
-    return Batch({e: list(by_id.values()) for e, by_id in rows.items()}, malformed_rejections)
+    return ", ".join(sorted(map(to_camel, field_names)))

@@ -17,7 +17,7 @@ from yaylov.sync.batch import Batch, PendingRow
 from yaylov.sync.entity import SyncEntity, UniqueField
 from yaylov.sync.errors import ChangeRejectedError
 from yaylov.sync.schemas import SyncRejectionReason
-from yaylov.sync.store import fetch_rows, match_any
+from yaylov.sync.store import encode_array, fetch_rows, match_any
 
 
 @dataclass(frozen=True)
@@ -86,8 +86,8 @@ async def fetch_matching_ids(
 ) -> set[UUID]:
     if not ids:
         return set()
-    statement = sa.select(table.c.id).where(match_any(table.c.id, ids), condition)
-    return {row.id for row in await fetch_rows(session, statement)}
+    statement = sa.select(table.c.id).where(match_any(table.c.id, "ids"), condition)
+    return {row.id for row in await fetch_rows(session, statement, {"ids": encode_array(ids)})}
 
 
 async def fetch_taken_keys(
@@ -102,10 +102,11 @@ async def fetch_taken_keys(
     keys = {unique_field.normalize(text) for c in candidates if (text := c.get(unique_field.name))}
     key_column = table.c[unique_field.key_column]
     statement = sa.select(table.c.id, key_column).where(
-        table.c.owner_id == owner_id, match_any(key_column, keys)
+        table.c.owner_id == owner_id, match_any(key_column, "keys")
     )
-    own_row_ids = {row.id for row in rows}
-    return {key for id, key in await fetch_rows(session, statement) if id not in own_row_ids}
+    holders = await fetch_rows(session, statement, {"keys": encode_array(keys)})
+    batch_ids = {row.id for row in rows}
+    return {key for holder_id, key in holders if holder_id not in batch_ids}
 
 
 def find_invalid_references(batch: Batch, facts: StoredFacts) -> Iterator[Violation]:

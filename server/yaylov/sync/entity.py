@@ -2,24 +2,33 @@
 
 from collections.abc import Awaitable, Callable, Collection, Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, datetime
 from functools import cached_property
-from typing import Annotated, Any
+from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 import sqlalchemy as sa
-from pydantic import ConfigDict, TypeAdapter, with_config
+from pydantic import AwareDatetime, ConfigDict, TypeAdapter, with_config
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json, to_jsonable_python
 from sqlmodel.ext.asyncio.session import AsyncSession
 from typing_extensions import TypedDict
 
 from yaylov.core.context import AppContext
-from yaylov.sync.merge import RowValues
+from yaylov.sync.merge import RowState, RowValues
 from yaylov.sync.models import SyncedModel
 from yaylov.sync.schemas import SyncFields, SyncRejectionReason
 
 CHANGE_CONFIG = ConfigDict(alias_generator=to_camel, extra="forbid", allow_inf_nan=False)
+
+
+class ParsedChange(TypedDict):
+    """A validated `SyncChange`, whose `fields` are column values."""
+
+    entity_type: str
+    id: UUID
+    updated_at: datetime
+    fields: dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -99,36 +108,48 @@ class SyncEntity:
         return tables
 
     @cached_property
-    def json_columns(self) -> frozenset[str]:
-        return frozenset(c.name for c in self.table.columns if isinstance(c.type, sa.JSON))
+    def json_fields(self) -> Sequence[str]:
+        columns = self.table.columns
+        return [name for name in self.default_values if isinstance(columns[name].type, sa.JSON)]
 
     @cached_property
-    def _change_adapter(self) -> TypeAdapter[dict[str, Any]]:
-        """`fields_schema` with every field optional, validating straight to a dict."""
+    def _change_adapter(self) -> TypeAdapter[ParsedChange]:
+        """`SyncChange` with the fields of `fields_schema`, all optional. It validates to dicts."""
         annotations = {
             name: Annotated[info.annotation, *info.metadata] if info.metadata else info.annotation
             for name, info in self.fields_schema.model_fields.items()
         }
-        change_type = TypedDict("Change", annotations, total=False)  # type: ignore[misc]
-        return TypeAdapter(with_config(CHANGE_CONFIG)(change_type))  # type: ignore[arg-type]
+        fields_type = TypedDict("Fields", annotations, total=False)  # type: ignore[misc]
 
-    def parse_fields(self, raw_fields: Mapping[str, Any], today: date) -> dict[str, Any]:
-        """Validate a change's camelCase JSON and return column values. Raises ValueError."""
+        @with_config(CHANGE_CONFIG)
+        class EntityChange(TypedDict):
+            entity_type: str
+            id: UUID
+            updated_at: AwareDatetime
+            fields: fields_type
+
+        return TypeAdapter(EntityChange)  # type: ignore[arg-type]
+
+    def parse_change(self, raw_change: object, today: date) -> ParsedChange:
+        """Validate a change's camelCase JSON. Raises ValueError."""
         # Strict JSON mode reads dates and ids from strings, but never `true` as a weight.
-        fields = self._change_adapter.validate_json(
-            to_json(raw_fields), strict=True, context={"today": today}
+        change = self._change_adapter.validate_json(
+            to_json(raw_change), strict=True, context={"today": today}
         )
-        return self.serialize_json_fields(fields)
+        self.serialize_json_fields(change["fields"])
+        return change
 
-    def serialize_json_fields(self, fields: dict[str, Any]) -> dict[str, Any]:
-        """Convert nested models to the camelCase JSON that a JSONB column stores."""
-        for name in self.json_columns.intersection(fields):
-            fields[name] = to_jsonable_python(fields[name], by_alias=True)
-        return fields
+    def build_initial_state(self, row_id: UUID) -> RowState:
+        return RowState({**self.default_values, "id": row_id})
+
+    def serialize_json_fields(self, fields: dict[str, Any]) -> None:
+        """Replace nested models with the camelCase JSON that a JSONB column stores."""
+        for name in self.json_fields:
+            if name in fields:
+                fields[name] = to_jsonable_python(fields[name], by_alias=True)
 
 
-@dataclass(frozen=True)
-class WrittenRow:
+class WrittenRow(NamedTuple):
     id: UUID
     owner_id: UUID
     # None for a created row.

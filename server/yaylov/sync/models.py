@@ -44,8 +44,11 @@ def create_version_index() -> sa.Index:
 
 
 def create_reference_field(table_name: str, *, is_required: bool = True) -> Any:
-    """A foreign key to a synced table, deferred so that a batch is written in any order."""
+    """A foreign key to a synced table, deferred so that a batch is written in any order.
+
+    The table lists a `create_sparse_index` for each optional one.
+    """
     foreign_key = sa.ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED")
     if is_required:
         return Field(index=True, sa_column_args=[foreign_key])
-    return Field(default=None, index=True, sa_column_args=[foreign_key])
+    return Field(default=None, sa_column_args=[foreign_key])

@@ -9,11 +9,12 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.core.context import AppContext
-from yaylov.sync.batch import Batch, PendingRow, parse_batch
+from yaylov.sync.batch import Batch, PendingRow
 from yaylov.sync.constraints import enforce_constraints
 from yaylov.sync.entity import SyncEntity, SyncRegistry, WrittenRow
 from yaylov.sync.errors import ChangeRejectedError
 from yaylov.sync.merge import convert_to_milliseconds
+from yaylov.sync.parsing import parse_batch
 from yaylov.sync.schemas import SyncRejection, SyncRejectionReason
 from yaylov.sync.store import fetch_states, lock_owners
 from yaylov.sync.writes import EntityStates, insert_states, save_states
@@ -45,8 +46,10 @@ async def push_changes(
     await merge_with_stored_rows(session, owner_id, batch, now_milliseconds)
     await enforce_constraints(session, owner_id, batch, now_milliseconds)
 
-    verbatim_rows = [row for row in batch.list_rows() if row.is_created_verbatim]
-    echoed_rows = [row for row in batch.list_rows() if not row.is_created_verbatim]
+    verbatim_rows: list[PendingRow] = []
+    echoed_rows: list[PendingRow] = []
+    for row in batch.list_rows():
+        (verbatim_rows if row.is_created_verbatim else echoed_rows).append(row)
     modified_rows = [row for row in echoed_rows if row.is_modified]
     # Edits come first, because a new row can take a tag that an edit releases.
     await save_states(session, owner_id, list_states(modified_rows))

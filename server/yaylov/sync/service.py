@@ -6,18 +6,18 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 import orjson
-from sqlmodel import select, update
+from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.core.context import AppContext
 from yaylov.sync.entity import SyncEntity, SyncRegistry
 from yaylov.sync.errors import RowIdTakenError
 from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, overwrite_fields
-from yaylov.sync.models import SyncCounter, SyncedModel, SyncEpoch
+from yaylov.sync.models import SyncedModel, SyncEpoch
 from yaylov.sync.pull import PulledPage, pull_page, pull_records_outside_page
 from yaylov.sync.push import push_changes
 from yaylov.sync.schemas import SyncRequest, SyncResponse
-from yaylov.sync.store import fetch_states, lock_owners
+from yaylov.sync.store import fetch_states, fetch_sync_position, lock_owners
 from yaylov.sync.writes import save_states
 
 __all__ = ["ServerWrite", "exchange_changes", "lock_owners", "rotate_epoch", "write_records"]
@@ -41,7 +41,7 @@ async def exchange_changes(
 ) -> bytes:
     """Push the request's changes, pull the next page, and return `SyncResponse` as JSON."""
     now = context.services.clock.now()
-    epoch, counter = await get_sync_position(session, owner_id)
+    epoch, counter = await fetch_sync_position(session, owner_id)
     response = SyncResponse(
         rejections=[],
         records=[],
@@ -56,7 +56,7 @@ async def exchange_changes(
 
     push = await push_changes(session, context, registry, owner_id, request.changes, now)
     if request.changes:
-        _, counter = await get_sync_position(session, owner_id)
+        _, counter = await fetch_sync_position(session, owner_id)
     # Most syncs have nothing to pull, and so need no query over every synced table.
     if range(request.cursor + 1, counter + 1) == push.omitted_versions:
         page = PulledPage({}, cursor=counter, has_more=False)
@@ -79,12 +79,6 @@ async def exchange_changes(
     response.has_more = page.has_more
     records_json = orjson.Fragment(f"[{','.join(record for _, record in records)}]")
     return orjson.dumps(response.model_dump(mode="json") | {"records": records_json})
-
-
-async def get_sync_position(session: AsyncSession, owner_id: UUID) -> tuple[str, int]:
-    counter = select(SyncCounter.value).where(SyncCounter.owner_id == owner_id).scalar_subquery()
-    epoch, counter_value = (await session.exec(select(SyncEpoch.value, counter))).one()
-    return str(epoch), counter_value or 0
 
 
 async def rotate_epoch(session: AsyncSession) -> str:
@@ -131,8 +125,9 @@ async def merge_server_writes(
         stored = stored_rows[entity].get(write.id)
         if stored and stored.owner_id != write.owner_id:
             raise RowIdTakenError
-        initial = stored.state if stored else RowState({**entity.default_values, "id": write.id})
-        fields = entity.serialize_json_fields(dict(write.fields))
+        initial = stored.state if stored else entity.build_initial_state(write.id)
+        fields = dict(write.fields)
+        entity.serialize_json_fields(fields)
         key = (entity, write.id)
         states[key] = overwrite_fields(states.get(key, initial), fields, now)
     return [(entity, state) for (entity, _), state in states.items()]

@@ -1,7 +1,11 @@
-"""Bulk reads of synced rows, and the per-owner counter."""
+"""Bulk reads of synced rows, and the per-owner counter.
+
+Statements are built once, because building one costs more than executing it.
+"""
 
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -12,7 +16,23 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.sync.entity import SyncEntity
 from yaylov.sync.merge import RowState
-from yaylov.sync.models import SyncCounter
+from yaylov.sync.models import SyncCounter, SyncEpoch
+
+COUNTERS = SyncCounter.get_table()
+SELECT_SYNC_POSITION = sa.select(
+    SyncEpoch.get_table().c.value,
+    sa.select(COUNTERS.c.value)
+    .where(COUNTERS.c.owner_id == sa.bindparam("owner_id"))
+    .scalar_subquery(),
+)
+ADVANCE_COUNTER = (
+    insert(COUNTERS)
+    .values(owner_id=sa.bindparam("owner_id"), value=sa.bindparam("count"))
+    .on_conflict_do_update(
+        index_elements=["owner_id"], set_={"value": COUNTERS.c.value + sa.bindparam("count")}
+    )
+    .returning(COUNTERS.c.value)
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -29,11 +49,22 @@ async def fetch_rows(
     return (await connection.execute(statement, parameters)).all()
 
 
-def match_any(column: sa.ColumnElement[Any], values: Iterable[Any]) -> sa.ColumnElement[bool]:
-    """`column = ANY(array)`, sent as one JSON parameter, which is faster to encode than a list."""
-    json_array = sa.cast(sa.literal(orjson.dumps(list(values)).decode()), sa.JSON)
+def match_any(column: sa.ColumnElement[Any], parameter_name: str) -> sa.ColumnElement[bool]:
+    """`column = ANY(array)`. The parameter's value comes from `encode_array`."""
+    json_array = sa.cast(sa.bindparam(parameter_name, type_=sa.Text), sa.JSON)
     elements = sa.select(sa.cast(sa.func.json_array_elements_text(json_array), column.type))
     return column == sa.any_(sa.func.array(elements.scalar_subquery()))
+
+
+def encode_array(values: Iterable[UUID | str]) -> str:
+    """JSON is several times faster to encode than the driver's arrays."""
+    return orjson.dumps(list(values)).decode()
+
+
+async def fetch_sync_position(session: AsyncSession, owner_id: UUID) -> tuple[str, int]:
+    """Return the epoch and the owner's last assigned version."""
+    [(epoch, version)] = await fetch_rows(session, SELECT_SYNC_POSITION, {"owner_id": owner_id})
+    return str(epoch), version or 0
 
 
 async def lock_owners(session: AsyncSession, *owner_ids: UUID) -> None:
@@ -48,30 +79,26 @@ async def lock_owners(session: AsyncSession, *owner_ids: UUID) -> None:
 
 async def advance_counter(session: AsyncSession, owner_id: UUID, count: int) -> range:
     """Lock the owner's counter and reserve the next `count` versions."""
-    counters = SyncCounter.get_table()
-    statement = (
-        insert(counters)
-        .values(owner_id=owner_id, value=count)
-        .on_conflict_do_update(
-            index_elements=["owner_id"], set_={"value": counters.c.value + count}
-        )
-        .returning(counters.c.value)
-    )
-    [(last_version,)] = await fetch_rows(session, statement)
+    parameters = {"owner_id": owner_id, "count": count}
+    [(last_version,)] = await fetch_rows(session, ADVANCE_COUNTER, parameters)
     return range(last_version - count + 1, last_version + 1)
+
+
+@cache
+def build_state_query(entity: SyncEntity) -> sa.Executable:
+    names = ["owner_id", "field_times", "clamped_times", "id", *entity.default_values]
+    columns = entity.table.c
+    return sa.select(*(columns[name] for name in names)).where(match_any(columns.id, "ids"))
 
 
 async def fetch_states(
     session: AsyncSession, entity: SyncEntity, ids: Collection[UUID]
 ) -> dict[UUID, OwnedState]:
     """Return the rows with `ids`, whoever owns them."""
-    columns = entity.table.c
+    rows = await fetch_rows(session, build_state_query(entity), {"ids": encode_array(ids)})
     names = ["id", *entity.default_values]
-    statement = sa.select(
-        columns.owner_id, columns.field_times, columns.clamped_times, *(columns[n] for n in names)
-    ).where(match_any(columns.id, ids))
     states = {}
-    for owner_id, field_times, clamped_times, *row in await fetch_rows(session, statement):
+    for owner_id, field_times, clamped_times, *row in rows:
         values = dict(zip(names, row, strict=True))
         states[values["id"]] = OwnedState(owner_id, RowState(values, field_times, clamped_times))
     return states

@@ -1,6 +1,7 @@
 """Bulk writes of synced rows. Each function returns the versions that the rows got."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from functools import cache
 from operator import itemgetter
 from typing import Any, cast
@@ -17,12 +18,15 @@ from yaylov.sync.merge import RowState, convert_to_datetime
 from yaylov.sync.store import advance_counter
 
 EntityStates = Sequence[tuple[SyncEntity, RowState]]
+VersionedStates = list[tuple[RowState, int]]
 Row = dict[str, Any]
+
+MERGE_COLUMNS = ("field_times", "clamped_times")
 
 
 @cache
 def list_written_columns(entity: SyncEntity) -> list[str]:
-    names = ["id", "owner_id", "version", "updated_at", "field_times", "clamped_times"]
+    names = ["id", "owner_id", "version", "updated_at", *MERGE_COLUMNS]
     key_names = [entity.unique_field.key_column] if entity.unique_field else []
     return [*names, *key_names, *entity.default_values]
 
@@ -47,12 +51,12 @@ def build_row(entity: SyncEntity, state: RowState, owner_id: UUID, version: int)
 
 async def assign_versions(
     session: AsyncSession, owner_id: UUID, states: EntityStates
-) -> tuple[range, dict[SyncEntity, list[Row]]]:
+) -> tuple[range, dict[SyncEntity, VersionedStates]]:
     versions = await advance_counter(session, owner_id, len(states)) if states else range(0)
-    rows_by_entity: dict[SyncEntity, list[Row]] = {}
+    states_by_entity: dict[SyncEntity, VersionedStates] = defaultdict(list)
     for (entity, state), version in zip(states, versions, strict=True):
-        rows_by_entity.setdefault(entity, []).append(build_row(entity, state, owner_id, version))
-    return versions, rows_by_entity
+        states_by_entity[entity].append((state, version))
+    return versions, states_by_entity
 
 
 @cache
@@ -74,13 +78,13 @@ def build_upsert(entity: SyncEntity) -> sa.TextClause:
 
 async def save_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
     """Create or update the owner's rows."""
-    versions, rows_by_entity = await assign_versions(session, owner_id, states)
+    versions, states_by_entity = await assign_versions(session, owner_id, states)
     connection = await session.connection()
-    for entity, rows in rows_by_entity.items():
+    for entity, entity_states in states_by_entity.items():
+        rows = [build_row(entity, state, owner_id, version) for state, version in entity_states]
         # An absent key becomes NULL, and PostgreSQL parses the shorter text faster.
         sparse_rows = [{name: v for name, v in row.items() if v is not None} for row in rows]
-        # `default` serialises Decimal.
-        parameters = {"rows": orjson.dumps(sparse_rows, default=str).decode()}
+        parameters = {"rows": orjson.dumps(sparse_rows).decode()}
         result = await connection.execute(
             build_upsert(entity), parameters, execution_options={"preserve_rowcount": True}
         )
@@ -89,26 +93,28 @@ async def save_states(session: AsyncSession, owner_id: UUID, states: EntityState
     return versions
 
 
-async def copy_rows(cursor: psycopg.AsyncCursor, entity: SyncEntity, rows: list[Row]) -> None:
+async def copy_rows(cursor: psycopg.AsyncCursor, entity: SyncEntity, rows: Iterable[Row]) -> None:
+    json_columns = [*MERGE_COLUMNS, *entity.json_fields]
     get_values = itemgetter(*list_written_columns(entity))
     statement = f'COPY "{entity.table.name}" ({format_column_list(entity)}) FROM STDIN'
     async with cursor.copy(statement) as copy:
         for row in rows:
-            for name in entity.json_columns:
+            for name in json_columns:
                 if row[name] is not None:
                     row[name] = orjson.dumps(row[name]).decode()
             await copy.write_row(get_values(row))
 
 
 async def insert_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
-    """Create rows with COPY, which stores the first ones while the last are being encoded."""
-    versions, rows_by_entity = await assign_versions(session, owner_id, states)
+    """Create rows with COPY, which stores the first ones while the last are being built."""
+    versions, states_by_entity = await assign_versions(session, owner_id, states)
     # SQLAlchemy has no interface to COPY.
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast("psycopg.AsyncConnection", pooled_connection.driver_connection)
     try:
         async with connection.cursor() as cursor:
-            for entity, rows in rows_by_entity.items():
+            for entity, entity_states in states_by_entity.items():
+                rows = (build_row(entity, state, owner_id, v) for state, v in entity_states)
                 await copy_rows(cursor, entity, rows)
     except psycopg.errors.UniqueViolation as error:
         raise RowIdTakenError from error

@@ -5,7 +5,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlmodel import Field
 
-from yaylov.core.database import create_enum_type
+from yaylov.core.database import create_enum_type, create_sparse_index
 from yaylov.farm.models import MAX_WEIGHT_KG, MIN_WEIGHT_KG
 from yaylov.sync.models import SyncedModel, create_reference_field, create_version_index
 
@@ -71,7 +71,7 @@ class FlockChange(SyncedModel, table=True):
 
 class Breeding(SyncedModel, table=True):
     __tablename__ = "breeding"
-    __table_args__ = (create_version_index(),)
+    __table_args__ = (create_version_index(), create_sparse_index("sire_id"))
 
     animal_id: UUID = create_reference_field("animal")
     method: BreedingMethod = Field(sa_type=create_enum_type(BreedingMethod))
