@@ -17,8 +17,8 @@ MAX_JPEG_PIXEL_COUNT = 50_000_000
 MAX_OTHER_PIXEL_COUNT = 12_500_000
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
 JPEG_QUALITY = 80
-# Shrinks by whole factors down to this multiple of the target size, which halves the resize time.
-REDUCING_GAP = 1.5
+# Shrinks by whole factors down to the target size first, which takes a third of the time.
+REDUCING_GAP = 1.0
 LARGE_PIXEL_COUNT = 8_000_000
 
 # Decoding takes up to 12 bytes a pixel whatever the file's size, so large images run serially.

@@ -1,8 +1,6 @@
 from uuid import UUID
 
-import aiofiles.os
-from fastapi import APIRouter, Request, UploadFile
-from fastapi.responses import FileResponse
+from fastapi import APIRouter, Request, Response, UploadFile
 
 from yaylov.accounts.dependencies import CurrentProfile
 from yaylov.core.dependencies import ContextDep, NowDep, SessionDep, SettingsDep
@@ -12,7 +10,7 @@ from yaylov.photos import service
 from yaylov.photos.errors import PhotoTooLargeError
 from yaylov.photos.models import PhotoSize
 from yaylov.photos.schemas import PhotoResponse
-from yaylov.photos.storage import get_photo_path
+from yaylov.photos.storage import read_photo_file
 
 router = APIRouter(prefix="/photos", tags=["photos"])
 
@@ -52,7 +50,7 @@ async def upload_photo(
 
 @router.get(
     "/{id}",
-    response_class=FileResponse,
+    response_class=Response,
     responses={
         200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
     },
@@ -64,10 +62,11 @@ async def get_photo(
     session: SessionDep,
     settings: SettingsDep,
     size: PhotoSize = PhotoSize.FULL,
-) -> FileResponse:
+) -> Response:
     rules = request.app.state.photo_access_rules
     photo = await service.get_visible_photo(session, id, profile, rules)
-    path = get_photo_path(settings.photo_directory, photo.id, size)
-    if not await aiofiles.os.path.isfile(path):
-        raise NotFoundError
-    return FileResponse(path, media_type="image/jpeg", headers=PHOTO_HEADERS)
+    try:
+        content = await read_photo_file(settings.photo_directory, photo.id, size)
+    except FileNotFoundError as error:
+        raise NotFoundError from error
+    return Response(content, media_type="image/jpeg", headers=PHOTO_HEADERS)

@@ -23,22 +23,24 @@ async def write_photo_files(
     photo_directory: Path, photo_id: UUID, jpeg_by_size: Mapping[PhotoSize, bytes]
 ) -> None:
     """Write every size, or none."""
-    try:
-        for size, content in jpeg_by_size.items():
-            await write_file_atomically(get_photo_path(photo_directory, photo_id, size), content)
-    except OSError as error:
+    writes = [
+        write_file_atomically(get_photo_path(photo_directory, photo_id, size), content)
+        for size, content in jpeg_by_size.items()
+    ]
+    # Concurrent writes share the wait for the disk. All of them end before any cleanup.
+    for error in filter(None, await asyncio.gather(*writes, return_exceptions=True)):
         await delete_photo_files(photo_directory, photo_id)
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+        if isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT):
             raise StorageFullError from error
-        raise
+        raise error
+
+
+async def read_photo_file(photo_directory: Path, photo_id: UUID, size: PhotoSize) -> bytes:
+    return await asyncio.to_thread(get_photo_path(photo_directory, photo_id, size).read_bytes)
 
 
 async def read_photo_files(photo_directory: Path, photo_id: UUID) -> dict[PhotoSize, bytes]:
-    jpeg_by_size = {}
-    for size in PhotoSize:
-        async with aiofiles.open(get_photo_path(photo_directory, photo_id, size), "rb") as file:
-            jpeg_by_size[size] = await file.read()
-    return jpeg_by_size
+    return {size: await read_photo_file(photo_directory, photo_id, size) for size in PhotoSize}
 
 
 async def has_photo_files(photo_directory: Path, photo_id: UUID) -> bool:
@@ -60,8 +62,9 @@ async def write_file_atomically(path: Path, content: bytes) -> None:
             await file.flush()
             await asyncio.to_thread(os.fsync, file.fileno())
         await aiofiles.os.replace(temporary_path, path)
-    finally:
+    except BaseException:
         await delete_file(temporary_path)
+        raise
 
 
 async def delete_file(path: Path) -> None:
