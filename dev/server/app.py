@@ -68,7 +68,6 @@ def create_dev_router(
 
 def create_dev_app() -> FastAPI:
     configure_logging(logging.WARNING)
-    tune_garbage_collector()
     options = DevOptions()
     clock = OffsetClock(options.state_directory)
     mail_sender = FileMailSender(options.state_directory)
@@ -77,4 +76,5 @@ def create_dev_app() -> FastAPI:
     if not options.is_exposed:
         recorder = QueryRecorder(app.state.context.engine)
         app.include_router(create_dev_router(clock, mail_sender, recorder))
+    tune_garbage_collector()
     return app

@@ -16,11 +16,12 @@ from yaylov.integrations.mail import SmtpMailSender
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
-GC_ALLOCATION_THRESHOLD = 50_000
+# About the objects of one sync batch. A higher value makes each pause longer.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def tune_garbage_collector() -> None:
-    """Keep a sync batch's short-lived objects from triggering scans of all imported modules."""
+    """Call it after `create_app`, so that no collection scans the modules and routes again."""
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
@@ -35,9 +36,10 @@ def create_production_services(settings: Settings) -> Services:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    tune_garbage_collector()
     settings = load_settings(Settings)
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    tune_garbage_collector()
+    return app
 
 
 def run_server(app_factory_path: str, *, host: str, port: int, worker_count: int) -> None:

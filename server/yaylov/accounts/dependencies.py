@@ -1,25 +1,23 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from yaylov.accounts.models import Profile
 from yaylov.accounts.service import authenticate_access_token, refuse_pending_deletion
-from yaylov.core.dependencies import ContextDep, NowDep, SessionDep
+from yaylov.core.dependencies import SessionDep, get_context
 from yaylov.core.errors import ForbiddenError, UnauthorizedError
 
-bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
 async def get_signed_in_profile(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    session: SessionDep,
-    context: ContextDep,
-    now: NowDep,
+    request: Request, credentials: Credentials, session: SessionDep
 ) -> Profile:
     if credentials is None:
         raise UnauthorizedError("The Authorization header must hold a Bearer token.")
-    settings = context.settings
+    context = await get_context(request)
+    settings, now = context.settings, context.services.clock.now()
     authentication = await authenticate_access_token(
         session, credentials.credentials, settings, now
     )
@@ -32,7 +30,10 @@ async def get_signed_in_profile(
 SignedInProfile = Annotated[Profile, Depends(get_signed_in_profile)]
 
 
-async def get_current_profile(profile: SignedInProfile) -> Profile:
+async def get_current_profile(
+    request: Request, credentials: Credentials, session: SessionDep
+) -> Profile:
+    profile = await get_signed_in_profile(request, credentials, session)
     refuse_pending_deletion(profile)
     return profile
 

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,6 +19,12 @@ from yaylov.core.settings import Settings
 
 # NOTIFY channel whose payload is the id of a revoked AuthSession, so that its sockets can close.
 SESSION_REVOKED_CHANNEL = "auth_session_revoked"
+# Built once, because every request runs it.
+SELECT_SESSION_PROFILE = (
+    select(Profile)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), col(Profile.suspended_at).is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -116,12 +122,8 @@ async def authenticate_access_token(
     session: AsyncSession, access_token: str, settings: Settings, now: datetime
 ) -> Authentication:
     claims = decode_token(TokenType.ACCESS, access_token, settings.jwt_secret, now)
-    result = await session.exec(
-        select(Profile)
-        .join(AuthSession)
-        .where(AuthSession.id == claims.auth_session_id, col(Profile.suspended_at).is_(None))
-    )
-    profile = result.first()
+    parameters = {"auth_session_id": claims.auth_session_id}
+    profile = (await session.exec(SELECT_SESSION_PROFILE, params=parameters)).first()
     if profile is None:
         raise UnauthorizedError("The token is revoked.")
     return Authentication(profile, claims.auth_session_id, claims.expires_at)

@@ -5,6 +5,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -31,6 +32,7 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
 def load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 

@@ -168,7 +168,7 @@ async def list_messages(
         order_by=[Message.sequence],
         is_descending=True,
     )
-    return MessagePage(items=rows, next_cursor=next_cursor)
+    return MessagePage.from_rows(rows, next_cursor)
 
 
 async def can_view_chat_photo(session: AsyncSession, photo: Photo, viewer: Profile) -> bool:

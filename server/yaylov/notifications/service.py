@@ -72,7 +72,7 @@ async def list_notifications(
         order_by=[Notification.created_at, Notification.id],
         is_descending=True,
     )
-    return NotificationPage(items=rows, next_cursor=next_cursor)
+    return NotificationPage.from_rows(rows, next_cursor)
 
 
 async def count_unread(session: AsyncSession, recipient_id: UUID) -> int:

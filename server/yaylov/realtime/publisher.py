@@ -2,16 +2,19 @@
 
 from uuid import UUID
 
-from sqlmodel import func, select
+import sqlalchemy as sa
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.realtime.envelope import CHANNEL, Audience, Envelope, encode_envelope
 from yaylov.realtime.schemas import ServerEvent, SyncRequestedEvent
 
+NOTIFY = sa.select(sa.func.pg_notify(CHANNEL, sa.bindparam("chunk", type_=sa.Text)))
+
 
 async def publish_envelope(session: AsyncSession, envelope: Envelope) -> None:
+    connection = await session.connection()
     for chunk in encode_envelope(envelope):
-        await session.exec(select(func.pg_notify(CHANNEL, chunk)))
+        await connection.execute(NOTIFY, {"chunk": chunk})
 
 
 async def publish_to_user(session: AsyncSession, profile_id: UUID, event: ServerEvent) -> None:
