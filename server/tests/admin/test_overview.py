@@ -1,6 +1,6 @@
-from tests.support.admin import create_report, list_admin_items
+from tests.support.admin import create_report, list_admin_items, suspend_user
 from tests.support.auction import create_lot
-from tests.support.market import save_seller
+from tests.support.market import create_product, save_seller
 from tests.support.responses import read_json
 from tests.support.vets import put_application
 
@@ -56,3 +56,14 @@ async def test_requested_deletion_is_listed_and_counted(admin, farmer):
 
     assert deletion["account"]["email"] == "farmer@example.com"
     assert (await read_json(admin, "/admin/queue-counts"))["deletions"] == 1
+
+
+async def test_suspended_sellers_products_are_not_counted(admin, farmer, other_farmer):
+    for seller in (farmer, other_farmer):
+        await save_seller(seller)
+        await create_product(seller)
+    await suspend_user(admin, farmer, other_farmer)
+
+    overview = await read_json(admin, "/admin/overview")
+
+    assert overview["totals"]["listedProducts"] == 1

@@ -8,6 +8,7 @@ from tests.support.market import (
     get_stock,
     place_order,
     post_action,
+    post_order,
     search_titles,
 )
 from tests.support.responses import list_notification_kinds
@@ -44,6 +45,26 @@ async def test_suspending_a_seller_unlists_and_cancels(run_service, seller, buye
     assert await search_titles(buyer) == []
     assert (await get_order(buyer, order))["status"] == "cancelled"
     assert await list_notification_kinds(buyer) == ["market.orderTerminated"]
+
+
+async def test_suspended_sellers_product_cannot_be_opened(
+    run_service, seller, buyer, product, clock
+):
+    await run_service(suspend_market_activity, seller.profile_id, clock.now())
+
+    response = await buyer.get(f"/products/{product['id']}")
+
+    assert response.status_code == 404
+
+
+async def test_suspended_sellers_product_cannot_be_ordered(
+    run_service, seller, buyer, product, clock
+):
+    await run_service(suspend_market_activity, seller.profile_id, clock.now())
+
+    response = await post_order(buyer, product)
+
+    assert response.json()["reason"] == "product_unavailable"
 
 
 async def test_suspending_a_buyer_restores_stock(run_service, seller, buyer, product, order, clock):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.admin import suspend_user
 from tests.support.factories import create_photo
 from tests.support.market import (
     SHOP,
@@ -90,6 +91,12 @@ async def test_product_refuses_another_users_photo(seller, buyer):
 
 async def test_listed_products_photo_is_visible(buyer, photo_product):
     assert await get_photo_status(buyer, photo_product) == 200
+
+
+async def test_suspended_sellers_photo_is_not_visible(admin, seller, buyer, photo_product):
+    await suspend_user(admin, buyer, seller)
+
+    assert await get_photo_status(buyer, photo_product) == 404
 
 
 async def test_deleted_products_photo_is_visible_only_to_its_buyers(

@@ -7,19 +7,18 @@ from typing import Annotated, Any, TypeVar
 
 import sqlalchemy as sa
 from fastapi import Depends, Query
-from pydantic import BaseModel
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
-from yaylov.core.pagination import PageParams, PageParamsDep, fetch_page
+from yaylov.core.pagination import Page, PageParams, PageParamsDep, fetch_page
 from yaylov.core.schemas import NO_NUL_PATTERN
 from yaylov.core.search_text import APOSTROPHE_PATTERN, normalize_search_text
 
 MAX_SEARCH_LENGTH = 100
 
-PageT = TypeVar("PageT", bound=BaseModel)
+PageT = TypeVar("PageT", bound=Page[Any])
 
 
 @dataclass(frozen=True)
@@ -47,7 +46,7 @@ def build_account_object(profile: type[Profile] = Profile) -> sa.ColumnElement[A
         "name": profile.name,
         "email": profile.email,
         "region": profile.region,
-        "isSuspended": col(profile.suspended_at).is_not(None),
+        "is_suspended": col(profile.suspended_at).is_not(None),
     }
     arguments = [part for name, value in fields.items() for part in (sa.literal(name), value)]
     json_object = sa.func.json_build_object(*arguments, type_=sa.JSON)
@@ -64,23 +63,18 @@ def select_account_text(profile_id: Any) -> sa.ScalarSelect[str]:
     return sa.select(text).where(col(account.id) == profile_id).scalar_subquery()
 
 
-def build_word_pattern(word: str) -> str:
-    """Match `word` as typed, or any Latin spelling that has the same normalised form.
+def match_word(text: Any, word: str, *, has_apostrophes: bool = True) -> sa.ColumnElement[bool]:
+    """Whether `text` holds `word` as typed, or any Latin spelling with the same normalised form.
 
     One pattern is several times faster than normalising the text of every row.
     """
-    apostrophes = f"{APOSTROPHE_PATTERN.pattern}*"
+    apostrophes = f"{APOSTROPHE_PATTERN.pattern}*" if has_apostrophes else ""
     letter_patterns = [
         f"(?:e|y{apostrophes}[oe])" if letter == "e" else re.escape(letter)
         for letter in normalize_search_text(word)
     ]
-    return f"{re.escape(word)}|{apostrophes.join(letter_patterns)}"
-
-
-def build_search_conditions(search: str, columns: Sequence[Any]) -> list[sa.ColumnElement[bool]]:
-    """Each word must occur as typed, or in Latin script with any apostrophes ignored."""
-    text = sa.func.concat_ws(" ", *columns, type_=sa.Text)
-    return [text.regexp_match(build_word_pattern(word), flags="i") for word in search.split()]
+    pattern = f"{re.escape(word)}|{apostrophes.join(letter_patterns)}"
+    return sa.type_coerce(text, sa.Text).regexp_match(pattern, flags="i")
 
 
 async def fetch_list(
@@ -92,12 +86,26 @@ async def fetch_list(
     search_columns: Sequence[Any],
     order_by: Sequence[Any],
 ) -> PageT:
+    """Return a page of the rows that hold every searched word in `search_columns`."""
+    text = sa.func.concat_ws(" ", *search_columns)
+    statement = statement.where(*(match_word(text, word) for word in params.search.split()))
+    return await fetch_list_page(session, page_class, statement, params, order_by=order_by)
+
+
+async def fetch_list_page(
+    session: AsyncSession,
+    page_class: type[PageT],
+    statement: sa.Select[*tuple[Any, ...]],
+    params: ListParams,
+    *,
+    order_by: Sequence[Any],
+) -> PageT:
     """`statement` selects columns named after the fields of the page's items."""
     rows, next_cursor = await fetch_page(
         session,
-        statement.where(*build_search_conditions(params.search, search_columns)),
+        statement,
         params.page,
         order_by=order_by,
         is_descending=params.is_descending,
     )
-    return page_class.model_validate({"items": rows, "nextCursor": next_cursor})
+    return page_class.from_rows(rows, next_cursor)

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from yaylov.core.database import TableModel, create_enum_type
+from yaylov.core.search_text import APOSTROPHE_PATTERN
 
 
 class AuditAction(StrEnum):
@@ -43,10 +44,27 @@ class AuditEntry(TableModel, table=True):
     created_at: datetime
 
 
+def build_search_text() -> sa.Computed:
+    """Omits apostrophes: a pattern that allows them anywhere cannot use a trigram index."""
+    values = ["account_text", "title", "reason", "content->>'nameRu'", "content->>'titleRu'"]
+    text = " || ' ' || ".join(f"coalesce({value}, '')" for value in values)
+    expression = sa.func.regexp_replace(sa.text(text), APOSTROPHE_PATTERN.pattern, "", "g")
+    return sa.Computed(expression, persisted=True)
+
+
 class AuditDetail(TableModel, table=True):
     """What an action applied to. The row is erased with the account that it concerns."""
 
     __tablename__ = "audit_detail"
+    __table_args__ = (
+        sa.Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
 
     entry_id: int = Field(
         primary_key=True, foreign_key="audit_entry.id", ondelete="CASCADE", sa_type=sa.BigInteger
@@ -59,3 +77,6 @@ class AuditDetail(TableModel, table=True):
     reason: str | None
     previous_content: dict[str, Any] | None = Field(sa_type=JSONB(none_as_null=True))
     content: dict[str, Any] | None = Field(sa_type=JSONB(none_as_null=True))
+    # The account's name and email. The trigger `copy_account_text` on `profile` keeps it current.
+    account_text: str | None
+    search_text: str = Field(default=None, sa_column_args=[build_search_text()])

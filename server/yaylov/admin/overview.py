@@ -20,7 +20,8 @@ from yaylov.auction.models import Lot, LotStatus, build_status_condition
 from yaylov.bookings.models import Booking
 from yaylov.core.dates import TASHKENT, get_local_date
 from yaylov.core.schemas import Region
-from yaylov.market.models import LicenceStatus, Order, Product, Seller
+from yaylov.market.listings import count_products_on_sale
+from yaylov.market.models import LicenceStatus, Order, Seller
 from yaylov.moderation.models import Report
 from yaylov.vets.models import Vet, VetStatus
 
@@ -42,10 +43,11 @@ async def get_queue_counts(session: AsyncSession) -> QueueCounts:
 
 
 async def count_by_day(session: AsyncSession, column: Any, first_day: date) -> dict[date, int]:
-    day = sa.cast(func.timezone(TASHKENT.key, column), sa.Date).label("day")
     start = datetime.combine(first_day, time.min, TASHKENT)
+    # Tashkent has no daylight saving time, and binning is cheaper than converting each instant.
+    day = func.date_bin(timedelta(days=1), column, start, type_=column.type).label("day")
     rows = await session.exec(select(day, func.count()).where(column >= start).group_by(day))
-    return dict(rows.all())
+    return {get_local_date(day_start): count for day_start, count in rows}
 
 
 async def list_daily_activity(session: AsyncSession, now: datetime) -> list[DailyActivity]:
@@ -79,7 +81,7 @@ async def get_overview(session: AsyncSession, now: datetime) -> Overview:
     totals = OverviewTotals(
         accounts=sum(account_counts.values()),
         verified_vets=await count_rows(session, col(Vet.status) == VetStatus.VERIFIED),
-        listed_products=await count_rows(session, col(Product.is_listed)),
+        listed_products=await count_products_on_sale(session),
         live_lots=await count_rows(session, build_status_condition(LotStatus.LIVE)),
     )
     return Overview(

@@ -8,7 +8,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.core.errors import NotFoundError
 from yaylov.market.errors import LicenceChangedError
-from yaylov.market.listings import lock_products, refresh_listing, refresh_seller_listings
+from yaylov.market.listings import (
+    lock_products_without_loading,
+    refresh_listing,
+    refresh_seller_listings,
+)
 from yaylov.market.models import LicenceStatus, Order, OrderAction, Product, Seller
 from yaylov.market.notifications import LICENCE_APPROVED, LICENCE_REJECTED, PRODUCT_HIDDEN
 from yaylov.market.order_queries import build_party_condition
@@ -80,11 +84,11 @@ async def suspend_market_activity(session: AsyncSession, profile_id: UUID, now: 
         is_party, col(Order.status).in_(UNSHIPPED_STATUSES)
     )
     own_product_ids = select(Product.id).where(Product.seller_id == profile_id)
-    # One statement takes every lock of the two steps below, and so takes them in id order.
-    await lock_products(session, col(Product.id).in_(ordered_product_ids.union(own_product_ids)))
+    # The locks wait for orders being placed. One statement takes them all, and so in id order.
+    product_ids = ordered_product_ids.union(own_product_ids)
+    await lock_products_without_loading(session, col(Product.id).in_(product_ids))
     if seller is not None:
         seller.is_suspended = True
-        await refresh_seller_listings(session, seller)
     await cancel_orders(session, is_party, OrderAction.TERMINATE, now, actor_id=profile_id)
 
 
@@ -92,7 +96,6 @@ async def resume_market_activity(session: AsyncSession, profile_id: UUID) -> Non
     """List the account's products again. Cancelled orders stay cancelled."""
     if seller := await lock_seller(session, profile_id):
         seller.is_suspended = False
-        await refresh_seller_listings(session, seller)
 
 
 async def erase_market_data(session: AsyncSession, profile_id: UUID, now: datetime) -> None:

@@ -3,16 +3,22 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
-from yaylov.market.models import Product, ProductCategory, Seller
+from yaylov.market.models import HAS_SUSPENDED_SELLER, Product, ProductCategory, Seller
 from yaylov.market.schemas import ListingStatus
 from yaylov.market.search import build_search_text
 
 
 def get_listing_status(product: Product, seller: Seller) -> ListingStatus:
-    if product.is_hidden or seller.is_suspended:
+    return ListingStatus.HIDDEN if seller.is_suspended else get_product_status(product, seller)
+
+
+def get_product_status(product: Product, seller: Seller) -> ListingStatus:
+    """Ignores a suspension, which would otherwise rewrite every product of the shop."""
+    if product.is_hidden:
         return ListingStatus.HIDDEN
     if product.category is ProductCategory.MEDICINE and not seller.is_licensed:
         return ListingStatus.UNLICENSED
@@ -21,24 +27,39 @@ def get_listing_status(product: Product, seller: Seller) -> ListingStatus:
 
 def refresh_listing(product: Product, seller: Seller) -> None:
     """Recompute the derived columns. Call it with both rows locked, after changing either."""
-    status = get_listing_status(product, seller)
+    status = get_product_status(product, seller)
     product.is_listed = status is ListingStatus.LISTED and not product.is_deleted
     product.region = seller.region
     product.search_text = build_search_text(product.title)
 
 
+def select_locked_products(
+    condition: ColumnElement[bool], *, skip_locked: bool = False
+) -> SelectOfScalar[Product]:
+    """A product's lock also guards its stock and the status of each of its orders."""
+    statement = select(Product).where(condition).order_by(col(Product.id))
+    return statement.with_for_update(key_share=True, skip_locked=skip_locked)
+
+
 async def lock_products(
     session: AsyncSession, condition: ColumnElement[bool], *, skip_locked: bool = False
 ) -> Sequence[Product]:
-    """A product's lock also guards its stock and the status of each of its orders."""
-    result = await session.exec(
-        select(Product)
-        .where(condition)
-        .order_by(col(Product.id))
-        .with_for_update(key_share=True, skip_locked=skip_locked)
-        .execution_options(populate_existing=True)
-    )
-    return result.all()
+    statement = select_locked_products(condition, skip_locked=skip_locked)
+    return (await session.exec(statement.execution_options(populate_existing=True))).all()
+
+
+async def lock_products_without_loading(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> None:
+    locked_ids = select_locked_products(condition).with_only_columns(col(Product.id))
+    await session.exec(select(func.count()).select_from(locked_ids.subquery()))
+
+
+async def count_products_on_sale(session: AsyncSession) -> int:
+    """A difference, because testing the seller of every product takes twice as long."""
+    count_listed = select(func.count()).where(col(Product.is_listed))
+    listed_count = (await session.exec(count_listed)).one()
+    return listed_count - (await session.exec(count_listed.where(HAS_SUSPENDED_SELLER))).one()
 
 
 async def refresh_seller_listings(session: AsyncSession, seller: Seller) -> None:

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 import sqlalchemy as sa
-from sqlmodel import Field
+from sqlmodel import Field, col, select
 
 from yaylov.core.database import TableModel, create_enum_type
 from yaylov.core.schemas import Region
@@ -58,7 +58,10 @@ class OrderAction(StrEnum):
 
 class Seller(TableModel, table=True):
     __tablename__ = "seller"
-    __table_args__ = (sa.Index(None, "licence_status", "licence_submitted_at", "profile_id"),)
+    __table_args__ = (
+        sa.Index(None, "licence_status", "licence_submitted_at", "profile_id"),
+        sa.Index("ix_seller_suspended", "profile_id", postgresql_where=sa.text("is_suspended")),
+    )
 
     profile_id: UUID = Field(primary_key=True, foreign_key="profile.id", ondelete="CASCADE")
     shop_name: str
@@ -80,7 +83,7 @@ class Seller(TableModel, table=True):
 
 
 def create_listing_indexes() -> list[sa.Index]:
-    """Return one ordered index for each combination of filters and sort, and the text index."""
+    """The indexes of listed products, with an ordered one for each set of filters and sort."""
     is_listed = sa.text("is_listed")
     ordered_indexes = [
         sa.Index(None, *filter_columns, sort_column, "id", postgresql_where=is_listed)
@@ -98,7 +101,9 @@ def create_listing_indexes() -> list[sa.Index]:
         postgresql_with={"fastupdate": "off"},
         postgresql_where=is_listed,
     )
-    return [*ordered_indexes, text_index]
+    # Its repeated keys are stored once, which makes it the quickest to count.
+    seller_index = sa.Index(None, "seller_id", postgresql_where=is_listed)
+    return [*ordered_indexes, text_index, seller_index]
 
 
 class Product(TableModel, table=True):
@@ -125,12 +130,19 @@ class Product(TableModel, table=True):
     is_deleted: bool = False
     created_at: datetime
     # The next three are derived by `listings.refresh_listing`, so that a search needs no join.
+    # `is_listed` ignores a suspension of the seller; buyers see what `IS_ON_SALE` matches.
     is_listed: bool = False
     region: Region = Field(sa_type=create_enum_type(Region))
     search_text: str = ""
     has_delivery: bool = True
     delivery_terms: str | None = None
     description: str | None = None
+
+
+HAS_SUSPENDED_SELLER = col(Product.seller_id).in_(
+    select(Seller.profile_id).where(col(Seller.is_suspended)).correlate(None)
+)
+IS_ON_SALE = col(Product.is_listed) & ~HAS_SUSPENDED_SELLER
 
 
 class Order(TableModel, table=True):

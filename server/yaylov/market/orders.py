@@ -20,7 +20,7 @@ from yaylov.market.errors import (
     ProductUnavailableError,
 )
 from yaylov.market.listings import lock_products
-from yaylov.market.models import DeliveryMethod, Order, OrderAction, OrderStatus, Product
+from yaylov.market.models import DeliveryMethod, Order, OrderAction, OrderStatus, Product, Seller
 from yaylov.market.notifications import notify_order_parties
 from yaylov.market.order_queries import get_order_response, get_own_order, get_role
 from yaylov.market.order_states import TIMESTAMP_COLUMNS, TRANSITIONS, list_available_actions
@@ -29,10 +29,10 @@ from yaylov.market.schemas import OrderCreate, OrderResponse
 COPIED_PRODUCT_FIELDS = {"seller_id", "title", "category", "unit", "photo_id", "price_uzs"}
 
 
-def validate_order(product: Product, buyer_id: UUID, content: OrderCreate) -> None:
+def validate_order(product: Product, seller: Seller, buyer_id: UUID, content: OrderCreate) -> None:
     if product.seller_id == buyer_id:
         raise OwnProductError
-    if not product.is_listed:
+    if not product.is_listed or seller.is_suspended:
         raise ProductUnavailableError
     if product.price_uzs != content.expected_price_uzs:
         raise PriceChangedError(params={"priceUzs": product.price_uzs})
@@ -59,7 +59,9 @@ async def place_order(
     if not products:
         raise NotFoundError(f"Product {content.product_id} does not exist.")
     product = products[0]
-    validate_order(product, buyer_id, content)
+    # Read after the product's lock, which a suspension holds until it commits.
+    seller = await session.get_one(Seller, product.seller_id, populate_existing=True)
+    validate_order(product, seller, buyer_id, content)
 
     order = Order(
         **product.model_dump(include=COPIED_PRODUCT_FIELDS),

@@ -2,7 +2,7 @@ from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
-from yaylov.market.models import Order, Product
+from yaylov.market.models import IS_ON_SALE, Order, Product
 from yaylov.photos.models import Photo
 
 
@@ -11,7 +11,7 @@ async def can_view_product_photo(session: AsyncSession, photo: Photo, viewer: Pr
     is_on_product = exists().where(
         col(Product.photo_id) == photo.id,
         col(Product.seller_id) == photo.owner_id,
-        col(Product.is_listed) | viewer.is_admin,
+        IS_ON_SALE | viewer.is_admin,
     )
     is_on_order = exists().where(
         col(Order.photo_id) == photo.id,

@@ -10,7 +10,7 @@ from yaylov.core.errors import NotFoundError
 from yaylov.core.pagination import PageParams, fetch_page
 from yaylov.market.errors import LicenceRequiredError, StockChangedError
 from yaylov.market.listings import get_listing_status, lock_products, refresh_listing
-from yaylov.market.models import Product, ProductCategory, Seller
+from yaylov.market.models import IS_ON_SALE, Product, ProductCategory, Seller
 from yaylov.market.schemas import ProductCreate, ProductPage, ProductResponse, ProductUpdate
 from yaylov.market.sellers import lock_seller, require_seller
 from yaylov.photos.service import refuse_foreign_photo
@@ -33,7 +33,7 @@ async def get_visible_product(
         .where(
             Product.id == product_id,
             ~col(Product.is_deleted),
-            col(Product.is_listed) | (col(Product.seller_id) == viewer_id),
+            IS_ON_SALE | (col(Product.seller_id) == viewer_id),
         )
     )
     row = result.first()

@@ -16,7 +16,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from yaylov.core.pagination import PageParams, fetch_page, order_after_cursor
 from yaylov.core.schemas import Region
 from yaylov.core.search_text import normalize_search_text
-from yaylov.market.models import Product, ProductCategory
+from yaylov.market.models import IS_ON_SALE, Product, ProductCategory
 from yaylov.market.schemas import ProductSort, ProductSummary, ProductSummaryPage
 
 WINDOW_ROW_COUNT = 1500
@@ -54,7 +54,7 @@ def select_listings(query: ProductQuery) -> sa.Select[Any]:
         statement = statement.where(col(Product.category) == query.category)
     if query.region is not None:
         statement = statement.where(col(Product.region) == query.region)
-    return statement.where(col(Product.is_listed))
+    return statement.where(IS_ON_SALE)
 
 
 def filter_by_words(statement: sa.Select[Any], words: list[str]) -> sa.Select[Any]:
@@ -79,7 +79,7 @@ async def fetch_listing_page(
     rows, next_cursor = await fetch_page(
         session, statement, params, **get_ordering(statement, sort)
     )
-    return ProductSummaryPage(items=rows, next_cursor=next_cursor)
+    return ProductSummaryPage.from_rows(rows, next_cursor)
 
 
 async def search_products(

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,12 +19,15 @@ from yaylov.vets.schemas import ListedVet, VetPage
 # refreshes overlap by more than a transaction lasts.
 REFRESH_OVERLAP = timedelta(minutes=1)
 
-# Requires a join of Vet and Profile.
+# The LIMIT makes the planner find each vet's profile by its key; for a join it scans every profile.
+VET_PROFILE = aliased(
+    Profile, select(Profile).where(Profile.id == Vet.profile_id).limit(1).lateral()
+)
 IS_LISTED = sa.and_(
     col(Vet.status) == VetStatus.VERIFIED,
-    col(Profile.role) == Role.VET,
-    col(Profile.suspended_at).is_(None),
-    col(Profile.deletion_due_at).is_(None),
+    col(VET_PROFILE.role) == Role.VET,
+    col(VET_PROFILE.suspended_at).is_(None),
+    col(VET_PROFILE.deletion_due_at).is_(None),
 )
 
 
@@ -31,8 +35,8 @@ def select_directory_rows(now: datetime) -> sa.Select[*tuple[Any, ...]]:
     is_available = col(Vet.emergency_until) > now
     return sa.select(
         col(Vet.profile_id),
-        col(Profile.name),
-        col(Profile.region),
+        col(VET_PROFILE.name),
+        col(VET_PROFILE.region),
         col(Vet.clinic),
         col(Vet.address),
         col(Vet.phone),
@@ -41,7 +45,7 @@ def select_directory_rows(now: datetime) -> sa.Select[*tuple[Any, ...]]:
         IS_LISTED.label("verified"),
         is_available.is_(True).label("emergency_available"),
         sa.case((is_available, Vet.emergency_until)).label("emergency_until"),
-    ).join_from(Vet, Profile)
+    ).join_from(Vet, VET_PROFILE, sa.true())
 
 
 async def list_vets(
