@@ -110,6 +110,17 @@ async def test_given_vaccination_replaces_only_the_open_dose_of_its_vaccine(
     assert (records[anthrax_id]["isDeleted"], records[rabies_id]["isDeleted"]) == (True, False)
 
 
+async def test_given_vaccination_keeps_the_booster_of_the_first_dose_that_it_replaces(
+    farmer, context, animal_id
+):
+    await create_vaccination(farmer, animal_id, boosterAfterDays=21, repeatIntervalMonths=6)
+
+    given_id = await add_vet_entry(context, animal_id, vaccination=VACCINATION)
+
+    successor = (await pull_records(farmer))[str(uuid5(UUID(given_id), "successor"))]
+    assert successor["dueDate"] == "2027-02-01"
+
+
 async def test_given_vaccination_continues_the_schedule_that_it_replaces(
     farmer, context, animal_id
 ):

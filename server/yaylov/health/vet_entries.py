@@ -77,10 +77,12 @@ def add_months(start_date: date, month_count: int) -> date:
     return date(year, month, min(start_date.day, monthrange(year, month)[1]))
 
 
-def get_next_due_date(given: VetVaccination, month_count: int | None) -> date | None:
-    if given.booster_after_days:
-        return given.done_date + timedelta(days=given.booster_after_days)
-    return add_months(given.done_date, month_count) if month_count else None
+def get_next_due_date(
+    done_date: date, booster_day_count: int | None, month_count: int | None
+) -> date | None:
+    if booster_day_count:
+        return done_date + timedelta(days=booster_day_count)
+    return add_months(done_date, month_count) if month_count else None
 
 
 def is_same_vaccine(dose: Vaccination, given: VetVaccination) -> bool:
@@ -99,11 +101,13 @@ async def build_schedule_writes(
         if dose.done_date is None and is_same_vaccine(dose, given)
     )
     writes = []
+    booster_day_count = given.booster_after_days
     month_count = given.repeat_interval_months
     if replaced := next(open_doses, None):
         writes.append(ServerWrite(VACCINATION, animal.owner_id, replaced.id, {"is_deleted": True}))
+        booster_day_count = booster_day_count or replaced.booster_after_days
         month_count = month_count or replaced.repeat_interval_months
-    if due_date := get_next_due_date(given, month_count):
+    if due_date := get_next_due_date(given.done_date, booster_day_count, month_count):
         fields = {
             "animal_id": animal.id,
             "vaccine": given.vaccine,

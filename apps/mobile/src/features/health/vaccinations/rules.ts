@@ -80,7 +80,10 @@ export function mergeWithDoses(
     ? { repetition: { boosterAfterDays: null, repeatIntervalMonths: null } }
     : {
         replacedId: openDose?.id,
-        repetition: { boosterAfterDays, repeatIntervalMonths: monthCount },
+        repetition: {
+          boosterAfterDays: boosterAfterDays ?? openDose?.boosterAfterDays ?? null,
+          repeatIntervalMonths: monthCount,
+        },
       };
 }
 

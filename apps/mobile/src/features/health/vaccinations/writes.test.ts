@@ -114,6 +114,14 @@ test('a given dose without an interval continues the schedule that it replaces',
   expect(await listOpenDueDates()).toEqual(['2027-07-11']);
 });
 
+test('a given dose keeps the booster of the first dose that it replaces', async () => {
+  await addDose({ boosterAfterDays: 21 });
+
+  await scheduleDose({ dueDate: TODAY, doneDate: TODAY });
+
+  expect(await listOpenDueDates()).toEqual(['2027-02-01']);
+});
+
 test('a dose given long ago leaves a later open dose in place', async () => {
   await addDose({ dueDate: '2027-03-01' });
 
