@@ -52,7 +52,7 @@ function SearchableOptions<Value>({ options, ...rowProps }: OptionListProps<Valu
       <SearchField value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
         data={matches}
-        keyExtractor={(option: Option<Value>) => String(option.value)}
+        keyExtractor={(_: Option<Value>, index: number) => String(index)}
         renderItem={({ item, index }: { item: Option<Value>; index: number }) => (
           <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
             <OptionRow option={item} {...rowProps} />
@@ -86,13 +86,8 @@ export function SelectSheet<Value>({
         <SearchableOptions options={options} value={value} onSelect={selectValue} />
       ) : (
         <ListCard>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              option={option}
-              value={value}
-              onSelect={selectValue}
-            />
+          {options.map((option, index) => (
+            <OptionRow key={index} option={option} value={value} onSelect={selectValue} />
           ))}
         </ListCard>
       )}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../testing/interactions';
 import { renderComponent } from '../../testing/renderComponent';
-import { Button, useActionSheet, useConfirm, useToast } from '..';
+import { Button, SelectSheet, useActionSheet, useConfirm, useToast } from '..';
 
 const QUESTION = { title: 'Delete?', confirmLabel: 'Delete' };
 
@@ -63,4 +63,22 @@ test('a failed undo is shown', async () => {
   await pressButton('Qaytarish');
 
   expect(await screen.findByText(/Bu yozuv topilmadi/)).toBeOnTheScreen();
+});
+
+test('a select sheet gives options with object values distinct keys', async () => {
+  const consoleError = jest.spyOn(console, 'error');
+  const options = Array.from({ length: 9 }, (_, id) => ({ value: { id }, label: `Option ${id}` }));
+
+  await renderComponent(
+    <SelectSheet
+      isOpen
+      title="Options"
+      options={options}
+      onSelect={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(9);
+  expect(consoleError).not.toHaveBeenCalled();
 });
