@@ -8,12 +8,9 @@ export const CYRILLIC_STEMS: Record<string, string> = {
   auksion: 'аукцион',
   avtomobil: 'автомобиль',
   dekabr: 'декабрь',
-  digidrostreptomitsin: 'дигидрострептомицин',
-  enrofloksatsin: 'энрофлоксацин',
   fassiolyoz: 'фасциолёз',
   fevral: 'февраль',
   filtr: 'фильтр',
-  gentamitsin: 'гентамицин',
   iyul: 'июль',
   iyun: 'июнь',
   kalendar: 'календарь',
@@ -40,15 +37,16 @@ export const CYRILLIC_STEMS: Record<string, string> = {
   sentner: 'центнер',
   shprits: 'шприц',
   shvis: 'швиц',
-  streptomitsin: 'стрептомицин',
+  sibir: 'сибирь',
   sulfa: 'сульфа',
   vaksin: 'вакцин',
   yanvar: 'январь',
 };
 
-/** Brands and abbreviations that Cyrillic text writes in Latin letters. Case matters. */
+/** Brands, abbreviations and species names that Cyrillic text writes in Latin letters. Case matters. */
 // prettier-ignore
 export const LATIN_NAMES = [
   'Android', 'Apple', 'Crashlytics', 'Emoji', 'Excel', 'Firebase', 'Fluent', 'Google', 'Microsoft',
   'CSV', 'GPS', 'ID', 'IP', 'JSON', 'LA', 'MIT', 'PDF', 'QR', 'SMS', 'UTF', 'XLSX', 'XLS',
+  'Babesia', 'divergens',
 ];

@@ -46,3 +46,14 @@ test('drops the soft sign of a loanword before a suffix', () => {
 test('keeps a name in Latin and converts its suffix', () => {
   expect(transliterateToCyrillic('Excelda XLSX yoki PDF')).toBe('Excelда XLSX ёки PDF');
 });
+
+test.each([
+  ['Linkomitsin', 'Линкомицин'],
+  ['Enrofloksatsin 10%', 'Энрофлоксацин 10%'],
+  ['Oksitetratsiklin LA 20%', 'Окситетрациклин LA 20%'],
+  ['300 000 XB/ml', '300 000 ХБ/мл'],
+  ['39,5 °C', '39,5 °C'],
+  ['Babesia divergens', 'Babesia divergens'],
+])('writes the veterinary term %j as %j', (latin, expected) => {
+  expect(transliterateToCyrillic(latin)).toBe(expected);
+});

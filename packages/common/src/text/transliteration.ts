@@ -66,7 +66,8 @@ function convertWordToCyrillic(typedWord: string): string {
       const cyrillic = key === 'e' && isSyllableStart(word, index) ? 'э' : LATIN_TO_CYRILLIC[key];
       return copyCase(letter, word, cyrillic ?? letter);
     })
-    .replace(/([кн])сия/g, '$1ция');
+    .replace(/([кн])сия/g, '$1ция')
+    .replace(/(ми|кса)тсин/g, '$1цин');
 }
 
 /** Converts Uzbek or Russian Cyrillic to the Uzbek Latin alphabet. Other characters are kept. */
