@@ -3,21 +3,11 @@ import type { Guide } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Button,
-  ListCard,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  SectionLabel,
-  Text,
-} from '../../../components';
+import { Badge, Button, ListCard, Notice, Row, SectionLabel, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { GuideBody } from '../components/GuideBody';
 import { MedicationRow } from '../components/MedicationRow';
-import { MissingItem } from '../components/MissingItem';
+import { ReferenceItemScreen } from '../components/ReferenceItemScreen';
 import { ReviewBadge, SourceSection } from '../components/SourceSection';
 import { getGuideUrgency } from '../guideUrgency';
 import { useGuide, useMedications } from '../queries';
@@ -86,7 +76,8 @@ export function GuideDetailScreen({ route }: StaticScreenProps<{ guideId: string
   const isUrgent = !!query.data && getGuideUrgency(query.data) !== 'other';
 
   return (
-    <Screen
+    <ReferenceItemScreen
+      query={query}
       title={t('guides.detailTitle')}
       footer={
         <Button
@@ -97,9 +88,7 @@ export function GuideDetailScreen({ route }: StaticScreenProps<{ guideId: string
         />
       }
     >
-      <QueryView query={query} empty={<MissingItem />}>
-        {(guide) => <GuideContent guide={guide} />}
-      </QueryView>
-    </Screen>
+      {(guide) => <GuideContent guide={guide} />}
+    </ReferenceItemScreen>
   );
 }

@@ -1,58 +1,16 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { Medication, Species } from '@yaylov/api-client';
+import type { Species } from '@yaylov/api-client';
+import { getDosagesForSpecies, listSpecies } from '@yaylov/common/dose';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  ChipRow,
-  Column,
-  Divider,
-  IconTile,
-  QueryView,
-  Row,
-  Screen,
-  SectionLabel,
-  Text,
-} from '../../../components';
-import { useFormat } from '../../../i18n';
+import { Button, ChipRow, SectionLabel } from '../../../components';
 import { DosageCard } from '../components/DosageCard';
-import { FORM_ICONS } from '../components/MedicationRow';
+import { MedicationSummary } from '../components/MedicationSummary';
 import { MedicationWarnings, RetiredMedicationNotice } from '../components/MedicationWarnings';
-import { MissingItem } from '../components/MissingItem';
-import { ReviewBadge, SourceSection } from '../components/SourceSection';
-import { getDosagesForSpecies, listSpecies } from '@yaylov/common/dose';
+import { ReferenceItemScreen } from '../components/ReferenceItemScreen';
+import { SourceSection } from '../components/SourceSection';
 import { useMedication } from '../queries';
-import { useMedicationText } from '../useMedicationText';
-
-function MedicationSummary({ medication }: { medication: Medication }): ReactNode {
-  const { t } = useTranslation('reference');
-  const format = useFormat();
-  const text = useMedicationText();
-
-  return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={FORM_ICONS[medication.form]} tone="success" size="md" />
-        <Column gap="xxs" isFlexible>
-          <Text role="heading" variant="heading">
-            {format.localized(medication, 'name')}
-          </Text>
-          <Text variant="caption">
-            {`${t(`categories.${medication.category}`)} · ${t(`forms.${medication.form}`)}`}
-          </Text>
-        </Column>
-      </Row>
-      <Divider />
-      <Column gap="xxs">
-        <Text variant="headline">{text.strength(medication)}</Text>
-        <Text variant="caption">{t('medications.compareStrength')}</Text>
-      </Column>
-      <ReviewBadge item={medication} />
-    </Card>
-  );
-}
 
 export function MedicationDetailScreen({
   route,
@@ -74,29 +32,27 @@ export function MedicationDetailScreen({
   );
 
   return (
-    <Screen title={t('medications.detailTitle')} footer={footer}>
-      <QueryView query={query} empty={<MissingItem />}>
-        {(medication) => (
-          <>
-            {medication.isRetired && <RetiredMedicationNotice />}
-            <MedicationSummary medication={medication} />
-            <SectionLabel title={t('medications.dosages')} />
-            <ChipRow
-              options={listedSpecies.map((value) => ({
-                value,
-                label: t(`common:species.${value}`),
-              }))}
-              value={species}
-              onChange={setSelectedSpecies}
-            />
-            {getDosagesForSpecies(medication, species).map((dosage, index) => (
-              <DosageCard key={index} dosage={dosage} />
-            ))}
-            <MedicationWarnings medication={medication} />
-            <SourceSection item={medication} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <ReferenceItemScreen title={t('medications.detailTitle')} query={query} footer={footer}>
+      {(medication) => (
+        <>
+          {medication.isRetired && <RetiredMedicationNotice />}
+          <MedicationSummary medication={medication} />
+          <SectionLabel title={t('medications.dosages')} />
+          <ChipRow
+            options={listedSpecies.map((value) => ({
+              value,
+              label: t(`common:species.${value}`),
+            }))}
+            value={species}
+            onChange={setSelectedSpecies}
+          />
+          {getDosagesForSpecies(medication, species).map((dosage, index) => (
+            <DosageCard key={index} dosage={dosage} />
+          ))}
+          <MedicationWarnings medication={medication} />
+          <SourceSection item={medication} />
+        </>
+      )}
+    </ReferenceItemScreen>
   );
 }
