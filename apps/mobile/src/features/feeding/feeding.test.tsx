@@ -78,3 +78,20 @@ test('an edit of a quantity changes the totals', async () => {
 
   expect(await screen.findAllByText('84 kg')).not.toHaveLength(0);
 });
+
+test('removing the last feed of a plan is saved', async () => {
+  await renderApp({
+    arrange: async (writer) => {
+      const targetId = await writer.create('group', { name: 'Sogʻin' });
+      const items = [GROUP_ITEM, { ...GROUP_ITEM, feed: 'Arpa', feedId: null, kgPerDay: 2 }];
+      return writer.create('feedingPlan', { name: 'Qishki', targetType: 'group', targetId, items });
+    },
+    route: (planId) => ({ name: 'FeedingPlanDetail', params: { planId } }),
+  });
+  await pressButton('Tahrirlash');
+
+  await pressButton('2-ozuqani olib tashlash');
+  await pressButton('Saqlash');
+
+  expect(await screen.findByText('70 kg')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { type HealthRecord, healthRecords, type Vaccination, vaccinations } from
 import { useToday } from '../../i18n';
 import { useLocalQuery } from '../../sync';
 import type { CalendarDate } from '../../text';
-import { ANIMAL_TABLES, animalColumns } from '../farm';
+import { ANIMAL_TABLES, animalColumns, useAnimals } from '../farm';
 import { getHealthRecord, listTimeline } from './records/queries';
 import type { TimelineEntry } from './records/timeline';
 import {
@@ -19,6 +19,12 @@ import {
   type WithdrawalBatch,
 } from './withdrawal/queries';
 import type { Withdrawal } from './withdrawal/rules';
+
+/** Returns the id of a farm's only active animal, so that a form need not ask for it. */
+export function useOnlyAnimalId(): string | undefined {
+  const animals = useAnimals({ limit: 2 }).data;
+  return animals?.length === 1 ? animals[0]?.id : undefined;
+}
 
 export function useTimeline(animalId: string): UseQueryResult<TimelineEntry[]> {
   return useLocalQuery({

@@ -8,18 +8,17 @@ import { WithdrawalDetailScreen } from './screens/WithdrawalDetailScreen';
 import { WithdrawalFormScreen } from './screens/WithdrawalFormScreen';
 
 export { getWithdrawalEndDate } from '../../database';
-export { useDeleteRows, useQuickWrite, useRecordTreatments, useUndoableWrite } from './actions';
+export { useRecordTreatments } from './actions';
+export { AnimalHealthTiles, GroupVaccinationTile } from './components/actionTiles';
 export {
-  AnimalHealthTiles,
   AnimalHistorySection,
   AnimalVaccinationsSection,
   AnimalWithdrawalNotice,
-  GroupVaccinationTile,
 } from './components/animalSections';
 export { DueBatchRow } from './components/DueBatchRow';
-export { FarmWithdrawalNotice, PRODUCT_ICONS } from './components/FarmWithdrawalNotice';
+export { FarmWithdrawalNotice } from './components/FarmWithdrawalNotice';
 export { FirstVaccinationCard } from './components/FirstVaccinationCard';
-export { VaccinationReminderSwitch } from './components/reminderControls';
+export { ReminderPermissionNotice, VaccinationReminderSwitch } from './components/reminderControls';
 export { SharedHistoryView } from './components/SharedHistoryView';
 export { WithdrawalNotice } from './components/WithdrawalNotice';
 export { HealthEntryForm } from './forms/HealthEntryForm';
@@ -32,10 +31,12 @@ export { useCancelRemindersOnSignOut, useReminders } from './reminders/useRemind
 export { useReminderSetting } from './reminders/useReminderSetting';
 export { useVaccinationReminders } from './reminders/useVaccinationReminders';
 export { HealthScreen } from './screens/HealthScreen';
+export { useDeleteRows, useQuickWrite, useUndoableWrite } from './undoableWrites';
 export { useDueSummary } from './useDueSummary';
 export { useHealthMarks } from './useHealthMarks';
 export { useHealthText } from './useHealthText';
 export { useRestrictedAnimals } from './useRestrictedAnimals';
+export { PRODUCT_ICONS } from './withdrawal/productIcons';
 export { listRunningWithdrawals } from './withdrawal/queries';
 export { getApplicableProducts, type Product } from './withdrawal/rules';
 

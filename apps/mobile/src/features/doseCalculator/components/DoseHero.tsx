@@ -40,7 +40,7 @@ export function DoseHero({ medication, plan, weightKg, isFlock }: DoseHeroProps)
       `${text.doseRate(dosage)} × ${format.quantity(weightKg, 'kg', 3)}`,
     dose.isCapped && t('capped', { volume: formatFigures([dosage.maxMlPerAnimal]) }),
     describeSites(),
-    dosage.maxDoseCount !== 1 && text.doseCount(dosage),
+    dosage.maxDoseCount === 1 ? t('singleDose') : text.doseCount(dosage),
   ].filter(Boolean);
 
   return (

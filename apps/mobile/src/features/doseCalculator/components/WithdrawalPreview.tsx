@@ -2,17 +2,16 @@ import type { Sex } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type IconName, Notice } from '../../../components';
+import { Notice } from '../../../components';
 import { useFormat, useToday } from '../../../i18n';
 import type { CalendarDate } from '../../../text';
-import { getApplicableProducts, getWithdrawalEndDate, type Product } from '../../health';
+import {
+  getApplicableProducts,
+  getWithdrawalEndDate,
+  type Product,
+  PRODUCT_ICONS,
+} from '../../health';
 import type { TreatmentPlan } from '../useTreatmentPlan';
-
-const ICONS: Record<Product, IconName> = {
-  milk: 'cup-off-outline',
-  egg: 'egg-off-outline',
-  meat: 'food-drumstick-off-outline',
-};
 
 interface Course extends Pick<TreatmentPlan, 'dosage' | 'courseDayCount'> {
   /** The day of the first dose. Defaults to today. */
@@ -20,17 +19,17 @@ interface Course extends Pick<TreatmentPlan, 'dosage' | 'courseDayCount'> {
 }
 
 function ProductNotice({ plan, product }: { plan: Course; product: Product }): ReactNode {
-  const { t } = useTranslation(['doseCalculator', 'reference', 'common']);
+  const { t } = useTranslation(['doseCalculator', 'health', 'common']);
   const format = useFormat();
   const today = useToday();
   const { status, days } = plan.dosage[`${product}Withdrawal`];
-  const name = t(`reference:withdrawal.${product}`);
+  const name = t(`health:product.${product}`);
 
   if (status === 'prohibited') {
     return (
       <Notice
         tone="danger"
-        icon={ICONS[product]}
+        icon={PRODUCT_ICONS[product]}
         title={t('withdrawal.prohibitedTitle', { name })}
         message={t(`withdrawal.prohibited.${product}`)}
       />
@@ -54,9 +53,9 @@ function ProductNotice({ plan, product }: { plan: Course; product: Product }): R
   return (
     <Notice
       tone="warning"
-      icon={ICONS[product]}
+      icon={PRODUCT_ICONS[product]}
       title={t('withdrawal.periodTitle', { name, period })}
-      message={t(`withdrawal.until.${product}`, { date: format.date(endDate) })}
+      message={t(`health:withdrawal.until.${product}`, { date: format.date(endDate) })}
     />
   );
 }

@@ -36,6 +36,12 @@ test('shows the dose with its arithmetic, the strength and the date of the weigh
   expect(screen.getByText('5-yanvarda oʻlchangan')).toBeOnTheScreen();
 });
 
+test('says that a dose is given once, also when it starts a longer course', async () => {
+  await openCalculator({ dosages: [{ maxDoseCount: 1, maxTreatmentDays: 5 }] });
+
+  expect(await screen.findByText('Bu doza faqat bir marta beriladi')).toBeOnTheScreen();
+});
+
 test('calculates a small dose from a species and a weight alone', async () => {
   await openCalculator({ animal: null, dosages: [{ species: 'sheep' }] });
 

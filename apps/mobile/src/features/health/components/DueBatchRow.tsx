@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { joinDetails } from '../../farm';
-import { useHealthActions } from '../actions';
+import { useDoseActions } from '../actions';
 import { useHealthText } from '../useHealthText';
 import { type DueBatch, listBatchDoses } from '../vaccinations/queries';
 import { DoseRow } from './DoseRow';
@@ -10,7 +10,7 @@ import { DoseRow } from './DoseRow';
 export function DueBatchRow({ batch }: { batch: DueBatch }): ReactNode {
   const navigation = useNavigation();
   const { getVaccineName, getCohortName } = useHealthText();
-  const { completeDoses } = useHealthActions();
+  const { completeDoses } = useDoseActions();
   const { vaccine, templateId, dueDate, cohortKey } = batch;
 
   const openBatch = () =>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListCard, Notice, Screen, Text } from '../../../components';
 import type { HealthRecord } from '../../../database';
 import { AnimalRow, useAnimal } from '../../farm';
-import { useHealthActions } from '../actions';
+import { useDeleteRows } from '../undoableWrites';
 
 interface EntryDetailProps {
   title: string;
@@ -21,7 +21,7 @@ export function EntryDetail(props: EntryDetailProps): ReactNode {
   const { title, entityType, entry, onEdit, footer, children } = props;
   const { t } = useTranslation(['health', 'common']);
   const navigation = useNavigation();
-  const { deleteRows } = useHealthActions();
+  const deleteRows = useDeleteRows();
   const animal = useAnimal(entry.animalId).data;
   const isConfirmed = entry.confirmedByVetId !== null;
 

@@ -2,20 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type IconName, Notice, Text } from '../../../components';
+import { Notice, Text } from '../../../components';
 import { joinDetails } from '../../farm';
 import { useWithdrawalBatches } from '../hooks';
 import { useHealthText } from '../useHealthText';
+import { PRODUCT_ICONS } from '../withdrawal/productIcons';
 import { getWithdrawalScope, type WithdrawalBatch } from '../withdrawal/queries';
 import { listRestrictions, type Product } from '../withdrawal/rules';
 
 const MAX_SHOWN_BATCH_COUNT = 2;
-
-export const PRODUCT_ICONS: Record<Product, IconName> = {
-  milk: 'cup-off-outline',
-  egg: 'egg-off-outline',
-  meat: 'food-steak-off',
-};
 
 /** The product that the farmer would otherwise use soonest. */
 function getLeadingProduct({ withdrawal }: WithdrawalBatch): Product {

@@ -2,16 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionTile,
-  Button,
-  EmptyState,
-  ListCard,
-  QueryView,
-  SectionLabel,
-} from '../../../components';
-import type { Animal, AnimalGroup } from '../../farm';
-import { useHealthActions } from '../actions';
+import { Button, EmptyState, ListCard, QueryView, SectionLabel } from '../../../components';
+import type { Animal } from '../../farm';
+import { useDoseActions } from '../actions';
 import { useAnimalVaccinations, useAnimalWithdrawal, useTimeline } from '../hooks';
 import { buildTimeline, type TimelineEntry } from '../records/timeline';
 import { useHealthText } from '../useHealthText';
@@ -33,43 +26,6 @@ export function AnimalWithdrawalNotice({ animal }: AnimalProps): ReactNode {
     <WithdrawalNotice
       withdrawal={withdrawal}
       onPress={() => navigation.navigate('WithdrawalDetail', { animalId: animal.id })}
-    />
-  );
-}
-
-export function AnimalHealthTiles({ animal }: AnimalProps): ReactNode {
-  const { t } = useTranslation('health');
-  const navigation = useNavigation();
-  const params = { animalId: animal.id };
-  return (
-    <>
-      <ActionTile
-        icon="note-plus-outline"
-        label={t('tiles.record')}
-        accessibilityLabel={t('record.add')}
-        onPress={() => navigation.navigate('HealthRecordForm', params)}
-      />
-      <ActionTile
-        icon="needle"
-        tone="success"
-        label={t('tiles.vaccination')}
-        accessibilityLabel={t('vaccination.add')}
-        onPress={() => navigation.navigate('VaccinationForm', params)}
-      />
-    </>
-  );
-}
-
-export function GroupVaccinationTile({ group }: { group: AnimalGroup }): ReactNode {
-  const { t } = useTranslation('health');
-  const navigation = useNavigation();
-  return (
-    <ActionTile
-      icon="needle"
-      tone="success"
-      label={t('tiles.vaccination')}
-      accessibilityLabel={t('vaccination.add')}
-      onPress={() => navigation.navigate('VaccinationForm', { groupId: group.id })}
     />
   );
 }
@@ -120,7 +76,7 @@ export function AnimalVaccinationsSection({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation('health');
   const navigation = useNavigation();
   const { getVaccineName } = useHealthText();
-  const { completeDoses } = useHealthActions();
+  const { completeDoses } = useDoseActions();
   const query = useAnimalVaccinations(animal.id);
   const isActive = animal.status === 'active';
   const openDoses = query.data?.filter(({ doneDate }) => isActive && doneDate === null) ?? [];

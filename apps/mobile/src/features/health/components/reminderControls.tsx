@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, SwitchRow, useToast } from '../../../components';
 import { useServices } from '../../../services';
+import { useDueBatches } from '../hooks';
 import { useReminderSetting } from '../reminders/useReminderSetting';
 
 /** A row for a `ListCard` in the settings. */
@@ -22,13 +23,14 @@ export function VaccinationReminderSwitch(): ReactNode {
   );
 }
 
-/** Renders nothing unless reminders are switched on but the phone does not allow them. */
+/** Renders nothing unless a vaccination is planned and the phone does not allow its reminder. */
 export function ReminderPermissionNotice(): ReactNode {
   const { t } = useTranslation('health');
   const toast = useToast();
   const { links } = useServices();
   const { status, requestPermission } = useReminderSetting();
-  if (status !== 'denied') return null;
+  const dueBatches = useDueBatches().data;
+  if (status !== 'denied' || !dueBatches?.length) return null;
 
   // After a refusal the system shows no further question, so its settings are the only way.
   async function allowReminders() {

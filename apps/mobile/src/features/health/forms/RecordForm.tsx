@@ -16,7 +16,7 @@ import { HEALTH_RECORD_TYPES, type HealthRecord, type HealthRecordType } from '.
 import { useToday } from '../../../i18n';
 import { useStore } from '../../../sync';
 import { type Animal, getAnimalTitle } from '../../farm';
-import { useUndoableWrite } from '../actions';
+import { useUndoableWrite } from '../undoableWrites';
 import { pickChangedFields } from '../pickChangedFields';
 import { RECORD_APPEARANCE } from '../records/recordTypes';
 import { MedicineCards } from './MedicineCards';

@@ -49,9 +49,8 @@ export function VaccinationForm(props: VaccinationFormProps): ReactNode {
 
   function getReminderHint() {
     if (dueDate === null || reminderSetting.status === 'off') return undefined;
-    const reminderTime = getReminderTime(VACCINATION_REMINDERS, dueDate);
-    if (reminderTime.getTime() <= clock.getTime()) return undefined;
-    return t('reminder.hint', { time: format.dateTime(reminderTime) });
+    const fireAt = getReminderTime(VACCINATION_REMINDERS, dueDate, new Date(clock.getTime()));
+    return fireAt ? t('reminder.hint', { time: format.dateTime(fireAt) }) : undefined;
   }
 
   async function saveVaccination(output: VaccinationOutput) {

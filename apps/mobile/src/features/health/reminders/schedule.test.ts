@@ -9,6 +9,12 @@ test('a reminder fires at 09:00 on the day before', () => {
   expect(day?.fireAt).toEqual(new Date(2027, 0, 31, 9));
 });
 
+test('a reminder moves to the due date once the morning before has passed', () => {
+  const [day] = listReminderDays(VACCINATION_REMINDERS, [{ dueDate: '2027-01-12' }], NOW);
+
+  expect(day?.fireAt).toEqual(new Date(2027, 0, 12, 9));
+});
+
 test('vaccinations of one day share one reminder', () => {
   const days = listReminderDays(
     VACCINATION_REMINDERS,
@@ -16,14 +22,14 @@ test('vaccinations of one day share one reminder', () => {
     NOW,
   );
 
-  expect(days.map(({ batches }) => batches.length)).toEqual([2]);
+  expect(days.map(({ entries }) => entries.length)).toEqual([2]);
 });
 
 test('a reminder whose time has passed is not scheduled', () => {
   expect(
     listReminderDays(
       VACCINATION_REMINDERS,
-      [{ dueDate: '2027-01-05' }, { dueDate: '2027-01-12' }],
+      [{ dueDate: '2027-01-05' }, { dueDate: '2027-01-11' }],
       NOW,
     ),
   ).toEqual([]);

@@ -1,6 +1,7 @@
 import { set } from 'date-fns/set';
 
 import type { LocalNotification, LocalNotifications } from '../../../services/types';
+import { groupBy } from '../../../sync';
 import { addCalendarDays, type CalendarDate, toLocalDate } from '../../../text';
 
 const REMINDER_HOUR = 9;
@@ -33,37 +34,40 @@ export const BIRTH_REMINDERS: ReminderKind = {
   maxCount: 15,
 };
 
-export interface ReminderDay<Batch> {
+export interface ReminderDay<Entry> {
   dueDate: CalendarDate;
   fireAt: Date;
-  batches: Batch[];
+  entries: Entry[];
 }
 
 export interface Reminder extends Pick<LocalNotification, 'title' | 'body'> {
   dueDate: CalendarDate;
+  fireAtMs: number;
 }
 
-export function getReminderTime(kind: ReminderKind, dueDate: CalendarDate): Date {
-  return set(toLocalDate(addCalendarDays(dueDate, -kind.leadDayCount)), { hours: REMINDER_HOUR });
+/**
+ * Returns the morning `leadDayCount` days before `dueDate`, or once that has passed the morning of
+ * `dueDate`. Returns null when both are before `now`.
+ */
+export function getReminderTime(kind: ReminderKind, dueDate: CalendarDate, now: Date): Date | null {
+  const times = [addCalendarDays(dueDate, -kind.leadDayCount), dueDate].map((date) =>
+    set(toLocalDate(date), { hours: REMINDER_HOUR }),
+  );
+  return times.find((time) => time > now) ?? null;
 }
 
-/** Returns the next days that need a reminder. `batches` are ordered by `dueDate`. */
-export function listReminderDays<Batch extends { dueDate: CalendarDate }>(
+/** Returns the next days that need a reminder. `entries` are ordered by `dueDate`. */
+export function listReminderDays<Entry extends { dueDate: CalendarDate }>(
   kind: ReminderKind,
-  batches: readonly Batch[],
+  entries: readonly Entry[],
   now: Date,
-): ReminderDay<Batch>[] {
-  const days: ReminderDay<Batch>[] = [];
-  for (const batch of batches) {
-    const { dueDate } = batch;
-    const lastDay = days.at(-1);
-    if (lastDay?.dueDate === dueDate) {
-      lastDay.batches.push(batch);
-    } else {
-      days.push({ dueDate, fireAt: getReminderTime(kind, dueDate), batches: [batch] });
-    }
-  }
-  return days.filter(({ fireAt }) => fireAt > now).slice(0, kind.maxCount);
+): ReminderDay<Entry>[] {
+  return [...groupBy(entries, ({ dueDate }) => dueDate)]
+    .flatMap(([dueDate, dayEntries]) => {
+      const fireAt = getReminderTime(kind, dueDate, now);
+      return fireAt ? [{ dueDate, fireAt, entries: dayEntries }] : [];
+    })
+    .slice(0, kind.maxCount);
 }
 
 async function writeReminders(
@@ -77,8 +81,8 @@ async function writeReminders(
     if (id.startsWith(kind.idPrefix) && !expectedIds.has(id)) await notifications.cancel(id);
   }
   for (const reminder of reminders) {
-    const { title, body, dueDate } = reminder;
-    const fireAt = getReminderTime(kind, dueDate);
+    const { title, body, fireAtMs } = reminder;
+    const fireAt = new Date(fireAtMs);
     await notifications.schedule({ id: getId(reminder), title, body, data: kind.data }, fireAt);
   }
 }

@@ -19,7 +19,7 @@ import { useReminderSetting } from './useReminderSetting';
 const MAX_LINE_COUNT = 4;
 
 interface ReminderText<Entry> {
-  getTitle: (dueDate: CalendarDate) => string;
+  getTitle: (dueDate: CalendarDate, fireAt: Date) => string;
   getLine: (entry: Entry) => string;
 }
 
@@ -37,11 +37,17 @@ function useExpectedReminders<Entry extends { dueDate: CalendarDate }>(
 
   if (status === undefined || entries === undefined) return null;
   if (status !== 'on') return [];
-  return listReminderDays(kind, entries, new Date(clock.getTime())).map(({ batches, dueDate }) => {
-    const lines = batches.slice(0, MAX_LINE_COUNT).map(getLine);
-    const hiddenCount = batches.length - lines.length;
+  return listReminderDays(kind, entries, new Date(clock.getTime())).map((day) => {
+    const { dueDate, fireAt } = day;
+    const lines = day.entries.slice(0, MAX_LINE_COUNT).map(getLine);
+    const hiddenCount = day.entries.length - lines.length;
     if (hiddenCount > 0) lines.push(t('reminder.more', { number: hiddenCount }));
-    return { dueDate, title: getTitle(dueDate), body: lines.join('\n') };
+    return {
+      dueDate,
+      fireAtMs: fireAt.getTime(),
+      title: getTitle(dueDate, fireAt),
+      body: lines.join('\n'),
+    };
   });
 }
 

@@ -8,12 +8,12 @@ import { VACCINATION_REMINDERS } from './schedule';
 
 beforeEach(() => AsyncStorage.clear());
 
-async function addFlockVaccination(writer) {
+async function addFlockVaccination(writer, dueDate = '2027-01-15') {
   const sheep = ['1', '2', '3'].map((tag) => ({ tag, species: 'sheep', sex: 'female' }));
   const animalIds = await writer.createMany('animal', sheep);
   await writer.createMany(
     'vaccination',
-    animalIds.map((animalId) => ({ animalId, vaccine: 'Oqsil', dueDate: '2027-01-15' })),
+    animalIds.map((animalId) => ({ animalId, vaccine: 'Oqsil', dueDate })),
   );
 }
 
@@ -30,6 +30,18 @@ test('schedules one reminder for all the animals of a day', async () => {
   expect(device.state.scheduledNotifications).toMatchObject([
     { body: 'Oqsil · Qoʻylar · 3 bosh', fireAt: new Date(2027, 0, 14, 9) },
   ]);
+});
+
+test('a vaccination planned for tomorrow is announced on its day', async () => {
+  const { device } = await renderApp({
+    arrange: (writer) => addFlockVaccination(writer, '2027-01-12'),
+  });
+
+  await waitFor(() =>
+    expect(device.state.scheduledNotifications).toMatchObject([
+      { title: 'Bugun emlash kuni', fireAt: new Date(2027, 0, 12, 9) },
+    ]),
+  );
 });
 
 test('cancels the reminder of a completed vaccination', async () => {
@@ -100,13 +112,16 @@ test('asks for the permission when the first vaccination is saved', async () => 
   await waitFor(() => expect(device.state.scheduledNotifications).toHaveLength(1));
 });
 
-test('says on the Health tab that reminders lack the permission', async () => {
-  await renderApp({
-    arrange: addFlockVaccination,
-    state: { deniedPermissions: ['notifications'] },
-  });
+test.each(['Asosiy', 'Sogʻliq'])(
+  'the tab %s says that reminders lack the permission',
+  async (tab) => {
+    await renderApp({
+      arrange: addFlockVaccination,
+      state: { deniedPermissions: ['notifications'] },
+    });
 
-  await pressControl('tab', 'Sogʻliq');
+    await pressControl('tab', tab);
 
-  expect(await screen.findByText('Eslatmalarga ruxsat yoʻq')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Eslatmalarga ruxsat yoʻq')).toBeOnTheScreen();
+  },
+);

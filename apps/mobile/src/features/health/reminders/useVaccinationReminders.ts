@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { toCalendarDate } from '../../../text';
 import { joinDetails } from '../../farm';
 import { useDueBatches } from '../hooks';
 import { useHealthText } from '../useHealthText';
@@ -10,7 +11,8 @@ export function useVaccinationReminders(): void {
   const { t } = useTranslation('health');
   const { getVaccineName, getCohortName, getHeadCount } = useHealthText();
   useReminders(VACCINATION_REMINDERS, useDueBatches().data, {
-    getTitle: () => t('reminder.title'),
+    getTitle: (dueDate, fireAt) =>
+      t(toCalendarDate(fireAt) === dueDate ? 'reminder.todayTitle' : 'reminder.title'),
     getLine: (batch) =>
       joinDetails([getVaccineName(batch), getCohortName(batch), getHeadCount(batch.headCount)]),
   });

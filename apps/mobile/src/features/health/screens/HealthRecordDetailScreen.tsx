@@ -7,7 +7,7 @@ import { getLastDoseDate, type HealthRecord } from '../../../database';
 import { useFormat, useToday } from '../../../i18n';
 import { useAnimal } from '../../farm';
 import { EntryDetail } from '../components/EntryDetail';
-import { PRODUCT_ICONS } from '../components/FarmWithdrawalNotice';
+import { PRODUCT_ICONS } from '../withdrawal/productIcons';
 import { useHealthRecord } from '../hooks';
 import { useHealthText } from '../useHealthText';
 import { getApplicableProducts, type Product, toRestriction } from '../withdrawal/rules';

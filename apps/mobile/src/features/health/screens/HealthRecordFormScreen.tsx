@@ -14,7 +14,7 @@ import type { HealthRecord, HealthRecordType } from '../../../database';
 import { AnimalRow, useAnimal, useAnimals } from '../../farm';
 import { NoAnimalsState } from '../components/NoAnimalsState';
 import { RecordForm } from '../forms/RecordForm';
-import { useHealthRecord } from '../hooks';
+import { useHealthRecord, useOnlyAnimalId } from '../hooks';
 
 /** `recordId` edits a record. Without `animalId`, a new record starts with the choice of animal. */
 type Props = StaticScreenProps<
@@ -67,9 +67,17 @@ function EditRecordForm({ recordId }: { recordId: string }) {
   );
 }
 
+function NewRecordForm({ initialType }: { initialType?: HealthRecordType }) {
+  const [chosenAnimalId, setChosenAnimalId] = useState<string>();
+  const onlyAnimalId = useOnlyAnimalId();
+  const animalId = chosenAnimalId ?? onlyAnimalId;
+  if (!animalId) return <AnimalChoice onSelect={setChosenAnimalId} />;
+  return <AnimalRecordForm animalId={animalId} initialType={initialType} />;
+}
+
 export function HealthRecordFormScreen({ route: { params = {} } }: Props): ReactNode {
-  const [animalId, setAnimalId] = useState(params.animalId);
-  if (params.recordId) return <EditRecordForm recordId={params.recordId} />;
-  if (!animalId) return <AnimalChoice onSelect={setAnimalId} />;
-  return <AnimalRecordForm animalId={animalId} initialType={params.type} />;
+  const { recordId, animalId, type } = params;
+  if (recordId) return <EditRecordForm recordId={recordId} />;
+  if (animalId) return <AnimalRecordForm animalId={animalId} initialType={type} />;
+  return <NewRecordForm initialType={type} />;
 }

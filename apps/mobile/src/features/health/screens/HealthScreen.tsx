@@ -148,7 +148,7 @@ export function HealthScreen(): ReactNode {
         header={
           <>
             <ToolTiles />
-            {dueBatches.data?.length ? <ReminderPermissionNotice /> : null}
+            <ReminderPermissionNotice />
           </>
         }
         empty={renderEmptyState()}

@@ -17,7 +17,8 @@ import { type Db, vaccinations } from '../../../database';
 import { useToday } from '../../../i18n';
 import { groupBy, useLocalQuery } from '../../../sync';
 import { type Animal, ANIMAL_TABLES, AnimalRow, listAnimals } from '../../farm';
-import { useHealthActions } from '../actions';
+import { useDoseActions } from '../actions';
+import { useDeleteRows } from '../undoableWrites';
 import { useHealthText } from '../useHealthText';
 import { type DueBatchKey, listBatchDoses } from '../vaccinations/queries';
 
@@ -42,7 +43,8 @@ export function VaccinationBatchScreen({ route }: StaticScreenProps<DueBatchKey>
   const navigation = useNavigation();
   const today = useToday();
   const { getVaccineName, getDueText } = useHealthText();
-  const { completeDoses, moveDoses, deleteRows } = useHealthActions();
+  const { completeDoses, moveDoses } = useDoseActions();
+  const deleteRows = useDeleteRows();
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
   const [date, setDate] = useState(today);
   const query = useLocalQuery({

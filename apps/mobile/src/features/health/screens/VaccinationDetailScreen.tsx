@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, KeyValueRow, ListCard, ListRow, LoadedScreen } from '../../../components';
 import type { Vaccination } from '../../../database';
 import { useFormat, useToday } from '../../../i18n';
-import { useHealthActions } from '../actions';
+import { useDoseActions } from '../actions';
 import { EntryDetail } from '../components/EntryDetail';
 import { useVaccination } from '../hooks';
 import { useHealthText } from '../useHealthText';
@@ -18,7 +18,7 @@ function VaccinationDetail({ vaccination }: { vaccination: Vaccination }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { getVaccineName, getDueText } = useHealthText();
-  const { completeDoses } = useHealthActions();
+  const { completeDoses } = useDoseActions();
   const { id, dueDate, doneDate, boosterAfterDays, repeatIntervalMonths } = vaccination;
   const status = getVaccinationStatus(vaccination, useToday());
 

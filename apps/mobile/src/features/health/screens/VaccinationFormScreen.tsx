@@ -16,9 +16,9 @@ import {
   useAnimals,
   useGroup,
 } from '../../farm';
-import { useUndoableWrite } from '../actions';
+import { useUndoableWrite } from '../undoableWrites';
 import { VaccinationForm } from '../forms/VaccinationForm';
-import { useVaccination } from '../hooks';
+import { useOnlyAnimalId, useVaccination } from '../hooks';
 import { pickChangedFields } from '../pickChangedFields';
 import {
   scheduleVaccinations,
@@ -49,10 +49,9 @@ function NewVaccinationForm({ givenRecipients }: { givenRecipients: Recipients }
   const [chosenTarget, setChosenTarget] = useState<AnimalTarget | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const firstAnimals = useAnimals({ limit: 2 }).data;
-  const [onlyAnimal] = firstAnimals?.length === 1 ? firstAnimals : [];
+  const onlyAnimalId = useOnlyAnimalId();
   const target =
-    chosenTarget ?? (onlyAnimal ? { targetType: 'animal', targetId: onlyAnimal.id } : null);
+    chosenTarget ?? (onlyAnimalId ? { targetType: 'animal', targetId: onlyAnimalId } : null);
   const hasGivenRecipients = Object.values(givenRecipients).some(Boolean);
   const recipients = hasGivenRecipients ? givenRecipients : getTargetRecipients(target);
   const filter = getRecipientFilter(recipients);

@@ -164,3 +164,11 @@ test('the farm list says until when milk and meat are unfit', async () => {
     await screen.findByText('Sut 18-yanvargacha yaroqsiz 8-fevralgacha soʻymang'),
   ).toBeOnTheScreen();
 });
+
+test('a farm with one animal is not asked which animal was treated', async () => {
+  await renderApp({ arrange: (writer) => writer.create('animal', COW) });
+
+  await pressButton('Davolash');
+
+  expect(await screen.findByLabelText('Dori')).toBeOnTheScreen();
+});

@@ -6,7 +6,7 @@ import { refetchApiQueries } from '../../../realtime';
 import { useProfile } from '../../../session';
 import { useSyncEngine } from '../../../sync';
 import { BreedingTasks } from '../../breeding';
-import { FarmWithdrawalNotice, FirstVaccinationCard } from '../../health';
+import { FarmWithdrawalNotice, FirstVaccinationCard, ReminderPermissionNotice } from '../../health';
 import { NewOrdersSection } from '../../sellerConsole';
 import { SyncNotice } from '../../syncStatus';
 import { VetDay } from '../../vetConsole';
@@ -34,6 +34,7 @@ export function HomeScreen(): ReactNode {
       <FirstVaccinationCard />
       <NewOrdersSection />
       <UpcomingTasks />
+      <ReminderPermissionNotice />
       <BreedingTasks />
       <DailyYieldPrompts />
     </Screen>
