@@ -50,7 +50,7 @@ describeInEachLocale(() => {
     await phone.setOnline(false);
     await phone.openTab('farm');
     await phone.pressButton(t('farm:addAnimal'));
-    await fillCowForm(phone, '7');
+    await fillCowForm(phone, '0007');
     await saveForm(phone);
     await phone.openTab('home');
     await openSettingsRow(phone, t('accountDeletion:title'));

@@ -43,7 +43,7 @@ describeInEachLocale(() => {
     await phone.getByRole('button', t('doseCalculator:action'), true).click();
     await pickOption(phone, t('doseCalculator:chooseMedication'), 'dozuril');
     await phone.getByRole('radio', t('species.poultry')).click();
-    await phone.fillField(t('doseCalculator:weight.label'), '1,8');
+    await phone.fillField(t('doseCalculator:weight.flockLabel'), '1,8');
     await phone.fillField(t('doseCalculator:water.headCount'), '60');
     await captureFromText(phone, t('doseCalculator:captions.drinking_water'), 'dose-flock');
   });

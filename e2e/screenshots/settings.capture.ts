@@ -12,6 +12,8 @@ describeInEachLocale(() => {
     await phone.setOnline(true);
 
     await phone.signIn('first-run');
+    await expect(phone.getByText(t('account:profile.setupTitle'))).toBeVisible();
+    await captureScreen(phone, 'settings-first-run');
     await phone.pressButton(t('actions.continue'));
     await captureScreen(phone, 'settings-first-run-errors');
     await phone.fillField(t('account:profile.name'), 'Malika Yusupova');
@@ -20,7 +22,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'settings-region');
     await phone.getByRole('radio', t('regions.UZ-BU')).click();
     await phone.pressButton(t('actions.continue'));
-    await phone.waitForHome();
+    await expect(phone.getByText(t('home:firstAnimal.title'))).toBeVisible();
     await captureScreen(phone, 'home-empty');
 
     await phone.pressButton(t('home:openSettings'));

@@ -42,9 +42,13 @@ describeInEachLocale(() => {
 
     await phone.setOnline(false);
     await addAnimalWithPhoto(phone, '0042');
-    await captureWhenVisible(phone, '0042', 'sync-strip-offline');
+    const unsentText = t('syncStatus:strip.unsent', {
+      cause: t('syncStatus:summary.offline.title'),
+      count: 1,
+    });
+    await captureWhenVisible(phone, unsentText, 'sync-strip-offline');
     await phone.restart();
-    await captureWhenVisible(phone, t('syncStatus:summary.offline.title'), 'sync-home-offline');
+    await captureWhenVisible(phone, unsentText, 'sync-home-offline');
     await phone.pressButton(t('syncStatus:summary.offline.title'));
     await captureWhenVisible(phone, t('syncStatus:summary.offline.message'), 'sync-offline');
 

@@ -1,4 +1,5 @@
 import { useToday } from '../../i18n';
+import type { CalendarDate } from '../../text';
 import { useDueBatches } from './hooks';
 import type { DueBatch } from './vaccinations/queries';
 import { getDuePeriod } from './vaccinations/rules';
@@ -8,6 +9,8 @@ interface DueSummary {
   batches: DueBatch[];
   /** The doses of the next 7 days, without the overdue ones. Undefined while loading. */
   dueSoonCount: number | undefined;
+  /** The earliest due date of any open dose. */
+  nextDueDate: CalendarDate | undefined;
 }
 
 export function useDueSummary(): DueSummary {
@@ -18,5 +21,6 @@ export function useDueSummary(): DueSummary {
     dueSoonCount: batches
       ?.filter(({ dueDate }) => getDuePeriod(dueDate, today) === 'soon')
       .reduce((total, { headCount }) => total + headCount, 0),
+    nextDueDate: batches?.[0]?.dueDate,
   };
 }

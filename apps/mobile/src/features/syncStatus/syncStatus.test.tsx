@@ -71,7 +71,7 @@ test('says that photos stay on the phone once the quota is reached', async () =>
 test('names the other animal that has a duplicate tag', async () => {
   await renderConflict();
 
-  expect(await screen.findByText(/Она у животного 0042 · Таргил/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Её уже носит 0042 · Таргил/)).toBeOnTheScreen();
 });
 
 test('clears the conflict when the tag is renamed', async () => {

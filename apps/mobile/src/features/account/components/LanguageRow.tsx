@@ -19,7 +19,7 @@ export function LanguageRow(): ReactNode {
         subtitle={LOCALE_DEFINITIONS[locale].nativeName}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={t('signIn.chooseLanguage')} onClose={closeSheet}>
+      <Sheet isOpen={isOpen} title={t('language')} onClose={closeSheet}>
         <LanguageOptions onSelect={closeSheet} />
       </Sheet>
     </>

@@ -13,6 +13,7 @@ export function DosageOptions({ selection }: { selection: DoseSelection }): Reac
   return (
     <>
       <SectionLabel title={t('indication')} />
+      <Text variant="caption">{t('prompts.indication')}</Text>
       <ListCard>
         {selection.dosages.map((dosage, index) => (
           <ListRow
@@ -23,7 +24,6 @@ export function DosageOptions({ selection }: { selection: DoseSelection }): Reac
           />
         ))}
       </ListCard>
-      <Text variant="caption">{t('prompts.indication')}</Text>
     </>
   );
 }

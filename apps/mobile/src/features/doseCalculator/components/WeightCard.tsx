@@ -24,6 +24,7 @@ function StoredWeightNote({ animal }: { animal: Animal }): ReactNode {
 export function WeightCard({ selection }: { selection: DoseSelection }): ReactNode {
   const { t } = useTranslation(['doseCalculator', 'common']);
   const { animal, weight, isWeightTyped } = selection;
+  const isForSeveralHeads = animal?.isFlock || selection.dosage?.doseBasis === 'drinking_water';
 
   return (
     <Card>
@@ -38,7 +39,7 @@ export function WeightCard({ selection }: { selection: DoseSelection }): ReactNo
       )}
       <Column gap="xs">
         <Input
-          label={animal?.isFlock ? t('weight.flockLabel') : t('weight.label')}
+          label={isForSeveralHeads ? t('weight.flockLabel') : t('weight.label')}
           unit={t('common:units.kg')}
           inputMode="decimal"
           selectTextOnFocus

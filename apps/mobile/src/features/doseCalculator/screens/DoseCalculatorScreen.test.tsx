@@ -42,6 +42,15 @@ test('says that a dose is given once, also when it starts a longer course', asyn
   expect(await screen.findByText('Bu doza faqat bir marta beriladi')).toBeOnTheScreen();
 });
 
+test("asks for one head's weight for a medicine in the drinking water", async () => {
+  const dosages = [{ species: 'poultry', doseBasis: 'drinking_water' }];
+  await openCalculator({ animal: null, dosages });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Parranda' }));
+
+  expect(screen.getByLabelText('Bir boshning oʻrtacha vazni')).toBeOnTheScreen();
+});
+
 test('calculates a small dose from a species and a weight alone', async () => {
   await openCalculator({ animal: null, dosages: [{ species: 'sheep' }] });
 

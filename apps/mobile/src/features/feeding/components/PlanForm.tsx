@@ -17,7 +17,7 @@ import {
 import { useFormat } from '../../../i18n';
 import { useStore } from '../../../sync';
 import { type AnimalTarget, joinDetails, TargetPickerField, useAnimals } from '../../farm';
-import { getMemberFilter, getTargetName, useCurrentPlans } from '../hooks';
+import { getMemberFilter, getTargetName, useCurrentPlans, useFeedName } from '../hooks';
 import {
   getItemValues,
   listMeasuredItems,
@@ -44,10 +44,13 @@ export function PlanForm({ plan, initialTarget }: PlanFormProps): ReactNode {
   const store = useStore();
   const toast = useToast();
   const [isCopying, setIsCopying] = useState(false);
+  const getFeedName = useFeedName();
+  const listItemValues = ({ items }: CurrentPlan) =>
+    items.map((item) => getItemValues({ ...item, feed: getFeedName(item) }));
   const form = useZodForm(planSchema, {
     name: plan?.name ?? t('form.defaultName'),
     target: initialTarget,
-    items: plan?.items.map((item) => getItemValues(item)) ?? [getItemValues()],
+    items: plan ? listItemValues(plan) : [getItemValues()],
   });
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
@@ -82,7 +85,7 @@ export function PlanForm({ plan, initialTarget }: PlanFormProps): ReactNode {
 
   function copyPlan(source: CurrentPlan) {
     form.setValue('name', source.name, { shouldDirty: true });
-    itemArray.replace(source.items.map((item) => getItemValues(item)));
+    itemArray.replace(listItemValues(source));
   }
 
   const summary = (

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, EmptyState, ListRow, QueryView, Screen } from '../../../components';
+import { CardList, EmptyState, ListRow, QueryView, Screen, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
-import { joinDetails } from '../../farm';
 import { getTargetName, useCurrentPlans } from '../hooks';
 import { calculateTotals, KG_FRACTION_DIGITS } from '../totals';
 
@@ -36,9 +35,13 @@ export function FeedingPlanListScreen(): ReactNode {
                 <ListRow
                   picture={plan.targetType === 'group' ? 'feed' : 'grain'}
                   title={getTargetName(plan)}
-                  subtitle={joinDetails([plan.name, t('perDay', { quantity })])}
+                  subtitle={plan.name}
                   onPress={() => navigation.navigate('FeedingPlanDetail', { planId: plan.id })}
-                />
+                >
+                  <Text variant="caption" color="textSecondary">
+                    {t('perDay', { quantity })}
+                  </Text>
+                </ListRow>
               );
             }}
           />

@@ -48,7 +48,7 @@ export function FarmWithdrawalNotice(): ReactNode {
           <Text variant="caption" color="warning" weight="semibold">
             {joinDetails([getCohortName(batch), getHeadCount(batch.headCount)])}
           </Text>
-          {` · ${joinDetails(getWithdrawalText(batch.withdrawal).split('\n'))}`}
+          {`\n${getWithdrawalText(batch.withdrawal)}`}
         </Text>
       ))}
       {hiddenHeadCount > 0 && (

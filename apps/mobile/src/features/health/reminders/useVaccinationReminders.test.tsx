@@ -64,7 +64,7 @@ test('cancels the reminders when they are switched off', async () => {
   const device = await openWithReminder();
 
   await pressControl('button', 'Sozlamalar');
-  await pressControl('switch', /Emlash va tugʻish eslatmalari/);
+  await pressControl('switch', /Eslatmalar/);
 
   await waitFor(() => expect(device.state.scheduledNotifications).toEqual([]));
 });

@@ -12,7 +12,13 @@ import { useHealthRecord } from '../hooks';
 import { useHealthText } from '../useHealthText';
 import { getApplicableProducts, type Product, toRestriction } from '../withdrawal/rules';
 
-function PeriodRow({ record, product }: { record: HealthRecord; product: Product }) {
+interface PeriodRowProps {
+  record: HealthRecord;
+  product: Product;
+  onEdit: () => void;
+}
+
+function PeriodRow({ record, product, onEdit }: PeriodRowProps) {
   const { t } = useTranslation('health');
   const format = useFormat();
   const today = useToday();
@@ -39,6 +45,7 @@ function PeriodRow({ record, product }: { record: HealthRecord; product: Product
       title={`${t(`product.${product}`)}: ${getPeriodText(period)}`}
       subtitle={getAdvice()}
       subtitleTone={isRunning ? runningTone : undefined}
+      onPress={period.status === 'unknown' && !record.confirmedByVetId ? onEdit : undefined}
     />
   );
 }
@@ -91,7 +98,17 @@ function RecordDetail({ record }: { record: HealthRecord }) {
           <SectionLabel title={t('withdrawal.title')} />
           <ListCard>
             {getApplicableProducts(animal).map((product) => (
-              <PeriodRow key={product} record={record} product={product} />
+              <PeriodRow
+                key={product}
+                record={record}
+                product={product}
+                onEdit={() =>
+                  navigation.navigate('WithdrawalForm', {
+                    recordIds: [record.id],
+                    species: animal.species,
+                  })
+                }
+              />
             ))}
           </ListCard>
         </>

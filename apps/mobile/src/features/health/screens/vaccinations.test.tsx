@@ -64,3 +64,14 @@ test("Home's count leaves out overdue and later vaccinations", async () => {
 
   expect(await screen.findByRole('button', { name: 'Emlash, 7 kun: 2' })).toBeOnTheScreen();
 });
+
+test('Home gives the date of the next vaccination when none is due soon', async () => {
+  await renderApp({
+    arrange: async (writer) => {
+      const [animalId] = (await addFlock(writer)).animalIds;
+      await writer.create('vaccination', { ...DOSE, animalId, dueDate: '2027-03-05' });
+    },
+  });
+
+  expect(await screen.findByText('Keyingisi: 5-mart')).toBeOnTheScreen();
+});

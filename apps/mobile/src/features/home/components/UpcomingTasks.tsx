@@ -2,25 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, SectionLabel } from '../../../components';
+import { ListCard, ListRow, SectionLabel } from '../../../components';
+import { useFormat } from '../../../i18n';
+import type { CalendarDate } from '../../../text';
 import { DueBatchRow, useDueSummary } from '../../health';
 import { AppointmentRow, useUpcomingAppointments } from '../../vets';
 
 const MAX_APPOINTMENT_ROW_COUNT = 3;
 const MAX_VACCINATION_ROW_COUNT = 5;
 
-/** Vaccinations that are overdue or due within 7 days, and vet visits. Renders nothing when there is no task. */
+/** Stands in for the list while every planned vaccination is more than 7 days away. */
+function NoTasksCard({ nextDueDate, onPress }: { nextDueDate: CalendarDate; onPress: () => void }) {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  return (
+    <ListCard>
+      <ListRow
+        picture="done"
+        title={t('noTasks.title')}
+        subtitle={t('noTasks.nextDate', { date: format.date(nextDueDate) })}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+/** Vaccinations that are overdue or due within 7 days, and vet visits. */
 export function UpcomingTasks(): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
-  const { batches } = useDueSummary();
+  const { batches, nextDueDate } = useDueSummary();
   const appointments = useUpcomingAppointments() ?? [];
-  if (batches.length === 0 && appointments.length === 0) return null;
+  const openHealthTab = () => navigation.navigate('Tabs', { screen: 'Health' });
+  if (batches.length === 0 && appointments.length === 0) {
+    return nextDueDate && <NoTasksCard nextDueDate={nextDueDate} onPress={openHealthTab} />;
+  }
 
-  const seeAllAction = {
-    label: t('common:actions.seeAll'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Health' }),
-  };
+  const seeAllAction = { label: t('common:actions.seeAll'), onPress: openHealthTab };
   return (
     <>
       <SectionLabel
