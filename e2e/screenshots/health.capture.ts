@@ -36,8 +36,7 @@ describeInEachLocale(() => {
   test('health overview', async ({ openDevice }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
-    await expect(phone.getByRole('button', /· 0017/)).toBeVisible();
-    await captureScreen(phone, 'health-home');
+    await expect(phone.getByRole('button', `${t('home:stats.animals')}: 54`)).toBeVisible();
     await phone.openTab('health');
     await captureScreen(phone, 'health-tab');
     await phone.getByRole('button', t('actions.add'), true).click();
@@ -65,6 +64,7 @@ describeInEachLocale(() => {
   test('health records', async ({ openDevice }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
+    await expect(phone.getByRole('button', `${t('home:stats.animals')}: 54`)).toBeVisible();
     await phone.openTab('farm');
     await expect(phone.getByRole('button', /^0042/)).toBeVisible();
     await captureScreen(phone, 'health-farm-list');
@@ -120,6 +120,12 @@ describeInEachLocale(() => {
     await phone.goBack();
     await openAnimal(phone, '0001');
     await captureScrolled(phone, 400, 'health-animal-empty');
+    await phone.goBack();
+
+    await phone.openTab('home');
+    await phone.getByRole('checkbox', /0001/).click();
+    await expect(phone.getByText(t('home:noTasks.title'))).toBeVisible();
+    await captureScreen(phone, 'home-no-tasks');
   });
 
   test('feeding', async ({ openDevice }) => {

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 
-import { ROOT_DIRECTORY } from '../../dev/harness/prerequisites';
 import type { Device } from '../support/Device';
+import { addGalleryPhoto, fillCowForm, saveForm } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
-
-const PHOTO_PATH = join(ROOT_DIRECTORY, 'apps/mobile/src/sync/testing/photo.jpg');
 
 async function captureWhenVisible(phone: Device, text: string, name: string): Promise<void> {
   await expect(phone.getByText(text).last()).toBeVisible();
@@ -16,18 +13,15 @@ async function captureWhenVisible(phone: Device, text: string, name: string): Pr
 async function addAnimalWithPhoto(phone: Device, tag: string): Promise<void> {
   const { t } = phone;
   await phone.pressButton(t('farm:addAnimal'));
-  await phone.fillField(t('farm:fields.tag'), tag);
-  await phone.getByRole('radio', t('species.cattle')).click();
-  await phone.getByRole('radio', t('sex.female')).click();
+  await fillCowForm(phone, tag);
   await phone.pressButton(t('photos:add'));
   await captureWhenVisible(phone, t('photos:source.camera'), 'photo-source');
   await phone.pressButton(t('photos:source.camera'));
   await captureWhenVisible(phone, t('photos:denied.camera'), 'photo-permission-denied');
   await phone.pressButton(t('actions.cancel'));
-  await phone.pressButton(t('photos:add'));
-  await phone.pickFile(() => phone.pressButton(t('photos:source.gallery')), PHOTO_PATH);
+  await addGalleryPhoto(phone);
   await captureWhenVisible(phone, t('photos:replace'), 'photo-picked');
-  await phone.getByRole('button', t('actions.save'), true).click();
+  await saveForm(phone);
 }
 
 describeInEachLocale(() => {
