@@ -89,7 +89,7 @@ test('signing out says how many records are unsent', async () => {
     route: { name: 'Settings' },
     arrange: (writer) => writer.createMany('group', [{ name: 'Sogʻin' }, { name: 'Boʻrdoqi' }]),
   });
-  await screen.findByText(/2 ta yozuv keyin yuboriladi/);
+  await screen.findByText(/2 ta yozuv kutmoqda/);
 
   await pressControl('button', 'Hisobdan chiqish');
 
