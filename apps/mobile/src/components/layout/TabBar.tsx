@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,40 +23,53 @@ function getTab(routeName: string) {
   return TABS[routeName as keyof typeof TABS];
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+}
+
+/** Memoised, because the navigator renders the bar twice for each change of tab. */
+const Tab = memo(function Tab({ route, isSelected, navigation }: TabProps): ReactNode {
   const { t } = useTranslation();
+  const { labelKey, icon } = getTab(route.name);
+  const selectTab = () => {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(route.name, route.params);
+  };
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(labelKey)}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon name={icon} color={isSelected ? 'onPrimary' : 'textMuted'} />
+      </View>
+      <Text
+        variant="tab"
+        color={isSelected ? 'primary' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+        numberOfLines={1}
+      >
+        {t(labelKey)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { labelKey, icon } = getTab(route.name);
-        const isSelected = index === state.index;
-        const selectTab = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(route.name, route.params);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={t(labelKey)}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon name={icon} color={isSelected ? 'onPrimary' : 'textMuted'} />
-            </View>
-            <Text
-              variant="tab"
-              color={isSelected ? 'primary' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
-              numberOfLines={1}
-            >
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          route={route}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { type ListProps, listStyles, useListProps } from './useListProps';
 
 /** FlashList's default on a phone. Its default in a browser is twice as far. */
 const DRAW_DISTANCE = 250;
+/** FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
 interface CardListProps<Item> extends ListProps<Item> {
   /** `rows` share one card; `cards` are spaced apart; `grid` is two columns of cards. */
@@ -66,6 +68,7 @@ export function CardList<Item>({
         numColumns={variant === 'grid' ? 2 : 1}
         renderItem={renderCell}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
         // Anchoring would hide a row that was just added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
       />
