@@ -32,6 +32,47 @@ test('keeps an insert that is issued during a transaction which rolls back', asy
   expect(await database.db.select().from(groups)).toMatchObject([{ id: 'kept' }]);
 });
 
+test('hides the rows of an open transaction from a read', async () => {
+  let read;
+  const failingTransaction = database.transaction(async (db) => {
+    await db.insert(groups).values(buildGroup('rolled-back'));
+    read = database.db.select().from(groups).execute();
+    await db.select().from(groups);
+    throw new Error('The write failed.');
+  });
+
+  await expect(failingTransaction).rejects.toThrow('The write failed.');
+
+  expect(await read).toEqual([]);
+});
+
+test('overlaps reads, and starts a write only after them', async () => {
+  const events = [];
+  const connection = await device.services.sqlDriver.openDatabase('traced.db');
+  const traceQuery = async (sql, parameters) => {
+    const [verb] = sql.split(' ');
+    events.push(`start ${verb}`);
+    await new Promise(setImmediate);
+    events.push(`end ${verb}`);
+    return connection.query(sql, parameters);
+  };
+  const driver = { openDatabase: async () => ({ ...connection, query: traceQuery }) };
+  const { db, close } = await openDatabase(driver, 'traced.db');
+  events.length = 0;
+
+  await Promise.all([db.select().from(groups), db.select().from(groups), db.delete(groups)]);
+  await close();
+
+  expect(events).toEqual([
+    'start select',
+    'start select',
+    'end select',
+    'end select',
+    'start delete',
+    'end delete',
+  ]);
+});
+
 test('names the written tables once per commit', async () => {
   const listener = jest.fn();
   database.subscribe(listener);

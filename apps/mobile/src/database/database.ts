@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlDriver, SqlValue, Unsubscribe } from '../services/types';
@@ -10,7 +10,15 @@ import { runInTransaction } from './runInTransaction';
 /** Matches the writing statements that drizzle builds and captures the table name. */
 const WRITE_STATEMENT_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
-/** drizzle's own `transaction` would not hold the mutex, so it is hidden. */
+/**
+ * A statement takes five calls into native code, each of which waits for the JavaScript thread.
+ * Reads overlap, so that the queries of one screen share that wait.
+ */
+const MAX_CONCURRENT_READ_COUNT = 16;
+/** A write takes every permit of the semaphore, so it runs alone. */
+const WRITE_WEIGHT = MAX_CONCURRENT_READ_COUNT;
+
+/** drizzle's own `transaction` would not hold the semaphore, so it is hidden. */
 export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
 type RunQuery = SqlConnection['query'];
@@ -59,7 +67,7 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
     throw error;
   }
 
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   const notifier = new ChangeNotifier();
 
   async function runExclusively<Result>(
@@ -67,21 +75,28 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
     { isNotificationDeferred = false }: TransactionOptions = {},
   ): Promise<Result> {
     const tableNames = new Set<string>();
-    const result = await mutex.runExclusive(() =>
-      work((sql, parameters) => {
-        const tableName = WRITE_STATEMENT_PATTERN.exec(sql)?.[1];
-        if (tableName) {
-          tableNames.add(tableName);
-        }
-        return connection.query(sql, parameters);
-      }),
+    const result = await semaphore.runExclusive(
+      () =>
+        work((sql, parameters) => {
+          const tableName = WRITE_STATEMENT_PATTERN.exec(sql)?.[1];
+          if (tableName) {
+            tableNames.add(tableName);
+          }
+          return connection.query(sql, parameters);
+        }),
+      WRITE_WEIGHT,
     );
     notifier.notify(tableNames, isNotificationDeferred);
     return result;
   }
 
+  const runStatement: RunQuery = (sql, parameters) =>
+    sql.startsWith('select ')
+      ? semaphore.runExclusive(() => connection.query(sql, parameters))
+      : runExclusively((runQuery) => runQuery(sql, parameters));
+
   return {
-    db: createDb((sql, parameters) => runExclusively((runQuery) => runQuery(sql, parameters))),
+    db: createDb(runStatement),
     transaction: (work, options) =>
       runExclusively(
         (runQuery) => runInTransaction(connection, () => work(createDb(runQuery))),
@@ -89,9 +104,9 @@ export async function openDatabase(driver: SqlDriver, fileName: string): Promise
       ),
     subscribe: notifier.subscribe,
     close: () =>
-      mutex.runExclusive(() => {
+      semaphore.runExclusive(() => {
         notifier.cancelTimer();
         return connection.close();
-      }),
+      }, WRITE_WEIGHT),
   };
 }

@@ -40,14 +40,19 @@ const EMPTY_COUNTS: SyncCounts = {
 };
 
 export async function readSyncCounts(db: Db): Promise<SyncCounts> {
-  const [dirtyRows] = await db.select({ count: countDistinct(outbox.entityId) }).from(outbox);
-  const rejectedCount = await db.$count(rejections, isNull(rejections.blockingParentId));
-  const { lastSyncedAt } = await readSyncState(db);
+  const [[dirtyRows], rejectedCount, pendingPhotoCount, rejectedPhotoCount, { lastSyncedAt }] =
+    await Promise.all([
+      db.select({ count: countDistinct(outbox.entityId) }).from(outbox),
+      db.$count(rejections, isNull(rejections.blockingParentId)),
+      db.$count(photos, eq(photos.status, 'pending')),
+      db.$count(photos, eq(photos.status, 'rejected')),
+      readSyncState(db),
+    ]);
   return {
     pendingCount: Math.max((dirtyRows?.count ?? 0) - rejectedCount, 0),
     rejectedCount,
-    pendingPhotoCount: await db.$count(photos, eq(photos.status, 'pending')),
-    rejectedPhotoCount: await db.$count(photos, eq(photos.status, 'rejected')),
+    pendingPhotoCount,
+    rejectedPhotoCount,
     lastSyncedAt: lastSyncedAt === null ? null : new Date(lastSyncedAt),
   };
 }

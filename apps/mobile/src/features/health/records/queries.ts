@@ -15,10 +15,11 @@ function listAnimalRecords(db: Db, animalId: string): Promise<HealthRecord[]> {
 }
 
 export async function listTimeline(db: Db, animalId: string): Promise<TimelineEntry[]> {
-  return buildTimeline(
-    await listAnimalRecords(db, animalId),
-    await listAnimalVaccinations(db, animalId),
-  );
+  const [records, doses] = await Promise.all([
+    listAnimalRecords(db, animalId),
+    listAnimalVaccinations(db, animalId),
+  ]);
+  return buildTimeline(records, doses);
 }
 
 export async function getHealthRecord(db: Db, recordId: string): Promise<HealthRecord | null> {
