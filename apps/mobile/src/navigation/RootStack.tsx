@@ -40,7 +40,12 @@ import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
-  layout: ({ children }) => <BackgroundWork>{children}</BackgroundWork>,
+  layout: ({ children }) => (
+    <>
+      {children}
+      <BackgroundWork />
+    </>
+  ),
   screens: {
     Tabs,
     ...accountScreens,
