@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 
 import { animals, type Db, groups } from '../../database';
 import type { Writer } from '../../sync';
@@ -7,8 +7,8 @@ import { animalColumns } from './animalColumns';
 import { FarmError } from './FarmError';
 import type { AnimalGroup, Species } from './types';
 
-export async function listGroups(db: Db): Promise<AnimalGroup[]> {
-  const rows = await db
+function selectGroups(db: Db, condition?: SQL): Promise<AnimalGroup[]> {
+  return db
     .select({
       id: groups.id,
       name: groups.name,
@@ -25,8 +25,18 @@ export async function listGroups(db: Db): Promise<AnimalGroup[]> {
         eq(animals.status, 'active'),
       ),
     )
-    .where(eq(groups.isDeleted, false))
+    .where(and(eq(groups.isDeleted, false), condition))
     .groupBy(groups.id);
+}
+
+/** Returns null when the group is deleted or unknown. */
+export async function getGroup(db: Db, groupId: string): Promise<AnimalGroup | null> {
+  const [group] = await selectGroups(db, eq(groups.id, groupId));
+  return group ?? null;
+}
+
+export async function listGroups(db: Db): Promise<AnimalGroup[]> {
+  const rows = await selectGroups(db);
   return rows.sort((first, second) =>
     normalizeSearchText(first.name) < normalizeSearchText(second.name) ? -1 : 1,
   );

@@ -11,7 +11,7 @@ import {
   listAnimals,
   type SpeciesCount,
 } from './animalQueries';
-import { listGroups } from './groupQueries';
+import { getGroup, listGroups } from './groupQueries';
 import type { Animal, AnimalFilter, AnimalGroup } from './types';
 
 /** The data is null when `animalId` is null, unknown or deleted. */
@@ -77,8 +77,7 @@ export function useGroup(groupId: string | null | undefined): UseQueryResult<Ani
   return useLocalQuery({
     queryKey: ['group', groupId],
     tables: ANIMAL_TABLES,
-    queryFn: async (db) =>
-      groupId ? ((await listGroups(db)).find(({ id }) => id === groupId) ?? null) : null,
+    queryFn: async (db) => (groupId ? getGroup(db, groupId) : null),
   });
 }
 

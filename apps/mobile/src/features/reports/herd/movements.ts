@@ -1,4 +1,4 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, not, sql } from 'drizzle-orm';
 
 import { animals, type Db, type FlockChange, flockChanges } from '../../../database';
 import { groupBy } from '../../../sync';
@@ -19,20 +19,28 @@ export interface Movement {
   headCountChange: number;
 }
 
-const animalSelection = {
-  id: animals.id,
+/** A tagged animal that is still on the farm. Its only movement is its arrival. */
+const isActiveAnimal = sql`(${animals.status} = 'active' and not ${animals.isFlock})`;
+
+const arrivalColumns = {
   species: animals.species,
-  isFlock: animals.isFlock,
   birthDate: animals.birthDate,
   acquiredOn: animals.acquiredOn,
+};
+
+const animalSelection = {
+  ...arrivalColumns,
+  id: animals.id,
+  isFlock: animals.isFlock,
   status: animals.status,
   disposalReason: animals.disposalReason,
   disposedOn: animals.disposedOn,
 };
 
 type ReportedAnimal = Pick<Animal, keyof typeof animalSelection> & { animalCount: number };
+type Arrival = Pick<ReportedAnimal, keyof typeof arrivalColumns | 'animalCount'>;
 
-function getArrival({ species, birthDate, acquiredOn, animalCount }: ReportedAnimal): Movement {
+function getArrival({ species, birthDate, acquiredOn, animalCount }: Arrival): Movement {
   const arrival = { species, headCountChange: animalCount };
   if (acquiredOn) return { ...arrival, reason: 'bought', date: acquiredOn };
   if (birthDate) return { ...arrival, reason: 'born', date: birthDate };
@@ -64,14 +72,23 @@ function appendDisposal(animal: ReportedAnimal, movements: Movement[]): Movement
   ];
 }
 
-/** A deleted animal was a mistake, so it has no movements. */
-export async function listMovements(db: Db): Promise<Movement[]> {
-  // Tagged animals with the same dates and status share a row, which keeps a large herd's read short.
+/** Animals that arrived alike share a row of few columns, which keeps a large herd's read short. */
+async function listActiveAnimalMovements(db: Db): Promise<Movement[]> {
+  const rows = await db
+    .select({ ...arrivalColumns, animalCount: count() })
+    .from(animals)
+    .where(and(eq(animals.isDeleted, false), isActiveAnimal))
+    .groupBy(...Object.values(arrivalColumns));
+  return rows.map(getArrival);
+}
+
+async function listFlockAndDisposalMovements(db: Db): Promise<Movement[]> {
+  // Tagged animals with the same dates and status share a row.
   const { id, ...sharedColumns } = animalSelection;
   const rows = await db
     .select({ ...animalSelection, animalCount: count() })
     .from(animals)
-    .where(eq(animals.isDeleted, false))
+    .where(and(eq(animals.isDeleted, false), not(isActiveAnimal)))
     .groupBy(sql`case when ${animals.isFlock} then ${id} end`, ...Object.values(sharedColumns));
   const changes = await db
     .select()
@@ -86,4 +103,13 @@ export async function listMovements(db: Db): Promise<Movement[]> {
       : [getArrival(animal)];
     return animal.status === 'active' ? movements : appendDisposal(animal, movements);
   });
+}
+
+/** A deleted animal was a mistake, so it has no movements. */
+export async function listMovements(db: Db): Promise<Movement[]> {
+  const movementLists = await Promise.all([
+    listActiveAnimalMovements(db),
+    listFlockAndDisposalMovements(db),
+  ]);
+  return movementLists.flat();
 }
