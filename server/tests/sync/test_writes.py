@@ -54,4 +54,4 @@ async def test_write_refuses_an_id_of_another_owner(context, farmer, other_farme
 
     with pytest.raises(RowIdTakenError):
         async with context.begin_session() as session:
-            await write_states(session, other_farmer.profile_id, [(GROUP, state)])
+            await write_states(session, other_farmer.profile_id, [(GROUP, state)], range(1, 2))

@@ -2,11 +2,13 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 import sqlalchemy as sa
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from yaylov.accounts.models import Profile
 from yaylov.auction import schemas
@@ -126,14 +128,21 @@ async def list_bids(
     return schemas.LotBidPage(items=items, next_cursor=next_cursor)
 
 
-async def count_deals(session: AsyncSession, profile_id: UUID) -> schemas.DealCounts:
+@cache
+def select_deal_counts() -> Select[int, int]:
+    """Built once, because every view of a lot runs it for each party."""
+    profile_id = sa.bindparam("profile_id", type_=sa.Uuid)
     is_seller = col(Lot.seller_id) == profile_id
     is_abandoned = sa.case((is_seller, Lot.is_abandoned_by_seller), else_=Lot.is_abandoned_by_buyer)
-    statement = select(
+    return select(
         func.count().filter(build_status_condition(LotStatus.SOLD)),
         func.count().filter(is_abandoned),
     ).where(is_seller | (col(Lot.leader_id) == profile_id))
-    completed_count, abandoned_count = (await session.exec(statement)).one()
+
+
+async def count_deals(session: AsyncSession, profile_id: UUID) -> schemas.DealCounts:
+    result = await session.exec(select_deal_counts(), params={"profile_id": profile_id})
+    completed_count, abandoned_count = result.one()
     return schemas.DealCounts(
         completed_deal_count=completed_count, abandoned_deal_count=abandoned_count
     )

@@ -16,7 +16,7 @@ from yaylov.sync.errors import ChangeRejectedError
 from yaylov.sync.merge import convert_to_milliseconds
 from yaylov.sync.parsing import parse_batch
 from yaylov.sync.schemas import SyncRejection, SyncRejectionReason
-from yaylov.sync.store import fetch_states, lock_owners
+from yaylov.sync.store import advance_counter, fetch_states, lock_owners
 from yaylov.sync.writes import EntityStates, insert_states, save_states
 
 
@@ -51,10 +51,13 @@ async def push_changes(
     for row in batch.list_rows():
         (verbatim_rows if row.is_created_verbatim else echoed_rows).append(row)
     modified_rows = [row for row in echoed_rows if row.is_modified]
+    written_rows = modified_rows + verbatim_rows
+    versions = await advance_counter(session, owner_id, len(written_rows))
+    edit_versions = versions[: len(modified_rows)]
+    verbatim_versions = versions[len(modified_rows) :]
     # Edits come first, because a new row can take a tag that an edit releases.
-    await save_states(session, owner_id, list_states(modified_rows))
-    verbatim_versions = await insert_states(session, owner_id, list_states(verbatim_rows))
-    written_rows = verbatim_rows + modified_rows
+    await save_states(session, owner_id, list_states(modified_rows), edit_versions)
+    await insert_states(session, owner_id, list_states(verbatim_rows), verbatim_versions)
     for hook in registry.after_write_hooks:
         if hook_rows := describe_written_rows(written_rows, hook.entity, owner_id):
             await hook.function(session, context, hook_rows)

@@ -1,5 +1,6 @@
 """The sync exchange, and the server's own writes to synced rows."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -12,12 +13,18 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from yaylov.core.context import AppContext
 from yaylov.sync.entity import SyncEntity, SyncRegistry
 from yaylov.sync.errors import RowIdTakenError
-from yaylov.sync.merge import RowState, RowValues, convert_to_milliseconds, overwrite_fields
+from yaylov.sync.merge import RowValues, convert_to_milliseconds, overwrite_fields
 from yaylov.sync.models import SyncedModel, SyncEpoch
 from yaylov.sync.pull import PulledPage, pull_page, pull_records_outside_page
 from yaylov.sync.push import push_changes
 from yaylov.sync.schemas import SyncRequest, SyncResponse
-from yaylov.sync.store import fetch_states, fetch_sync_position, lock_owners
+from yaylov.sync.store import (
+    OwnedState,
+    advance_counter,
+    fetch_states,
+    fetch_sync_position,
+    lock_owners,
+)
 from yaylov.sync.writes import save_states
 
 __all__ = ["ServerWrite", "exchange_changes", "lock_owners", "rotate_epoch", "write_records"]
@@ -97,12 +104,19 @@ async def write_records(
     read-only rules nor after-write hooks run. Database constraints still apply.
     """
     await session.flush()
-    owner_ids = {write.owner_id for write in writes}
-    await lock_owners(session, *owner_ids)
-    for owner_id in owner_ids:
-        owner_writes = [write for write in writes if write.owner_id == owner_id]
-        states = await merge_server_writes(session, owner_writes, convert_to_milliseconds(now))
-        await save_states(session, owner_id, states)
+    row_keys = {(write.owner_id, write.entity, write.id) for write in writes}
+    row_counts = Counter(owner_id for owner_id, _, _ in row_keys)
+    # Reserving versions takes the locks of `lock_owners`, in the same order.
+    versions_by_owner = {
+        owner_id: await advance_counter(session, owner_id, row_count)
+        for owner_id, row_count in sorted(row_counts.items())
+    }
+    rows = await merge_server_writes(session, writes, convert_to_milliseconds(now))
+    for owner_id, versions in versions_by_owner.items():
+        states = [
+            (entity, row.state) for (entity, _), row in rows.items() if row.owner_id == owner_id
+        ]
+        await save_states(session, owner_id, states, versions)
 
     written_ids = {write.id for write in writes}
     for instance in list(session.identity_map.values()):
@@ -112,22 +126,23 @@ async def write_records(
 
 async def merge_server_writes(
     session: AsyncSession, writes: Sequence[ServerWrite], now: int
-) -> list[tuple[SyncEntity, RowState]]:
+) -> dict[tuple[SyncEntity, UUID], OwnedState]:
     stored_rows = {
         entity: await fetch_states(session, entity, [w.id for w in writes if w.entity is entity])
         for entity in {write.entity for write in writes}
     }
-    states: dict[tuple[SyncEntity, UUID], RowState] = {}
+    merged_rows: dict[tuple[SyncEntity, UUID], OwnedState] = {}
     for write in writes:
         entity = write.entity
         if unknown_names := write.fields.keys() - entity.default_values.keys():
             raise ValueError(f"{entity.name} has no fields {sorted(unknown_names)}.")
-        stored = stored_rows[entity].get(write.id)
-        if stored and stored.owner_id != write.owner_id:
+        current = merged_rows.get((entity, write.id)) or stored_rows[entity].get(write.id)
+        if current and current.owner_id != write.owner_id:
             raise RowIdTakenError
-        initial = stored.state if stored else entity.build_initial_state(write.id)
         fields = dict(write.fields)
         entity.serialize_json_fields(fields)
-        key = (entity, write.id)
-        states[key] = overwrite_fields(states.get(key, initial), fields, now)
-    return [(entity, state) for (entity, _), state in states.items()]
+        state = current.state if current else entity.build_initial_state(write.id)
+        merged_rows[entity, write.id] = OwnedState(
+            write.owner_id, overwrite_fields(state, fields, now)
+        )
+    return merged_rows

@@ -1,4 +1,4 @@
-"""Bulk writes of synced rows. Each function returns the versions that the rows got."""
+"""Bulk writes of synced rows, under versions that the caller reserved with `advance_counter`."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
@@ -15,7 +15,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from yaylov.sync.entity import SyncEntity
 from yaylov.sync.errors import RowIdTakenError
 from yaylov.sync.merge import RowState, convert_to_datetime
-from yaylov.sync.store import advance_counter
 
 EntityStates = Sequence[tuple[SyncEntity, RowState]]
 VersionedStates = list[tuple[RowState, int]]
@@ -49,14 +48,11 @@ def build_row(entity: SyncEntity, state: RowState, owner_id: UUID, version: int)
     return row
 
 
-async def assign_versions(
-    session: AsyncSession, owner_id: UUID, states: EntityStates
-) -> tuple[range, dict[SyncEntity, VersionedStates]]:
-    versions = await advance_counter(session, owner_id, len(states)) if states else range(0)
+def group_by_entity(states: EntityStates, versions: range) -> dict[SyncEntity, VersionedStates]:
     states_by_entity: dict[SyncEntity, VersionedStates] = defaultdict(list)
     for (entity, state), version in zip(states, versions, strict=True):
         states_by_entity[entity].append((state, version))
-    return versions, states_by_entity
+    return states_by_entity
 
 
 @cache
@@ -76,11 +72,12 @@ def build_upsert(entity: SyncEntity) -> sa.TextClause:
     )
 
 
-async def save_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
+async def save_states(
+    session: AsyncSession, owner_id: UUID, states: EntityStates, versions: range
+) -> None:
     """Create or update the owner's rows."""
-    versions, states_by_entity = await assign_versions(session, owner_id, states)
     connection = await session.connection()
-    for entity, entity_states in states_by_entity.items():
+    for entity, entity_states in group_by_entity(states, versions).items():
         rows = [build_row(entity, state, owner_id, version) for state, version in entity_states]
         # An absent key becomes NULL, and PostgreSQL parses the shorter text faster.
         sparse_rows = [{name: v for name, v in row.items() if v is not None} for row in rows]
@@ -90,7 +87,6 @@ async def save_states(session: AsyncSession, owner_id: UUID, states: EntityState
         )
         if result.rowcount != len(rows):
             raise RowIdTakenError
-    return versions
 
 
 async def copy_rows(cursor: psycopg.AsyncCursor, entity: SyncEntity, rows: Iterable[Row]) -> None:
@@ -105,17 +101,17 @@ async def copy_rows(cursor: psycopg.AsyncCursor, entity: SyncEntity, rows: Itera
             await copy.write_row(get_values(row))
 
 
-async def insert_states(session: AsyncSession, owner_id: UUID, states: EntityStates) -> range:
+async def insert_states(
+    session: AsyncSession, owner_id: UUID, states: EntityStates, versions: range
+) -> None:
     """Create rows with COPY, which stores the first ones while the last are being built."""
-    versions, states_by_entity = await assign_versions(session, owner_id, states)
     # SQLAlchemy has no interface to COPY.
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast("psycopg.AsyncConnection", pooled_connection.driver_connection)
     try:
         async with connection.cursor() as cursor:
-            for entity, entity_states in states_by_entity.items():
+            for entity, entity_states in group_by_entity(states, versions).items():
                 rows = (build_row(entity, state, owner_id, v) for state, v in entity_states)
                 await copy_rows(cursor, entity, rows)
     except psycopg.errors.UniqueViolation as error:
         raise RowIdTakenError from error
-    return versions
