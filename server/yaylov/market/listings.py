@@ -7,7 +7,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from yaylov.market.models import HAS_SUSPENDED_SELLER, Product, ProductCategory, Seller
+from yaylov.market.models import Product, ProductCategory, Seller
 from yaylov.market.schemas import ListingStatus
 from yaylov.market.search import build_search_text
 
@@ -53,13 +53,6 @@ async def lock_products_without_loading(
 ) -> None:
     locked_ids = select_locked_products(condition).with_only_columns(col(Product.id))
     await session.exec(select(func.count()).select_from(locked_ids.subquery()))
-
-
-async def count_products_on_sale(session: AsyncSession) -> int:
-    """A difference, because testing the seller of every product takes twice as long."""
-    count_listed = select(func.count()).where(col(Product.is_listed))
-    listed_count = (await session.exec(count_listed)).one()
-    return listed_count - (await session.exec(count_listed.where(HAS_SUSPENDED_SELLER))).one()
 
 
 async def refresh_seller_listings(session: AsyncSession, seller: Seller) -> None:
