@@ -77,6 +77,24 @@ async def test_search_ignores_apostrophes_and_script(admin, search, expected_cou
     assert len(applications) == expected_count
 
 
+@pytest.mark.parametrize(
+    ("name", "search"),
+    [
+        ("Йўлдош Ғаниев", "yo'ldosh ganiyev"),
+        ("Елена Цой", "yelena tsoy"),
+        ("Юлия Чориева", "yuliya choriyeva"),
+        ("Маъмур Исҳоқов", "ma'mur is'hoqov"),
+        ("Ольга Фёдорова", "olga федорова"),
+    ],
+)
+async def test_search_finds_a_name_in_cyrillic(admin, sign_in, name, search):
+    await put_application(await sign_in("applicant", name=name))
+
+    applications = await list_admin_items(admin, "vets", status="pending", search=search)
+
+    assert [application["account"]["name"] for application in applications] == [name]
+
+
 async def test_queue_pages_from_the_oldest_application(admin, applicant, farmer, clock):
     clock.advance(hours=1)
     await put_application(farmer)

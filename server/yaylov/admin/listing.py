@@ -1,6 +1,5 @@
 """Search, order and paging, as every list of the console takes them."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any, TypeVar
@@ -12,9 +11,9 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
+from yaylov.admin.word_pattern import build_word_pattern
 from yaylov.core.pagination import Page, PageParams, PageParamsDep, fetch_page
 from yaylov.core.schemas import NO_NUL_PATTERN
-from yaylov.core.search_text import APOSTROPHE_PATTERN, normalize_search_text
 
 MAX_SEARCH_LENGTH = 100
 
@@ -64,16 +63,8 @@ def select_account_text(profile_id: Any) -> sa.ScalarSelect[str]:
 
 
 def match_word(text: Any, word: str, *, has_apostrophes: bool = True) -> sa.ColumnElement[bool]:
-    """Whether `text` holds `word` as typed, or any Latin spelling with the same normalised form.
-
-    One pattern is several times faster than normalising the text of every row.
-    """
-    apostrophes = f"{APOSTROPHE_PATTERN.pattern}*" if has_apostrophes else ""
-    letter_patterns = [
-        f"(?:e|y{apostrophes}[oe])" if letter == "e" else re.escape(letter)
-        for letter in normalize_search_text(word)
-    ]
-    pattern = f"{re.escape(word)}|{apostrophes.join(letter_patterns)}"
+    """Whether `text` holds `word`, ignoring case, apostrophes and the script."""
+    pattern = build_word_pattern(word, has_apostrophes=has_apostrophes)
     return sa.type_coerce(text, sa.Text).regexp_match(pattern, flags="i")
 
 
