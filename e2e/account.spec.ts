@@ -3,6 +3,7 @@ import {
   confirmDeletion,
   openSettingsRow,
   receiveSharedFile,
+  suspendReportedSeller,
 } from './support/account';
 import type { Device } from './support/Device';
 import { confirmImport, fillCowForm, openImport, pickHerdFile, saveForm } from './support/farm';
@@ -114,6 +115,18 @@ test('after the deletion the user has two mails and starts anew', async ({
     { subject: 'Ваш аккаунт Yaylov будет удалён' },
     { subject: 'Ваш аккаунт Yaylov удалён' },
   ]);
+});
+
+test('a suspended account requests its deletion', async ({ openDevice, openApi }) => {
+  const adminApi = await openApi('admin');
+  await suspendReportedSeller(adminApi);
+  const phone = await openDevice();
+  await phone.signIn('seller-4');
+
+  await confirmDeletion(phone);
+
+  const { data } = await adminApi.get('/admin/deletions');
+  expect(data.items).toMatchObject([{ account: { email: 'seller-4@example.com' } }]);
 });
 
 test('the privacy notice is readable offline before sign-in', async ({ openDevice }) => {

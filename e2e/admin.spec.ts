@@ -241,7 +241,7 @@ test.describe('queues', () => {
     await expect(openApi('seller-4')).rejects.toThrow('403');
 
     await admin.openSection('suspensions');
-    await admin.openRow('seller-4@');
+    await admin.openRow('Firibgarlik');
     await admin.submitDecision('reinstateAccount');
 
     expect((await (await openApi('seller-4')).get('/profile')).status).toBe(200);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import axios from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 
 import type { ApiServer } from '../../dev/harness/apiServer';
 import type { Device } from './Device';
@@ -26,6 +26,13 @@ export async function confirmDeletion(phone: Device): Promise<void> {
   await phone.pressButton(phone.t('accountDeletion:title'));
   await phone.pressButton(phone.t('accountDeletion:confirm.action'));
   await phone.getByText(phone.t('account:signIn.deletionMessage')).waitFor();
+}
+
+/** Suspends the seeded seller `seller-4` through the open report of their product. */
+export async function suspendReportedSeller(adminApi: AxiosInstance): Promise<void> {
+  const { data } = await adminApi.get('/admin/reports?isResolved=false&search=seller-4');
+  const resolution = { action: 'suspend', reason: 'Firibgarlik' };
+  await adminApi.post(`/admin/reports/${data.items[0].id}/resolve`, resolution);
 }
 
 /** Moves the server's clock and runs its jobs. */

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppProviders } from './AppProviders';
 import { useAppFonts } from './components';
 import { ProfileSetupScreen, SignInScreen } from './features/account';
-import { PendingDeletionScreen } from './features/accountDeletion';
+import { PendingDeletionScreen, SuspendedAccountScreen } from './features/accountDeletion';
 import { useCancelRemindersOnSignOut } from './features/health';
 import { restoreLocale } from './i18n';
 import { SignedInApp } from './navigation/SignedInApp';
@@ -56,6 +56,9 @@ function CurrentFlow(): ReactNode {
   }
   if (profile.deletionDueAt) {
     return <PendingDeletionScreen dueAt={profile.deletionDueAt} />;
+  }
+  if (profile.suspendedAt) {
+    return <SuspendedAccountScreen />;
   }
   return <AccountFlow key={profile.id} />;
 }

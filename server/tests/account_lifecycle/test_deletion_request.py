@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support import auction, market, vets
-from tests.support.deletion import request_deletion
+from tests.support.deletion import erase_account, request_deletion
 from tests.support.factories import create_animal, pull_records
 from tests.support.responses import get_failure, list_notification_kinds, read_json
 from yaylov.account_lifecycle.settlement import resume_listings
@@ -142,3 +142,33 @@ async def test_products_stay_hidden_while_the_deletion_is_pending(
         await resume_listings(session, await session.get_one(Profile, farmer.profile_id))
 
     assert await market.search_titles(other_farmer) == []
+
+
+@pytest.fixture
+async def suspended_farmer(sign_in, clock):
+    return await sign_in("farmer", suspended_at=clock.now())
+
+
+async def test_suspended_account_can_be_erased(suspended_farmer, client, run_jobs):
+    profile_ids = [str(suspended_farmer.profile_id)]
+
+    await erase_account(suspended_farmer, run_jobs)
+
+    response = await client.post("/account/erasure-check", json={"profileIds": profile_ids})
+    assert response.json()["erasedProfileIds"] == profile_ids
+
+
+async def test_cancelled_deletion_keeps_the_suspension(suspended_farmer, sign_in):
+    await request_deletion(suspended_farmer)
+
+    restored_farmer = await cancel_deletion(sign_in, "farmer")
+
+    assert get_failure(await restored_farmer.get("/products")) == (403, "account_suspended")
+
+
+async def test_suspended_account_cannot_open_a_socket(suspended_farmer, open_socket):
+    socket = await open_socket()
+
+    await socket.send("auth", accessToken=suspended_farmer.auth.create_access_token())
+
+    assert await socket.wait_for_close_code() == CloseCode.UNAUTHORIZED

@@ -120,6 +120,16 @@ async def test_suspension_signs_the_account_out(admin, farmer, seller):
     ]
 
 
+async def test_suspension_is_listed_with_its_reason(admin, farmer, seller):
+    await post_resolution(
+        admin, await create_report(farmer, "user", seller.profile_id), "suspend", "Spam"
+    )
+
+    [suspension] = await list_admin_items(admin, "suspensions")
+
+    assert suspension["reason"] == "Spam"
+
+
 async def test_suspension_cancels_open_orders(admin, farmer, seller, product):
     order = await place_order(farmer, product)
 

@@ -20,5 +20,5 @@ async def settle_open_business(session: AsyncSession, profile_id: UUID, now: dat
 
 async def resume_listings(session: AsyncSession, profile: Profile) -> None:
     """List the products again, unless the account is still suspended or awaiting deletion."""
-    if profile.suspended_at is None and profile.deletion_due_at is None:
+    if profile.is_active:
         await resume_market_activity(session, profile.id)

@@ -4,7 +4,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from yaylov.accounts.models import Profile
-from yaylov.accounts.service import authenticate_access_token, refuse_pending_deletion
+from yaylov.accounts.service import authenticate_access_token, refuse_inactive_account
 from yaylov.core.dependencies import SessionDep, get_context
 from yaylov.core.errors import ForbiddenError, UnauthorizedError
 
@@ -26,7 +26,7 @@ async def get_signed_in_profile(
     return profile
 
 
-# Also admits an account that awaits deletion.
+# Also admits an account that is suspended or awaits deletion.
 SignedInProfile = Annotated[Profile, Depends(get_signed_in_profile)]
 
 
@@ -34,7 +34,7 @@ async def get_current_profile(
     request: Request, credentials: Credentials, session: SessionDep
 ) -> Profile:
     profile = await get_signed_in_profile(request, credentials, session)
-    refuse_pending_deletion(profile)
+    refuse_inactive_account(profile)
     return profile
 
 

@@ -8,7 +8,7 @@ class InvalidIdTokenError(UnauthorizedError):
 
 
 class AccountSuspendedError(ForbiddenError):
-    """The account is suspended."""
+    """The account is suspended; it can only request its deletion."""
 
     reason = "account_suspended"
 

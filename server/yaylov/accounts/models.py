@@ -56,6 +56,10 @@ class Profile(TableModel, table=True):
     modified_at: datetime | None = create_modification_time_field()
 
     @property
+    def is_active(self) -> bool:
+        return self.suspended_at is None and self.deletion_due_at is None
+
+    @property
     def is_complete(self) -> bool:
         """Whether the first-run form has been submitted."""
         return None not in (self.name, self.phone, self.region)

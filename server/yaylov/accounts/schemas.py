@@ -41,6 +41,7 @@ class ProfileResponse(ApiModel):
     is_admin: bool
     is_complete: bool
     created_at: datetime
+    suspended_at: datetime | None = None
     # Set while the account awaits erasure.
     deletion_due_at: datetime | None = None
 

@@ -21,9 +21,7 @@ from yaylov.core.settings import Settings
 SESSION_REVOKED_CHANNEL = "auth_session_revoked"
 # Built once, because every request runs it.
 SELECT_SESSION_PROFILE = (
-    select(Profile)
-    .join(AuthSession)
-    .where(AuthSession.id == bindparam("auth_session_id"), col(Profile.suspended_at).is_(None))
+    select(Profile).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 )
 
 
@@ -50,8 +48,6 @@ async def sign_in(
 ) -> AuthResponse:
     profile = await get_or_create_profile(session, identity.subject, now)
     profile.email = identity.verified_email
-    if profile.suspended_at is not None:
-        raise AccountSuspendedError
     auth_session = AuthSession(profile_id=profile.id, expires_at=now)
     return await issue_tokens(session, auth_session, settings, now, generation=0)
 
@@ -129,7 +125,9 @@ async def authenticate_access_token(
     return Authentication(profile, claims.auth_session_id, claims.expires_at)
 
 
-def refuse_pending_deletion(profile: Profile) -> None:
+def refuse_inactive_account(profile: Profile) -> None:
+    if profile.suspended_at is not None:
+        raise AccountSuspendedError
     if profile.deletion_due_at is not None:
         raise DeletionPendingError
 
@@ -146,7 +144,7 @@ async def revoke_access(session: AsyncSession, profile_id: UUID) -> None:
 
 
 async def suspend_account(session: AsyncSession, profile: Profile, now: datetime) -> None:
-    """Sign the account out everywhere and refuse sign-in until `suspended_at` is cleared."""
+    """Sign the account out everywhere and limit it to the deletion routes."""
     profile.suspended_at = now
     await revoke_access(session, profile.id)
 

@@ -165,6 +165,7 @@ class Suspension(ApiModel):
     id: UUID
     account: AccountSummary
     suspended_at: datetime
+    reason: str | None
 
 
 class SuspensionPage(Page[Suspension]):

@@ -10,7 +10,7 @@ from yaylov.accounts.models import Profile
 from yaylov.admin.audit import AdminContext
 from yaylov.admin.errors import AdminSuspensionError
 from yaylov.admin.listing import ListParams, build_account_object, fetch_list
-from yaylov.admin.models import AuditAction
+from yaylov.admin.models import AuditAction, AuditDetail, AuditEntry
 from yaylov.admin.schemas import SuspensionPage
 from yaylov.core.errors import NotFoundError
 
@@ -24,7 +24,7 @@ async def lock_profile(session: AsyncSession, profile_id: UUID) -> Profile:
 
 
 async def suspend_account(context: AdminContext, profile_id: UUID, reason: str | None) -> None:
-    """Refuse the account's sign-in and settle whatever it has open with other users."""
+    """Revoke the account's access and settle whatever it has open with other users."""
     profile = await lock_profile(context.session, profile_id)
     if profile.is_admin:
         raise AdminSuspensionError
@@ -43,8 +43,19 @@ async def reinstate_account(context: AdminContext, profile_id: UUID) -> None:
 
 
 async def list_suspensions(session: AsyncSession, params: ListParams) -> SuspensionPage:
+    latest_reason = (
+        sa.select(col(AuditDetail.reason))
+        .join(AuditEntry)
+        .where(col(AuditDetail.account_id) == Profile.id)
+        .where(col(AuditEntry.action) == AuditAction.SUSPEND_ACCOUNT)
+        .order_by(col(AuditEntry.id).desc())
+        .limit(1)
+    )
     statement = sa.select(
-        col(Profile.id), col(Profile.suspended_at), build_account_object().label("account")
+        col(Profile.id),
+        col(Profile.suspended_at),
+        build_account_object().label("account"),
+        latest_reason.label("reason"),
     )
     return await fetch_list(
         session,

@@ -55,8 +55,8 @@ class Dispatcher:
             )
         if authentication.auth_session_id != self.connection.auth_session_id:
             raise errors.UnauthorizedError("accessToken belongs to another sign-in.")
-        if authentication.profile.deletion_due_at is not None:
-            raise errors.UnauthorizedError("The account awaits deletion.")
+        if not authentication.profile.is_active:
+            raise errors.UnauthorizedError("The account is suspended or awaits deletion.")
         self.connection.close_after((authentication.expires_at - now).total_seconds())
 
     def record_hit(self) -> None:

@@ -1,11 +1,10 @@
-import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '../services';
 import { type Account, AccountContext, invalidateLocalQueries } from '../sync';
 import { useSessionManager } from './SessionProvider';
-
-const PROFILE_REFRESH_INTERVAL_MS = 15 * 60 * 1000;
+import { useProfileRefresh } from './useProfileRefresh';
 
 interface AccountProviderProps {
   /** Shown while the database opens. */
@@ -35,20 +34,6 @@ function useOpenAccount(): Account | null {
     throw result.reason;
   }
   return result?.value ?? null;
-}
-
-/** A query, so that it also runs on reconnect and when the app returns to the foreground. */
-function useProfileRefresh(): void {
-  const manager = useSessionManager();
-  useQuery({
-    queryKey: ['profileRefresh'],
-    queryFn: async () => {
-      await manager.getSession().refreshProfile();
-      return null;
-    },
-    refetchInterval: PROFILE_REFRESH_INTERVAL_MS,
-    notifyOnChangeProps: [],
-  });
 }
 
 /** Opens the signed-in account's database and keeps it synced. Mount it with the profile id as key. */

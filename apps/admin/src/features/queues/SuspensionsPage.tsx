@@ -3,22 +3,35 @@ import { listSuspensionsInfiniteOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountLabel, type Column, createTimeColumn, DecisionDialog } from '../../components';
+import {
+  AccountLabel,
+  type Column,
+  createTimeColumn,
+  DecisionDialog,
+  DetailList,
+} from '../../components';
+import { formatDateTime } from '../../i18n';
 import { createAccountColumns } from './accountColumns';
 import { QueuePage, type RowDialogProps } from './QueuePage';
 
 function SuspensionDialog({
-  row: { id, account },
+  row: { id, account, reason, suspendedAt },
   onClose,
 }: RowDialogProps<Suspension>): ReactNode {
   const { t } = useTranslation();
   return (
     <DecisionDialog
       title={t('reports.suspended')}
+      subtitle={formatDateTime(suspendedAt)}
       decisions={[{ name: 'reinstateAccount', submit: () => reinstateAccount({ path: { id } }) }]}
       onClose={onClose}
     >
-      <AccountLabel account={account} />
+      <DetailList
+        details={[
+          [t('columns.account'), <AccountLabel account={account} />],
+          [t('reason.label'), reason],
+        ]}
+      />
     </DecisionDialog>
   );
 }
@@ -27,6 +40,11 @@ export function SuspensionsPage(): ReactNode {
   const { t } = useTranslation();
   const columns: Column<Suspension>[] = [
     ...createAccountColumns(t),
+    {
+      id: 'reason',
+      header: t('reason.label'),
+      renderCell: ({ reason }) => <span className="line-clamp-2">{reason}</span>,
+    },
     createTimeColumn(t('columns.suspendedAt'), (row) => row.suspendedAt),
   ];
   return (

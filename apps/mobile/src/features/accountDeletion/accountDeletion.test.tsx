@@ -66,3 +66,24 @@ test('shows a failed cancellation', async () => {
 
   expect(await screen.findByText('Oʻchirish bekor qilinmadi')).toBeVisible();
 });
+
+describe('a suspended account', () => {
+  const profile = { suspendedAt: '2027-01-10T05:00:00Z' };
+
+  test('can request its deletion', async () => {
+    await renderApp({ profile, api: { 'POST /account/deletion': PENDING_PROFILE } });
+
+    await pressButton('Hisobni oʻchirish');
+    await pressButton('Ha, oʻchirilsin');
+
+    expect(await screen.findByText(/25-yanvar kuni oʻchiriladi/)).toBeVisible();
+  });
+
+  test('leaves the suspension screen once it is reinstated', async () => {
+    const reinstatedProfile = { id: 'profile-id', isComplete: false, suspendedAt: null };
+
+    await renderApp({ profile, api: { 'GET /profile': reinstatedProfile } });
+
+    expect(await screen.findByText('Tanishib olaylik')).toBeVisible();
+  });
+});
