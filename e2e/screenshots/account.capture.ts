@@ -1,4 +1,9 @@
-import { advanceServerDays, confirmDeletion, openSettingsRow } from '../support/account';
+import {
+  advanceServerDays,
+  confirmDeletion,
+  openSettingsRow,
+  suspendReportedSeller,
+} from '../support/account';
 import { fillCowForm, saveForm } from '../support/farm';
 import { test } from '../support/fixtures';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
@@ -44,6 +49,17 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'account-pending-failed');
   });
 
+  test('suspension', async ({ openDevice, openApi }) => {
+    await suspendReportedSeller(await openApi('admin'));
+    const phone = await openDevice();
+    await phone.signIn('seller-4');
+    await phone.getByText(phone.t('accountDeletion:suspended.message')).waitFor();
+    await captureScreen(phone, 'account-suspended');
+    await phone.pressButton(phone.t('accountDeletion:title'));
+    await phone.getByText(phone.t('accountDeletion:confirm.title')).waitFor();
+    await captureScreen(phone, 'account-suspended-confirm');
+  });
+
   test('unsent records, erasure and privacy', async ({ openDevice, openApi, server }) => {
     const phone = await openDevice({ subject: 'newcomer' });
     const { t } = phone;
@@ -72,7 +88,7 @@ describeInEachLocale(() => {
 
     await phone.pressButton(t('privacy:title'));
     await captureScreen(phone, 'account-privacy');
-    await phone.getByRole('heading', t('privacy:sections.deletion.title')).scrollIntoViewIfNeeded();
+    await phone.getByText('yordam@example.com').scrollIntoViewIfNeeded();
     await captureScreen(phone, 'account-privacy-end');
   });
 });
