@@ -1,3 +1,4 @@
+import { advanceClock } from '../support/auction';
 import { expect, test } from '../support/fixtures';
 import {
   chooseOption,
@@ -43,7 +44,7 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'market-offline-cached');
   });
 
-  test('market: orders', async ({ openDevice, openApi }) => {
+  test('market: orders', async ({ openDevice, openApi, server }) => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
     await openProduct(phone, PAIL_TITLE);
@@ -85,11 +86,23 @@ describeInEachLocale(() => {
     await confirmAction(phone, 'receive');
     await expect(phone.getByText(t('market:progress.buyer.receive.title'))).toBeVisible();
     await expect(phone.getByText(t('market:actions.receive.done'))).toBeHidden();
-    await phone.getByText('Jizzax don savdo').scrollIntoViewIfNeeded();
+    await phone.getByText(t('market:statuses.received'), true).last().scrollIntoViewIfNeeded();
     await captureScreen(phone, 'market-order-timeline');
     await phone.goBack();
     await phone.pressButton('Bugʻdoy somoni');
     await captureScreen(phone, 'market-order-declined');
+    await phone.goBack();
+
+    const [{ id }] = (await seller.get('/orders?role=seller&stage=open')).data.items.filter(
+      ({ status }) => status === 'accepted',
+    );
+    await seller.post(`/orders/${id}/ship`);
+    await phone.pressButton('Omuxta yem');
+    await expect(phone.getByText(t('market:progress.buyer.ready.title'))).toBeVisible();
+    await captureScreen(phone, 'market-order-ready');
+    await advanceClock(server.url, 7 * 24 * 3600);
+    await expect(phone.getByText(t('market:statuses.closed'), true)).toBeVisible();
+    await captureScreen(phone, 'market-order-closed');
   });
 
   test('market: seller console', async ({ openDevice }) => {

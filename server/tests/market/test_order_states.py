@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.market import create_product, get_order, get_stock, place_order, post_action
 from tests.support.responses import get_failure, list_notification_kinds
+from yaylov.market.administration import erase_market_data
 
 SELLER_ACTIONS = {"accept", "ship", "decline"}
 PATH_TO_STATUS = {
@@ -144,3 +145,48 @@ async def test_overdue_order_cannot_be_accepted_before_the_job_runs(seller, orde
     clock.advance(hours=72)
 
     assert (await post_action(seller, order, "accept")).status_code == 409
+
+
+@pytest.fixture
+async def shipped_order(perform_actions):
+    return (await perform_actions(*PATH_TO_STATUS["shipped"])).json()
+
+
+async def test_order_stays_shipped_until_7_days_pass(buyer, shipped_order, clock, run_jobs):
+    clock.advance(days=6, hours=23, minutes=59)
+
+    await run_jobs()
+
+    assert (await get_order(buyer, shipped_order))["availableActions"] == ["receive"]
+
+
+async def test_unconfirmed_order_closes_without_restoring_stock(
+    buyer, product, shipped_order, clock, run_jobs
+):
+    clock.advance(days=7)
+
+    await run_jobs()
+
+    order = await get_order(buyer, shipped_order)
+    assert (order["status"], order["lastAction"]) == ("received", "close")
+    assert await get_stock(buyer, product) == 8
+
+
+async def test_concurrent_jobs_announce_a_closed_order_once(seller, shipped_order, clock, run_jobs):
+    clock.advance(days=7)
+
+    await asyncio.gather(run_jobs(), run_jobs())
+
+    assert await list_notification_kinds(seller) == ["market.orderClosed", "market.orderPlaced"]
+
+
+async def test_order_of_an_erased_seller_closes(
+    context, seller, buyer, shipped_order, clock, run_jobs
+):
+    async with context.begin_session() as session:
+        await erase_market_data(session, seller.profile_id, clock.now())
+    clock.advance(days=7)
+
+    await run_jobs()
+
+    assert (await get_order(buyer, shipped_order))["status"] == "received"

@@ -52,6 +52,8 @@ class OrderAction(StrEnum):
     CANCEL = "cancel"
     DECLINE = "decline"
     EXPIRE = "expire"
+    # The buyer did not confirm a shipped order in time.
+    CLOSE = "close"
     # The account of one party was suspended or deleted.
     TERMINATE = "terminate"
 

@@ -24,6 +24,7 @@ ORDER_KIND_NAMES = {
     OrderAction.CANCEL: "market.orderCancelled",
     OrderAction.DECLINE: "market.orderDeclined",
     OrderAction.EXPIRE: "market.orderExpired",
+    OrderAction.CLOSE: "market.orderClosed",
     OrderAction.TERMINATE: "market.orderTerminated",
 }
 

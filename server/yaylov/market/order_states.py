@@ -7,6 +7,7 @@ from enum import StrEnum
 from yaylov.market.models import Order, OrderAction, OrderStatus
 
 RESPONSE_TIMEOUT = timedelta(hours=72)
+RECEIPT_TIMEOUT = timedelta(days=7)
 
 
 class OrderRole(StrEnum):
@@ -31,6 +32,7 @@ TRANSITIONS = {
     OrderAction.CANCEL: Transition(OrderRole.BUYER, {OrderStatus.PLACED}, OrderStatus.CANCELLED),
     OrderAction.DECLINE: Transition(OrderRole.SELLER, UNSHIPPED_STATUSES, OrderStatus.CANCELLED),
     OrderAction.EXPIRE: Transition(None, {OrderStatus.PLACED}, OrderStatus.CANCELLED),
+    OrderAction.CLOSE: Transition(None, {OrderStatus.SHIPPED}, OrderStatus.RECEIVED),
     OrderAction.TERMINATE: Transition(None, UNSHIPPED_STATUSES, OrderStatus.CANCELLED),
 }
 
@@ -45,11 +47,16 @@ TIMESTAMP_COLUMNS = {
 
 
 def get_response_deadline(order: Order) -> datetime | None:
-    return order.created_at + RESPONSE_TIMEOUT if order.status is OrderStatus.PLACED else None
+    """Return when the server stops waiting for the seller's answer or the buyer's receipt."""
+    if order.status is OrderStatus.PLACED:
+        return order.created_at + RESPONSE_TIMEOUT
+    if order.status is OrderStatus.SHIPPED and order.shipped_at is not None:
+        return order.shipped_at + RECEIPT_TIMEOUT
+    return None
 
 
 def list_available_actions(order: Order, role: OrderRole, now: datetime) -> list[OrderAction]:
-    """An order past its response deadline has none, even before the job has cancelled it."""
+    """An order past its response deadline has none, even before a job has ended it."""
     deadline = get_response_deadline(order)
     if deadline is not None and now >= deadline:
         return []

@@ -86,7 +86,7 @@ async def place_order(
 async def apply_transition(
     session: AsyncSession, order: Order, action: OrderAction, actor_id: UUID | None, now: datetime
 ) -> None:
-    """The only writer of `Order.status`. The caller holds the product's lock."""
+    """The only writer of `Order.status`. To cancel, the caller holds the product's lock."""
     order.status = TRANSITIONS[action].target
     order.last_action = action
     setattr(order, TIMESTAMP_COLUMNS[order.status], now)

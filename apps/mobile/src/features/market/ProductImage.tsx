@@ -10,8 +10,18 @@ interface ProductImageProps {
 }
 
 const BANNER_VARIANTS = {
-  grid: { photoSize: 'thumbnail', height: tileSizes.xl, pictureSize: tileSizes.md },
-  cover: { photoSize: 'full', height: sizes.cover, pictureSize: tileSizes.xl },
+  grid: {
+    photoSize: 'thumbnail',
+    photoHeight: tileSizes.xl,
+    fallbackHeight: tileSizes.xl,
+    pictureSize: tileSizes.md,
+  },
+  cover: {
+    photoSize: 'full',
+    photoHeight: sizes.cover,
+    fallbackHeight: sizes.chart,
+    pictureSize: tileSizes.xl,
+  },
 } as const;
 
 /** Feed that is not sold in bales is drawn as grain. */
@@ -34,7 +44,8 @@ export function ProductBanner({
   product,
   variant,
 }: ProductImageProps & { variant: keyof typeof BANNER_VARIANTS }): ReactNode {
-  const { photoSize, height, pictureSize } = BANNER_VARIANTS[variant];
+  const { photoSize, photoHeight, fallbackHeight, pictureSize } = BANNER_VARIANTS[variant];
+  const height = product.photoId ? photoHeight : fallbackHeight;
   const picture = getFallbackPicture(product);
   return (
     <Photo

@@ -25,7 +25,7 @@ export function OrderRow({ order }: { order: OrderResponse }): ReactNode {
       trailing={null}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <Row isWrapping style={styles.badges}>
+      <Row isWrapping gap="xs" style={styles.badges}>
         <Badge tone={STATUS_TONES[statusKey]} label={t(`statuses.${statusKey}`)} />
         <Text variant="caption">{format.relativeDate(order.createdAt)}</Text>
       </Row>
@@ -33,4 +33,4 @@ export function OrderRow({ order }: { order: OrderResponse }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ badges: { paddingTop: spacing.xs, rowGap: spacing.xxs } });
+const styles = StyleSheet.create({ badges: { paddingTop: spacing.xs } });

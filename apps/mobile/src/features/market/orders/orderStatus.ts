@@ -3,7 +3,7 @@ import type { OrderAction, OrderResponse, OrderStatus } from '@yaylov/api-client
 import type { Tone } from '../../../theme';
 
 /** A status as it is worded for one order. */
-export type StatusKey = OrderStatus | 'readyForPickup';
+export type StatusKey = OrderStatus | 'readyForPickup' | 'closed';
 
 export const STATUS_TONES: Record<StatusKey, Tone> = {
   placed: 'warning',
@@ -11,10 +11,12 @@ export const STATUS_TONES: Record<StatusKey, Tone> = {
   shipped: 'primary',
   readyForPickup: 'primary',
   received: 'success',
+  closed: 'neutral',
   cancelled: 'neutral',
 };
 
 export function getStatusKey(order: OrderResponse, status = order.status): StatusKey {
+  if (status === 'received' && order.lastAction === 'close') return 'closed';
   return status === 'shipped' && order.delivery === 'pickup' ? 'readyForPickup' : status;
 }
 

@@ -84,6 +84,18 @@ test('a shipped pickup order reads as ready for pickup', async () => {
   expect(await screen.findByText('Buyurtmani olib ketishingiz mumkin')).toBeOnTheScreen();
 });
 
+test('an order that the server closed does not read as received', async () => {
+  const timeline = ['placed', 'accepted', 'shipped', 'received'].map((status) => ({
+    status,
+    occurredAt: '2027-01-11T04:00:00Z',
+  }));
+
+  await openOrder(buildOrder({ status: 'received', lastAction: 'close', timeline }));
+
+  expect(await screen.findByText('Yopildi')).toBeOnTheScreen();
+  expect(screen.queryByText('Olindi')).toBeNull();
+});
+
 test('a cancel that lost to an accept shows the accepted order', async () => {
   let order = buildOrder({ availableActions: ['cancel'] });
   await openOrder(() => order, {

@@ -75,6 +75,13 @@ export function SellerForm({ seller, onSaved }: SellerFormProps): ReactNode {
       )}
       <FormCard title={t('shopForm.shop')}>
         <TextField control={control} name="shopName" label={t('shopForm.shopName')} />
+        <TextField
+          multiline
+          control={control}
+          name="pickupAddress"
+          label={t('shopForm.pickupAddress')}
+          placeholder={t('market:fields.addressPlaceholder')}
+        />
         <PhoneField
           control={control}
           name="phone"
@@ -86,13 +93,6 @@ export function SellerForm({ seller, onSaved }: SellerFormProps): ReactNode {
           name="region"
           label={t('market:fields.region')}
           options={REGION_CODES.map((value) => ({ value, label: t(`common:regions.${value}`) }))}
-        />
-        <TextField
-          multiline
-          control={control}
-          name="pickupAddress"
-          label={t('shopForm.pickupAddress')}
-          placeholder={t('market:fields.addressPlaceholder')}
         />
       </FormCard>
       <FormCard title={t('shopForm.medicines')}>
