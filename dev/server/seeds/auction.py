@@ -9,7 +9,7 @@ from dev.server.seeds.farm import SeedAnimal, create_animal_write
 from dev.server.seeds.health import ANTHRAX, FOOT_AND_MOUTH, OXYTETRACYCLINE, list_course_writes
 from dev.server.seeds.ids import get_animal_id, get_profile_id, get_seed_id
 from yaylov.accounts.models import Profile
-from yaylov.auction import bidding, deals, jobs, service
+from yaylov.auction import bidding, deals, jobs, listing
 from yaylov.auction.models import Lot
 from yaylov.auction.schemas import BidCreate, LotCreate
 from yaylov.core.context import AppContext
@@ -108,7 +108,7 @@ async def create_lot_with_bids(session: AsyncSession, seed: SeedLot, now: dateti
         description=seed.description,
     )
     seller = await session.get_one(Profile, get_profile_id(seed.seller))
-    lot = await service.create_lot(session, seller, content, listed_at)
+    lot = await listing.create_lot(session, seller, content, listed_at)
     for index, bidder in enumerate(seed.bidders):
         bid = BidCreate(id=get_seed_id("bid", str(index)), amount_uzs=lot.minimum_bid_uzs)
         placed_at = add_daytime(listed_at, BID_DELAYS[index])

@@ -14,7 +14,7 @@ from tests.support.auction import (
 )
 from tests.support.factories import pull_records
 from yaylov.accounts.models import Profile
-from yaylov.auction.service import anonymize_auctions, hide_lot, settle_auctions
+from yaylov.auction.takedown import anonymize_auctions, hide_lot, settle_auctions
 
 
 @pytest.fixture

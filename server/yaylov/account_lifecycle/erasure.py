@@ -12,7 +12,7 @@ from yaylov.account_lifecycle.mail_templates import DELETION_COMPLETED
 from yaylov.account_lifecycle.settlement import settle_open_business
 from yaylov.accounts.models import Profile
 from yaylov.accounts.profile_ids import retire_profile_id
-from yaylov.auction.service import anonymize_auctions
+from yaylov.auction.takedown import anonymize_auctions
 from yaylov.core.context import AppContext
 from yaylov.core.settings import StorageSettings
 from yaylov.health.entities import HEALTH_RECORD, VACCINATION

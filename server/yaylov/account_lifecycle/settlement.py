@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from yaylov.accounts.models import Profile
-from yaylov.auction.service import settle_auctions
+from yaylov.auction.takedown import settle_auctions
 from yaylov.market.administration import resume_market_activity, suspend_market_activity
 from yaylov.vet_lifecycle.service import settle_vet_care
 

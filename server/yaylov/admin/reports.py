@@ -13,7 +13,7 @@ from yaylov.admin.models import AuditAction
 from yaylov.admin.schemas import ReportAction, ReportResolution, ReportReviewPage
 from yaylov.admin.suspension import suspend_account
 from yaylov.auction.models import Lot
-from yaylov.auction.service import hide_lot
+from yaylov.auction.takedown import hide_lot
 from yaylov.core.errors import InvalidRequestError, NotFoundError
 from yaylov.market import administration as market
 from yaylov.market.models import Product

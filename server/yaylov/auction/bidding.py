@@ -16,6 +16,7 @@ from yaylov.auction.notifications import FIRST_BID, OUTBID, notify_about_lot
 from yaylov.auction.queries import lock_lot
 from yaylov.auction.rules import Offer, apply_offer
 from yaylov.auction.schemas import BidCreate
+from yaylov.core.context import AppContext
 from yaylov.core.errors import ApiError, ConflictError
 from yaylov.vets.models import Vet
 
@@ -24,6 +25,10 @@ from yaylov.vets.models import Vet
 class BidRequest:
     id: UUID
     offer: Offer
+
+
+def record_bid_attempt(context: AppContext, bidder_id: UUID) -> None:
+    context.rate_limiter.record_hit(context.settings.rate_limit_bids, "bid", str(bidder_id))
 
 
 def create_bid_request(

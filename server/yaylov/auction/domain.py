@@ -4,8 +4,8 @@ from yaylov.auction.animals import can_view_lot_photo
 from yaylov.auction.jobs import JOBS
 from yaylov.auction.models import Lot
 from yaylov.auction.router import router
-from yaylov.auction.service import close_lots_of_removed_animals
 from yaylov.auction.socket_router import socket_router
+from yaylov.auction.takedown import close_lots_of_removed_animals
 from yaylov.domain import Domain
 from yaylov.farm.entities import ANIMAL
 from yaylov.moderation.models import ReportTargetType

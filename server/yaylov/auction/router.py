@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from yaylov.accounts.dependencies import CurrentProfile
-from yaylov.auction import bidding, deals, queries, service
+from yaylov.auction import bidding, deals, listing, queries
 from yaylov.auction.schemas import (
     BidCreate,
     DealCounts,
@@ -49,7 +49,7 @@ async def list_lots(
 async def create_lot(
     body: LotCreate, profile: CurrentProfile, session: SessionDep, now: NowDep
 ) -> LotResponse:
-    lot = await service.create_lot(session, profile, body, now)
+    lot = await listing.create_lot(session, profile, body, now)
     return await queries.describe_lot(session, lot, profile.id, now)
 
 
@@ -65,7 +65,7 @@ async def get_lot(
 async def withdraw_lot(
     id: UUID, profile: CurrentProfile, session: SessionDep, now: NowDep
 ) -> LotResponse:
-    lot = await service.withdraw_lot(session, id, profile.id, now)
+    lot = await listing.withdraw_lot(session, id, profile.id, now)
     return await queries.describe_lot(session, lot, profile.id, now)
 
 
@@ -87,7 +87,7 @@ async def place_bid(
     now: NowDep,
 ) -> LotState:
     """An accepted bid does not lead if another bidder's maximum covers it: check `leaderId`."""
-    service.record_bid_attempt(context, profile.id)
+    bidding.record_bid_attempt(context, profile.id)
     request = bidding.create_bid_request(id, profile.id, body, now)
     lot, [rejection] = await bidding.place_bids(session, id, [request])
     if rejection:

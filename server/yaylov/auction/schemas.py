@@ -50,7 +50,7 @@ class LotState(ApiModel):
     status: LotStatus
     current_price_uzs: int
     minimum_bid_uzs: int
-    # The leader's profile id; for a vet or a shop, their `myAlias` of this lot.
+    # The leader's profile id; for a vet, a shop or a lot's seller, their `myAlias` of this lot.
     leader_id: UUID | None = Field(validation_alias=AliasChoices("leaderId", "public_leader_id"))
     bid_count: int
     ends_at: datetime

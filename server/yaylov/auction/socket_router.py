@@ -1,9 +1,8 @@
 from yaylov.auction.bid_queue import BidQueue
-from yaylov.auction.bidding import create_bid_request
+from yaylov.auction.bidding import create_bid_request, record_bid_attempt
 from yaylov.auction.events import create_lot_event, get_lot_topic
 from yaylov.auction.queries import get_visible_lot
 from yaylov.auction.schemas import BidMessage, JoinMessage, LeaveMessage, LotUpdatedEvent
-from yaylov.auction.service import record_bid_attempt
 from yaylov.core.errors import NotFoundError
 from yaylov.realtime.routing import SocketContext, SocketRouter
 
