@@ -14,8 +14,9 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 MAX_ENUM_VALUE_LENGTH = 40
 # PostgreSQL's defaults suit spinning disks and long analytic queries. They make the planner scan a
-# whole table to join a few hundred rows, and compile a query for longer than it runs.
-PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
+# whole table to join a few hundred rows, and spend longer compiling a query or starting its
+# parallel workers than running it.
+PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
 
 SQLModel.metadata.naming_convention = {
     "pk": "pk_%(table_name)s",
