@@ -1,6 +1,6 @@
 from tests.support.admin import create_report, list_admin_items, suspend_user
 from tests.support.auction import create_lot
-from tests.support.market import create_product, save_seller
+from tests.support.market import build_product, create_product, edit_product, save_seller
 from tests.support.responses import read_json
 from tests.support.vets import put_application
 
@@ -67,3 +67,23 @@ async def test_suspended_sellers_products_are_not_counted(admin, farmer, other_f
     overview = await read_json(admin, "/admin/overview")
 
     assert overview["totals"]["listedProducts"] == 1
+
+
+async def test_repeated_product_is_counted_once(admin, farmer):
+    await save_seller(farmer)
+    body = build_product()
+    for _ in range(2):
+        (await farmer.post("/products", json=body)).raise_for_status()
+
+    overview = await read_json(admin, "/admin/overview")
+
+    assert overview["totals"]["listedProducts"] == 1
+
+
+async def test_paused_product_is_not_counted(admin, farmer):
+    await save_seller(farmer)
+    await edit_product(farmer, await create_product(farmer), active=False)
+
+    overview = await read_json(admin, "/admin/overview")
+
+    assert overview["totals"]["listedProducts"] == 0

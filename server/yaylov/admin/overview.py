@@ -21,7 +21,7 @@ from yaylov.auction.models import Lot, LotStatus, build_status_condition
 from yaylov.bookings.models import Booking
 from yaylov.core.dates import TASHKENT, get_local_date
 from yaylov.core.schemas import Region
-from yaylov.market.models import HAS_SUSPENDED_SELLER, LicenceStatus, Order, Product, Seller
+from yaylov.market.models import LicenceStatus, Order, Seller
 from yaylov.moderation.models import Report
 from yaylov.vets.models import Vet, VetStatus
 
@@ -47,9 +47,9 @@ SELECT_QUEUE_COUNTS = select(
 )
 SELECT_TOTALS = select(
     select_count(col(Vet.status) == VetStatus.VERIFIED),
-    # A difference, because testing the seller of every product takes twice as long.
-    select_count(col(Product.is_listed))
-    - select_count(col(Product.is_listed) & HAS_SUSPENDED_SELLER),
+    select(func.coalesce(func.sum(Seller.listed_product_count), 0))
+    .where(~col(Seller.is_suspended))
+    .scalar_subquery(),
     select_count(build_status_condition(LotStatus.LIVE)),
 )
 

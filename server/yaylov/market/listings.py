@@ -28,7 +28,9 @@ def get_product_status(product: Product, seller: Seller) -> ListingStatus:
 def refresh_listing(product: Product, seller: Seller) -> None:
     """Recompute the derived columns. Call it with both rows locked, after changing either."""
     status = get_product_status(product, seller)
-    product.is_listed = status is ListingStatus.LISTED and not product.is_deleted
+    is_listed = status is ListingStatus.LISTED and not product.is_deleted
+    seller.listed_product_count += int(is_listed) - int(product.is_listed)
+    product.is_listed = is_listed
     product.region = seller.region
     product.search_text = build_search_text(product.title)
 

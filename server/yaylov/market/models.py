@@ -77,6 +77,8 @@ class Seller(TableModel, table=True):
     licence_submitted_at: datetime | None = None
     licence_rejection_reason: str | None = None
     is_suspended: bool = False
+    # Kept by `listings.refresh_listing`, so that the console's overview counts no products.
+    listed_product_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     created_at: datetime
 
     @property
@@ -103,9 +105,7 @@ def create_listing_indexes() -> list[sa.Index]:
         postgresql_with={"fastupdate": "off"},
         postgresql_where=is_listed,
     )
-    # Its repeated keys are stored once, which makes it the quickest to count.
-    seller_index = sa.Index(None, "seller_id", postgresql_where=is_listed)
-    return [*ordered_indexes, text_index, seller_index]
+    return [*ordered_indexes, text_index]
 
 
 class Product(TableModel, table=True):
@@ -141,10 +141,9 @@ class Product(TableModel, table=True):
     description: str | None = None
 
 
-HAS_SUSPENDED_SELLER = col(Product.seller_id).in_(
+IS_ON_SALE = col(Product.is_listed) & col(Product.seller_id).not_in(
     select(Seller.profile_id).where(col(Seller.is_suspended)).correlate(None)
 )
-IS_ON_SALE = col(Product.is_listed) & ~HAS_SUSPENDED_SELLER
 
 
 class Order(TableModel, table=True):

@@ -74,9 +74,12 @@ async def create_product(
     """Repeating `content.id` returns the stored product."""
     seller = await require_seller(session, profile, now)
     await validate_content(session, seller, content)
-    product = Product(**content.model_dump(by_alias=False), seller_id=profile.id, created_at=now)
-    refresh_listing(product, seller)
-    await session.exec(insert(Product).values(product.model_dump()).on_conflict_do_nothing())
+    # The seller's lock serialises repeated requests, so the product is counted once.
+    if await session.get(Product, content.id) is None:
+        fields = content.model_dump(by_alias=False)
+        product = Product(**fields, seller_id=profile.id, created_at=now)
+        refresh_listing(product, seller)
+        await session.exec(insert(Product).values(product.model_dump()).on_conflict_do_nothing())
     product = await session.get_one(Product, content.id)
     if product.seller_id != profile.id:
         raise NotFoundError(f"Product {content.id} belongs to another seller.")
