@@ -64,10 +64,13 @@ describeInEachLocale(() => {
 
   test('a farm that is not restored yet', async ({ openDevice }) => {
     const phone = await openDevice({});
-    await phone.page.route('**/sync', (route) => route.abort());
+    await phone.page.route('**/sync', () => undefined);
     await phone.signIn('farmer-1');
     await phone.waitForHome();
+    await phone.openTab('farm');
+    await captureScreen(phone, 'farm-list-loading');
     await phone.setOnline(false);
+    await phone.restart();
     await phone.getByText(phone.t('farm:notRestored.title')).waitFor();
     await captureScreen(phone, 'farm-home-not-restored');
     await phone.openTab('farm');

@@ -56,6 +56,7 @@ export { expandTagRange, MAX_RANGE_SIZE } from './tagSeries';
 export { toggleMember } from './toggleMember';
 export * from './types';
 export { useAddAnimalAction } from './useAddAnimalAction';
+export { useConfirmWeight } from './useConfirmWeight';
 export { useMoveAnimals } from './useMoveAnimals';
 export { useSendAnimal } from './useSendAnimal';
 export { useSpeciesOptions } from './useSpeciesOptions';

@@ -7,9 +7,15 @@ import { useToast, useZodForm } from '../../components';
 import { ANIMAL_LIMITS, WEIGHT_RANGE_KG } from '../../database';
 import { fieldSchemas, useFormat, useToday } from '../../i18n';
 import { useLocalQuery, useStore } from '../../sync';
-import { type Animal, ANIMAL_TABLES, getAnimalTitle, joinDetails, recordWeights } from '../farm';
+import {
+  type Animal,
+  ANIMAL_TABLES,
+  getAnimalTitle,
+  joinDetails,
+  recordWeights,
+  useConfirmWeight,
+} from '../farm';
 import { findAnimalByTag } from '../scanner';
-import { useConfirmWeight } from '../weights';
 import { findNextAnimal } from './queue';
 
 const schema = z.object({

@@ -15,11 +15,11 @@ import {
   listWeights,
   LoadedAnimal,
   updateWeight,
+  useConfirmWeight,
   useSnapshotQuery,
   WeightField,
 } from '../farm';
 import { useQuickWrite, useUndoableWrite } from '../health';
-import { useConfirmWeight } from './useConfirmWeight';
 import { createWeightSchema } from './weighingSchema';
 
 interface EditedWeight {

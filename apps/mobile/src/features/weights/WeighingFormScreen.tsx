@@ -19,12 +19,12 @@ import {
   getExactBirthDate,
   LoadedAnimal,
   recordWeights,
+  useConfirmWeight,
   WeightField,
 } from '../farm';
 import { useUndoableWrite } from '../health';
 import { MeasurementDrawing } from './MeasurementDrawing';
 import { canEstimateWeight } from './rules';
-import { useConfirmWeight } from './useConfirmWeight';
 import { createWeighingSchema, type WeighingDraft, type WeighingValues } from './weighingSchema';
 
 function TapeFields({ control }: { control: Control<WeighingValues, unknown, WeighingDraft> }) {

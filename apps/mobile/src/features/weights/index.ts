@@ -2,7 +2,6 @@ import { WeighingEditScreen } from './WeighingEditScreen';
 import { WeighingFormScreen } from './WeighingFormScreen';
 import { WeightHistoryScreen } from './WeightHistoryScreen';
 
-export { useConfirmWeight } from './useConfirmWeight';
 export { WeightSummary } from './WeightSummary';
 
 export const weightsScreens = {

@@ -9,8 +9,6 @@ const TAPE_DIVISORS: Partial<Record<Species, number>> = {
   horse: 11922,
 };
 const TREND_DAY_COUNT = 100;
-const SUSPICIOUS_RATIO = 2;
-const SUSPICIOUS_DAY_COUNT = 60;
 
 interface Weight {
   weightKg: number;
@@ -59,11 +57,4 @@ export function getRecentChange(dailyWeights: readonly Weight[]): WeightChange |
     ({ weighedOn }) => countDaysBetween(weighedOn, latest.weighedOn) <= TREND_DAY_COUNT,
   );
   return getWeightChange(baseline ?? earlierWeights.at(-1), latest);
-}
-
-/** Doubling or halving within two months is more often a typing error, which would change a dose. */
-export function isSuspiciousWeight(current: Weight, entered: Weight): boolean {
-  const ratio = entered.weightKg / current.weightKg;
-  const dayCount = Math.abs(countDaysBetween(current.weighedOn, entered.weighedOn));
-  return dayCount <= SUSPICIOUS_DAY_COUNT && Math.max(ratio, 1 / ratio) >= SUSPICIOUS_RATIO;
 }

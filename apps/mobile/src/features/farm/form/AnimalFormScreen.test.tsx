@@ -58,3 +58,22 @@ test('asks before leaving with typed text', async () => {
 
   expect(await screen.findByText('Saqlamasdan chiqasizmi?')).toBeOnTheScreen();
 });
+
+test('questions an edited weight that is a tenth of the current one', async () => {
+  const cow = {
+    tag: '1',
+    species: 'cattle',
+    sex: 'female',
+    weightKg: 420,
+    weighedOn: '2027-01-05',
+  };
+  await renderApp({
+    arrange: (writer) => writer.create('animal', cow),
+    route: (animalId) => ({ name: 'AnimalForm', params: { animalId } }),
+  });
+  await fillInput('Vazni', '42');
+
+  await pressLastControl('button', 'Saqlash');
+
+  expect(await screen.findByText(/42\skg toʻgʻrimi/)).toBeOnTheScreen();
+});

@@ -12,6 +12,7 @@ import { FarmError } from '../FarmError';
 import { useSnapshotQuery } from '../hooks';
 import { suggestTags } from '../tags';
 import type { Animal, Species } from '../types';
+import { useConfirmWeight } from '../useConfirmWeight';
 import { AnimalFields } from './AnimalFields';
 import {
   type AnimalDraft,
@@ -122,12 +123,15 @@ function EditAnimalForm({ animal }: { animal: Animal }) {
   const { t } = useTranslation('farm');
   const navigation = useNavigation();
   const today = useToday();
+  const confirmWeight = useConfirmWeight();
   const [initialValues] = useState(() => toFormValues(animal, today));
   const form = useZodForm(createAnimalSchema(today, animal.isFlock), initialValues);
   const saveAnimal = useSaveAnimal(form);
 
   async function submitForm(draft: AnimalDraft) {
     const edits = pickEditedFields(draft, initialValues, form.getValues());
+    const { weightKg } = edits;
+    if (weightKg && !(await confirmWeight(animal, { weightKg, weighedOn: today }))) return;
     if (await saveAnimal(draft, (writer) => saveAnimalEdits(writer, animal.id, edits, today)))
       navigation.goBack();
   }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components';
 import { useFormat } from '../../i18n';
 import type { CalendarDate } from '../../text';
-import type { Animal } from '../farm';
-import { isSuspiciousWeight } from './rules';
+import { isSuspiciousWeight } from './suspiciousWeight';
+import type { Animal } from './types';
 
 type ConfirmWeight = (
   reference: Pick<Animal, 'weightKg' | 'weighedOn'>,
