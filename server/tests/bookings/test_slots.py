@@ -161,6 +161,15 @@ async def test_blocked_day_stays_blocked_when_the_slot_length_changes(vet, farme
     assert format_starts(await list_slots(farmer, vet))[0] == "01-20 09:00"
 
 
+async def test_blocked_day_stays_blocked_when_its_period_is_deleted_and_restored(vet, farmer):
+    await block_slots(vet, (await list_slots(farmer, vet))[:4])
+    await put_schedule(vet)
+
+    await put_schedule(vet, build_period(3))
+
+    assert format_starts(await list_slots(farmer, vet))[0] == "01-20 09:00"
+
+
 async def test_vet_cannot_block_another_vets_slot(sign_in, context, vet, farmer):
     other_vet = await create_vet(sign_in, context, "other-vet")
 

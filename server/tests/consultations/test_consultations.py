@@ -1,29 +1,24 @@
 from uuid import uuid4
 
+from tests.support.chat import list_messages, send_message
+from tests.support.factories import create_animal
 from tests.support.responses import get_failure, read_json
 from tests.support.vets import (
     create_consultation,
-    get_conversation_path,
     post_consultation,
     put_application,
 )
 from yaylov.consultations.service import MAX_OPEN_CONSULTATIONS_PER_VET
 
 
-async def post_message(client, path):
-    body = {"id": str(uuid4()), "text": "Take her temperature"}
-    await client.post(f"{get_conversation_path(path)}/messages", json=body)
-
-
-async def list_message_texts(client, path):
-    page = await read_json(client, f"{get_conversation_path(path)}/messages")
-    return [message["text"] for message in page["items"]]
+def get_id(path):
+    return path.removeprefix("/consultations/")
 
 
 async def test_question_reaches_the_vet_as_the_first_message(farmer, vet):
     path = await create_consultation(farmer, vet, text="She coughs")
 
-    assert await list_message_texts(vet, path) == ["She coughs"]
+    assert [message["text"] for message in await list_messages(vet, get_id(path))] == ["She coughs"]
 
 
 async def test_consultation_starts_open(farmer, vet):
@@ -33,7 +28,7 @@ async def test_consultation_starts_open(farmer, vet):
 async def test_vets_reply_marks_the_consultation_answered(farmer, vet):
     path = await create_consultation(farmer, vet)
 
-    await post_message(vet, path)
+    await send_message(vet, get_id(path))
 
     assert (await read_json(farmer, path))["status"] == "answered"
 
@@ -50,7 +45,7 @@ async def test_repeated_request_sends_the_question_once(farmer, vet):
 
     path = await create_consultation(farmer, vet, id=consultation_id)
 
-    assert len(await list_message_texts(vet, path)) == 1
+    assert len(await list_messages(vet, get_id(path))) == 1
 
 
 async def test_another_users_consultation_id_is_not_found(farmer, other_farmer, vet):
@@ -77,9 +72,18 @@ async def test_open_consultations_with_one_vet_are_limited(farmer, vet):
 async def test_message_postpones_the_idle_timeout(farmer, vet, clock, run_jobs):
     path = await create_consultation(farmer, vet)
     clock.advance(days=10)
-    await post_message(farmer, path)
+    await send_message(farmer, get_id(path))
 
     clock.advance(days=10)
     await run_jobs()
 
     assert (await read_json(farmer, path))["status"] == "open"
+
+
+async def test_attaching_an_animal_is_announced_to_the_vet(open_socket, farmer, vet):
+    path = await create_consultation(farmer, vet)
+    socket = await open_socket(vet)
+
+    await farmer.put(f"{path}/animal", json={"animalId": await create_animal(farmer)})
+
+    assert (await socket.receive("conversation.updated"))["conversationId"] == get_id(path)

@@ -27,14 +27,14 @@ from yaylov.bookings.state_machine import (
     list_actors,
 )
 from yaylov.chat.blocks import refuse_blocked_pair
-from yaylov.chat.service import open_conversation
+from yaylov.chat.service import open_conversation, shorten_title
 from yaylov.core.errors import ForbiddenError, NotFoundError
 from yaylov.health.vet_entries import record_vet_entry
 from yaylov.notifications.kinds import SubjectType
 from yaylov.realtime.publisher import request_sync
 from yaylov.sync.service import lock_owners
 from yaylov.vets.errors import TooManyRequestsToVetError
-from yaylov.vets.service import lock_vet, require_available_vet, require_verified_vet, shorten_title
+from yaylov.vets.service import lock_vet, require_available_vet, require_verified_vet
 from yaylov.vets.sharing import require_own_animal
 
 # Keeps one account from holding a vet's whole schedule.

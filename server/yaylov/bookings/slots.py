@@ -55,6 +55,14 @@ def list_scheduled_ranges(periods: list[WorkingPeriod], now: datetime) -> set[Ti
     }
 
 
+def is_obsolete(slot: SlotResponse, scheduled_ranges: set[TimeRange]) -> bool:
+    """A blocked slot stays until other slots replace it, so restoring a period keeps time off."""
+    if (slot.start, slot.end) in scheduled_ranges:
+        return False
+    is_replaced = any(slot.start < end and start < slot.end for start, end in scheduled_ranges)
+    return is_replaced or not slot.is_blocked
+
+
 async def list_periods(session: AsyncSession, vet_id: UUID) -> list[WorkingPeriod]:
     statement = (
         select(WorkingPeriod)
@@ -81,7 +89,7 @@ async def generate_slots(session: AsyncSession, vet_id: UUID, now: datetime) -> 
     scheduled_ranges = list_scheduled_ranges(await list_periods(session, vet_id), now)
     slots = await list_slots(session, vet_id, now)
     is_unscheduled = col(Slot.id).in_(
-        [slot.id for slot in slots if (slot.start, slot.end) not in scheduled_ranges]
+        [slot.id for slot in slots if is_obsolete(slot, scheduled_ranges)]
     )
     await session.exec(delete(Slot).where(col(Slot.vet_id) == vet_id, col(Slot.end) <= now))
     await session.exec(delete(Slot).where(is_unscheduled, ~IS_TAKEN))

@@ -89,7 +89,7 @@ class MessageNewEvent(ServerEvent):
 
 
 class ConversationUpdatedEvent(ServerEvent):
-    """The conversation was read, closed, blocked or unblocked."""
+    """The conversation was read, closed, blocked or unblocked, or its attached animal changed."""
 
     type: Literal["conversation.updated"] = "conversation.updated"
     conversation_id: UUID

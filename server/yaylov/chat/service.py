@@ -16,6 +16,7 @@ from yaylov.notifications.kinds import NotificationCategory, NotificationKind, S
 from yaylov.notifications.service import create_notification, mark_all_read
 from yaylov.photos.service import refuse_foreign_photo
 
+MAX_TITLE_LENGTH = 80
 PREVIEW_LENGTH = 120
 
 MESSAGE_RECEIVED = NotificationKind(
@@ -27,6 +28,12 @@ MESSAGE_RECEIVED = NotificationKind(
 CONSULTATION_CLOSED = NotificationKind(
     "chat.consultationClosed", NotificationCategory.MESSAGES, SubjectType.CONVERSATION
 )
+
+
+def shorten_title(text: str) -> str:
+    """Return one line that names a conversation after a user's `text`."""
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_TITLE_LENGTH else f"{line[: MAX_TITLE_LENGTH - 1]}…"
 
 
 async def open_conversation(
@@ -122,10 +129,8 @@ async def send_message(
     # The lock makes sequence order equal commit order, and so the order of the events.
     conversation = await get_own_conversation(session, conversation_id, sender.id, is_locked=True)
     if stored_message := await session.get(Message, content.id):
-        if (stored_message.sender_id, stored_message.conversation_id) != (
-            sender.id,
-            conversation_id,
-        ):
+        has_same_sender = stored_message.sender_id == sender.id
+        if not has_same_sender or stored_message.conversation_id != conversation_id:
             raise NotFoundError(f"Message {content.id} belongs to another sender or conversation.")
         return stored_message
     if conversation.status is ConversationStatus.CLOSED:

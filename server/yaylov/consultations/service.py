@@ -9,10 +9,11 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from yaylov.accounts.models import Profile
 from yaylov.chat.errors import ConversationClosedError
+from yaylov.chat.events import publish_conversation_update
 from yaylov.chat.models import Conversation, ConversationStatus
 from yaylov.chat.queries import get_own_conversation
 from yaylov.chat.schemas import MessageCreate
-from yaylov.chat.service import close_conversation, open_conversation, send_message
+from yaylov.chat.service import close_conversation, open_conversation, send_message, shorten_title
 from yaylov.consultations.models import Consultation
 from yaylov.consultations.schemas import ConsultationCreate, ConsultationResponse
 from yaylov.core.errors import ForbiddenError, NotFoundError
@@ -21,7 +22,7 @@ from yaylov.notifications.kinds import SubjectType
 from yaylov.photos.models import Photo
 from yaylov.vets.errors import TooManyRequestsToVetError
 from yaylov.vets.models import Vet, VetStatus
-from yaylov.vets.service import lock_vet, require_available_vet, shorten_title
+from yaylov.vets.service import lock_vet, require_available_vet
 from yaylov.vets.sharing import get_shared_animals, is_photo_of_animals, require_own_animal
 
 MAX_OPEN_CONSULTATIONS_PER_VET = 5
@@ -137,6 +138,7 @@ async def set_shared_animal(
         raise ConversationClosedError
     await require_own_animal(session, animal_id, profile_id)
     consultation.animal_id = animal_id
+    await publish_conversation_update(session, conversation)
 
 
 async def close_open_consultations(

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-import sqlalchemy as sa
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,6 +9,7 @@ from yaylov.bookings.models import Booking
 from yaylov.bookings.queries import has_party
 from yaylov.bookings.service import cancel_open_bookings
 from yaylov.chat.models import Conversation
+from yaylov.chat.queries import build_participant_condition
 from yaylov.consultations.service import close_open_consultations
 from yaylov.core.errors import NotFoundError
 from yaylov.mail.service import queue_mail
@@ -87,7 +87,4 @@ async def settle_vet_care(session: AsyncSession, profile_id: UUID, now: datetime
     if vet is not None:
         vet.emergency_until = None
     await cancel_open_bookings(session, has_party(profile_id), now)
-    is_participant = sa.or_(
-        col(Conversation.initiator_id) == profile_id, col(Conversation.recipient_id) == profile_id
-    )
-    await close_open_consultations(session, is_participant)
+    await close_open_consultations(session, build_participant_condition(profile_id))

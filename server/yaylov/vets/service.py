@@ -11,13 +11,6 @@ from yaylov.vets.models import Vet, VetStatus
 from yaylov.vets.schemas import VetApplication
 
 MAX_EMERGENCY_DURATION = timedelta(hours=48)
-MAX_TITLE_LENGTH = 80
-
-
-def shorten_title(text: str) -> str:
-    """Return one line that names a conversation after a farmer's question or reason."""
-    line = " ".join(text.split())
-    return line if len(line) <= MAX_TITLE_LENGTH else f"{line[: MAX_TITLE_LENGTH - 1]}…"
 
 
 async def lock_vet(session: AsyncSession, vet_id: UUID) -> Vet | None:
@@ -34,13 +27,9 @@ async def lock_own_vet(session: AsyncSession, profile_id: UUID) -> Vet:
     return vet
 
 
-async def is_vet_verified(session: AsyncSession, vet_id: UUID) -> bool:
-    vet = await session.get(Vet, vet_id)
-    return vet is not None and vet.status == VetStatus.VERIFIED
-
-
 async def require_verified_vet(session: AsyncSession, vet_id: UUID) -> None:
-    if not await is_vet_verified(session, vet_id):
+    vet = await session.get(Vet, vet_id)
+    if vet is None or vet.status != VetStatus.VERIFIED:
         raise VetNotVerifiedError
 
 
