@@ -30,6 +30,7 @@ SEEDS: list[Callable[[AsyncSession, AppContext], Awaitable[None]]] = [
     chat.seed_chat,
     market.seed_market,
     auction.seed_auction,
+    vets.seed_vet_visits,
     reports.seed_reports,
 ]
 

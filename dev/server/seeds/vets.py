@@ -5,12 +5,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.server.seeds.accounts import build_profile
 from dev.server.seeds.ids import get_animal_id, get_profile_id, get_seed_id
+from dev.server.seeds.market import FARMER_1_ADDRESS
 from yaylov.accounts.models import Profile, Role
-from yaylov.bookings.models import VisitPlace
+from yaylov.bookings.models import Booking, VisitPlace
 from yaylov.bookings.schemas import BookingCreate, WeeklyPeriod
 from yaylov.bookings.service import change_status, create_booking
 from yaylov.bookings.slots import list_slots, replace_schedule
-from yaylov.bookings.state_machine import BookingStatus
+from yaylov.bookings.state_machine import BookingStatus, get_expiry_time
 from yaylov.consultations.schemas import ConsultationCreate
 from yaylov.consultations.service import create_consultation
 from yaylov.core.context import AppContext
@@ -58,6 +59,13 @@ CLINICS = {
     "vet-10": SeedClinic("Amudaryo Vet", "Nukus, Doʻstlik guzari, 11", 42.4619, 59.6166),
     "vet-11": SeedClinic("Romitan Vet", "Romitan, Navroʻz koʻchasi, 7", 39.9312, 64.3803),
 }
+
+# The farmer, days before today, the hour, the reason, and the address of a farm visit.
+VISITS = [
+    ("breeder-2", 0, 17, "Sigirlarni boʻgʻozlikka tekshirish", "Urgut tumani, Gʻoʻs qishlogʻi"),
+    ("farmer-1", 12, 11, "Otning tuyogʻi yorilgan", FARMER_1_ADDRESS),
+    ("breeder-3", 5, 9, "Qulun uchun koʻrik", None),
+]
 
 WEEKLY_PERIODS = [
     WeeklyPeriod(weekday=weekday, start_time=time(start), end_time=time(end), slot_minutes=60)
@@ -121,7 +129,7 @@ async def seed_vet_requests(session: AsyncSession, context: AppContext) -> None:
         animal_id=get_animal_id("farmer-1", "0042"),
         reason="Davolashdan keyin qayta koʻrik",
         place=VisitPlace.FARM,
-        address="Toyloq tumani, Bogʻizogʻon qishlogʻi, maktab yonida",
+        address=FARMER_1_ADDRESS,
     )
     await create_booking(session, get_profile_id("farmer-1"), visit, now)
     await change_status(session, visit.id, vet_id, BookingStatus.CONFIRMED, now)
@@ -141,3 +149,31 @@ async def seed_vet_requests(session: AsyncSession, context: AppContext) -> None:
         text="Sigirning suti ikki kundan beri kamaydi. Nima qilay?",
     )
     await create_consultation(session, farmer, question, now)
+
+
+async def seed_vet_visits(session: AsyncSession, context: AppContext) -> None:
+    """vet-1 has a visit today and completed ones, which no request could book any more."""
+    now = context.services.clock.now()
+    vet_id = get_profile_id("vet-1")
+    slot_ids = {slot.start: slot.id for slot in await list_slots(session, vet_id, now)}
+    for subject, days_ago, hour, reason, address in VISITS:
+        day = get_local_date(now) - timedelta(days=days_ago)
+        start = datetime.combine(day, time(hour), TASHKENT)
+        end = start + timedelta(hours=1)
+        status = BookingStatus.COMPLETED if days_ago else BookingStatus.CONFIRMED
+        booking = Booking(
+            id=get_seed_id("visit", subject),
+            slot_id=slot_ids.get(start),
+            start=start,
+            end=end,
+            vet_id=vet_id,
+            farmer_id=get_profile_id(subject),
+            animal_id=None,
+            reason=reason,
+            place=VisitPlace.FARM if address else VisitPlace.CLINIC,
+            address=address,
+            status=status,
+            expires_at=get_expiry_time(status, start=start, end=end, now=now),
+            created_at=start - timedelta(days=2),
+        )
+        session.add(booking)
