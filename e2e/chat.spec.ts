@@ -1,5 +1,3 @@
-import type { AxiosInstance } from 'axios';
-
 import {
   attachPhoto,
   chooseMenuAction,
@@ -9,32 +7,48 @@ import {
   postMessage,
   sendText,
 } from './support/chat';
+import type { Device } from './support/Device';
 import { expect, test as base } from './support/fixtures';
+import { VET_NAME } from './support/vets';
 
 const FARMER = { subject: 'chat-farmer', name: 'Jasur Rahimov' };
-const VET = { subject: 'vet-1', name: 'Dilshod Yusupov' };
+const VET = { subject: 'vet-1', name: VET_NAME };
 const QUESTION = 'Buzoq yoʻtalyapti';
 
 interface Consultation {
-  id: string;
-  vetApi: AxiosInstance;
+  sendReply: (text: string) => Promise<void>;
+  close: () => Promise<unknown>;
 }
 
-const test = base.extend<{ consultation: Consultation }>({
+interface ChatFixtures {
+  /** The farmer's consultation, with the vet's actions through the API. */
+  consultation: Consultation;
+  /** The farmer's phone, showing the consultation's first message. */
+  farmer: Device;
+}
+
+const test = base.extend<ChatFixtures>({
   consultation: [
     async ({ openApi }, provide) => {
       const vetApi = await openApi(VET.subject);
       const id = await createConsultation(await openApi(FARMER.subject), vetApi, QUESTION);
-      await provide({ id, vetApi });
+      await provide({
+        sendReply: (text) => postMessage(vetApi, id, text),
+        close: () => vetApi.post(`/conversations/${id}/close`),
+      });
     },
     { auto: true },
   ],
+  farmer: async ({ openDevice }, provide) => {
+    const phone = await openDevice({ subject: FARMER.subject });
+    await openChat(phone, VET.name);
+    await expect(phone.getByRole('img', 'Yuborildi')).toBeVisible();
+    await provide(phone);
+  },
 });
 
-test('a farmer and a vet exchange text and a photo live', async ({ openDevice }) => {
-  const farmer = await openDevice({ subject: FARMER.subject });
+test('a farmer and a vet exchange text and a photo live', async ({ farmer, openDevice }) => {
   const vet = await openDevice({ subject: VET.subject, locale: 'ru' });
-  await openChat(farmer, VET.name);
   await openChat(vet, FARMER.name);
 
   await sendText(vet, 'Rasmini yuboring');
@@ -52,17 +66,14 @@ test('a farmer and a vet exchange text and a photo live', async ({ openDevice })
 });
 
 test('after a reconnect and a restart no message is missing or doubled', async ({
-  openDevice,
+  farmer,
   consultation,
 }) => {
-  const farmer = await openDevice({ subject: FARMER.subject });
-  await openChat(farmer, VET.name);
-  await expect(farmer.getByRole('img', 'Yuborildi')).toBeVisible();
   await farmer.setOnline(false);
   await expect(farmer.getByText(/^Internet kerak/)).toBeVisible();
   await sendText(farmer, 'Xabar A');
   await expect(farmer.getByRole('img', 'Yuborilmoqda')).toBeVisible();
-  await postMessage(consultation.vetApi, consultation.id, 'Xabar B');
+  await consultation.sendReply('Xabar B');
 
   await farmer.restart();
   await farmer.waitForHome();
@@ -74,16 +85,13 @@ test('after a reconnect and a restart no message is missing or doubled', async (
 });
 
 test('an open chat recovers by itself after the server was unreachable', async ({
-  openDevice,
+  farmer,
   consultation,
 }) => {
-  const farmer = await openDevice({ subject: FARMER.subject });
-  await openChat(farmer, VET.name);
-  await expect(farmer.getByRole('img', 'Yuborildi')).toBeVisible();
   farmer.link.setConnected(false);
   await sendText(farmer, 'Xabar A');
   await expect(farmer.getByText('Yuborilmadi')).toBeVisible();
-  await postMessage(consultation.vetApi, consultation.id, 'Xabar B');
+  await consultation.sendReply('Xabar B');
 
   farmer.link.setConnected(true);
 
@@ -94,7 +102,7 @@ test('an open chat recovers by itself after the server was unreachable', async (
 
 test('scrolling up loads the whole history', async ({ openDevice, consultation }) => {
   for (let number = 1; number <= 45; number += 1) {
-    await postMessage(consultation.vetApi, consultation.id, `Javob ${number}`);
+    await consultation.sendReply(`Javob ${number}`);
   }
   const farmer = await openDevice({ subject: FARMER.subject });
   await openChat(farmer, VET.name);
@@ -114,7 +122,7 @@ test('a reply raises an alert, and its inbox entry opens the chat', async ({
   await openInbox(farmer);
   await expect(farmer.getByText('Hozircha yangilik yoʻq')).toBeVisible();
 
-  await postMessage(consultation.vetApi, consultation.id, 'Haroratini oʻlchang');
+  await consultation.sendReply('Haroratini oʻlchang');
 
   await expect
     .poll(async () => (await farmer.readState()).shownNotifications)
@@ -125,33 +133,28 @@ test('a reply raises an alert, and its inbox entry opens the chat', async ({
   await expect(farmer.getByRole('img', 'Oʻqilmagan')).toHaveCount(0);
 });
 
-test('closing a consultation ends it on the other phone', async ({ openDevice, consultation }) => {
-  const farmer = await openDevice({ subject: FARMER.subject });
-  await openChat(farmer, VET.name);
-
-  await consultation.vetApi.post(`/conversations/${consultation.id}/close`);
+test('closing a consultation ends it on the other phone', async ({ farmer, consultation }) => {
+  await consultation.close();
 
   await expect(farmer.getByText('Maslahat yakunlangan')).toBeVisible();
   await expect(farmer.getByRole('textbox', 'Xabar')).toHaveCount(0);
 });
 
 test('a blocked user cannot write until unblocked in Settings', async ({
-  openDevice,
+  farmer,
   consultation,
 }) => {
-  const farmer = await openDevice({ subject: FARMER.subject });
-  const sendReply = () => postMessage(consultation.vetApi, consultation.id, 'Salom');
-  await openChat(farmer, VET.name);
-
   await chooseMenuAction(farmer, 'moderation:block.action');
   await farmer.getByRole('button', 'Bloklash', true).click();
   await expect(farmer.getByText('Siz bu foydalanuvchini bloklagansiz.')).toBeVisible();
-  await expect(sendReply()).rejects.toMatchObject({ response: { data: { reason: 'blocked' } } });
+  await expect(consultation.sendReply('Salom')).rejects.toMatchObject({
+    response: { data: { reason: 'blocked' } },
+  });
 
   await farmer.restart();
   await farmer.pressButton('Sozlamalar');
   await farmer.pressButton('Bloklanganlar');
   await farmer.pressButton(`Blokdan chiqarish: ${VET.name}`);
   await expect(farmer.getByText('Hech kim bloklanmagan')).toBeVisible();
-  await sendReply();
+  await consultation.sendReply('Salom');
 });

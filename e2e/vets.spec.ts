@@ -61,7 +61,7 @@ test("a visit is booked, confirmed, discussed with a photo and completed into th
   });
 
   await test.step('the farmer sends a photo', async () => {
-    for (const phone of [farmer, vet]) await phone.pressButton(t('vets:actions.write'));
+    for (const phone of [farmer, vet]) await phone.pressButton(t('chat:contact.write'));
     await attachPhoto(farmer, 'apps/mobile/assets/icon.png');
     await farmer.fillField(t('chat:composer.label'), 'Mana rasmi');
     await farmer.pressButton(t('actions.send'));
@@ -213,13 +213,13 @@ test('a consultation reaches the vet with its animal, which closing hides', asyn
   await farmer.pressButton(t('vets:consultation.submit'));
 
   await vet.pressButton(/Kavsh qaytarmayapti/);
-  await vet.pressButton(new RegExp(`^${t('chat:subjects.consultation')}.*Kavsh`));
-  await expect(vet.getByText('0051 · Olacha')).toBeVisible();
+  await vet.pressButton(/0051 · Olacha/);
+  await expect(vet.getByText(/465\skg/)).toBeVisible();
   await farmer.pressButton(t('actions.more'));
   await farmer.pressButton(t('chat:close.action'));
   await farmer.getByRole('button', t('chat:close.confirm'), true).click();
 
-  await expect(vet.getByText('0051 · Olacha')).toBeHidden();
+  await expect(vet.getByText(t('vets:sharing.endedTitle'))).toBeVisible();
 });
 
 test('a swipe in the console confirms a request', async ({ openDevice, openApi }) => {
@@ -240,10 +240,9 @@ test('weekly hours become slots that a farmer can book', async ({ openDevice, op
   const { t } = vet;
 
   await vet.pressButton(t('vetConsole:day.noScheduleTitle'));
-  await vet.pressButton(t('vetConsole:schedule.add'));
   await vet.pressButton(t('actions.save'));
 
-  await expect(vet.getByText('09:00–17:00')).toBeVisible();
+  await expect(vet.getByText(t('saved'), true)).toBeVisible();
   const slots = await listFreeSlots(await openApi('farmer-1'), 'Abdurahmon Xudoyberganov');
   expect(slots.length).toBeGreaterThan(100);
 });
@@ -276,7 +275,7 @@ test('a farmer applies as a vet from Settings and awaits verification', async ({
   await phone.page.getByTestId('map').click();
   await phone.pressButton(t('vetConsole:application.submit'));
 
-  await expect(phone.getByText(t('vetConsole:status.pending'))).toBeVisible();
+  await expect(phone.getByText(t('vetConsole:application.sent'))).toBeVisible();
   await phone.goBack();
   await expect(phone.getByText(t('vetConsole:review.pending.title'))).toBeVisible();
 });

@@ -13,23 +13,35 @@ import { captureScreen, describeInEachLocale } from '../support/screenshots';
 import { VET_NAME } from '../support/vets';
 
 const DIALOGUES = {
-  uz: [
-    'Assalomu alaykum. Buzoq ikki kundan beri yoʻtalyapti, yem yemayapti.',
-    'Vaalaykum assalom. Haroratini oʻlchadingizmi?',
-    '40,2 chiqdi',
-    'Uni boshqalardan ajrating. Kechga yaqin borib koʻraman.',
-  ],
-  ru: [
-    'Здравствуйте. Телёнок второй день кашляет и плохо ест.',
-    'Здравствуйте. Температуру мерили?',
-    '40,2',
-    'Отделите его от остальных. Ближе к вечеру приеду и осмотрю.',
-  ],
-} as const;
+  uz: {
+    question: 'Assalomu alaykum. Buzoq ikki kundan beri yoʻtalyapti, yem yemayapti.',
+    reply: 'Vaalaykum assalom. Haroratini oʻlchadingizmi?',
+    answer: '40,2 chiqdi',
+    advice: 'Uni boshqalardan ajrating. Kechga yaqin borib koʻraman.',
+    caption: 'Ajratib qoʻydim, hozir mana shunday turibdi',
+    thanks: 'Rahmat, kutamiz',
+  },
+  'uz-Cyrl': {
+    question: 'Ассалому алайкум. Бузоқ икки кундан бери йўталяпти, ем емаяпти.',
+    reply: 'Ваалайкум ассалом. Ҳароратини ўлчадингизми?',
+    answer: '40,2 чиқди',
+    advice: 'Уни бошқалардан ажратинг. Кечга яқин бориб кўраман.',
+    caption: 'Ажратиб қўйдим, ҳозир мана шундай турибди',
+    thanks: 'Раҳмат, кутамиз',
+  },
+  ru: {
+    question: 'Здравствуйте. Телёнок второй день кашляет и плохо ест.',
+    reply: 'Здравствуйте. Температуру мерили?',
+    answer: '40,2',
+    advice: 'Отделите его от остальных. Ближе к вечеру приеду и осмотрю.',
+    caption: 'Отделил, вот как он сейчас выглядит',
+    thanks: 'Спасибо, ждём',
+  },
+};
 
 describeInEachLocale(() => {
   test('chat', async ({ openDevice, openApi, appLocale }) => {
-    const [question, reply, answer, advice] = DIALOGUES[appLocale === 'ru' ? 'ru' : 'uz'];
+    const { question, reply, answer, advice, caption, thanks } = DIALOGUES[appLocale];
     const farmerApi = await openApi('chat-farmer');
     const vetApi = await openApi('vet-1');
     const otherVetApi = await openApi('vet-3');
@@ -60,9 +72,9 @@ describeInEachLocale(() => {
     await captureScreen(phone, 'chat');
 
     await attachPhoto(phone, 'apps/mobile/assets/icon.png');
-    await phone.fillField(phone.t('chat:composer.label'), question);
+    await phone.fillField(phone.t('chat:composer.label'), caption);
     await captureScreen(phone, 'chat-draft');
-    await sendText(phone, answer);
+    await sendText(phone, caption);
     await phone.getByRole('img', phone.t('chat:delivery.sent'), true).waitFor();
     await captureScreen(phone, 'chat-photo-message');
     await phone.pressButton(phone.t('chat:openPhoto'));
@@ -96,7 +108,7 @@ describeInEachLocale(() => {
     await openChat(phone, VET_NAME);
     await phone.getByText(reply).waitFor();
     phone.link.setConnected(false);
-    await sendText(phone, answer);
+    await sendText(phone, thanks);
     await phone.getByText(phone.t('chat:delivery.failed')).waitFor();
     await captureScreen(phone, 'chat-failed');
     await phone.setOnline(false);
@@ -105,7 +117,7 @@ describeInEachLocale(() => {
     await chooseMenuAction(phone, 'chat:close.action');
     await captureScreen(phone, 'chat-close-confirmation');
     await phone.getByRole('button', phone.t('chat:close.confirm'), true).click();
-    await phone.getByText(phone.t('chat:errors.conversation_closed')).waitFor();
+    await phone.getByText(phone.t('chat:askAgain')).waitFor();
     await captureScreen(phone, 'chat-closed');
   });
 

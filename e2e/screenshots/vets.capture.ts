@@ -1,6 +1,7 @@
 import type { Device } from '../support/Device';
 import { test } from '../support/fixtures';
 import { openAnimal } from '../support/farm';
+import { SMALL_PHONE } from '../support/openDevice';
 import { captureScreen, describeInEachLocale } from '../support/screenshots';
 import {
   fillBookingForm,
@@ -13,6 +14,7 @@ import {
 
 /** Scrolls to `text`, which also waits for it, and captures the screen. */
 async function captureText(phone: Device, name: string, text: string | RegExp): Promise<void> {
+  await phone.page.setViewportSize(SMALL_PHONE);
   await phone.getByText(text).last().scrollIntoViewIfNeeded();
   await captureScreen(phone, `vets-${name}`);
 }
@@ -22,7 +24,7 @@ describeInEachLocale(() => {
     const phone = await openDevice({ subject: 'farmer-1' });
     const { t } = phone;
     await phone.getByText(/0042/).first().waitFor();
-    await captureText(phone, 'home', t('vets:booking.title'));
+    await captureText(phone, 'home', t('vets:status.confirmed'));
     await phone.openTab('vets');
     await captureText(phone, 'list', t('vets:emergency.button'));
     await phone.getByRole('searchbox', t('vets:list.search')).fill('zzz');
@@ -34,14 +36,16 @@ describeInEachLocale(() => {
     await captureText(phone, 'consultation-form', t('vets:consultation.photoHint'));
     await phone.fillField(t('vets:consultation.question'), 'Sigir ikki kundan beri yoʻtalyapti');
     await phone.pressButton(t('vets:consultation.submit'));
-    await phone.pressButton(new RegExp(`^${t('chat:subjects.consultation')}.*Sigir`));
+    await phone.pressButton(t('chat:noAnimal'));
     await captureText(phone, 'consultation-detail', t('vets:sharing.hint'));
     await phone.goBack();
     await phone.goBack();
     await phone.getByRole('switch', t('vets:profile.isOwnVet')).click();
-    await phone.goBack();
+    await phone.getByText(t('vets:ownVet.saved')).waitFor();
 
     await phone.setOnline(false);
+    await phone.restart();
+    await phone.openTab('vets');
     await captureText(phone, 'list-offline', t('states.staleData'));
     await openBookingForm(phone);
     await captureText(phone, 'booking-form-offline', t('states.needsInternetMessage'));
@@ -95,8 +99,8 @@ describeInEachLocale(() => {
     await fillBookingForm(phone, 'Yelini shishgan, suti kamaydi');
     await captureText(phone, 'booking-form', t('vets:bookingForm.time'));
     const api = await openApi('farmer-2');
-    const slot = (await listFreeSlots(api)).filter(({ start }) => start.includes('T04:00'));
-    for (const { id: slotId } of slot.slice(0, 2)) {
+    const morningSlots = (await listFreeSlots(api)).filter(({ start }) => start.includes('T04:00'));
+    for (const { id: slotId } of morningSlots.slice(0, 2)) {
       await api.post('/bookings', { id: crypto.randomUUID(), slotId, reason: 'Emlash' });
     }
     await phone.pressButton(t('vets:bookingForm.submit'));
@@ -105,7 +109,7 @@ describeInEachLocale(() => {
     await phone.getByRole('radio', t('vets:place.farm')).click();
     await phone.pressButton(t('vets:bookingForm.submit'));
     await captureText(phone, 'booking-form-invalid', t('validation.required'));
-    await phone.fillField(t('vets:bookingForm.address'), 'Toyloq, maktab yonida');
+    await phone.fillField(t('vets:bookingForm.address'), 'Tayloq, maktab yonida');
     await phone.pressButton(t('vets:bookingForm.submit'));
     await captureText(phone, 'booking-requested', t('vets:booking.statusTitle.requested'));
     await phone.pressButton(t('vets:booking.cancel'));
@@ -115,6 +119,10 @@ describeInEachLocale(() => {
     await phone.restart();
     await phone.pressButton(t('home:stats.appointments'));
     await captureText(phone, 'bookings', VET_NAME);
+    await phone.getByRole('radio', t('vets:bookings.past')).click();
+    await captureText(phone, 'bookings-past', t('vets:status.completed'));
+    await phone.pressButton(new RegExp(t('vets:status.completed')));
+    await captureText(phone, 'booking-completed', t('vets:booking.completed'));
   });
 
   test('vets: console', async ({ openDevice }) => {
@@ -122,21 +130,23 @@ describeInEachLocale(() => {
     const { t } = vet;
     await vet.getByText(/Qoʻchqor/).waitFor();
     await captureText(vet, 'day', t('vetConsole:emergency.title'));
-    await captureText(vet, 'day-bottom', t('vetConsole:menu.consoleHint'));
+    await captureText(vet, 'day-bottom', t('chat:status.open'));
+    await vet.pressButton(/Sigirning suti/);
+    await captureText(vet, 'consultation-chat', /^2001/);
+    await vet.goBack();
     await openVetConsole(vet);
     await captureText(vet, 'console', t('vetConsole:emergency.title'));
     await swipeRequest(vet, 'Qoʻchqor');
     await captureScreen(vet, 'vets-console-swiped');
-    await captureText(vet, 'console-menu', t('vetConsole:application.title'));
 
-    await vet.pressButton(t('vetConsole:menu.scheduleHint'));
+    await vet.getByRole('button', t('vetConsole:tiles.schedule'), true).click();
     await captureText(vet, 'schedule', '09:00–13:00');
     await vet.pressButton(t('vetConsole:schedule.add'));
     await vet.pressButton(t('actions.save'));
     await captureText(vet, 'hours-overlap', /09:00–13:00/);
     await vet.goBack();
     await vet.goBack();
-    await vet.pressButton(t('vetConsole:menu.slotsHint'));
+    await vet.pressButton(t('vetConsole:tiles.slots'));
     await vet.getByRole('radiogroup', t('vets:bookingForm.date')).getByRole('radio').nth(2).click();
     await vet.getByRole('switch', '09:00–10:00').click();
     await captureText(vet, 'slots', t('vetConsole:slots.blockDay'));
@@ -150,8 +160,10 @@ describeInEachLocale(() => {
     await vet.pressButton(/Qoʻchqor/);
     await captureText(vet, 'request', t('vets:booking.statusTitle.requested'));
     await vet.goBack();
-    await vet.pressButton(t('vetConsole:day.todayStat'));
+    await vet.pressButton(t('vetConsole:day.today'));
+    await captureText(vet, 'bookings-of-vet', 'Aziz Karimov');
     await vet.pressButton(/Aziz Karimov/);
+    await captureText(vet, 'visit', t('vets:booking.statusTitle.confirmed'));
     await vet.pressButton(/0042/);
     await captureText(vet, 'shared-animal', t('vets:sharing.age'));
     await vet.goBack();
@@ -177,6 +189,10 @@ describeInEachLocale(() => {
     await applicant.pressButton(t('vetConsole:application.submit'));
     await captureText(applicant, 'review-pending', t('vetConsole:review.pending.title'));
     await applicant.pressButton(t('vetConsole:review.pending.action'));
+    await captureText(applicant, 'hours-form', t('vetConsole:schedule.days'));
+    await applicant.goBack();
+    await openVetConsole(applicant);
+    await applicant.getByRole('button', t('vetConsole:tiles.schedule'), true).click();
     await captureText(applicant, 'schedule-empty', t('vetConsole:schedule.emptyTitle'));
 
     const rejected = await openDevice({ subject: 'vet-11' });

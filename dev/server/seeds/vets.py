@@ -49,7 +49,7 @@ OTHER_VETS = [
 CLINICS = {
     "vet-1": SeedClinic("Zarafshon Vet", "Samarqand, Rudakiy koʻchasi, 14", 39.6745, 66.9692),
     "vet-2": SeedClinic("Sangzor Vet", "Jizzax, Mustaqillik koʻchasi, 8", 40.1213, 67.8301),
-    "vet-3": SeedClinic("Toyloq veterinariya punkti", "Toyloq, bozor yonida", 39.6158, 67.0261),
+    "vet-3": SeedClinic("Tayloq veterinariya punkti", "Tayloq, bozor yonida", 39.6158, 67.0261),
     "vet-4": SeedClinic("Chorva Shifo", "Xishrav, Bogʻ koʻchasi, 3", 39.6331, 66.8702),
     "vet-5": SeedClinic("Ветклиника «Ургут»", "Ургут, улица Навои, 21", 39.4189, 67.2612),
     "vet-6": SeedClinic("Kattaqoʻrgʻon Vet", "Kattaqoʻrgʻon, Temiryoʻl, 5", 39.8989, 66.2561),

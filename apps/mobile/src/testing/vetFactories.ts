@@ -75,3 +75,14 @@ export function buildOwnVetProfile(fields = {}) {
   const details = { profileId, clinic, address, phone, lat, lon, emergencyUntil };
   return { ...details, ...review, licenceNumber: 'VET-4101', ...fields };
 }
+
+export function buildSharedAnimal() {
+  return {
+    id: 'cow',
+    tag: '0042',
+    species: 'cattle',
+    sex: 'female',
+    birthDate: null,
+    photoId: null,
+  };
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, StubbedError } from '../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../testing/apiStub';
 import {
   buildConversation,
   buildMessage,
@@ -9,7 +9,9 @@ import {
   OWN_ID,
   PEER,
 } from '../../testing/chatFactories';
+import { pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
+import { buildSharedAnimal } from '../../testing/vetFactories';
 
 const PATH = `/conversations/${CONVERSATION_ID}`;
 
@@ -26,7 +28,6 @@ async function renderChat({ conversation, api } = {}) {
     },
   });
   await screen.findByText('Xabar 1');
-  const listBodies = (route) => app.requests.filter((r) => r.route === route).map((r) => r.body);
   const emitMessage = (message) =>
     act(() =>
       app.device.socketServer.emit({
@@ -35,21 +36,17 @@ async function renderChat({ conversation, api } = {}) {
         message,
       }),
     );
-  return { ...app, history, listBodies, emitMessage };
-}
-
-async function press(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  return { ...app, history, emitMessage };
 }
 
 async function openReportSheet() {
-  await press('Boshqa amallar');
-  await press(/Shikoyat qilish/);
+  await pressLastControl('button', 'Boshqa amallar');
+  await pressLastControl('button', /Shikoyat qilish/);
 }
 
 async function sendText(text) {
   await fireEvent.changeText(screen.getByLabelText('Xabar'), text);
-  await press('Yuborish');
+  await pressLastControl('button', 'Yuborish');
 }
 
 test('shows a message that arrives twice once', async () => {
@@ -84,9 +81,11 @@ test('shows "Needs internet" offline and refetches after the reconnect', async (
 });
 
 test('marks the latest message of the peer as read', async () => {
-  const { listBodies } = await renderChat();
+  const { requests } = await renderChat();
 
-  await waitFor(() => expect(listBodies(`POST ${PATH}/read`)).toContainEqual({ sequence: 1 }));
+  await waitFor(() =>
+    expect(listBodies(requests, `POST ${PATH}/read`)).toContainEqual({ sequence: 1 }),
+  );
 });
 
 test('raises no alert for the conversation on screen', async () => {
@@ -105,14 +104,14 @@ test('retries a failed message under the same id', async () => {
   const respond = jest
     .fn(({ body }) => buildMessage(2, { ...body, senderId: OWN_ID }))
     .mockReturnValueOnce(new StubbedError(429, { reason: 'rate_limited' }));
-  const { listBodies } = await renderChat({ api: { [`POST ${PATH}/messages`]: respond } });
+  const { requests } = await renderChat({ api: { [`POST ${PATH}/messages`]: respond } });
   await sendText(' Rahmat ');
   await screen.findByText(/Urinishlar juda koʻp/);
 
-  await press('Qayta urinish');
+  await pressLastControl('button', 'Qayta urinish');
 
   await screen.findByLabelText('Yuborildi');
-  const [firstBody, secondBody] = listBodies(`POST ${PATH}/messages`);
+  const [firstBody, secondBody] = listBodies(requests, `POST ${PATH}/messages`);
   expect(secondBody).toEqual({ id: firstBody.id, text: 'Rahmat', photoId: null });
   expect(screen.getAllByText('Rahmat')).toHaveLength(1);
 });
@@ -122,9 +121,9 @@ test('deletes a refused message after a confirmation', async () => {
   await renderChat({ api: { [`POST ${PATH}/messages`]: refusal } });
   await sendText('Rahmat');
 
-  await press('Oʻchirish');
+  await pressLastControl('button', 'Oʻchirish');
   await screen.findByText('Yuborilmagan xabar oʻchirilsinmi?');
-  await press('Oʻchirish');
+  await pressLastControl('button', 'Oʻchirish');
 
   await waitFor(() => expect(screen.queryByText('Rahmat')).toBeNull());
 });
@@ -142,13 +141,13 @@ test('asks before leaving with an unsent draft', async () => {
   await renderChat();
   await fireEvent.changeText(screen.getByLabelText('Xabar'), 'Rahmat');
 
-  await press('Orqaga');
+  await pressLastControl('button', 'Orqaga');
 
   expect(await screen.findByText('Saqlamasdan chiqasizmi?')).toBeOnTheScreen();
 });
 
 test.each([
-  [{ status: 'closed' }, /Suhbat yakunlangan/],
+  [{ status: 'closed', role: 'recipient' }, /Suhbat yakunlangan/],
   [{ isPeerBlocked: true }, /bloklagansiz/],
   [{ isBlockedByPeer: true }, /xabar yozib boʻlmaydi/],
 ])('replaces the composer with the reason for %o', async (conversation, explanation) => {
@@ -158,15 +157,30 @@ test.each([
   expect(screen.queryByLabelText('Xabar')).toBeNull();
 });
 
+test('offers the farmer a new question after a consultation has closed', async () => {
+  await renderChat({ conversation: { status: 'closed' } });
+
+  expect(screen.getByRole('button', { name: 'Yangi savol berish' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Xabar')).toBeNull();
+});
+
+test("names a consultation's animal above the messages", async () => {
+  const animal = buildSharedAnimal();
+
+  await renderChat({ api: { [`GET /consultations/${CONVERSATION_ID}`]: { animal } } });
+
+  expect(await screen.findByText('0042')).toBeOnTheScreen();
+});
+
 test('reports the peer with the chosen reason', async () => {
-  const { listBodies } = await renderChat({ api: { 'POST /reports': '' } });
+  const { requests } = await renderChat({ api: { 'POST /reports': '' } });
   await openReportSheet();
 
-  await press('Haqorat', 'radio');
-  await press('Yuborish');
+  await pressLastControl('radio', 'Haqorat');
+  await pressLastControl('button', 'Yuborish');
 
   await screen.findByText(/Shikoyat yuborildi/);
-  expect(listBodies('POST /reports')).toMatchObject([
+  expect(listBodies(requests, 'POST /reports')).toMatchObject([
     { targetType: 'user', targetId: PEER.id, reason: 'abuse' },
   ]);
 });
@@ -187,7 +201,7 @@ test("keeps a report's comment when its sheet is closed", async () => {
   await renderChat();
   await openReportSheet();
   await fireEvent.changeText(await screen.findByLabelText('Nima boʻldi?'), 'Pul soʻradi');
-  await press('Yopish');
+  await pressLastControl('button', 'Yopish');
 
   await openReportSheet();
 

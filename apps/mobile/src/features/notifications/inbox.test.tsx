@@ -85,7 +85,7 @@ test('opens the subject of a pressed system notification', async () => {
 test("leads to the phone's settings when notifications are denied", async () => {
   const { device } = await renderInbox([], { state: { deniedPermissions: ['notifications'] } });
 
-  await fireEvent.press(await screen.findByText('Telefonda bildirishnomalar oʻchiq'));
+  await fireEvent.press(await screen.findByText('Bildirishnomalar oʻchiq'));
 
   await waitFor(() => expect(device.state.openedUrls).toEqual(['app-settings:']));
 });

@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, StubbedError } from '../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../testing/apiStub';
 import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-import { buildBooking, buildOwnVetProfile, VET_ID } from '../../testing/vetFactories';
+import {
+  buildBooking,
+  buildOwnVetProfile,
+  buildSharedAnimal,
+  VET_ID,
+} from '../../testing/vetFactories';
 
-const COW = { id: 'cow', tag: '0042', species: 'cattle', sex: 'female', photoId: null };
+const COW = buildSharedAnimal();
 
 /** Resolves to a function that lists the bodies sent to a route. */
 async function openAsVet(api, route) {
@@ -14,7 +19,7 @@ async function openAsVet(api, route) {
     route,
     api: { 'GET /vet-profile': buildOwnVetProfile(), 'GET /bookings': buildPage([]), ...api },
   });
-  return (name) => requests.filter((request) => request.route === name).map(({ body }) => body);
+  return (name) => listBodies(requests, name);
 }
 
 describe('Home', () => {
@@ -30,6 +35,20 @@ describe('Home', () => {
     await openAsVet({ 'GET /vet-profile': vet });
 
     expect(await screen.findByText('Sabab: Muddati tugagan')).toBeOnTheScreen();
+  });
+
+  test('stops asking a vet under review for hours once they are saved', async () => {
+    await openAsVet({
+      'GET /vet-profile': buildOwnVetProfile({ status: 'pending' }),
+      'GET /vet-profile/schedule': { periods: [] },
+      'PUT /vet-profile/schedule': ({ body }) => body,
+    });
+    await pressLastControl('button', 'Qabul soatlarini belgilash');
+
+    await pressLastControl('button', 'Saqlash');
+
+    expect(await screen.findByText('Litsenziyangizni tekshirib, xabar beramiz.')).toBeOnTheScreen();
+    expect(screen.queryByText('Qabul soatlarini belgilash')).toBeNull();
   });
 
   test("lists today's visits and not tomorrow's", async () => {
@@ -59,13 +78,13 @@ describe('Home', () => {
   });
 
   test('switches emergency availability on for the chosen hours', async () => {
-    const listBodies = await openAsVet({ 'PUT /vet-profile/emergency': buildOwnVetProfile() });
-    await pressLastControl('switch', /Tez yordam navbatchiligi/);
+    const listSentBodies = await openAsVet({ 'PUT /vet-profile/emergency': buildOwnVetProfile() });
+    await pressLastControl('switch', /Navbatchilik/);
 
     await pressLastControl('button', /6 soat/);
 
     await waitFor(() =>
-      expect(listBodies('PUT /vet-profile/emergency')).toEqual([
+      expect(listSentBodies('PUT /vet-profile/emergency')).toEqual([
         { until: '2027-01-11T11:00:00.000Z' },
       ]),
     );

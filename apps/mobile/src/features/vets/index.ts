@@ -20,9 +20,10 @@ export {
   useUpcomingAppointments,
 } from './bookings/hooks';
 export { RequestButtons } from './bookings/RequestButtons';
-export { getStartDate, groupSlotsByDate } from './bookings/rules';
+export { getStartDate } from './bookings/rules';
 export { useBookingText } from './bookings/useBookingText';
 export { useConfirmBooking } from './bookings/useConfirmBooking';
+export { useSlotDay } from './bookings/useSlotDay';
 export { useConsultations } from './consultations/useConsultations';
 export { MapFrame } from './directory/MapFrame';
 export { getRegionCenter, isOnDuty } from './directory/ranking';

@@ -15,6 +15,7 @@ export interface DirectoryState {
 export interface StoredValues {
   directoryState: DirectoryState;
   lastPosition: Coordinates | null;
+  farmAddress: string;
   openBookings: BookingResponse[];
   ownVetProfile: OwnVetProfile | null;
 }

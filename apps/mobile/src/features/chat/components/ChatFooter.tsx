@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ConversationResponse } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +18,9 @@ function Explanation({ text }: { text: string }): ReactNode {
 /** The composer, or the reason why the user cannot write. */
 export function ChatFooter({ conversation }: { conversation: ConversationResponse }): ReactNode {
   const { t } = useTranslation(['chat', 'moderation']);
+  const navigation = useNavigation();
   const { unblock, isPending } = useBlocking();
 
-  if (conversation.status === 'closed') {
-    return <Explanation text={t('errors.conversation_closed')} />;
-  }
   if (conversation.isPeerBlocked) {
     return (
       <>
@@ -38,6 +37,20 @@ export function ChatFooter({ conversation }: { conversation: ConversationRespons
   }
   if (conversation.isBlockedByPeer) {
     return <Explanation text={t('errors.blocked')} />;
+  }
+  if (conversation.status === 'closed') {
+    const canAskAgain =
+      conversation.subjectType === 'consultation' && conversation.role === 'initiator';
+    return canAskAgain ? (
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('askAgain')}
+        onPress={() => navigation.navigate('ConsultationForm', { vetId: conversation.peer.id })}
+      />
+    ) : (
+      <Explanation text={t('errors.conversation_closed')} />
+    );
   }
   return <Composer conversationId={conversation.id} />;
 }

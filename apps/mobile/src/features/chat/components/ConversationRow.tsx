@@ -22,6 +22,23 @@ function UnreadCounter({ unreadCount }: { unreadCount: number }): ReactNode {
   );
 }
 
+/** A consultation's status, or the title of any other subject. */
+function SubjectLabel({ conversation }: { conversation: ConversationResponse }): ReactNode {
+  const { t } = useTranslation('chat');
+  const { subjectType, subjectTitle, status } = conversation;
+  if (subjectType === 'consultation') {
+    return <Badge {...STATUS_APPEARANCES[status]} label={t(`status.${status}`)} />;
+  }
+  return (
+    <Row gap="xs" style={styles.fill}>
+      <Icon name={getSubject(subjectType).icon} size="xs" />
+      <Text variant="caption" numberOfLines={1} style={styles.fill}>
+        {subjectTitle}
+      </Text>
+    </Row>
+  );
+}
+
 export function ConversationRow({
   conversation,
 }: {
@@ -30,12 +47,8 @@ export function ConversationRow({
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, peer, subjectType, status, lastMessage, lastActivityAt, unreadCount } = conversation;
-  const subject = getSubject(subjectType);
+  const { id, peer, subjectType, lastMessage, lastActivityAt, unreadCount } = conversation;
   const isToday = toCalendarDate(new Date(lastActivityAt)) === useToday();
-  // A consultation is titled after its first message, which the preview already shows.
-  const isTitleRepeated = subjectType === 'consultation' && lastMessage?.sequence === 1;
-  const subjectTitle = isTitleRepeated ? '' : conversation.subjectTitle;
 
   function getPreview(): string {
     if (!lastMessage) return t('noMessages.title');
@@ -45,44 +58,36 @@ export function ConversationRow({
 
   return (
     <ListRow
-      leading={<Avatar name={peer.name} size="sm" tone={subject.tone} />}
+      leading={<Avatar name={peer.name} size="sm" tone={getSubject(subjectType).tone} />}
       title={peer.name}
       trailing={null}
       onPress={() => navigation.navigate('Chat', { conversationId: id })}
     >
-      <Row gap="xs">
-        <Icon name={subject.icon} size="xs" />
-        <Text variant="caption" numberOfLines={1} style={styles.fill}>
-          {subjectTitle || t(`subjects.${subjectType}`, { defaultValue: '' })}
-        </Text>
-        <Text variant="caption">
-          {isToday ? format.time(lastActivityAt) : format.relativeDate(lastActivityAt)}
-        </Text>
-      </Row>
       <Row>
         <Text
           variant="bodySmall"
           color={unreadCount > 0 ? 'text' : 'textSecondary'}
           weight={unreadCount > 0 ? 'semibold' : undefined}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.fill}
         >
           {getPreview()}
         </Text>
         {unreadCount > 0 && <UnreadCounter unreadCount={unreadCount} />}
       </Row>
-      {subjectType === 'consultation' && (
-        <View style={styles.status}>
-          <Badge {...STATUS_APPEARANCES[status]} label={t(`status.${status}`)} />
-        </View>
-      )}
+      <Row isWrapping justify="space-between" gap="xs" style={styles.footer}>
+        <SubjectLabel conversation={conversation} />
+        <Text variant="caption">
+          {isToday ? format.time(lastActivityAt) : format.relativeDate(lastActivityAt)}
+        </Text>
+      </Row>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  status: { paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.xxs },
   counter: {
     minWidth: sizes.counter,
     minHeight: sizes.counter,

@@ -79,15 +79,7 @@ export function MessageList({ conversation }: { conversation: ConversationRespon
   }, [latestUnsentId]);
 
   const emptyState = (
-    <EmptyState
-      picture="chat"
-      title={t('noMessages.title')}
-      message={t(
-        conversation.subjectType === 'consultation' && conversation.role === 'initiator'
-          ? 'noMessages.consultation'
-          : 'noMessages.other',
-      )}
-    />
+    <EmptyState picture="chat" title={t('noMessages.title')} message={t('noMessages.message')} />
   );
   const olderMessagesControl = isLoadingMore ? (
     <ActivityIndicator aria-hidden color={colors.primary} />

@@ -3,23 +3,25 @@ import type { OwnVetProfile } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, Notice } from '../../../components';
+import { Card, EmptyState } from '../../../components';
+import { useIsScheduleEmpty } from '../schedule/hooks';
 
-const PICTURES = {
-  missing: 'stethoscope',
-  pending: 'clipboard',
-  rejected: 'warning',
-  revoked: 'warning',
-} as const;
-
-export function RefusalNotice({ vet }: { vet: OwnVetProfile }): ReactNode {
+function PendingState(): ReactNode {
   const { t } = useTranslation('vetConsole');
-  if (vet.status !== 'rejected' && vet.status !== 'revoked') return null;
+  const navigation = useNavigation();
+  const isScheduleEmpty = useIsScheduleEmpty();
+  const addHours = {
+    label: t('review.pending.action'),
+    variant: 'secondary',
+    onPress: () => navigation.navigate('WorkingHoursForm', {}),
+  } as const;
   return (
-    <Notice
-      tone="danger"
-      title={t(`review.${vet.status}.title`)}
-      message={t(`review.${vet.status}.message`, { reason: vet.statusReason ?? '' })}
+    <EmptyState
+      isCompact
+      picture="clipboard"
+      title={t('review.pending.title')}
+      message={t(isScheduleEmpty ? 'review.pending.messageWithoutHours' : 'review.pending.message')}
+      action={isScheduleEmpty ? addHours : undefined}
     />
   );
 }
@@ -32,18 +34,20 @@ export function ReviewCard({ vet }: { vet: OwnVetProfile | null }): ReactNode {
   if (status === 'verified') return null;
   return (
     <Card>
-      <EmptyState
-        isCompact
-        picture={PICTURES[status]}
-        title={t(`review.${status}.title`)}
-        message={t(`review.${status}.message`, { reason: vet?.statusReason ?? '' })}
-        action={{
-          label: t(`review.${status}.action`),
-          variant: status === 'pending' ? 'secondary' : 'primary',
-          onPress: () =>
-            navigation.navigate(status === 'pending' ? 'VetSchedule' : 'VetApplication'),
-        }}
-      />
+      {status === 'pending' ? (
+        <PendingState />
+      ) : (
+        <EmptyState
+          isCompact
+          picture={status === 'missing' ? 'stethoscope' : 'warning'}
+          title={t(`review.${status}.title`)}
+          message={t(`review.${status}.message`, { reason: vet?.statusReason ?? '' })}
+          action={{
+            label: t(`review.${status}.action`),
+            onPress: () => navigation.navigate('VetApplication'),
+          }}
+        />
+      )}
     </Card>
   );
 }

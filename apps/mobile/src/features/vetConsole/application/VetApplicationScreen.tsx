@@ -21,7 +21,7 @@ import { useProfile, useSession } from '../../../session';
 import { formatPhone } from '../../../text';
 import { useOwnVetProfile, useVetProfileMutation } from './hooks';
 import { LocationField } from './LocationField';
-import { RefusalNotice } from './ReviewCard';
+import { RefusalNotice } from './RefusalNotice';
 
 const schema = z.object({
   clinic: fieldSchemas.text(100),
@@ -72,8 +72,19 @@ function ApplicationForm({ vet }: { vet: OwnVetProfile | null }): ReactNode {
     >
       {vet && <RefusalNotice vet={vet} />}
       <FormCard title={t('application.section')}>
-        <TextField control={control} name="clinic" label={t('application.clinic')} />
-        <TextField isOptional control={control} name="address" label={t('application.address')} />
+        <TextField
+          control={control}
+          name="clinic"
+          label={t('application.clinic')}
+          placeholder={t('application.clinicPlaceholder')}
+        />
+        <TextField
+          isOptional
+          control={control}
+          name="address"
+          label={t('application.address')}
+          placeholder={t('application.addressPlaceholder')}
+        />
         <PhoneField
           control={control}
           name="phone"

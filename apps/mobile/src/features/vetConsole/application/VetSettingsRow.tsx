@@ -4,22 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
 import { useProfile } from '../../../session';
-import { useOwnVetProfile } from './hooks';
-
-function ConsoleRow(): ReactNode {
-  const { t } = useTranslation('vetConsole');
-  const navigation = useNavigation();
-  const { data: vet } = useOwnVetProfile();
-  return (
-    <ListRow
-      icon="stethoscope"
-      tone="info"
-      title={t('title')}
-      subtitle={vet && t(`status.${vet.status}`)}
-      onPress={() => navigation.navigate('VetConsole')}
-    />
-  );
-}
+import { ConsoleRow } from '../day/ConsoleRow';
 
 /** Opens the console for a vet, and the application for anyone else. */
 export function VetSettingsRow(): ReactNode {

@@ -107,7 +107,8 @@ function VisitCompletion(props: { booking: BookingResponse; draft?: VisitDraft }
       {getStartDate(booking) > today && (
         <Notice
           tone="warning"
-          message={t('completion.early', { time: format.dateTime(booking.start).toLowerCase() })}
+          title={t('completion.early')}
+          message={format.dateTime(booking.start)}
         />
       )}
       {animal ? (

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, SwitchRow, useActionSheet, useToast } from '../../../components';
+import { SwitchRow, useActionSheet, useToast } from '../../../components';
 import { useFormat, useLocale } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useServerClock } from '../../../session';
@@ -46,7 +46,7 @@ export function EmergencySwitch({ vet }: { vet: OwnVetProfile }): ReactNode {
   }
 
   return (
-    <ListCard>
+    <>
       <SwitchRow
         icon="phone-alert"
         tone={dutyEnd ? 'success' : 'danger'}
@@ -74,6 +74,6 @@ export function EmergencySwitch({ vet }: { vet: OwnVetProfile }): ReactNode {
           }}
         />
       )}
-    </ListCard>
+    </>
   );
 }

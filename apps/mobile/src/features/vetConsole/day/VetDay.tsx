@@ -3,21 +3,17 @@ import type { OwnVetProfile } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  ListCard,
-  ListRow,
-  QueryView,
-  SectionLabel,
-  Stat,
-  StatRow,
-} from '../../../components';
+import { Card, ListCard, QueryView, SectionLabel, Stat, StatRow } from '../../../components';
 import { useConsultations } from '../../vets';
 import { useOwnVetProfile } from '../application/hooks';
 import { ReviewCard } from '../application/ReviewCard';
+import { ConsoleRow } from './ConsoleRow';
+import { ConsultationSection } from './ConsultationSection';
 import { EmergencySwitch } from './EmergencySwitch';
-import { ConsultationSection, NoScheduleNotice, RequestRow, VisitSections } from './sections';
+import { NoScheduleNotice } from './NoScheduleNotice';
+import { RequestRow } from './RequestRow';
 import { type Agenda, useAgenda } from './useAgenda';
+import { VisitSections } from './VisitSections';
 
 const MAX_REQUEST_CARD_COUNT = 3;
 
@@ -25,22 +21,26 @@ function DayStats({ agenda }: { agenda: Agenda }): ReactNode {
   const { t } = useTranslation('vetConsole');
   const navigation = useNavigation();
   const consultations = useConsultations('vet', { isClosed: false }).query.data;
+  const questionCount = consultations?.filter(({ status }) => status === 'open').length;
   const isLoaded = agenda.query.data !== undefined;
   return (
     <StatRow>
       <Stat
-        label={t('day.todayStat')}
+        label={t('stats.today')}
+        accessibilityLabel={t('day.today')}
         value={isLoaded ? agenda.todayVisits.length : undefined}
         onPress={() => navigation.navigate('BookingList', { party: 'vet' })}
       />
       <Stat
-        label={t('day.requestsStat')}
+        label={t('stats.requests', { count: agenda.requests.length })}
+        accessibilityLabel={t('day.requests')}
         value={isLoaded ? agenda.requests.length : undefined}
         onPress={() => navigation.navigate('VetConsole')}
       />
       <Stat
-        label={t('day.consultationsStat')}
-        value={consultations?.filter(({ status }) => status === 'open').length}
+        label={t('stats.questions', { count: questionCount ?? 0 })}
+        accessibilityLabel={t('day.consultations')}
+        value={questionCount}
         onPress={() =>
           navigation.navigate('BookingList', { party: 'vet', section: 'consultations' })
         }
@@ -62,8 +62,16 @@ function VerifiedDay({ vet }: { vet: OwnVetProfile }): ReactNode {
     <>
       <DayStats agenda={agenda} />
       <NoScheduleNotice />
-      <EmergencySwitch vet={vet} />
-      {requests.length > 0 && <SectionLabel title={t('day.requests')} action={seeAll} />}
+      <ListCard>
+        <EmergencySwitch vet={vet} />
+        <ConsoleRow />
+      </ListCard>
+      {requests.length > 0 && (
+        <SectionLabel
+          title={t('day.requests')}
+          action={requests.length > MAX_REQUEST_CARD_COUNT ? seeAll : undefined}
+        />
+      )}
       {requests.slice(0, MAX_REQUEST_CARD_COUNT).map((booking) => (
         <ListCard key={booking.id}>
           <RequestRow booking={booking} />
@@ -77,8 +85,6 @@ function VerifiedDay({ vet }: { vet: OwnVetProfile }): ReactNode {
 
 /** The top of a vet's Home. It starts with a card, which overlaps the hero. */
 export function VetDay(): ReactNode {
-  const { t } = useTranslation('vetConsole');
-  const navigation = useNavigation();
   const query = useOwnVetProfile();
   const { data: vet } = query;
   if (vet === undefined) {
@@ -90,18 +96,13 @@ export function VetDay(): ReactNode {
       </Card>
     );
   }
+  if (vet?.status === 'verified') return <VerifiedDay vet={vet} />;
   return (
     <>
-      {vet?.status === 'verified' ? <VerifiedDay vet={vet} /> : <ReviewCard vet={vet} />}
+      <ReviewCard vet={vet} />
       {vet && (
         <ListCard>
-          <ListRow
-            icon="stethoscope"
-            tone="info"
-            title={t('title')}
-            subtitle={t('menu.consoleHint')}
-            onPress={() => navigation.navigate('VetConsole')}
-          />
+          <ConsoleRow />
         </ListCard>
       )}
     </>

@@ -4,18 +4,9 @@ import { getOwnScheduleOptions } from '@yaylov/api-client/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Card,
-  Column,
-  EmptyState,
-  Icon,
-  QueryView,
-  Row,
-  Screen,
-  Text,
-} from '../../../components';
+import { Badge, Card, Column, Icon, QueryView, Row, Screen, Text } from '../../../components';
 import { OfflineStrip } from '../../vets';
+import { EmptySchedule } from './EmptySchedule';
 import {
   countSlots,
   formatTimeRange,
@@ -23,10 +14,12 @@ import {
   groupPeriods,
   type WorkingHours,
 } from './periods';
+import { useWeekdayLabel } from './useWeekdayLabel';
 
 function HoursCard({ hours }: { hours: WorkingHours }): ReactNode {
   const { t } = useTranslation('vetConsole');
   const navigation = useNavigation();
+  const getWeekdayLabel = useWeekdayLabel();
   return (
     <Card onPress={() => navigation.navigate('WorkingHoursForm', { hoursKey: getHoursKey(hours) })}>
       <Row>
@@ -40,7 +33,7 @@ function HoursCard({ hours }: { hours: WorkingHours }): ReactNode {
       </Row>
       <Row isWrapping gap="xs">
         {hours.weekdays.map((weekday) => (
-          <Badge key={weekday} tone="primary" label={t(`weekdaysShort.${weekday}`)} />
+          <Badge key={weekday} tone="primary" label={getWeekdayLabel(weekday)} />
         ))}
       </Row>
     </Card>
@@ -60,22 +53,12 @@ export function VetScheduleScreen(): ReactNode {
   };
   return (
     <Screen
-      title={t('menu.schedule')}
+      title={t('schedule.title')}
       strip={<OfflineStrip query={query} />}
       floatingAction={query.data?.length ? addHours : undefined}
       onRefresh={query.refetch}
     >
-      <QueryView
-        query={query}
-        empty={
-          <EmptyState
-            picture="calendar"
-            title={t('schedule.emptyTitle')}
-            message={t('schedule.emptyMessage')}
-            action={addHours}
-          />
-        }
-      >
+      <QueryView query={query} empty={<EmptySchedule />}>
         {(schedule) => (
           <>
             {schedule.map((hours) => (

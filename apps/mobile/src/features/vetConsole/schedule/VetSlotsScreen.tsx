@@ -6,12 +6,11 @@ import {
   listOwnSlotsOptions,
   listOwnSlotsQueryKey,
 } from '@yaylov/api-client/query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  EmptyState,
   ListCard,
   ListRow,
   QueryView,
@@ -20,14 +19,8 @@ import {
   Text,
   useToast,
 } from '../../../components';
-import type { CalendarDate } from '../../../text';
-import {
-  DayPicker,
-  groupSlotsByDate,
-  OfflineStrip,
-  useBookingText,
-  useOpenBookings,
-} from '../../vets';
+import { DayPicker, OfflineStrip, useBookingText, useOpenBookings, useSlotDay } from '../../vets';
+import { EmptySchedule } from './EmptySchedule';
 
 function TakenSlotRow({ slot }: { slot: SlotResponse }): ReactNode {
   const { t } = useTranslation('vetConsole');
@@ -44,7 +37,7 @@ function TakenSlotRow({ slot }: { slot: SlotResponse }): ReactNode {
   );
 }
 
-function DaySlots({ slots }: { slots: SlotResponse[] }): ReactNode {
+function DaySlots({ savedSlots }: { savedSlots: SlotResponse[] }): ReactNode {
   const { t } = useTranslation('vetConsole');
   const queryClient = useQueryClient();
   const toast = useToast();
@@ -56,6 +49,13 @@ function DaySlots({ slots }: { slots: SlotResponse[] }): ReactNode {
   });
   const setBlocked = (changedSlots: SlotResponse[], isBlocked: boolean) =>
     block.mutate({ body: { slotIds: changedSlots.map(({ id }) => id), isBlocked } });
+  // A switch moves at once, without waiting for a slow connection.
+  const pendingChange = block.isPending ? block.variables.body : null;
+  const slots = savedSlots.map((slot) =>
+    pendingChange?.slotIds.includes(slot.id)
+      ? { ...slot, isBlocked: pendingChange.isBlocked }
+      : slot,
+  );
   const isDayBlocked = slots.every(({ isBlocked }) => isBlocked);
 
   return (
@@ -93,35 +93,23 @@ function DaySlots({ slots }: { slots: SlotResponse[] }): ReactNode {
 /** Exceptions to the weekly schedule: a blocked slot or a day off. */
 export function VetSlotsScreen(): ReactNode {
   const { t } = useTranslation('vetConsole');
-  const navigation = useNavigation();
   const query = useQuery(listOwnSlotsOptions());
-  const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
-  const slotsByDate = groupSlotsByDate(query.data?.items ?? []);
-  const dates = [...slotsByDate.keys()];
-  const date = dates.find((candidate) => candidate === chosenDate) ?? dates[0];
+  const { dates, date, daySlots, setDate } = useSlotDay(query.data?.items ?? []);
 
   return (
     <Screen
-      title={t('menu.slots')}
+      title={t('slots.title')}
       strip={<OfflineStrip query={query} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
         {() =>
           date === undefined ? (
-            <EmptyState
-              picture="calendar"
-              title={t('schedule.emptyTitle')}
-              message={t('schedule.emptyMessage')}
-              action={{
-                label: t('schedule.add'),
-                onPress: () => navigation.navigate('WorkingHoursForm', {}),
-              }}
-            />
+            <EmptySchedule />
           ) : (
             <>
-              <DayPicker dates={dates} value={date} onChange={setChosenDate} />
-              <DaySlots slots={slotsByDate.get(date) ?? []} />
+              <DayPicker dates={dates} value={date} onChange={setDate} />
+              <DaySlots savedSlots={daySlots} />
             </>
           )
         }

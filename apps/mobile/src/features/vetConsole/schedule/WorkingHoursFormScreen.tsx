@@ -8,11 +8,8 @@ import { z } from 'zod';
 
 import {
   Button,
-  Chip,
-  ChipGroup,
   ChoiceField,
   Column,
-  FieldFrame,
   FormCard,
   FormScreen,
   LoadedScreen,
@@ -22,6 +19,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { fieldSchemas, i18n } from '../../../i18n';
+import { useSaveSchedule } from './hooks';
 import {
   countSlots,
   findOverlap,
@@ -31,9 +29,9 @@ import {
   WEEKDAYS,
   type WorkingHours,
 } from './periods';
-import { useSaveSchedule } from './useSaveSchedule';
+import { WeekdaysField } from './WeekdaysField';
 
-const SLOT_MINUTES = [15, 20, 30, 45, 60, 90, 120];
+const SLOT_MINUTES = [15, 30, 45, 60, 90, 120];
 
 const DEFAULT_HOURS: WorkingHours = {
   weekdays: [1, 2, 3, 4, 5],
@@ -96,24 +94,13 @@ function WorkingHoursForm({ schedule, hoursKey }: WorkingHoursFormProps): ReactN
   }
 
   return (
-    <FormScreen title={t('schedule.editTitle')} form={form} onSubmit={saveHours}>
+    <FormScreen title={t('schedule.title')} form={form} onSubmit={saveHours}>
       <FormCard>
-        <FieldFrame label={t('schedule.days')} error={fieldState.error?.message}>
-          <ChipGroup isWrapping label={t('schedule.days')}>
-            {WEEKDAYS.map((weekday) => {
-              const otherDays = field.value.filter((day) => day !== weekday);
-              const isSelected = field.value.includes(weekday);
-              return (
-                <Chip
-                  key={weekday}
-                  label={t(`weekdaysShort.${weekday}`)}
-                  isSelected={isSelected}
-                  onPress={() => field.onChange(isSelected ? otherDays : [...otherDays, weekday])}
-                />
-              );
-            })}
-          </ChipGroup>
-        </FieldFrame>
+        <WeekdaysField
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
         <Row gap="md" align="flex-start">
           <Column isFlexible>
             <TimeField control={control} name="startTime" label={t('schedule.start')} />
@@ -150,7 +137,7 @@ export function WorkingHoursFormScreen({
   const { t } = useTranslation('vetConsole');
   const query = useQuery(getOwnScheduleOptions());
   return (
-    <LoadedScreen title={t('schedule.editTitle')} query={query}>
+    <LoadedScreen title={t('schedule.title')} query={query}>
       {({ periods }) => (
         <WorkingHoursForm schedule={groupPeriods(periods)} hoursKey={route.params.hoursKey} />
       )}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
-import { buildBooking } from '../../../testing/vetFactories';
+import { buildBooking, buildSharedAnimal } from '../../../testing/vetFactories';
 import { writeStoredValue } from '../storage';
 
 const ROUTE = { name: 'BookingDetail', params: { bookingId: 'booking-1' } };
@@ -45,6 +45,14 @@ test('cancels with a note for the vet', async () => {
   await pressLastControl('button', 'Qabulni bekor qilish');
 
   expect(await screen.findByText(/Izoh: Tuzalib ketdi/)).toBeOnTheScreen();
+});
+
+test('shows a shared animal that this phone has not restored yet', async () => {
+  const animal = buildSharedAnimal();
+
+  await renderApp({ route: ROUTE, api: { 'GET /bookings/booking-1': buildBooking({ animal }) } });
+
+  expect(await screen.findByText('0042')).toBeOnTheScreen();
 });
 
 test('Home omits a stored request that has expired', async () => {

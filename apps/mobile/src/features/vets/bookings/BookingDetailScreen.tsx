@@ -10,12 +10,13 @@ import { SharingSection } from '../sharing/SharingSection';
 import type { QueryState } from '../storageHooks';
 import { useNow } from '../useNow';
 import { BookingContact } from './BookingContact';
-import { BookingSummary, StatusNotice } from './BookingSummary';
+import { BookingSummary } from './BookingSummary';
 import { CalendarButton } from './CalendarButton';
 import { ClosureSheet } from './ClosureSheet';
 import { useBooking, useBookingMutation } from './hooks';
 import { RequestButtons } from './RequestButtons';
 import { getParty, isBookingOpen } from './rules';
+import { StatusNotice } from './StatusNotice';
 
 interface BookingDetailProps {
   booking: BookingResponse;
@@ -28,11 +29,21 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactNode {
   const party = getParty(booking, useProfile().id);
   const isOpen = isBookingOpen(booking, useNow());
   const [isCancelling, setIsCancelling] = useState(false);
-  const { id, vetId } = booking;
+  const { id } = booking;
   const share = useBookingMutation((animalId: string | null) =>
     setBookingAnimal({ path: { id }, body: { animalId } }),
   );
   const isConfirmed = isOpen && booking.status === 'confirmed';
+
+  function bookAgain() {
+    const { vetId, animalId, place, status, reason } = booking;
+    navigation.navigate('BookingForm', {
+      vetId,
+      place,
+      animalId: animalId ?? undefined,
+      reason: status === 'completed' ? undefined : reason,
+    });
+  }
 
   function renderMainAction(): ReactNode {
     if (party === 'vet' && isConfirmed) {
@@ -41,8 +52,6 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactNode {
     }
     if (party === 'vet') return isOpen && <RequestButtons booking={booking} />;
     if (isOpen) return isConfirmed && <CalendarButton booking={booking} />;
-    const formParams = { vetId, animalId: booking.animalId ?? undefined };
-    const bookAgain = () => navigation.navigate('BookingForm', formParams);
     return <Button label={t('booking.bookAgain')} onPress={bookAgain} />;
   }
 

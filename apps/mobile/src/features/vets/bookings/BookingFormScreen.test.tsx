@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, StubbedError } from '../../../testing/apiStub';
+import { buildPage, listBodies, StubbedError } from '../../../testing/apiStub';
 import { fillInput, pressLastControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import {
@@ -24,7 +24,7 @@ async function openForm(api) {
       ...api,
     },
   });
-  return () => requests.filter(({ route }) => route === 'POST /bookings').map(({ body }) => body);
+  return () => listBodies(requests, 'POST /bookings');
 }
 
 async function fillForm() {
@@ -33,24 +33,39 @@ async function fillForm() {
 }
 
 test('requests a visit at the clinic by default, sharing no animal', async () => {
-  const listBodies = await openForm();
+  const listSentBodies = await openForm();
   await fillForm();
 
   await pressLastControl('button', SUBMIT_LABEL);
 
   const expectedBody = { slotId: 'slot-10', place: 'clinic', address: null, animalId: null };
-  await waitFor(() => expect(listBodies()).toMatchObject([expectedBody]));
+  await waitFor(() => expect(listSentBodies()).toMatchObject([expectedBody]));
 });
 
 test('requires an address for a visit at the farm', async () => {
-  const listBodies = await openForm();
+  const listSentBodies = await openForm();
   await fillForm();
   await pressLastControl('radio', 'Fermada');
 
   await pressLastControl('button', SUBMIT_LABEL);
 
   expect(await screen.findByText('Bu joyni toʻldiring')).toBeOnTheScreen();
-  expect(listBodies()).toEqual([]);
+  expect(listSentBodies()).toEqual([]);
+});
+
+test('booking again after a decline keeps the reason and the farm address', async () => {
+  const visit = { reason: 'Yoʻtal', place: 'farm', address: 'Toyloq' };
+  const declinedBooking = buildBooking({ ...visit, status: 'declined', expiresAt: null });
+  await openForm({ 'POST /bookings': ({ body }) => ({ ...declinedBooking, id: body.id }) });
+  await fillForm();
+  await pressLastControl('radio', 'Fermada');
+  await fillInput('Ferma manzili', 'Toyloq');
+  await pressLastControl('button', SUBMIT_LABEL);
+
+  await pressLastControl('button', 'Qayta yozilish');
+
+  expect(await screen.findByDisplayValue('Yoʻtal')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Toyloq')).toBeOnTheScreen();
 });
 
 test('shows a taken slot, refreshes the slots and keeps the typed reason', async () => {
@@ -72,7 +87,7 @@ test('shows a taken slot, refreshes the slots and keeps the typed reason', async
 });
 
 test('repeats a failed request with the same id', async () => {
-  const listBodies = await openForm({
+  const listSentBodies = await openForm({
     'POST /bookings': new StubbedError(409, { reason: 'too_many_requests_to_vet' }),
   });
   await fillForm();
@@ -81,8 +96,22 @@ test('repeats a failed request with the same id', async () => {
 
   await pressLastControl('button', SUBMIT_LABEL);
 
-  await waitFor(() => expect(listBodies()).toHaveLength(2));
-  expect(new Set(listBodies().map(({ id }) => id)).size).toBe(1);
+  await waitFor(() => expect(listSentBodies()).toHaveLength(2));
+  expect(new Set(listSentBodies().map(({ id }) => id)).size).toBe(1);
+});
+
+test('offers a call when the slots cannot be loaded', async () => {
+  await openForm({ [SLOTS_ROUTE]: new StubbedError(429, { reason: 'rate_limited' }) });
+
+  expect(await screen.findByRole('button', { name: 'Telefon orqali yozilish' })).toBeOnTheScreen();
+});
+
+test('offers no animal to a farmer who has none', async () => {
+  await openForm();
+
+  await screen.findByText('Sabab');
+
+  expect(screen.queryByText(/^Hayvon/)).toBeNull();
 });
 
 test('says so when every slot is taken', async () => {

@@ -1,188 +1,53 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { createBooking, type SlotResponse } from '@yaylov/api-client';
 import { listVetSlotsOptions } from '@yaylov/api-client/query';
-import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorReason } from '../../../api';
-import {
-  ChoiceField,
-  EmptyState,
-  FormCard,
-  FormScreen,
-  LoadedScreen,
-  Notice,
-  Screen,
-  Text,
-  TextField,
-  useField,
-  useToast,
-  useZodForm,
-  useDial,
-} from '../../../components';
+import { Button, QueryView, Screen, useDial } from '../../../components';
 import type { Vet } from '../../../database';
-import { useFormat } from '../../../i18n';
-import { createId } from '../../../sync';
-import { joinDetails, useSendAnimal } from '../../farm';
 import { VetLoader } from '../directory/VetLoader';
-import { OfflineStrip } from '../OfflineStrip';
-import { SharedAnimalField } from '../sharing/SharedAnimalField';
-import type { QueryState } from '../storageHooks';
-import { bookingSchema, type BookingValues, VISIT_PLACES } from './bookingSchema';
-import { useBookingMutation } from './hooks';
-import { SlotPicker } from './SlotPicker';
+import { useStoredValue } from '../storageHooks';
+import { BookingForm, type BookingDefaults } from './BookingForm';
 
-interface BookingProps {
-  vet: Vet;
-  animalId?: string;
-}
-
-interface BookingFormProps extends BookingProps {
-  query: QueryState<unknown>;
-  freeSlots: SlotResponse[];
-}
-
-function NoSlots({ vet }: { vet: Vet }): ReactNode {
-  const { t } = useTranslation(['vets', 'common']);
-  const dial = useDial();
-  return (
-    <EmptyState
-      picture="calendar"
-      title={t('bookingForm.noSlotsTitle')}
-      message={t('bookingForm.noSlotsMessage')}
-      action={{ label: t('common:actions.call'), icon: 'phone', onPress: () => dial(vet.phone) }}
-    />
-  );
-}
-
-function BookingForm({ vet, animalId, query, freeSlots }: BookingFormProps): ReactNode {
+function SlotLoader({ vet, defaults }: { vet: Vet; defaults: BookingDefaults }): ReactNode {
   const { t } = useTranslation('vets');
-  const navigation = useNavigation();
-  const format = useFormat();
-  const toast = useToast();
-  const sendAnimal = useSendAnimal();
-  // One id for every attempt, so that a retry after a lost response books nothing twice.
-  const [id] = useState(createId);
-  const form = useZodForm(bookingSchema, {
-    slotId: null,
-    animalId: animalId ?? null,
-    reason: '',
-    place: 'clinic',
-    address: '',
-  });
-  const { control } = form;
-  const slotField = useField(control, 'slotId');
-  const animalField = useField(control, 'animalId');
-  const place = useWatch({ control, name: 'place' });
-  const request = useBookingMutation((values: BookingValues) =>
-    createBooking({ body: { id, ...values } }),
-  );
+  const dial = useDial();
+  const query = useQuery(listVetSlotsOptions({ path: { id: vet.id } }));
+  const farmAddress = useStoredValue('farmAddress');
 
-  async function submitBooking(values: BookingValues) {
-    await sendAnimal(values.animalId);
-    try {
-      await request.mutateAsync(values);
-    } catch (error) {
-      if (getErrorReason(error) !== 'slot_taken') throw error;
-      form.setValue('slotId', null);
-      return;
-    }
-    toast.show(t('bookingForm.sent'));
-    navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: id }));
-  }
-
-  const screenProps = { title: t('bookingForm.title'), subtitle: vet.name };
-  if (freeSlots.length === 0 && !form.formState.isDirty) {
+  if (query.data && farmAddress.isLoaded) {
     return (
-      <Screen {...screenProps} onRefresh={query.refetch}>
-        <NoSlots vet={vet} />
-      </Screen>
+      <BookingForm
+        vet={vet}
+        query={query}
+        freeSlots={query.data.items.filter((slot) => !slot.taken)}
+        defaults={{ address: farmAddress.value, ...defaults }}
+      />
     );
   }
-
-  const slot = freeSlots.find((freeSlot) => freeSlot.id === slotField.value);
-  const isSlotTaken = getErrorReason(request.error) === 'slot_taken' && slotField.value === null;
-  const summary = isSlotTaken ? (
-    <Notice
-      isAlert
-      tone="danger"
-      title={t('bookingForm.slotTakenTitle')}
-      message={t('bookingForm.slotTakenMessage')}
-    />
-  ) : (
-    slot && (
-      <Text variant="label" align="center">
-        {format.dateTime(slot.start)}
-      </Text>
-    )
+  const callButton = (
+    <Button icon="phone" label={t('bookingForm.bookByPhone')} onPress={() => dial(vet.phone)} />
   );
   return (
-    <FormScreen
-      {...screenProps}
-      strip={<OfflineStrip query={query} />}
-      form={form}
-      onSubmit={submitBooking}
-      submitLabel={t('bookingForm.submit')}
-      summary={summary}
+    <Screen
+      title={t('bookingForm.title')}
+      subtitle={vet.name}
+      footer={(query.isPaused || query.isError) && callButton}
     >
-      {freeSlots.length === 0 && <NoSlots vet={vet} />}
-      <SlotPicker
-        freeSlots={freeSlots}
-        value={slotField.text || null}
-        error={slotField.error && t('bookingForm.slotRequired')}
-        onChange={slotField.setValue}
-      />
-      <FormCard title={t('bookingForm.details')}>
-        <TextField
-          multiline
-          control={control}
-          name="reason"
-          label={t('bookingForm.reason')}
-          placeholder={t('bookingForm.reasonPlaceholder')}
-        />
-        <SharedAnimalField value={animalField.text || null} onChange={animalField.setValue} />
-        <ChoiceField
-          control={control}
-          name="place"
-          label={t('bookingForm.place')}
-          hint={place === 'clinic' ? joinDetails([vet.clinic, vet.address]) : undefined}
-          options={VISIT_PLACES.map((value) => ({ value, label: t(`place.${value}`) }))}
-        />
-        {place === 'farm' && (
-          <TextField
-            control={control}
-            name="address"
-            label={t('bookingForm.address')}
-            placeholder={t('bookingForm.addressPlaceholder')}
-            autoComplete="street-address"
-          />
-        )}
-      </FormCard>
-    </FormScreen>
-  );
-}
-
-function SlotLoader(props: BookingProps): ReactNode {
-  const { t } = useTranslation('vets');
-  const query = useQuery(listVetSlotsOptions({ path: { id: props.vet.id } }));
-  return (
-    <LoadedScreen title={t('bookingForm.title')} query={query}>
-      {({ items }) => (
-        <BookingForm {...props} query={query} freeSlots={items.filter((slot) => !slot.taken)} />
-      )}
-    </LoadedScreen>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
   );
 }
 
 export function BookingFormScreen({
-  route: { params },
-}: StaticScreenProps<{ vetId: string; animalId?: string }>): ReactNode {
+  route,
+}: StaticScreenProps<{ vetId: string } & Readonly<BookingDefaults>>): ReactNode {
   const { t } = useTranslation('vets');
+  const { vetId, ...defaults } = route.params;
   return (
-    <VetLoader vetId={params.vetId} title={t('bookingForm.title')}>
-      {(vet) => <SlotLoader vet={vet} animalId={params.animalId} />}
+    <VetLoader vetId={vetId} title={t('bookingForm.title')}>
+      {(vet) => <SlotLoader vet={vet} defaults={defaults} />}
     </VetLoader>
   );
 }

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { Party } from '@yaylov/api-client';
 import { listBookingsInfiniteOptions } from '@yaylov/api-client/query';
 import { type ReactNode, useState } from 'react';
@@ -8,6 +8,7 @@ import { type PagedQuery, usePagedQuery } from '../../../api';
 import { CardList, ChipRow, EmptyState, QueryView, Screen } from '../../../components';
 import { ConversationRow } from '../../chat';
 import { useConsultations } from '../consultations/useConsultations';
+import { useFindVetAction } from '../directory/useFindVetAction';
 import { OfflineStrip } from '../OfflineStrip';
 import type { QueryState } from '../storageHooks';
 import { BookingRow } from './BookingRow';
@@ -28,11 +29,7 @@ interface SectionListProps<Item> {
 function SectionList<Item extends { id: string }>(props: SectionListProps<Item>): ReactNode {
   const { party, section, query, renderItem, listProps } = props;
   const { t } = useTranslation('vets');
-  const navigation = useNavigation();
-  const findVet = {
-    label: t('bookings.findVet'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Vets' }, { pop: true }),
-  };
+  const findVet = useFindVetAction();
   return (
     <QueryView
       query={query}

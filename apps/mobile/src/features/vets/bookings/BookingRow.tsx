@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { BookingResponse } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, ListRow, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../farm';
 import { useBookingText } from './useBookingText';
 
@@ -27,15 +29,16 @@ export function BookingRow({ booking, isStatusHidden }: BookingRowProps): ReactN
       subtitle={joinDetails([format.dateTime(booking.start), t(`place.${booking.place}`)])}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     >
-      {isStatusHidden ? (
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-          {booking.reason}
-        </Text>
-      ) : (
-        <Row>
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+        {booking.reason}
+      </Text>
+      {!isStatusHidden && (
+        <Row style={styles.status}>
           <Badge {...getBadge(booking)} />
         </Row>
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ status: { paddingTop: spacing.xs } });

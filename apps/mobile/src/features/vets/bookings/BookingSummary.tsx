@@ -1,50 +1,19 @@
-import type { BookingResponse, Party } from '@yaylov/api-client';
+import type { BookingResponse } from '@yaylov/api-client';
 import { getISODay } from 'date-fns/getISODay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, IconTile, Notice, Row, Text } from '../../../components';
+import { Card, Column, Divider, IconTile, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { joinDetails } from '../../farm';
-import { STATUS_TONES } from './rules';
 import { useBookingText } from './useBookingText';
-
-interface StatusNoticeProps {
-  booking: BookingResponse;
-  party: Party;
-}
-
-export function StatusNotice({ booking, party }: StatusNoticeProps): ReactNode {
-  const { t } = useTranslation('vets');
-  const format = useFormat();
-  const { status, expiresAt, cancellationCause, note } = booking;
-
-  function getExplanation(): string | null {
-    if (cancellationCause === party) return t('cancellation.own');
-    if (cancellationCause) return t(`cancellation.${cancellationCause}`);
-    if (status === 'requested' && expiresAt) {
-      return t(`booking.requested.${party}`, { time: format.dateTime(expiresAt).toLowerCase() });
-    }
-    const isExplained = party === 'farmer' && (status === 'declined' || status === 'completed');
-    return isExplained ? t(`booking.${status}`) : null;
-  }
-
-  return (
-    <Notice
-      tone={STATUS_TONES[status]}
-      icon={status === 'requested' ? 'clock-outline' : undefined}
-      title={t(`booking.statusTitle.${status}`)}
-      message={[getExplanation(), note && t('booking.note', { note })].filter(Boolean).join('\n')}
-    />
-  );
-}
 
 /** When, where and why. */
 export function BookingSummary({ booking }: { booking: BookingResponse }): ReactNode {
   const { t } = useTranslation('vets');
   const format = useFormat();
-  const { getTimeRange } = useBookingText();
-  const { start, place, address, clinic, clinicAddress, reason } = booking;
+  const { getTimeRange, getAddress } = useBookingText();
+  const { start, place, reason } = booking;
   const weekday = getISODay(start) as 1 | 2 | 3 | 4 | 5 | 6 | 7;
   return (
     <Card>
@@ -62,7 +31,7 @@ export function BookingSummary({ booking }: { booking: BookingResponse }): React
         <Column isFlexible gap="xxs">
           <Text variant="bodyStrong">{t(`place.${place}`)}</Text>
           <Text selectable variant="caption">
-            {address ?? joinDetails([clinic, clinicAddress])}
+            {getAddress(booking)}
           </Text>
         </Column>
       </Row>

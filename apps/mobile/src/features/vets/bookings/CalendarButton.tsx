@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, useToast } from '../../../components';
 import { useServices } from '../../../services';
-import { joinDetails } from '../../farm';
 import { useBookingText } from './useBookingText';
 
 export function CalendarButton({ booking }: { booking: BookingResponse }): ReactNode {
   const { t } = useTranslation('vets');
   const { calendar } = useServices();
   const toast = useToast();
-  const { getPeerName } = useBookingText();
+  const { getPeerName, getAddress } = useBookingText();
 
   function addEvent() {
     calendar
@@ -19,7 +18,7 @@ export function CalendarButton({ booking }: { booking: BookingResponse }): React
         title: t('booking.calendarTitle', { name: getPeerName(booking) }),
         startsAt: new Date(booking.start),
         endsAt: new Date(booking.end),
-        location: booking.address ?? joinDetails([booking.clinic, booking.clinicAddress]),
+        location: getAddress(booking),
         notes: booking.reason,
       })
       .catch(() => toast.showErrorMessage(t('booking.calendarFailed')));

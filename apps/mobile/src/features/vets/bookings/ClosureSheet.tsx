@@ -50,7 +50,7 @@ function ClosureForm({ action, booking, onClose }: Closure & { onClose: () => vo
         isLoading={request.isPending}
         onPress={submitClosure}
       />
-      <Button isCompact variant="text" label={t('booking.keep')} onPress={onClose} />
+      <Button variant="outline" label={t('booking.keep')} onPress={onClose} />
     </>
   );
 }

@@ -14,7 +14,7 @@ export function RequestButtons({ booking }: { booking: BookingResponse }): React
   const { t } = useTranslation('vets');
   const format = useFormat();
   const { getPeerName } = useBookingText();
-  const { confirm, pendingId } = useConfirmBooking();
+  const { confirmRequest, isPending } = useConfirmBooking();
   const [isDeclining, setIsDeclining] = useState(false);
   const request = { name: getPeerName(booking), time: format.dateTime(booking.start) };
   return (
@@ -24,7 +24,7 @@ export function RequestButtons({ booking }: { booking: BookingResponse }): React
         variant="dangerOutline"
         label={t('booking.decline')}
         accessibilityLabel={t('booking.declineRequest', request)}
-        isDisabled={pendingId !== null}
+        isDisabled={isPending}
         style={styles.button}
         onPress={() => setIsDeclining(true)}
       />
@@ -32,9 +32,9 @@ export function RequestButtons({ booking }: { booking: BookingResponse }): React
         isCompact
         label={t('booking.confirm')}
         accessibilityLabel={t('booking.confirmRequest', request)}
-        isLoading={pendingId !== null}
+        isLoading={isPending}
         style={styles.button}
-        onPress={() => confirm(booking.id)}
+        onPress={() => confirmRequest(booking.id)}
       />
       <ClosureSheet
         closure={isDeclining ? { action: 'decline', booking } : null}

@@ -1,13 +1,12 @@
 import type { SlotResponse } from '@yaylov/api-client';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup, FieldFrame, FormCard, SectionLabel } from '../../../components';
 import { useFormat } from '../../../i18n';
-import type { CalendarDate } from '../../../text';
 import { DayPicker } from './DayPicker';
-import { groupSlotsByDate } from './rules';
+import { useSlotDay } from './useSlotDay';
 
 interface SlotPickerProps {
   freeSlots: SlotResponse[];
@@ -19,13 +18,9 @@ interface SlotPickerProps {
 export function SlotPicker({ freeSlots, value, error, onChange }: SlotPickerProps): ReactNode {
   const { t } = useTranslation('vets');
   const format = useFormat();
-  const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
-  const slotsByDate = groupSlotsByDate(freeSlots);
-  const dates = [...slotsByDate.keys()];
-  const date = chosenDate !== null && slotsByDate.has(chosenDate) ? chosenDate : dates[0];
+  const { dates, date, daySlots, setDate } = useSlotDay(freeSlots);
   if (date === undefined) return null;
 
-  const slots = slotsByDate.get(date) ?? [];
   return (
     <>
       <SectionLabel title={t('bookingForm.date')} />
@@ -33,14 +28,14 @@ export function SlotPicker({ freeSlots, value, error, onChange }: SlotPickerProp
         dates={dates}
         value={date}
         onChange={(nextDate) => {
-          setChosenDate(nextDate);
+          setDate(nextDate);
           if (nextDate !== date && value !== null) onChange(null);
         }}
       />
       <FormCard>
         <FieldFrame label={t('bookingForm.time')} error={error}>
           <ChipGroup isWrapping role="radiogroup" label={t('bookingForm.time')}>
-            {slots.map(({ id, start }) => (
+            {daySlots.map(({ id, start }) => (
               <View key={id} style={styles.slot}>
                 <Chip
                   role="radio"
@@ -57,4 +52,4 @@ export function SlotPicker({ freeSlots, value, error, onChange }: SlotPickerProp
   );
 }
 
-const styles = StyleSheet.create({ slot: { minWidth: '31%' } });
+const styles = StyleSheet.create({ slot: { minWidth: '22%' } });

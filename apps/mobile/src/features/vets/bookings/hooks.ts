@@ -4,7 +4,12 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { type BookingResponse, listBookings, type Party } from '@yaylov/api-client';
+import {
+  type BookingPage,
+  type BookingResponse,
+  listBookings,
+  type Party,
+} from '@yaylov/api-client';
 import {
   getBookingOptions,
   getBookingQueryKey,
@@ -21,15 +26,11 @@ import { getParty, getStartDate, isBookingOpen } from './rules';
 const PAGE_SIZE = 100;
 
 async function fetchOpenBookings(signal: AbortSignal): Promise<BookingResponse[]> {
+  const query = { isOpen: true, limit: PAGE_SIZE };
   const bookings: BookingResponse[] = [];
   let cursor: string | null = null;
   do {
-    const query: { isOpen: true; limit: number; cursor: string | null } = {
-      isOpen: true,
-      limit: PAGE_SIZE,
-      cursor,
-    };
-    const { data: page } = await listBookings({ query, signal });
+    const page: BookingPage = (await listBookings({ query: { ...query, cursor }, signal })).data;
     bookings.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor !== null);

@@ -1,4 +1,4 @@
-import type { BookingResponse, BookingStatus, Party, SlotResponse } from '@yaylov/api-client';
+import type { BookingResponse, BookingStatus, Party } from '@yaylov/api-client';
 
 import { type CalendarDate, toCalendarDate } from '../../../text';
 import type { Tone } from '../../../theme';
@@ -23,16 +23,4 @@ export function isBookingOpen({ expiresAt }: BookingResponse, now: number): bool
 /** The day of a booking or slot in the phone's time zone. */
 export function getStartDate({ start }: { start: string }): CalendarDate {
   return toCalendarDate(new Date(start));
-}
-
-/** `slots` are in time order, and so are the returned days. */
-export function groupSlotsByDate(
-  slots: readonly SlotResponse[],
-): Map<CalendarDate, SlotResponse[]> {
-  const slotsByDate = new Map<CalendarDate, SlotResponse[]>();
-  for (const slot of slots) {
-    const date = getStartDate(slot);
-    slotsByDate.set(date, [...(slotsByDate.get(date) ?? []), slot]);
-  }
-  return slotsByDate;
 }

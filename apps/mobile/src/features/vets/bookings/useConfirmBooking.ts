@@ -5,9 +5,8 @@ import { useToast } from '../../../components';
 import { useBookingMutation } from './hooks';
 
 export interface BookingConfirmation {
-  confirm: (bookingId: string) => void;
-  /** The booking whose confirmation is being sent. */
-  pendingId: string | null;
+  confirmRequest: (bookingId: string) => void;
+  isPending: boolean;
 }
 
 export function useConfirmBooking(): BookingConfirmation {
@@ -15,11 +14,11 @@ export function useConfirmBooking(): BookingConfirmation {
   const toast = useToast();
   const request = useBookingMutation((id: string) => confirmBooking({ path: { id } }));
   return {
-    confirm: (bookingId) => {
+    confirmRequest: (bookingId) => {
       request
         .mutateAsync(bookingId)
         .then(() => toast.show(t('booking.confirmToast')), toast.showError);
     },
-    pendingId: request.isPending ? request.variables : null,
+    isPending: request.isPending,
   };
 }

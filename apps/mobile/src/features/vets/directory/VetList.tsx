@@ -37,6 +37,12 @@ export function VetList({ list, position, animalId, header }: VetListProps): Rea
       picture="stethoscope"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
+      action={{
+        label: t('emergency.addOwnVet'),
+        icon: 'phone-plus',
+        variant: 'secondary',
+        onPress: () => navigation.navigate('OwnVetForm'),
+      }}
     />
   );
   return (
@@ -59,7 +65,13 @@ export function VetList({ list, position, animalId, header }: VetListProps): Rea
       }
       empty={
         <QueryView query={query}>
-          {() => (search === '' ? noVets : <NoResults onReset={() => setSearch('')} />)}
+          {() =>
+            search === '' ? (
+              noVets
+            ) : (
+              <NoResults message={t('list.noResults')} onReset={() => setSearch('')} />
+            )
+          }
         </QueryView>
       }
       renderItem={(rankedVet) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadedScreen } from '../../../components';
 import type { Vet } from '../../../database';
 import { useVet } from './hooks';
+import { useFindVetAction } from './useFindVetAction';
 
 interface VetLoaderProps {
   vetId: string;
@@ -15,11 +16,13 @@ interface VetLoaderProps {
 /** Renders a whole screen about one vet, or that screen's loading, offline and missing states. */
 export function VetLoader({ vetId, title, children }: VetLoaderProps): ReactNode {
   const { t } = useTranslation('vets');
+  const findVet = useFindVetAction();
   const missingVet = (
     <EmptyState
       picture="stethoscope"
       title={t('profile.missingTitle')}
       message={t('profile.missingMessage')}
+      action={findVet}
     />
   );
   return (

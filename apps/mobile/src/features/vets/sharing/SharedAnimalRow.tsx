@@ -1,30 +1,38 @@
 import type { SharedAnimal } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 
-import { getSpeciesPicture, getTileStyle, ListRow, PictureTile } from '../../../components';
+import {
+  getSpeciesPicture,
+  getTileStyle,
+  ListRow,
+  type ListRowProps,
+  PictureTile,
+} from '../../../components';
 import { getAnimalTitle, joinDetails, useAnimalText } from '../../farm';
 import { Photo } from '../../photos';
 
-interface SharedAnimalRowProps {
+interface SharedAnimalRowProps extends Pick<ListRowProps, 'subtitle' | 'action' | 'onPress'> {
   animal: SharedAnimal;
-  subtitle?: string;
-  onPress?: () => void;
 }
 
-export function SharedAnimalRow({ animal, subtitle, onPress }: SharedAnimalRowProps): ReactNode {
+export function SharedAnimalRow({
+  animal,
+  subtitle,
+  ...rowProps
+}: SharedAnimalRowProps): ReactNode {
   const { species, sex, breed, photoId } = animal;
   const kind = useAnimalText().getKind(animal);
   return (
     <ListRow
+      {...rowProps}
       title={getAnimalTitle(animal) || kind}
       subtitle={subtitle ?? joinDetails([kind, breed])}
-      onPress={onPress}
       leading={
         <Photo
           photoId={photoId}
           size="thumbnail"
-          style={getTileStyle('md')}
-          fallback={<PictureTile picture={getSpeciesPicture(species, sex)} />}
+          style={getTileStyle('sm')}
+          fallback={<PictureTile size="sm" picture={getSpeciesPicture(species, sex)} />}
         />
       }
     />

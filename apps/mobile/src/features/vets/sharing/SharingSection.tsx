@@ -4,9 +4,9 @@ import type { Party, SharedAnimal } from '@yaylov/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard, ListCard, Notice, useToast } from '../../../components';
+import { FormCard, IconButton, ListCard, Notice, useToast } from '../../../components';
 import { useSendAnimal } from '../../farm';
-import { SharedAnimalField } from './SharedAnimalField';
+import { SharedAnimalField, useCanShareAnimal } from './SharedAnimalField';
 import { SharedAnimalRow } from './SharedAnimalRow';
 import type { SharingSubject } from './SharedAnimalScreen';
 
@@ -26,6 +26,7 @@ export function SharingSection(props: SharingSectionProps): ReactNode {
   const navigation = useNavigation();
   const toast = useToast();
   const sendAnimal = useSendAnimal();
+  const canShareAnimal = useCanShareAnimal();
   const change = useMutation({
     mutationFn: async (animalId: string | null) => {
       await sendAnimal(animalId);
@@ -35,24 +36,38 @@ export function SharingSection(props: SharingSectionProps): ReactNode {
     onError: toast.showError,
   });
 
-  if (party === 'farmer' && isOpen) {
+  const isEditable = party === 'farmer' && isOpen;
+
+  if (!animal && isEditable && canShareAnimal) {
     return (
       <FormCard>
         <SharedAnimalField
-          value={change.isPending ? change.variables : (animal?.id ?? null)}
+          value={change.isPending ? change.variables : null}
           onChange={change.mutate}
         />
       </FormCard>
     );
   }
   if (!animal) {
-    return isOpen && <Notice tone="neutral" icon="paw-off" message={t('sharing.notShared')} />;
+    return (
+      isOpen &&
+      party === 'vet' && <Notice tone="neutral" icon="paw-off" message={t('sharing.notShared')} />
+    );
   }
+  const detachButton = (
+    <IconButton
+      icon="close"
+      label={t('sharing.detach')}
+      isDisabled={change.isPending}
+      onPress={() => change.mutate(null)}
+    />
+  );
   return (
     <ListCard>
       <SharedAnimalRow
         animal={animal}
-        subtitle={t('sharing.history')}
+        subtitle={t(isEditable ? 'sharing.shared' : 'sharing.history')}
+        action={isEditable && detachButton}
         onPress={() =>
           party === 'vet'
             ? navigation.navigate('SharedAnimal', subject)
