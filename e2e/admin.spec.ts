@@ -131,6 +131,7 @@ test.describe('editor', () => {
     await admin.pressButton(admin.text.editor.saveDraft);
 
     await expect(upperDose).toHaveAccessibleDescription(admin.text.validation.range);
+    await expect(upperDose).toBeFocused();
   });
 
   test('going back keeps the filter of the list', async ({ admin }) => {

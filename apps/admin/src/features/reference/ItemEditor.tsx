@@ -32,12 +32,13 @@ export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNod
   const { item, form, saveDraft, publish, conflictingItem, ...editor } = useItemEditor(initialItem);
   const [reviewedContent, setReviewedContent] = useState<Content | null>(null);
   const [pendingDecision, setPendingDecision] = useState<'retire' | 'discardDraft' | null>(null);
-  const { isDirty, errors } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const isBusy = isSubmitting || saveDraft.isPending;
   const title = listNames(getLatestContent(item), i18n.language)[0] ?? t(`items.new.${item.kind}`);
   const request = { path: { id: item.id }, body: { version: item.version } };
 
   async function retire(): Promise<void> {
-    const unsavedContent = isDirty ? toContent(form.getValues()) : undefined;
+    const unsavedContent = isDirty ? readContent() : undefined;
     editor.loadItem((await retireItem(request)).data, unsavedContent);
   }
 
@@ -50,10 +51,15 @@ export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNod
     }
   }
 
-  function openReview(content: Content): void {
+  /** Includes what was typed while the server checked the submitted values. */
+  function readContent(): Content {
+    return toContent(form.getValues()) as Content;
+  }
+
+  function openReview(): void {
     saveDraft.reset();
     publish.reset();
-    setReviewedContent(content);
+    setReviewedContent(readContent());
   }
 
   const actions = (
@@ -71,8 +77,8 @@ export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNod
         <Button
           key="save"
           disabled={!isDirty}
-          isPending={saveDraft.isPending}
-          onClick={form.handleSubmit((content) => saveDraft.mutate(content))}
+          isPending={isBusy}
+          onClick={form.handleSubmit(() => saveDraft.mutate(readContent()))}
         >
           {t('editor.saveDraft')}
         </Button>
@@ -80,9 +86,7 @@ export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNod
       <Button
         variant="primary"
         icon={Send}
-        disabled={
-          saveDraft.isPending || (!isDirty && !item.draftContent && item.status === 'published')
-        }
+        disabled={isBusy || (!isDirty && !item.draftContent && item.status === 'published')}
         onClick={form.handleSubmit(openReview)}
       >
         {t('editor.review')}
@@ -127,7 +131,7 @@ export function ItemEditor({ initialItem, listPath }: ItemEditorProps): ReactNod
         <ConflictDialog
           baseItem={item}
           remoteItem={conflictingItem}
-          localContent={toContent(form.getValues())}
+          localContent={readContent()}
           onResolve={(content) => editor.loadItem(conflictingItem, content)}
           onClose={editor.dismissConflict}
         />
