@@ -124,8 +124,8 @@ describeInEachLocale(() => {
 
     await phone.openTab('home');
     await phone.getByRole('checkbox', /0001/).click();
-    await expect(phone.getByText(t('home:noTasks.title'))).toBeVisible();
-    await captureScreen(phone, 'home-no-tasks');
+    await expect(phone.getByText(t('home:nextVaccination'))).toBeVisible();
+    await captureScreen(phone, 'home-next-vaccination');
   });
 
   test('feeding', async ({ openDevice }) => {

@@ -73,5 +73,5 @@ test('Home gives the date of the next vaccination when none is due soon', async 
     },
   });
 
-  expect(await screen.findByText('Keyingisi: 5-mart')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Keyingi emlash.*5-mart/ })).toBeOnTheScreen();
 });

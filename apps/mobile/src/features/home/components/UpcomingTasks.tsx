@@ -12,15 +12,21 @@ const MAX_APPOINTMENT_ROW_COUNT = 3;
 const MAX_VACCINATION_ROW_COUNT = 5;
 
 /** Stands in for the list while every planned vaccination is more than 7 days away. */
-function NoTasksCard({ nextDueDate, onPress }: { nextDueDate: CalendarDate; onPress: () => void }) {
+function NextVaccinationCard({
+  nextDueDate,
+  onPress,
+}: {
+  nextDueDate: CalendarDate;
+  onPress: () => void;
+}) {
   const { t } = useTranslation('home');
   const format = useFormat();
   return (
     <ListCard>
       <ListRow
-        picture="done"
-        title={t('noTasks.title')}
-        subtitle={t('noTasks.nextDate', { date: format.date(nextDueDate) })}
+        picture="calendar"
+        title={t('nextVaccination')}
+        subtitle={format.date(nextDueDate)}
         onPress={onPress}
       />
     </ListCard>
@@ -35,7 +41,7 @@ export function UpcomingTasks(): ReactNode {
   const appointments = useUpcomingAppointments() ?? [];
   const openHealthTab = () => navigation.navigate('Tabs', { screen: 'Health' });
   if (batches.length === 0 && appointments.length === 0) {
-    return nextDueDate && <NoTasksCard nextDueDate={nextDueDate} onPress={openHealthTab} />;
+    return nextDueDate && <NextVaccinationCard nextDueDate={nextDueDate} onPress={openHealthTab} />;
   }
 
   const seeAllAction = { label: t('common:actions.seeAll'), onPress: openHealthTab };
