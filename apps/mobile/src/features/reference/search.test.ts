@@ -1,4 +1,4 @@
-import { buildGuide, buildMedication } from '../../testing/referenceFactories';
+import { buildDosage, buildGuide, buildMedication } from '../../testing/referenceFactories';
 import { matchesGuide, matchesMedication } from './search';
 
 test.each(['iverm', 'ИВЕРМЕКТИН', 'gijja', 'глисты'])('finds a medication by "%s"', (query) => {
@@ -11,6 +11,13 @@ test.each(['zotiljam', 'пневмония', "yo'tal", 'йўтал', 'кашел
     expect(matchesGuide(buildGuide(), query)).toBe(true);
   },
 );
+
+test('does not find another strength of a drug through its indications', () => {
+  const dosages = [buildDosage({ indicationUz: 'Zotiljamni davolash' })];
+  const medication = buildMedication({ nameUz: 'Oksitetratsiklin 5%', dosages });
+
+  expect(matchesMedication(medication, 'Oksitetratsiklin LA')).toBe(false);
+});
 
 test('does not match a missing translation', () => {
   expect(matchesMedication(buildMedication({ nameRu: null }), 'null')).toBe(false);

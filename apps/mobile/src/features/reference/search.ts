@@ -7,14 +7,17 @@ function matchesEitherScript(text: string, query: string): boolean {
   return matchesSearch(text, query) || matchesSearch(transliterateToCyrillic(text), query);
 }
 
-/** Matches the names, the source's product name and the indications, in both languages. */
+/**
+ * Matches the names, the source's product name or the indications, in both languages. Every word
+ * must occur in the same one: the "LA" of a name would otherwise match "davolash" of another drug.
+ */
 export function matchesMedication(medication: Medication, query: string): boolean {
   const indications = medication.dosages.flatMap((dosage) => [
     dosage.indicationUz,
     dosage.indicationRu,
   ]);
-  const texts = [medication.nameUz, medication.nameRu, medication.sourceName, ...indications];
-  return matchesEitherScript(texts.join(' '), query);
+  const textGroups = [[medication.nameUz, medication.nameRu], [medication.sourceName], indications];
+  return textGroups.some((texts) => matchesEitherScript(texts.join(' '), query));
 }
 
 /** Matches the titles and the signs, in both languages. */
