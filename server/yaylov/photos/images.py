@@ -15,8 +15,10 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_JPEG_PIXEL_COUNT = 50_000_000
 # Only JPEG can be decoded at a reduced scale, so the other formats need far more memory a pixel.
 MAX_OTHER_PIXEL_COUNT = 12_500_000
+# Largest first, because each size is shrunk in place from the previous one.
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 400}
-JPEG_QUALITY = 80
+# The app uploads at 70, so a higher value would only add bytes.
+JPEG_QUALITY = 75
 # Shrinks by whole factors down to the target size first, which takes a third of the time.
 REDUCING_GAP = 1.0
 LARGE_PIXEL_COUNT = 8_000_000
@@ -40,8 +42,12 @@ def process_image(content: bytes) -> ProcessedImage:
         raise PhotoTooLargeError from error
     except (OSError, ValueError, SyntaxError) as error:
         raise InvalidPhotoError from error
-    jpeg_by_size = {size: encode_jpeg(image, edge) for size, edge in MAX_EDGE_PIXELS.items()}
-    return ProcessedImage(image.width, image.height, jpeg_by_size)
+    width, height = image.size
+    jpeg_by_size = {}
+    for size, max_edge in MAX_EDGE_PIXELS.items():
+        image.thumbnail((max_edge, max_edge), reducing_gap=REDUCING_GAP)
+        jpeg_by_size[size] = encode_jpeg(image)
+    return ProcessedImage(width, height, jpeg_by_size)
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -67,9 +73,7 @@ def decode_image(content: bytes) -> Image.Image:
     return image
 
 
-def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
-    resized = image.copy()
-    resized.thumbnail((max_edge, max_edge), reducing_gap=REDUCING_GAP)
+def encode_jpeg(image: Image.Image) -> bytes:
     output = io.BytesIO()
-    resized.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
