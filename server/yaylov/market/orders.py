@@ -134,11 +134,14 @@ async def cancel_orders(
     condition &= col(Order.status).in_(TRANSITIONS[action].sources)
     is_ordered = col(Product.id).in_(select(Order.product_id).where(condition))
     products = await lock_products(session, is_ordered, skip_locked=skip_locked)
-    for product in products:
-        orders = await session.exec(
-            select(Order)
-            .where(condition, Order.product_id == product.id)
-            .execution_options(populate_existing=True)
-        )
-        for order in orders.all():
-            await apply_transition(session, order, action, actor_id, now)
+    # One flush writes all orders, products and notifications in a few bulk statements.
+    with session.no_autoflush:
+        for product in products:
+            orders = await session.exec(
+                select(Order)
+                .where(condition, Order.product_id == product.id)
+                .execution_options(populate_existing=True)
+            )
+            for order in orders.all():
+                await apply_transition(session, order, action, actor_id, now)
+    await session.flush()
