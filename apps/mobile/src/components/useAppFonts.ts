@@ -2,10 +2,10 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 
 import { fontFamilies } from '../theme';
+import { IconSet } from './basics/Icon';
 
 /** Returns true once loading has ended. After a failure, text uses the system font. */
 export function useAppFonts(): boolean {
@@ -14,7 +14,7 @@ export function useAppFonts(): boolean {
     [fontFamilies.semibold]: Inter_600SemiBold,
     [fontFamilies.bold]: Inter_700Bold,
     [fontFamilies.extrabold]: Inter_800ExtraBold,
-    ...MaterialCommunityIcons.font,
+    ...IconSet.font,
   });
   return isLoaded || error !== null;
 }

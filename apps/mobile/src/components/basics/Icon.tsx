@@ -1,10 +1,13 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
+import iconFont from '../../../assets/fonts/MaterialCommunityIcons.ttf';
 import { type ColorName, colors, type IconSize, iconSizes } from '../../theme';
+import { ICON_CODE_POINTS } from './iconCodePoints';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export const IconSet = createIconSet(ICON_CODE_POINTS, 'material-community', iconFont);
+
+export type IconName = keyof typeof ICON_CODE_POINTS;
 
 interface IconProps {
   name: IconName;
@@ -16,7 +19,7 @@ interface IconProps {
 
 export function Icon({ name, size = 'md', color = 'textMuted', label }: IconProps): ReactNode {
   return (
-    <MaterialCommunityIcons
+    <IconSet
       name={name}
       size={iconSizes[size]}
       color={colors[color]}
