@@ -46,6 +46,16 @@ export function useLocalQuery<Data, Selection = Data>({
   });
 }
 
+/** Returns the cached data of the local queries under `queryKey` that no write has outdated. */
+export function listCurrentResults<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
+  return queryClient
+    .getQueriesData<Data>({
+      queryKey: [LOCAL_KEY, ...queryKey],
+      predicate: ({ state }) => !state.isInvalidated,
+    })
+    .flatMap(([, data]) => (data === undefined ? [] : [data]));
+}
+
 /** A mutation that runs `write` in one transaction of the phone's database. */
 export function useLocalMutation<Result, Variables = void>(
   write: (writer: Writer, variables: Variables) => Promise<Result>,

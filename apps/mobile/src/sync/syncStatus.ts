@@ -25,8 +25,6 @@ export interface SyncStatus extends SyncCounts {
   /** Why photos wait, when that is the only failure. */
   storageRefusal: StorageRefusal | null;
   hasCompletedFirstSync: boolean;
-  /** The first sync is running, so an empty table does not mean an empty farm. */
-  isRestoring: boolean;
   /** The counts are still zero because they have not been read yet. */
   isLoading: boolean;
 }
@@ -72,16 +70,13 @@ export function useSyncStatus(): SyncStatus {
     tables: [outbox, rejections, photos, syncState],
     queryFn: readSyncCounts,
   });
-  const isSyncing = activity.isSyncing || activity.isUploadingPhotos;
-  const hasCompletedFirstSync = counts.lastSyncedAt !== null;
   return {
     ...counts,
     isOnline,
-    isSyncing,
+    isSyncing: activity.isSyncing || activity.isUploadingPhotos,
     hasFailed: activity.hasSyncFailed || activity.hasUploadFailed,
     storageRefusal: activity.hasSyncFailed ? null : activity.storageRefusal,
-    hasCompletedFirstSync,
-    isRestoring: isSyncing && !hasCompletedFirstSync,
+    hasCompletedFirstSync: counts.lastSyncedAt !== null,
     isLoading: isPending,
   };
 }

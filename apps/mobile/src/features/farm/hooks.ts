@@ -1,8 +1,8 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { type Db, outbox } from '../../database';
-import { useLocalQuery } from '../../sync';
+import { listCurrentResults, useLocalQuery } from '../../sync';
 import { ANIMAL_TABLES } from './animalColumns';
 import {
   countHeads,
@@ -16,10 +16,16 @@ import type { Animal, AnimalFilter, AnimalGroup } from './types';
 
 /** The data is null when `animalId` is null, unknown or deleted. */
 export function useAnimal(animalId: string | null | undefined): UseQueryResult<Animal | null> {
+  const queryClient = useQueryClient();
   return useLocalQuery({
     queryKey: ['animal', animalId],
     tables: [...ANIMAL_TABLES, outbox],
     queryFn: async (db) => (animalId ? getAnimal(db, animalId) : null),
+    // A screen that opens from a list then needs no skeleton.
+    initialData: () =>
+      listCurrentResults<Animal[]>(queryClient, ['animals'])
+        .flat()
+        .find(({ id }) => id === animalId),
   });
 }
 

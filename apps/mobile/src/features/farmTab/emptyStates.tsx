@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ListSkeleton, NoResults } from '../../components';
-import { useSyncStatus } from '../../sync';
+import { useRestoreStatus } from '../../sync';
 import { type AnimalFilter, FarmNotRestored, useAddAnimalAction, useHeadCount } from '../farm';
 import { countActiveFilters } from './FilterSheet';
 
@@ -12,9 +12,9 @@ export function EmptyFarm(): ReactElement {
   const { t } = useTranslation('farm');
   const navigation = useNavigation();
   const addAnimalAction = useAddAnimalAction();
-  const { isLoading, isRestoring, hasFailed, hasCompletedFirstSync } = useSyncStatus();
-  if (isLoading || (isRestoring && !hasFailed)) return <ListSkeleton />;
-  if (!hasCompletedFirstSync) return <FarmNotRestored />;
+  const restoreStatus = useRestoreStatus();
+  if (restoreStatus === 'loading') return <ListSkeleton />;
+  if (restoreStatus === 'interrupted') return <FarmNotRestored />;
   return (
     <EmptyState
       picture="cow"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../../components';
 import { vaccinations } from '../../../database';
-import { useLocalQuery, useSyncStatus } from '../../../sync';
+import { useLocalQuery, useRestoreStatus } from '../../../sync';
 import { useHeadCount } from '../../farm';
 import { hasAnyVaccination } from '../vaccinations/queries';
 
@@ -12,14 +12,14 @@ import { hasAnyVaccination } from '../vaccinations/queries';
 export function FirstVaccinationCard(): ReactNode {
   const { t } = useTranslation('health');
   const navigation = useNavigation();
-  const { isRestoring } = useSyncStatus();
+  const restoreStatus = useRestoreStatus();
   const headCount = useHeadCount().data;
   const hasVaccination = useLocalQuery({
     queryKey: ['hasAnyVaccination'],
     tables: [vaccinations],
     queryFn: hasAnyVaccination,
   }).data;
-  if (!headCount || hasVaccination !== false || isRestoring) return null;
+  if (!headCount || hasVaccination !== false || restoreStatus === 'loading') return null;
 
   return (
     <ListCard>

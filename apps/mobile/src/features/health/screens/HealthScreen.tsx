@@ -14,8 +14,8 @@ import {
   useActionSheet,
 } from '../../../components';
 import { useToday } from '../../../i18n';
-import { useSyncStatus } from '../../../sync';
-import { AnimalPicture, joinDetails, useHeadCount } from '../../farm';
+import { useRestoreStatus } from '../../../sync';
+import { AnimalPicture, FarmNotRestored, joinDetails, useHeadCount } from '../../farm';
 import { SyncStrip } from '../../syncStatus';
 import { DueBatchRow } from '../components/DueBatchRow';
 import { NoAnimalsState } from '../components/NoAnimalsState';
@@ -97,7 +97,7 @@ export function HealthScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const chooseNewEntry = useChooseNewEntry();
-  const { isRestoring } = useSyncStatus();
+  const restoreStatus = useRestoreStatus();
   const headCount = useHeadCount();
   const dueBatches = useDueBatches();
   const withdrawalBatches = useWithdrawalBatches();
@@ -113,8 +113,14 @@ export function HealthScreen(): ReactNode {
     if (failedQuery) {
       return <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />;
     }
-    if (!isLoaded || isRestoring) return <ListSkeleton />;
-    if (headCount.data === 0) return <NoAnimalsState isCompact />;
+    if (!isLoaded || restoreStatus === 'loading') return <ListSkeleton />;
+    if (headCount.data === 0) {
+      return restoreStatus === 'completed' ? (
+        <NoAnimalsState isCompact />
+      ) : (
+        <FarmNotRestored isCompact />
+      );
+    }
     return (
       <EmptyState
         isCompact

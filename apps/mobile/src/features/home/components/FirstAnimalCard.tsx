@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, ListSkeleton, PictureTile, Row, Text } from '../../../components';
 import { useProfile } from '../../../session';
-import { useSyncStatus } from '../../../sync';
+import { useRestoreStatus } from '../../../sync';
 import { FarmNotRestored, useHeadCount } from '../../farm';
 
 /** Invites a farmer with no animals to add one. A seller may keep none. */
@@ -12,13 +12,13 @@ export function FirstAnimalCard(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { role, isSeller } = useProfile();
-  const { isLoading, isRestoring, hasFailed, hasCompletedFirstSync } = useSyncStatus();
+  const restoreStatus = useRestoreStatus();
   const headCount = useHeadCount({ status: 'all' });
 
   if (role !== 'farmer' || isSeller || headCount.data !== 0) return null;
   // On a new phone the herd may still be on its way.
-  if (isLoading || (isRestoring && !hasFailed)) return <ListSkeleton rowCount={2} />;
-  if (!hasCompletedFirstSync) return <FarmNotRestored isCompact />;
+  if (restoreStatus === 'loading') return <ListSkeleton rowCount={2} />;
+  if (restoreStatus === 'interrupted') return <FarmNotRestored isCompact />;
   return (
     <Card>
       <Row gap="md">

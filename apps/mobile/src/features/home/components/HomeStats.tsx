@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stat, StatRow } from '../../../components';
-import { useSyncStatus } from '../../../sync';
+import { useRestoreStatus } from '../../../sync';
 import { useHeadCount } from '../../farm';
 import { useDueSummary } from '../../health';
 import { useUpcomingAppointments } from '../../vets';
@@ -13,20 +13,22 @@ export function HomeStats(): ReactNode {
   const navigation = useNavigation();
   const headCount = useHeadCount({});
   const { dueSoonCount } = useDueSummary();
-  const { isRestoring } = useSyncStatus();
+  const restoreStatus = useRestoreStatus();
   const appointments = useUpcomingAppointments();
+  const isFarmUnknown =
+    restoreStatus === 'loading' || (restoreStatus === 'interrupted' && headCount.data === 0);
   return (
     <StatRow>
       <Stat
         label={t('statUnits.animals', { count: headCount.data ?? 0 })}
         accessibilityLabel={t('stats.animals')}
-        value={isRestoring ? undefined : headCount.data}
+        value={isFarmUnknown ? undefined : headCount.data}
         onPress={() => navigation.navigate('Tabs', { screen: 'Farm' })}
       />
       <Stat
         label={t('statUnits.vaccinations', { count: dueSoonCount ?? 0 })}
         accessibilityLabel={t('stats.vaccinations')}
-        value={isRestoring ? undefined : dueSoonCount}
+        value={isFarmUnknown ? undefined : dueSoonCount}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health' })}
       />
       <Stat
