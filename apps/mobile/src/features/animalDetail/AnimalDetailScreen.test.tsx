@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSyncState, saveSyncState } from '../../sync/syncState';
 import { fillInput, pressLastControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 function openCow() {
   return renderApp({
-    arrange: (writer) => writer.create('animal', { tag: '0042', species: 'cattle', sex: 'female' }),
+    async arrange(writer) {
+      const { db, nowMs } = writer;
+      await saveSyncState(db, { ...(await readSyncState(db)), lastSyncedAt: nowMs });
+      return writer.create('animal', { tag: '0042', species: 'cattle', sex: 'female' });
+    },
     route: (animalId) => ({ name: 'AnimalDetail', params: { animalId } }),
   });
 }

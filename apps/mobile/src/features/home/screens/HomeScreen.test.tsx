@@ -35,3 +35,11 @@ test('says that the phone is offline', async () => {
 
   expect(await screen.findByText('Internet yoʻq')).toBeOnTheScreen();
 });
+
+test('shows no head count before the first sync of an empty phone', async () => {
+  await renderApp();
+
+  await screen.findByText('Fermangiz hali yuklanmadi');
+
+  expect(screen.getByRole('button', { name: /^Hayvon.*: –$/ })).toBeOnTheScreen();
+});
