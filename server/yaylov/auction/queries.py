@@ -60,7 +60,7 @@ async def summarize_lots(
     bid_lot_ids = set(await session.exec(statement.distinct()))
     return [
         schemas.LotSummary(
-            **dict(schemas.LotTerms.model_validate(lot, by_alias=False, by_name=True)),
+            **dict(schemas.LotTerms.model_validate(lot)),
             animal=animals[lot.id],
             has_my_bid=lot.id in bid_lot_ids,
             my_alias=lot.derive_alias(viewer_id),
